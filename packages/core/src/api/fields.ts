@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import { normaliseRate } from '../money/amounts';
+import { isLocalDate } from '../time/dates';
+import { toInstant } from '../time/instants';
+import { isTimeZone } from '../time/zones';
+
+export const Id = v.pipe(v.string('required'), v.nonEmpty('required'), v.uuid(), v.toLowerCase());
+export const ById = v.object({ id: Id });
+
+/** PostgreSQL stores neither NUL nor half a surrogate pair. */
+const isStorable = (input: string): boolean => !input.includes('\0') && !/\p{Cs}/u.test(input);
+
+/** Trimmed text, which may be empty. */
+export function text(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string('required'),
+    v.trim(),
+    v.maxLength(maxLength, 'text_too_long'),
+    v.check(isStorable, 'bad_characters'),
+  );
+}
+
+export function requiredText(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(text(maxLength), v.nonEmpty('required'));
+}
+
+export const Name = requiredText(200);
+export const Reason = requiredText(2000);
+export const Email = v.pipe(requiredText(254), v.toLowerCase(), v.rfcEmail('bad_email'));
+export const Phone = v.pipe(text(40), v.regex(/^\+?[\d\s().-]{3,}$/, 'bad_phone'));
+
+export const DateField = v.pipe(v.string('required'), v.check(isLocalDate, 'bad_date'));
+
+const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
+
+/** Takes any offset, and gives the canonical UTC spelling. */
+export const InstantField = v.pipe(
+  v.string('bad_instant'),
+  v.regex(ISO_INSTANT, 'bad_instant'),
+  v.check((input) => isLocalDate(input.slice(0, 10)) && !isNaN(Date.parse(input)), 'bad_instant'),
+  v.transform((input) => toInstant(input)),
+);
+
+export const TimeZoneField = v.pipe(text(64), v.check(isTimeZone, 'bad_time_zone'));
+
+export const Minutes = v.pipe(
+  v.number('bad_minutes'),
+  v.integer('bad_minutes'),
+  v.minValue(0, 'bad_minutes'),
+  v.maxValue(1_000_000_000),
+);
+
+/** An amount per hour. A decimal comma is accepted, but not "1,234", which reads two ways. */
+export const RateField = v.pipe(
+  v.string('bad_amount'),
+  v.trim(),
+  v.regex(/^\d{1,9}(\.\d{1,4}|,\d{1,2}|,\d{4})?$/, 'bad_amount'),
+  v.transform((input) => normaliseRate(input.replace(',', '.'))),
+);
+
+export const Latitude = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
+export const Longitude = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
+
+/** A yes or no in a query string. */
+export const QueryFlag = v.pipe(
+  v.union([v.boolean(), v.picklist(['true', 'false'])]),
+  v.transform((input) => String(input) === 'true'),
+);
+
+/** The answer of a write that leaves no record to show. */
+export const Done = v.object({});

@@ -1,0 +1,3 @@
+import type { Wordings } from './wording';
+
+export const accountProblems = {} as const satisfies Wordings;

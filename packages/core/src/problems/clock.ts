@@ -1,0 +1,3 @@
+import type { Wordings } from './wording';
+
+export const clockProblems = {} as const satisfies Wordings;
