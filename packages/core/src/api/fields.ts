@@ -50,6 +50,14 @@ export const Minutes = v.pipe(
   v.maxValue(1_000_000_000),
 );
 
+/** The version of a record that the caller last saw. */
+export const Version = v.pipe(
+  v.number('required'),
+  v.integer(),
+  v.minValue(0),
+  v.maxValue(2 ** 31 - 1),
+);
+
 /** An amount per hour. A decimal comma is accepted, but not "1,234", which reads two ways. */
 export const RateField = v.pipe(
   v.string('bad_amount'),

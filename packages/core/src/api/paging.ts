@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { QueryFlag, text } from './fields';
 
 const DEFAULT_PAGE_SIZE = 100;
 export const MAX_PAGE_SIZE = 5000;
@@ -21,6 +22,18 @@ export const pageQuery = {
 export interface PageRequest {
   cursor?: string | undefined;
   limit: number;
+}
+
+/** The query of a list of named records that can be deactivated. */
+export const namedListQuery = {
+  ...pageQuery,
+  search: v.optional(text(200)),
+  active: v.optional(QueryFlag),
+};
+
+export interface NamedListRequest extends PageRequest {
+  search?: string | undefined;
+  active?: boolean | undefined;
 }
 
 export interface Page<Item> {

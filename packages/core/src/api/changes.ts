@@ -1,0 +1,11 @@
+import * as v from 'valibot';
+import { EntryChange } from './entry-events';
+import { RateChange } from './rates';
+
+/** What an event can say. Each feature adds its own kinds. */
+// prettier-ignore
+export const Change = v.variant('type', [
+  EntryChange,
+  RateChange,
+]);
+export type Change = v.InferOutput<typeof Change>;
