@@ -8,6 +8,10 @@ import type { Route, RouteArgs, RouteInput, RouteOutput } from '@timesheet/core/
 import { NetworkError } from './client';
 import { useApi } from './use-api';
 
+export function requireNetwork(): void {
+  if (!onlineManager.isOnline()) throw new NetworkError('offline');
+}
+
 /** A write that needs the network. Offline it fails at once: only the outbox queues. */
 export function useApiMutation<R extends Route, Snapshot = unknown>(
   route: R,
@@ -18,7 +22,7 @@ export function useApiMutation<R extends Route, Snapshot = unknown>(
     ...options,
     networkMode: 'always',
     mutationFn: async (input) => {
-      if (!onlineManager.isOnline()) throw new NetworkError('offline');
+      requireNetwork();
       return call(route, ...([input] as RouteArgs<R>));
     },
   });

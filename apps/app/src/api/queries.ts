@@ -21,9 +21,10 @@ interface ReadOptions {
   refetchInterval?: number | false;
 }
 
-type ReadArgs<R extends Route> = [] extends RouteArgs<R>
-  ? [input?: RouteInput<R>, options?: ReadOptions]
-  : [input: RouteInput<R>, options?: ReadOptions];
+type ReadArgs<R extends Route> =
+  [] extends RouteArgs<R>
+    ? [input?: RouteInput<R>, options?: ReadOptions]
+    : [input: RouteInput<R>, options?: ReadOptions];
 
 type ItemOf<R extends Route> = RouteOutput<R> extends Page<infer Item> ? Item : never;
 
@@ -33,11 +34,20 @@ interface QuerySettings extends Omit<ReadOptions, 'keepPrevious' | 'persist'> {
 }
 
 function settingsOf({ keepPrevious, persist = true, ...rest }: ReadOptions = {}): QuerySettings {
-  return { ...rest, placeholderData: keepPrevious ? keepPreviousData : undefined, meta: { persist } };
+  return {
+    ...rest,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    meta: { persist },
+  };
 }
 
 /** The hooks' signatures have checked the input, and name the answer's type. */
-function read<Answer>(call: CallApi, route: Route, input: object = {}, paging?: object): Promise<Answer> {
+function read<Answer>(
+  call: CallApi,
+  route: Route,
+  input: object = {},
+  paging?: object,
+): Promise<Answer> {
   const { query } = input as { query?: object };
   const paged = { ...input, query: { ...paging, ...query } } as RouteInput<Route>;
   return call(route, paged) as Promise<Answer>;

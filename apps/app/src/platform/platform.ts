@@ -1,0 +1,22 @@
+import { createContext, use } from 'react';
+import type { Connectivity } from './connectivity';
+import type { Files } from './files';
+import type { ServerLink, TokenVault } from './server';
+
+/** Everything that differs between a phone and a browser. Each entry point hands in its own. */
+export interface Platform {
+  connectivity: Connectivity;
+  device: { languageTag: string; timeZone: string; currency: string | null };
+  files: Files;
+  newId: () => string;
+  server: ServerLink;
+  tokens: TokenVault;
+}
+
+export const PlatformContext = createContext<Platform | null>(null);
+
+export function usePlatform(): Platform {
+  const platform = use(PlatformContext);
+  if (!platform) throw new Error('The platform is used outside <App>');
+  return platform;
+}
