@@ -1,0 +1,13 @@
+html {
+  -webkit-font-smoothing: antialiased;
+}
+
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: 1px;
+}
+
+/* These fill a box that clips, so their ring is drawn inside. */
+:is(input, textarea, [role='row'], [role='rowgroup'], [role='listbox'], [role='menuitem'], [data-ring='inside']):focus-visible {
+  outline-offset: -2px;
+}
