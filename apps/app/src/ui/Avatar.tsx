@@ -11,7 +11,10 @@ interface AvatarProps {
 }
 
 function initialsOf(name: string): string {
-  const [first = '', ...others] = name.trim().split(/\s+/).map(([letter]) => letter);
+  const [first = '', ...others] = name
+    .trim()
+    .split(/\s+/)
+    .map(([letter]) => letter);
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 
@@ -20,7 +23,12 @@ export function Avatar({ name, size, inverse }: AvatarProps): ReactNode {
   const side = size ?? (isPhone ? 44 : 24);
   const backgroundColor = inverse ? color.surface.inverse : color.neutral.soft;
   return (
-    <Stack aria-hidden align="center" justify="center" style={{ width: side, height: side, borderRadius: side / 2, backgroundColor }}>
+    <Stack
+      aria-hidden
+      align="center"
+      justify="center"
+      style={{ width: side, height: side, borderRadius: side / 2, backgroundColor }}
+    >
       <Text
         weight="600"
         tone={inverse ? 'onInverse' : 'neutral'}

@@ -9,7 +9,13 @@ import { Row, Stack } from './Layout';
 import { TextOrView } from './Text';
 import { makeStyles, useTheme, type Tone } from './theme';
 
-const ICONS = { brand: Info, neutral: Info, success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+const ICONS = {
+  brand: Info,
+  neutral: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
 
 interface BannerProps {
   tone?: Tone;
@@ -25,7 +31,14 @@ export function Banner({ tone = 'neutral', icon, title, message, action }: Banne
   const styles = useStyles();
   const variant = isPhone ? 'caption' : 'body';
   return (
-    <Row wrap role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: color[tone].soft, borderColor: color[tone].border }]}>
+    <Row
+      wrap
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[
+        styles.banner,
+        { backgroundColor: color[tone].soft, borderColor: color[tone].border },
+      ]}
+    >
       <Row align="start" style={styles.words}>
         <Icon icon={icon ?? ICONS[tone]} tone={tone} size={isPhone ? 20 : 17} />
         <Stack gap="xxs" grow>
@@ -43,6 +56,11 @@ export function Banner({ tone = 'neutral', icon, title, message, action }: Banne
 }
 
 const useStyles = makeStyles(({ space, radius, isPhone }) => ({
-  banner: { paddingHorizontal: space.md, paddingVertical: isPhone ? space.md : space.sm, borderRadius: radius.control, borderWidth: 1 },
+  banner: {
+    paddingHorizontal: space.md,
+    paddingVertical: isPhone ? space.md : space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
 }));

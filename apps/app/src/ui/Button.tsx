@@ -14,7 +14,11 @@ interface Paint {
 }
 
 const solid = (tone: Palette['neutral']): Paint => ({ ink: tone.onSolid, fill: tone.solid });
-const outlined = (color: Palette, ink: string): Paint => ({ ink, fill: color.surface.base, edge: color.border.default });
+const outlined = (color: Palette, ink: string): Paint => ({
+  ink,
+  fill: color.surface.base,
+  edge: color.border.default,
+});
 
 const PAINTS = {
   primary: (color) => solid(color.brand),
@@ -51,7 +55,21 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   grow?: boolean;
 }
 
-export function Button({ label, variant = 'secondary', size, icon, iconAfter, iconOnly, loading, disabled, disabledReason, grow, style, onPress, ...rest }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  variant = 'secondary',
+  size,
+  icon,
+  iconAfter,
+  iconOnly,
+  loading,
+  disabled,
+  disabledReason,
+  grow,
+  style,
+  onPress,
+  ...rest
+}: ButtonProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const place = use(ButtonSizeContext);
@@ -78,7 +96,12 @@ export function Button({ label, variant = 'secondary', size, icon, iconAfter, ic
         sizeName === 'small' && styles.small,
         iconOnly && styles.iconOnly,
         edge !== undefined && theme.shadow.control,
-        { minHeight: height, minWidth: height, backgroundColor: fill, borderColor: edge ?? 'transparent' },
+        {
+          minHeight: height,
+          minWidth: height,
+          backgroundColor: fill,
+          borderColor: edge ?? 'transparent',
+        },
         grows && styles.grow,
         style,
       ]}
@@ -89,7 +112,12 @@ export function Button({ label, variant = 'secondary', size, icon, iconAfter, ic
         icon && <Icon icon={icon} color={ink} size={iconSize} />
       )}
       {!iconOnly && (
-        <Text variant={sizeName === 'small' ? 'label' : 'body'} weight={theme.isPhone ? '600' : '500'} color={ink} align="center">
+        <Text
+          variant={sizeName === 'small' ? 'label' : 'body'}
+          weight={theme.isPhone ? '600' : '500'}
+          color={ink}
+          align="center"
+        >
           {label}
         </Text>
       )}
@@ -126,5 +154,7 @@ const useStyles = makeStyles(({ space, radius, isPhone }) => ({
   small: { paddingHorizontal: isPhone ? space.md : space.sm, gap: isPhone ? 6 : space.xs },
   iconOnly: { paddingHorizontal: 0 },
   grow: { flexGrow: 1, flexShrink: 1 },
-  explained: isPhone ? { gap: space.sm } : { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  explained: isPhone
+    ? { gap: space.sm }
+    : { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
 }));

@@ -44,7 +44,15 @@ interface CardProps extends HeadingProps {
   children?: ReactNode;
 }
 
-export function Card({ flush, tone, onPress, style, testID, children, ...heading }: CardProps): ReactNode {
+export function Card({
+  flush,
+  tone,
+  onPress,
+  style,
+  testID,
+  children,
+  ...heading
+}: CardProps): ReactNode {
   const { color } = useTheme();
   const styles = useStyles();
   const isTitled = heading.title !== undefined;
@@ -73,14 +81,22 @@ export function Card({ flush, tone, onPress, style, testID, children, ...heading
       {content}
     </Touchable>
   ) : (
-    <View role={isTitled ? 'group' : undefined} aria-label={heading.title} style={frame} testID={testID}>
+    <View
+      role={isTitled ? 'group' : undefined}
+      aria-label={heading.title}
+      style={frame}
+      testID={testID}
+    >
       {content}
     </View>
   );
 }
 
 /** A titled part of a page, a panel or a form, with no frame. */
-export function Section({ children, ...heading }: HeadingProps & { title: string; children?: ReactNode }): ReactNode {
+export function Section({
+  children,
+  ...heading
+}: HeadingProps & { title: string; children?: ReactNode }): ReactNode {
   return (
     <Stack>
       <Heading {...heading} />
@@ -97,7 +113,12 @@ const useStyles = makeStyles(({ color, space, radius, isPhone }) => ({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  header: { minHeight: isPhone ? 56 : 44, justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.xs },
+  header: {
+    minHeight: isPhone ? 56 : 44,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
   heading: { rowGap: 0 },
   titles: { flexShrink: 1, rowGap: 0, paddingVertical: space.xs },
   body: { flexGrow: 1, flexShrink: 1, gap: space.md, padding: space.lg },

@@ -65,7 +65,18 @@ const useStyles = makeStyles(({ space, radius, size, isPhone }) => ({
     paddingHorizontal: isPhone ? 10 : 7,
     borderRadius: radius.chip,
   },
-  count: { minWidth: 20, alignItems: 'center', paddingHorizontal: 6, paddingVertical: space.xxs, borderRadius: radius.pill },
-  dot: { width: isPhone ? 10 : 8, height: isPhone ? 10 : 8, borderWidth: 1.5, borderRadius: radius.pill },
+  count: {
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: space.xxs,
+    borderRadius: radius.pill,
+  },
+  dot: {
+    width: isPhone ? 10 : 8,
+    height: isPhone ? 10 : 8,
+    borderWidth: 1.5,
+    borderRadius: radius.pill,
+  },
   square: { borderRadius: 2 },
 }));

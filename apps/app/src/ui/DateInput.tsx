@@ -16,7 +16,16 @@ import { Touchable } from './Touchable';
 import { useKitText } from './words';
 
 /** The system's calendar. It runs in UTC, so that the device's zone cannot shift the day. */
-export function DateInput({ label, value, onChange, min, max, clearable, invalid, disabled }: DateInputProps): ReactNode {
+export function DateInput({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  clearable,
+  invalid,
+  disabled,
+}: DateInputProps): ReactNode {
   const theme = useTheme();
   const format = useFormat();
   const t = useKitText();
@@ -41,15 +50,27 @@ export function DateInput({ label, value, onChange, min, max, clearable, invalid
   );
   return (
     <Row>
-      <Touchable aria-label={label} accessibilityValue={{ text }} disabled={disabled} onPress={() => setShownDate(value ? new Date(value) : new Date())} style={[fieldBox(theme, invalid), { flex: 1, flexDirection: 'row', alignItems: 'center' }]}>
+      <Touchable
+        aria-label={label}
+        accessibilityValue={{ text }}
+        disabled={disabled}
+        onPress={() => setShownDate(value ? new Date(value) : new Date())}
+        style={[fieldBox(theme, invalid), { flex: 1, flexDirection: 'row', alignItems: 'center' }]}
+      >
         <Text grow tone={value ? 'primary' : 'muted'}>
           {text}
         </Text>
         <Icon icon={Calendar} size={20} tone="muted" />
       </Touchable>
-      {clearable && value !== '' && <IconButton icon={X} label={t('clearDate')} variant="ghost" onPress={() => onChange('')} />}
+      {clearable && value !== '' && (
+        <IconButton icon={X} label={t('clearDate')} variant="ghost" onPress={() => onChange('')} />
+      )}
       {shownDate && Platform.OS === 'ios' ? (
-        <Sheet title={label} onClose={close} footer={<Button variant="primary" label={t('done')} onPress={() => pick(shownDate)} />}>
+        <Sheet
+          title={label}
+          onClose={close}
+          footer={<Button variant="primary" label={t('done')} onPress={() => pick(shownDate)} />}
+        >
           {calendar}
         </Sheet>
       ) : (

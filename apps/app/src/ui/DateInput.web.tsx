@@ -3,7 +3,16 @@ import { useLanguage } from '../i18n/language';
 import type { DateInputProps } from './date-input-props';
 import { useTheme } from './theme';
 
-export function DateInput({ label, value, onChange, onSubmit, min, max = '2999-12-31', invalid, disabled }: DateInputProps): ReactNode {
+export function DateInput({
+  label,
+  value,
+  onChange,
+  onSubmit,
+  min,
+  max = '2999-12-31',
+  invalid,
+  disabled,
+}: DateInputProps): ReactNode {
   const { color, radius, size, type, fontFamily, isPhone } = useTheme();
   return (
     <input

@@ -1,4 +1,12 @@
-import { addDays, daysBetween, isLocalDate, monthOf, weekOf, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
+import {
+  addDays,
+  daysBetween,
+  isLocalDate,
+  monthOf,
+  weekOf,
+  type DateRange,
+  type LocalDate,
+} from '@timesheet/core/time/dates';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
@@ -29,7 +37,13 @@ function problemOf({ from, to }: DateRange, maxDays: number): string | null {
   return daysBetween(from, to) >= maxDays ? 'range_too_long' : null;
 }
 
-function RangeEditor({ value, onChange, today, weekStartsOn, maxDays = Infinity }: DateRangePickerProps): ReactNode {
+function RangeEditor({
+  value,
+  onChange,
+  today,
+  weekStartsOn,
+  maxDays = Infinity,
+}: DateRangePickerProps): ReactNode {
   const t = useKitText();
   const errorText = useErrorText();
   const [draft, setDraft] = useState({ from: value.from, to: value.to });
@@ -58,7 +72,12 @@ function RangeEditor({ value, onChange, today, weekStartsOn, maxDays = Infinity 
       <FieldRow>
         {(['from', 'to'] as const).map((end) => (
           <Field key={end} label={t(end)}>
-            <DateInput label={t(end)} value={draft[end]} onChange={(date) => setDraft({ ...draft, [end]: date })} onSubmit={apply} />
+            <DateInput
+              label={t(end)}
+              value={draft[end]}
+              onChange={(date) => setDraft({ ...draft, [end]: date })}
+              onSubmit={apply}
+            />
           </Field>
         ))}
       </FieldRow>
@@ -67,7 +86,13 @@ function RangeEditor({ value, onChange, today, weekStartsOn, maxDays = Infinity 
           {errorText(problem)}
         </Text>
       )}
-      <Button variant="primary" size="control" label={t('apply')} disabled={problem !== null} onPress={apply} />
+      <Button
+        variant="primary"
+        size="control"
+        label={t('apply')}
+        disabled={problem !== null}
+        onPress={apply}
+      />
     </Stack>
   );
 }
@@ -77,14 +102,23 @@ export function DateRangePicker({ label, ...editor }: DateRangePickerProps): Rea
   const format = useFormat();
   const { ref, anchor, open, close } = usePopover();
   const { value, today } = editor;
-  const name = label ?? format.range(value, value.to.slice(0, 4) === today.slice(0, 4) ? 'short' : 'year');
+  const name =
+    label ?? format.range(value, value.to.slice(0, 4) === today.slice(0, 4) ? 'short' : 'year');
   const choose = (range: DateRange): void => {
     close();
     editor.onChange(range);
   };
   return (
     <>
-      <Button ref={ref} icon={Calendar} iconAfter={ChevronDown} label={name} aria-label={`${t('dates')}, ${name}`} aria-expanded={anchor !== null} onPress={open} />
+      <Button
+        ref={ref}
+        icon={Calendar}
+        iconAfter={ChevronDown}
+        label={name}
+        aria-label={`${t('dates')}, ${name}`}
+        aria-expanded={anchor !== null}
+        onPress={open}
+      />
       {anchor && (
         <Popover title={t('dates')} anchor={anchor} onClose={close} minWidth={350}>
           <RangeEditor {...editor} onChange={choose} />

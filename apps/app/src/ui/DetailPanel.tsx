@@ -46,8 +46,24 @@ export function DetailPanel({ actions, ...panel }: DetailPanelProps): ReactNode 
 }
 
 const useStyles = makeStyles(({ color, space, layout, gutter }) => ({
-  panel: { width: layout.detailPanel, borderLeftWidth: 1, borderColor: color.border.default, backgroundColor: color.surface.base },
-  header: { height: layout.header, paddingLeft: gutter, paddingRight: space.md, borderBottomWidth: 1, borderColor: color.border.subtle },
+  panel: {
+    width: layout.detailPanel,
+    borderLeftWidth: 1,
+    borderColor: color.border.default,
+    backgroundColor: color.surface.base,
+  },
+  header: {
+    height: layout.header,
+    paddingLeft: gutter,
+    paddingRight: space.md,
+    borderBottomWidth: 1,
+    borderColor: color.border.subtle,
+  },
   body: { gap: space.xl, padding: gutter },
-  footer: { paddingHorizontal: gutter, paddingVertical: space.lg, borderTopWidth: 1, borderColor: color.border.default },
+  footer: {
+    paddingHorizontal: gutter,
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderColor: color.border.default,
+  },
 }));

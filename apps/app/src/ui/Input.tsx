@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, View, type TextInputProps, type TextStyle, type ViewStyle } from 'react-native';
 import { Icon, type IconType } from './Icon';
 import { TextOrView } from './Text';
 import { makeStyles, useTheme, type Theme } from './theme';
@@ -17,7 +17,10 @@ export interface InputProps extends TextInputProps {
 }
 
 /** The box that every kind of field shares. */
-export function fieldBox({ color, radius, size, space, isPhone }: Theme, invalid = false): ViewStyle {
+export function fieldBox(
+  { color, radius, size, space, isPhone }: Theme,
+  invalid = false,
+): ViewStyle & TextStyle {
   return {
     minHeight: size.field,
     paddingHorizontal: isPhone ? space.md : 10,
@@ -28,7 +31,15 @@ export function fieldBox({ color, radius, size, space, isPhone }: Theme, invalid
   };
 }
 
-export function Input({ label, invalid, icon, suffix, compact, style, ...rest }: InputProps): ReactNode {
+export function Input({
+  label,
+  invalid,
+  icon,
+  suffix,
+  compact,
+  style,
+  ...rest
+}: InputProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   return (

@@ -16,7 +16,17 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
-function Box({ direction, gap = 'none', padding, align = 'stretch', justify = 'start', wrap, grow, style, ...rest }: BoxProps & { direction: ViewStyle['flexDirection'] }): ReactNode {
+function Box({
+  direction,
+  gap = 'none',
+  padding,
+  align = 'stretch',
+  justify = 'start',
+  wrap,
+  grow,
+  style,
+  ...rest
+}: BoxProps & { direction: ViewStyle['flexDirection'] }): ReactNode {
   const { space } = useTheme();
   const layout: ViewStyle = {
     flexDirection: direction,

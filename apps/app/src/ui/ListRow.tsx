@@ -23,7 +23,16 @@ interface ListRowProps {
 }
 
 /** A line of a `<Card flush>`. */
-export function ListRow({ title, subtitle, icon, leading, trailing, actions, selected, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  actions,
+  selected,
+  onPress,
+}: ListRowProps): ReactNode {
   const { isPhone } = useTheme();
   const styles = useStyles();
   const content = (
@@ -74,7 +83,15 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
 }
 
 const useStyles = makeStyles(({ color, space, size, isPhone }) => ({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.row, paddingHorizontal: space.lg, paddingVertical: isPhone ? space.md : space.sm },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingHorizontal: space.lg,
+    paddingVertical: isPhone ? space.md : space.sm,
+  },
   selected: { backgroundColor: color.surface.selected },
   actions: { paddingRight: space.lg, paddingVertical: space.xs },
 }));

@@ -27,7 +27,10 @@ interface Trigger {
   'aria-expanded': boolean;
 }
 
-interface MenuProps extends Pick<ButtonProps, 'label' | 'icon' | 'iconOnly' | 'variant' | 'size' | 'loading'> {
+interface MenuProps extends Pick<
+  ButtonProps,
+  'label' | 'icon' | 'iconOnly' | 'variant' | 'size' | 'loading'
+> {
   /** Falsy items are left out, so that `mayEdit && {...}` works. */
   items: readonly (MenuItem | false | null | undefined)[];
   /** Draws a control of your own in place of the button. */
@@ -44,7 +47,11 @@ function MenuItems({ items, onClose }: { items: MenuItem[]; onClose: () => void 
     if (next) views.current.get(next.label)?.focus();
   };
   return (
-    <View role="menu" style={styles.menu} {...onKeys({ ArrowDown: () => move(1), ArrowUp: () => move(-1) })}>
+    <View
+      role="menu"
+      style={styles.menu}
+      {...onKeys({ ArrowDown: () => move(1), ArrowUp: () => move(-1) })}
+    >
       {items.map((item) => (
         <Touchable
           key={item.label}
@@ -60,7 +67,9 @@ function MenuItems({ items, onClose }: { items: MenuItem[]; onClose: () => void 
         >
           {item.icon && <Icon icon={item.icon} tone={item.danger ? 'danger' : 'muted'} />}
           <Stack gap="none" grow>
-            <Text tone={item.disabled ? 'muted' : item.danger ? 'danger' : 'primary'}>{item.label}</Text>
+            <Text tone={item.disabled ? 'muted' : item.danger ? 'danger' : 'primary'}>
+              {item.label}
+            </Text>
             <TextOrView variant="caption" tone="muted">
               {item.hint}
             </TextOrView>
@@ -93,5 +102,13 @@ export function Menu({ items, renderTrigger, ...button }: MenuProps): ReactNode 
 
 const useStyles = makeStyles(({ space, radius, size, isPhone }) => ({
   menu: { padding: space.xs, paddingBottom: isPhone ? space.lg : space.xs },
-  item: { flexDirection: 'row', alignItems: 'center', gap: isPhone ? space.md : space.sm, minHeight: isPhone ? size.large : size.control, paddingHorizontal: isPhone ? space.md : space.sm, paddingVertical: 6, borderRadius: radius.control },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: isPhone ? space.md : space.sm,
+    minHeight: isPhone ? size.large : size.control,
+    paddingHorizontal: isPhone ? space.md : space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+  },
 }));

@@ -43,9 +43,24 @@ const SEARCHABLE_FROM = 8;
 // Only the browser has this role.
 const LISTBOX: object = { role: 'listbox' };
 
-const fold = (text: string): string => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').replaceAll('_', ' ').toLowerCase();
+const fold = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('_', ' ')
+    .toLowerCase();
 
-export function OptionList<Value>({ label, options, chosen, multiple, onPick, onSearch, onEndReached, loading, loadError }: OptionListProps<Value>): ReactNode {
+export function OptionList<Value>({
+  label,
+  options,
+  chosen,
+  multiple,
+  onPick,
+  onSearch,
+  onEndReached,
+  loading,
+  loadError,
+}: OptionListProps<Value>): ReactNode {
   const { isPhone } = useTheme();
   const styles = useStyles();
   const t = useKitText();
@@ -56,9 +71,11 @@ export function OptionList<Value>({ label, options, chosen, multiple, onPick, on
   const [active, setActive] = useState(0);
 
   const wanted = fold(search.trim());
-  const matches = (option: Option<Value>): boolean => fold(`${option.label} ${option.hint ?? ''}`).includes(wanted);
+  const matches = (option: Option<Value>): boolean =>
+    fold(`${option.label} ${option.hint ?? ''}`).includes(wanted);
   // Until the server has answered, what is at hand is narrowed here.
-  const isFound = onSearch && !loading ? (option: Option<Value>): boolean => option.value !== null : matches;
+  const isFound =
+    onSearch && !loading ? (option: Option<Value>): boolean => option.value !== null : matches;
   const shown = wanted === '' ? options : options.filter(isFound);
 
   const move = (step: number): void => {
@@ -83,7 +100,21 @@ export function OptionList<Value>({ label, options, chosen, multiple, onPick, on
     <>
       {(onSearch !== undefined || options.length >= SEARCHABLE_FROM) && (
         <View style={styles.search}>
-          <Input compact role="searchbox" icon={Search} label={t('search')} placeholder={t('search')} autoFocus={!isPhone} autoCorrect={false} maxLength={100} value={search} onChangeText={type} onKeyPress={keyHandler(keys)} aria-controls={id} {...pointsAtActive} />
+          <Input
+            compact
+            role="searchbox"
+            icon={Search}
+            label={t('search')}
+            placeholder={t('search')}
+            autoFocus={!isPhone}
+            autoCorrect={false}
+            maxLength={100}
+            value={search}
+            onChangeText={type}
+            onKeyPress={keyHandler(keys)}
+            aria-controls={id}
+            {...pointsAtActive}
+          />
         </View>
       )}
       <FlatList
@@ -105,7 +136,14 @@ export function OptionList<Value>({ label, options, chosen, multiple, onPick, on
         renderItem={({ item, index }) => {
           const isChosen = chosen.includes(item.value);
           return (
-            <Touchable id={`${id}-${index}`} role="option" aria-selected={isChosen} tabIndex={-1} onPress={() => onPick(item)} style={[styles.option, !isPhone && index === active && styles.active]}>
+            <Touchable
+              id={`${id}-${index}`}
+              role="option"
+              aria-selected={isChosen}
+              tabIndex={-1}
+              onPress={() => onPick(item)}
+              style={[styles.option, !isPhone && index === active && styles.active]}
+            >
               {multiple && <CheckMark checked={isChosen} />}
               {item.color !== undefined && <Dot shape="square" color={item.color} />}
               <Stack gap="none" grow>
@@ -129,9 +167,21 @@ export function OptionList<Value>({ label, options, chosen, multiple, onPick, on
 }
 
 const useStyles = makeStyles(({ color, space, radius, size, isPhone }) => ({
-  search: { paddingHorizontal: isPhone ? space.lg : space.sm, paddingTop: space.sm, paddingBottom: space.xs },
+  search: {
+    paddingHorizontal: isPhone ? space.lg : space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
   options: { padding: space.xs, paddingBottom: isPhone ? space.lg : space.xs },
-  option: { flexDirection: 'row', alignItems: 'center', gap: isPhone ? space.md : space.sm, minHeight: isPhone ? size.field : size.control, paddingHorizontal: isPhone ? space.md : space.sm, paddingVertical: space.xs, borderRadius: radius.control },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: isPhone ? space.md : space.sm,
+    minHeight: isPhone ? size.field : size.control,
+    paddingHorizontal: isPhone ? space.md : space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
   active: { backgroundColor: color.surface.sunken },
   empty: { paddingHorizontal: space.lg, paddingBottom: space.xl, paddingTop: space.sm },
 }));

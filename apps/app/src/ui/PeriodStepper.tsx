@@ -26,15 +26,29 @@ function stepped({ from, to }: DateRange, unit: Unit, direction: 1 | -1): DateRa
   return { from: addDays(from, days), to: addDays(to, days) };
 }
 
-export function PeriodStepper({ unit, value, onChange, arrowsOnly }: PeriodStepperProps): ReactNode {
+export function PeriodStepper({
+  unit,
+  value,
+  onChange,
+  arrowsOnly,
+}: PeriodStepperProps): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const t = useKitText();
   const variant = arrowsOnly ? 'secondary' : 'ghost';
-  const name = unit === 'week' ? format.range(value, 'year') : format.date(value.from, unit === 'month' ? 'month' : 'medium');
+  const name =
+    unit === 'week'
+      ? format.range(value, 'year')
+      : format.date(value.from, unit === 'month' ? 'month' : 'medium');
   return (
     <Row gap={arrowsOnly ? 'sm' : 'none'} style={!arrowsOnly && styles.frame}>
-      <IconButton icon={ChevronLeft} variant={variant} label={t(`previous_${unit}`)} onPress={() => onChange(stepped(value, unit, -1))} style={!arrowsOnly && styles.arrow} />
+      <IconButton
+        icon={ChevronLeft}
+        variant={variant}
+        label={t(`previous_${unit}`)}
+        onPress={() => onChange(stepped(value, unit, -1))}
+        style={!arrowsOnly && styles.arrow}
+      />
       {!arrowsOnly && (
         <View style={styles.name}>
           <Text aria-live="polite" weight="500" align="center" numberOfLines={1}>
@@ -42,13 +56,36 @@ export function PeriodStepper({ unit, value, onChange, arrowsOnly }: PeriodStepp
           </Text>
         </View>
       )}
-      <IconButton icon={ChevronRight} variant={variant} label={t(`next_${unit}`)} onPress={() => onChange(stepped(value, unit, 1))} style={!arrowsOnly && styles.arrow} />
+      <IconButton
+        icon={ChevronRight}
+        variant={variant}
+        label={t(`next_${unit}`)}
+        onPress={() => onChange(stepped(value, unit, 1))}
+        style={!arrowsOnly && styles.arrow}
+      />
     </Row>
   );
 }
 
 const useStyles = makeStyles(({ color, space, radius, shadow, isPhone }) => ({
-  frame: { width: isPhone ? '100%' : undefined, borderRadius: radius.control, borderWidth: 1, borderColor: color.border.default, backgroundColor: color.surface.base, ...shadow.control },
+  frame: {
+    width: isPhone ? '100%' : undefined,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: color.border.default,
+    backgroundColor: color.surface.base,
+    ...shadow.control,
+  },
   arrow: { margin: -1 },
-  name: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center', minWidth: 124, paddingHorizontal: space.md, borderLeftWidth: 1, borderRightWidth: 1, borderColor: color.border.default },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    minWidth: 124,
+    paddingHorizontal: space.md,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: color.border.default,
+  },
 }));

@@ -46,7 +46,9 @@ function Anchored({ title, anchor, onClose, minWidth = 240, children }: PopoverP
   const left = fitsRightwards ? anchor.x : Math.max(MARGIN, anchor.x + anchor.width - width);
   const roomBelow = window.height - anchor.y - anchor.height;
   const opensBelow = roomBelow >= Math.min(MAX_HEIGHT, anchor.y);
-  const edge = opensBelow ? { top: anchor.y + anchor.height } : { bottom: window.height - anchor.y };
+  const edge = opensBelow
+    ? { top: anchor.y + anchor.height }
+    : { bottom: window.height - anchor.y };
   const maxHeight = Math.min(MAX_HEIGHT, (opensBelow ? roomBelow : anchor.y) - 2 * MARGIN);
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
@@ -62,5 +64,14 @@ export function Popover(props: PopoverProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ color, space, radius, shadow }) => ({
-  popover: { position: 'absolute', marginVertical: space.xs, overflow: 'hidden', borderRadius: radius.card, borderWidth: 1, borderColor: color.border.default, backgroundColor: color.surface.base, ...shadow.popover },
+  popover: {
+    position: 'absolute',
+    marginVertical: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.border.default,
+    backgroundColor: color.surface.base,
+    ...shadow.popover,
+  },
 }));

@@ -17,7 +17,15 @@ interface ProgressBarProps extends Partial<Segment> {
   trackColor?: string;
 }
 
-export function ProgressBar({ label, value = 0, max = 1, tone, color, segments, trackColor }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  label,
+  value = 0,
+  max = 1,
+  tone,
+  color,
+  segments,
+  trackColor,
+}: ProgressBarProps): ReactNode {
   const theme = useTheme();
   const parts = (segments ?? [{ value, tone, color }]).filter((part) => part.value > 0);
   const total = parts.reduce((sum, part) => sum + part.value, 0);
@@ -32,12 +40,27 @@ export function ProgressBar({ label, value = 0, max = 1, tone, color, segments, 
       style={[useStyles().track, { backgroundColor: trackColor ?? theme.color.chart.track }]}
     >
       {parts.map((part, index) => (
-        <View key={index} style={{ width: `${percentOf(part.value)}%`, flexShrink: 1, backgroundColor: part.color ?? theme.color[part.tone ?? 'brand'].solid }} />
+        <View
+          key={index}
+          style={{
+            width: `${percentOf(part.value)}%`,
+            flexShrink: 1,
+            backgroundColor: part.color ?? theme.color[part.tone ?? 'brand'].solid,
+          }}
+        />
       ))}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ space, radius, isPhone }) => ({
-  track: { flexDirection: 'row', gap: space.xxs, width: '100%', flexShrink: 1, height: isPhone ? 10 : 6, borderRadius: radius.pill, overflow: 'hidden' },
+  track: {
+    flexDirection: 'row',
+    gap: space.xxs,
+    width: '100%',
+    flexShrink: 1,
+    height: isPhone ? 10 : 6,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
 }));

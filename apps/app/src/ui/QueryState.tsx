@@ -32,8 +32,16 @@ export function QueryState<Data>({ query, empty, children }: QueryStateProps<Dat
   if (data !== undefined) {
     return empty && Array.isArray(data) && data.length === 0 ? empty : children(data);
   }
-  if (isPaused) return <EmptyState icon={WifiOff} title={t('offlineTitle')} message={t('offlineMessage')} />;
+  if (isPaused)
+    return <EmptyState icon={WifiOff} title={t('offlineTitle')} message={t('offlineMessage')} />;
   if (!error) return <Loading />;
   const retry = <Button label={t('retry')} onPress={() => void query.refetch()} />;
-  return <EmptyState icon={CircleAlert} title={t('failedTitle')} message={errorText(error)} action={retry} />;
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title={t('failedTitle')}
+      message={errorText(error)}
+      action={retry}
+    />
+  );
 }

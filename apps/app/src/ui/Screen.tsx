@@ -31,12 +31,23 @@ function Header({ title, subtitle, actions, primary, onBack }: HeaderProps): Rea
   return (
     <Row wrap style={styles.header}>
       <Row gap={isPhone ? 'md' : 'sm'} style={styles.lead}>
-        {goBack && <IconButton icon={ArrowLeft} label={t('back')} variant={isPhone ? 'secondary' : 'ghost'} onPress={goBack} />}
+        {goBack && (
+          <IconButton
+            icon={ArrowLeft}
+            label={t('back')}
+            variant={isPhone ? 'secondary' : 'ghost'}
+            onPress={goBack}
+          />
+        )}
         <View style={styles.titles}>
           <Text variant={isPhone && goBack ? 'action' : 'title'} level={1} numberOfLines={2}>
             {title}
           </Text>
-          <TextOrView variant={isPhone ? 'label' : 'body'} tone={isPhone ? 'secondary' : 'muted'} numberOfLines={2}>
+          <TextOrView
+            variant={isPhone ? 'label' : 'body'}
+            tone={isPhone ? 'secondary' : 'muted'}
+            numberOfLines={2}
+          >
             {subtitle}
           </TextOrView>
         </View>
@@ -65,11 +76,24 @@ interface ScreenProps extends HeaderProps {
   children?: ReactNode;
 }
 
-export function Screen({ toolbar, detail, footer, scroll = true, narrow, children, ...header }: ScreenProps): ReactNode {
+export function Screen({
+  toolbar,
+  detail,
+  footer,
+  scroll = true,
+  narrow,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
   const { isPhone } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const safeArea = { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   const pinned = isPhone && header.primary;
   return (
     <View style={[styles.screen, isPhone && safeArea]}>
@@ -81,7 +105,13 @@ export function Screen({ toolbar, detail, footer, scroll = true, narrow, childre
           </Row>
         ) : null}
         {scroll ? (
-          <ScrollView tabIndex={0} {...RING_INSIDE} keyboardShouldPersistTaps="handled" style={styles.page} contentContainerStyle={[styles.content, narrow && styles.narrow]}>
+          <ScrollView
+            tabIndex={0}
+            {...RING_INSIDE}
+            keyboardShouldPersistTaps="handled"
+            style={styles.page}
+            contentContainerStyle={[styles.content, narrow && styles.narrow]}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -102,17 +132,45 @@ export function Screen({ toolbar, detail, footer, scroll = true, narrow, childre
 }
 
 const useStyles = makeStyles(({ color, space, layout, gutter, isPhone }) => ({
-  screen: { flex: 1, flexDirection: 'row', backgroundColor: isPhone ? color.surface.canvas : color.surface.base },
+  screen: {
+    flex: 1,
+    flexDirection: 'row',
+    backgroundColor: isPhone ? color.surface.canvas : color.surface.base,
+  },
   fill: { flex: 1 },
-  header: { minHeight: layout.header, paddingHorizontal: gutter, paddingVertical: isPhone ? space.md : space.sm, borderBottomWidth: isPhone ? 0 : 1, borderColor: color.border.subtle },
+  header: {
+    minHeight: layout.header,
+    paddingHorizontal: gutter,
+    paddingVertical: isPhone ? space.md : space.sm,
+    borderBottomWidth: isPhone ? 0 : 1,
+    borderColor: color.border.subtle,
+  },
   lead: { flexGrow: 1, flexShrink: 1 },
   titles: isPhone
     ? { flexShrink: 1, flexDirection: 'column-reverse', paddingLeft: space.xs }
     : { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   actions: { flexShrink: 1 },
-  toolbar: { paddingHorizontal: gutter, paddingTop: isPhone ? 0 : space.sm, paddingBottom: isPhone ? space.md : space.sm, borderBottomWidth: isPhone ? 0 : 1, borderColor: color.border.default },
+  toolbar: {
+    paddingHorizontal: gutter,
+    paddingTop: isPhone ? 0 : space.sm,
+    paddingBottom: isPhone ? space.md : space.sm,
+    borderBottomWidth: isPhone ? 0 : 1,
+    borderColor: color.border.default,
+  },
   page: { flex: 1, backgroundColor: isPhone ? color.surface.canvas : color.surface.subtle },
-  content: { flexGrow: 1, gap: space.md, paddingHorizontal: gutter, paddingTop: isPhone ? space.xxs : space.lg, paddingBottom: space.xl },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: gutter,
+    paddingTop: isPhone ? space.xxs : space.lg,
+    paddingBottom: space.xl,
+  },
   narrow: { width: '100%', maxWidth: layout.form, alignSelf: 'center' },
-  footer: { gap: space.sm, paddingHorizontal: gutter, paddingVertical: space.md, borderTopWidth: isPhone ? 0 : 1, borderColor: color.border.default },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: gutter,
+    paddingVertical: space.md,
+    borderTopWidth: isPhone ? 0 : 1,
+    borderColor: color.border.default,
+  },
 }));

@@ -10,7 +10,11 @@ import { useKitText } from './words';
 const PAUSE_MS = 200;
 
 /** Calls back once typing has paused on something other than `settled`. */
-export function useTypingPause(typed: string, settled: string, onPause: (typed: string) => void): void {
+export function useTypingPause(
+  typed: string,
+  settled: string,
+  onPause: (typed: string) => void,
+): void {
   const notify = useEffectEvent(onPause);
   useEffect(() => {
     if (typed === settled) return undefined;
@@ -29,14 +33,28 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
-export function SearchField({ value, onChange, label, wide, autoFocus }: SearchFieldProps): ReactNode {
+export function SearchField({
+  value,
+  onChange,
+  label,
+  wide,
+  autoFocus,
+}: SearchFieldProps): ReactNode {
   const t = useKitText();
   const styles = useStyles();
   const [draft, setDraft] = useState<string | null>(null);
   if (draft === value) setDraft(null);
   const typed = draft ?? value;
   useTypingPause(typed, value, onChange);
-  const clear = <IconButton icon={X} label={t('clearSearch')} variant="ghost" size="small" onPress={() => setDraft('')} />;
+  const clear = (
+    <IconButton
+      icon={X}
+      label={t('clearSearch')}
+      variant="ghost"
+      size="small"
+      onPress={() => setDraft('')}
+    />
+  );
   return (
     <View style={wide ? styles.wide : styles.usual}>
       <Input

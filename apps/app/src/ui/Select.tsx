@@ -33,7 +33,19 @@ interface Choosing<Value> {
 
 const MAX_NAMED = 3;
 
-function Picker<Value>({ label, placeholder, known = [], icon, look = 'filter', invalid, disabled, chosen, multiple, onPick, ...source }: PickerProps<Value> & Choosing<Value>): ReactNode {
+function Picker<Value>({
+  label,
+  placeholder,
+  known = [],
+  icon,
+  look = 'filter',
+  invalid,
+  disabled,
+  chosen,
+  multiple,
+  onPick,
+  ...source
+}: PickerProps<Value> & Choosing<Value>): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const t = useKitText();
@@ -43,8 +55,11 @@ function Picker<Value>({ label, placeholder, known = [], icon, look = 'filter', 
   const [picked, setPicked] = useState<readonly Option<Value>[]>([]);
 
   const named = [...source.options, ...picked, ...known];
-  const names = chosen.slice(0, MAX_NAMED).flatMap((value) => named.find((option) => option.value === value)?.label ?? []);
-  const summary = names.length === chosen.length ? names.join(', ') : t('chosen', { count: chosen.length });
+  const names = chosen
+    .slice(0, MAX_NAMED)
+    .flatMap((value) => named.find((option) => option.value === value)?.label ?? []);
+  const summary =
+    names.length === chosen.length ? names.join(', ') : t('chosen', { count: chosen.length });
 
   const close = (): void => {
     popover.close();
@@ -69,18 +84,40 @@ function Picker<Value>({ label, placeholder, known = [], icon, look = 'filter', 
         disabled={disabled}
         onPress={popover.open}
         {...onKeys({ ' ': popover.open, ArrowDown: popover.open })}
-        style={[fieldBox(theme, invalid), styles.trigger, isFilter && styles.filter, disabled && styles.disabled]}
+        style={[
+          fieldBox(theme, invalid),
+          styles.trigger,
+          isFilter && styles.filter,
+          disabled && styles.disabled,
+        ]}
       >
         {icon && <Icon icon={icon} tone="muted" size={theme.isPhone ? 20 : undefined} />}
-        <Text numberOfLines={1} weight={isFilter ? '500' : undefined} tone={summary || isFilter ? 'primary' : 'muted'} style={styles.summary}>
+        <Text
+          numberOfLines={1}
+          weight={isFilter ? '500' : undefined}
+          tone={summary || isFilter ? 'primary' : 'muted'}
+          style={styles.summary}
+        >
           {summary || (placeholder ?? t('choose'))}
         </Text>
         <Icon icon={ChevronDown} tone="muted" size={theme.isPhone ? 20 : 14} />
       </Touchable>
       {popover.anchor && (
-        <Popover title={label} anchor={popover.anchor} onClose={close} minWidth={260} footer={multiple && <Button variant="primary" label={t('done')} onPress={close} />}>
+        <Popover
+          title={label}
+          anchor={popover.anchor}
+          onClose={close}
+          minWidth={260}
+          footer={multiple && <Button variant="primary" label={t('done')} onPress={close} />}
+        >
           <View id={id} style={styles.list}>
-            <OptionList {...source} label={label} chosen={chosen} multiple={multiple} onPick={pick} />
+            <OptionList
+              {...source}
+              label={label}
+              chosen={chosen}
+              multiple={multiple}
+              onPick={pick}
+            />
           </View>
         </Popover>
       )}
@@ -95,11 +132,25 @@ export interface SelectProps<Value> extends PickerProps<Value> {
   noneLabel?: string;
 }
 
-export function Select<Value = string>({ value, onChange, noneLabel, options, ...picker }: SelectProps<Value>): ReactNode {
+export function Select<Value = string>({
+  value,
+  onChange,
+  noneLabel,
+  options,
+  ...picker
+}: SelectProps<Value>): ReactNode {
   const none = noneLabel === undefined ? [] : [{ value: null, label: noneLabel }];
   const isEmpty = value === null || value === undefined || value === '';
   const chosen = isEmpty ? none.map(() => null) : [value];
-  return <Picker<Value | null> {...picker} options={[...none, ...options]} chosen={chosen} multiple={false} onPick={onChange} />;
+  return (
+    <Picker<Value | null>
+      {...picker}
+      options={[...none, ...options]}
+      chosen={chosen}
+      multiple={false}
+      onPick={onChange}
+    />
+  );
 }
 
 interface MultiSelectProps<Value> extends PickerProps<Value> {
@@ -107,14 +158,24 @@ interface MultiSelectProps<Value> extends PickerProps<Value> {
   onChange: (value: NoInfer<Value>[]) => void;
 }
 
-export function MultiSelect<Value = string>({ value, onChange, ...picker }: MultiSelectProps<Value>): ReactNode {
-  const toggle = (item: Value): void => onChange(value.includes(item) ? value.filter((other) => other !== item) : [...value, item]);
+export function MultiSelect<Value = string>({
+  value,
+  onChange,
+  ...picker
+}: MultiSelectProps<Value>): ReactNode {
+  const toggle = (item: Value): void =>
+    onChange(value.includes(item) ? value.filter((other) => other !== item) : [...value, item]);
   return <Picker {...picker} chosen={value} multiple onPick={toggle} />;
 }
 
 const useStyles = makeStyles(({ color, size, shadow, isPhone }) => ({
   trigger: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  filter: { minHeight: size.control, maxWidth: isPhone ? '100%' : 220, borderColor: color.border.default, ...shadow.control },
+  filter: {
+    minHeight: size.control,
+    maxWidth: isPhone ? '100%' : 220,
+    borderColor: color.border.default,
+    ...shadow.control,
+  },
   disabled: { backgroundColor: color.surface.sunken },
   summary: { flexGrow: 1 },
   list: { flexShrink: 1 },

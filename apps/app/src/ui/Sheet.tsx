@@ -25,21 +25,55 @@ export interface SheetProps {
 
 /** Closes on a press outside, without being a stop for the keyboard or a screen reader. */
 export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
-  return <View aria-hidden style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} {...Platform.select<object>({ web: { onClick: onPress }, default: { onResponderRelease: onPress } })} />;
+  return (
+    <View
+      aria-hidden
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={() => true}
+      {...Platform.select<object>({
+        web: { onClick: onPress },
+        default: { onResponderRelease: onPress },
+      })}
+    />
+  );
 }
 
 /** The frame of every dialog. React Native's `Modal` traps the focus and answers Escape and Back. */
-export function Sheet({ title, subtitle, onClose, size = 'medium', footer, scroll = true, children, above }: SheetProps & { above?: ReactNode }): ReactNode {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  size = 'medium',
+  footer,
+  scroll = true,
+  children,
+  above,
+}: SheetProps & { above?: ReactNode }): ReactNode {
   const { isPhone, space } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const t = useKitText();
   useReturnFocus();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} animationType={Platform.OS === 'web' ? 'none' : 'fade'} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}
+      >
         <Backdrop onPress={onClose} />
-        <View style={[styles.sheet, isPhone ? { paddingBottom: insets.bottom } : { maxWidth: WIDTHS[size] }]}>
+        <View
+          style={[
+            styles.sheet,
+            isPhone ? { paddingBottom: insets.bottom } : { maxWidth: WIDTHS[size] },
+          ]}
+        >
           <ButtonSizeContext value="control">
             <Row style={styles.header}>
               <Stack gap="none" grow>
@@ -73,7 +107,13 @@ export function Sheet({ title, subtitle, onClose, size = 'medium', footer, scrol
 }
 
 const useStyles = makeStyles(({ color, space, radius, shadow, layout, gutter, isPhone }) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: isPhone ? 'flex-end' : 'center', paddingHorizontal: isPhone ? 0 : space.xxl, backgroundColor: color.scrim },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: isPhone ? 'flex-end' : 'center',
+    paddingHorizontal: isPhone ? 0 : space.xxl,
+    backgroundColor: color.scrim,
+  },
   sheet: {
     width: '100%',
     maxWidth: layout.form,
@@ -86,7 +126,17 @@ const useStyles = makeStyles(({ color, space, radius, shadow, layout, gutter, is
     ...(isPhone && { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 }),
     ...shadow.popover,
   },
-  header: { paddingLeft: gutter, paddingRight: isPhone ? space.xs : space.md, paddingTop: space.md, paddingBottom: space.xs },
+  header: {
+    paddingLeft: gutter,
+    paddingRight: isPhone ? space.xs : space.md,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
   body: { gap: space.lg, paddingHorizontal: gutter, paddingTop: space.sm, paddingBottom: space.xl },
-  footer: { paddingHorizontal: gutter, paddingVertical: space.md, borderTopWidth: 1, borderColor: color.border.subtle },
+  footer: {
+    paddingHorizontal: gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: color.border.subtle,
+  },
 }));

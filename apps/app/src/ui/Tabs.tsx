@@ -19,26 +19,49 @@ interface ChoicesProps<Value extends string> {
   onChange: (value: NoInfer<Value>) => void;
 }
 
-function Choices<Value extends string>({ label, options, value, onChange, isTabs }: ChoicesProps<Value> & { isTabs: boolean }): ReactNode {
+function Choices<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isTabs,
+}: ChoicesProps<Value> & { isTabs: boolean }): ReactNode {
   const { isPhone } = useTheme();
   const styles = useStyles();
   const isUnderlined = isTabs && !isPhone;
   const group = (
-    <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={isUnderlined ? styles.tabs : styles.track}>
+    <View
+      role={isTabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={isUnderlined ? styles.tabs : styles.track}
+    >
       {options.map((option) => {
         const isOn = option.value === value;
         return (
           <Touchable
             key={option.value}
-            {...(isTabs ? { role: 'tab', 'aria-selected': isOn } : { role: 'radio', 'aria-checked': isOn })}
+            {...(isTabs
+              ? { role: 'tab', 'aria-selected': isOn }
+              : { role: 'radio', 'aria-checked': isOn })}
             onPress={() => onChange(option.value)}
-            style={isUnderlined ? [styles.tab, isOn && styles.tabOn] : [styles.segment, isOn && styles.segmentOn]}
+            style={
+              isUnderlined
+                ? [styles.tab, isOn && styles.tabOn]
+                : [styles.segment, isOn && styles.segmentOn]
+            }
             hoverStyle={isUnderlined ? !isOn && styles.tabHovered : undefined}
           >
-            <Text variant={isPhone ? 'label' : 'body'} weight={isOn ? '600' : '500'} tone={isOn ? 'primary' : 'secondary'} numberOfLines={1}>
+            <Text
+              variant={isPhone ? 'label' : 'body'}
+              weight={isOn ? '600' : '500'}
+              tone={isOn ? 'primary' : 'secondary'}
+              numberOfLines={1}
+            >
               {option.label}
             </Text>
-            {option.count !== undefined && (isOn || !isPhone) && <Count value={option.count} tone={isOn ? 'brand' : 'neutral'} />}
+            {option.count !== undefined && (isOn || !isPhone) && (
+              <Count value={option.count} tone={isOn ? 'brand' : 'neutral'} />
+            )}
           </Touchable>
         );
       })}
@@ -46,7 +69,12 @@ function Choices<Value extends string>({ label, options, value, onChange, isTabs
   );
   if (!isPhone) return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.scrolled}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
+    >
       {group}
     </ScrollView>
   );
@@ -65,11 +93,37 @@ export function Segmented<Value extends string>(props: ChoicesProps<Value>): Rea
 const useStyles = makeStyles(({ color, space, radius, size, layout, shadow, isPhone }) => ({
   scroller: { flexGrow: 0, flexShrink: 0, width: '100%' },
   scrolled: { flexGrow: 1 },
-  track: { flexDirection: 'row', flexGrow: isPhone ? 1 : 0, padding: space.xxs, borderRadius: radius.control, backgroundColor: isPhone ? color.chart.track : color.surface.sunken },
-  segment: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', flexGrow: 1, gap: 6, minHeight: size.small, paddingHorizontal: space.md, borderRadius: radius.control - space.xxs },
-  segmentOn: { backgroundColor: isPhone ? color.surface.base : color.surface.raised, ...shadow.control },
+  track: {
+    flexDirection: 'row',
+    flexGrow: isPhone ? 1 : 0,
+    padding: space.xxs,
+    borderRadius: radius.control,
+    backgroundColor: isPhone ? color.chart.track : color.surface.sunken,
+  },
+  segment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    flexGrow: 1,
+    gap: 6,
+    minHeight: size.small,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control - space.xxs,
+  },
+  segmentOn: {
+    backgroundColor: isPhone ? color.surface.base : color.surface.raised,
+    ...shadow.control,
+  },
   tabs: { flexDirection: 'row', gap: space.xxl, marginVertical: -space.sm },
-  tab: { flexDirection: 'row', alignItems: 'center', gap: 6, height: layout.toolbar, paddingTop: 2, borderBottomWidth: 2, borderColor: 'transparent' },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    height: layout.toolbar,
+    paddingTop: 2,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
   tabOn: { borderColor: color.brand.solid },
   tabHovered: { borderColor: color.border.strong },
 }));

@@ -35,7 +35,19 @@ export function toneColor({ color }: Theme, tone: TextTone): string {
 const IsNested = createContext(false);
 
 /** Text inside text inherits whatever it does not set. */
-export function Text({ variant, tone, color, weight, align, tabular, grow, level, style, children, ...rest }: TextProps): ReactNode {
+export function Text({
+  variant,
+  tone,
+  color,
+  weight,
+  align,
+  tabular,
+  grow,
+  level,
+  style,
+  children,
+  ...rest
+}: TextProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const isNested = use(IsNested);

@@ -24,12 +24,26 @@ export function CheckMark({ checked }: Pick<ToggleProps, 'checked'>): ReactNode 
   const styles = useStyles();
   return (
     <View style={[styles.box, checked && styles.on]}>
-      {checked && <Icon icon={checked === 'mixed' ? Minus : Check} size={isPhone ? 20 : 12} color={color.brand.onSolid} />}
+      {checked && (
+        <Icon
+          icon={checked === 'mixed' ? Minus : Check}
+          size={isPhone ? 20 : 12}
+          color={color.brand.onSolid}
+        />
+      )}
     </View>
   );
 }
 
-function Toggle({ role, label, hint, hideLabel, checked, onChange, disabled }: ToggleProps & { role: 'checkbox' | 'switch' }): ReactNode {
+function Toggle({
+  role,
+  label,
+  hint,
+  hideLabel,
+  checked,
+  onChange,
+  disabled,
+}: ToggleProps & { role: 'checkbox' | 'switch' }): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -71,14 +85,39 @@ export function Switch(props: ToggleProps & { checked: boolean }): ReactNode {
 const useStyles = makeStyles(({ color, space, radius, size, isPhone }) => {
   const side = isPhone ? 28 : 16;
   return {
-    row: { flexDirection: 'row', alignItems: 'center', gap: isPhone ? space.md : space.sm, minHeight: size.small, maxWidth: '100%' },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: isPhone ? space.md : space.sm,
+      minHeight: size.small,
+      maxWidth: '100%',
+    },
     alone: { minWidth: size.small, justifyContent: 'center' },
     disabled: { opacity: 0.55 },
     words: { flexGrow: 1, flexShrink: 1 },
-    box: { width: side, height: side, alignItems: 'center', justifyContent: 'center', borderRadius: side / 4, borderWidth: isPhone ? 2 : 1, borderColor: color.border.input, backgroundColor: color.surface.base },
+    box: {
+      width: side,
+      height: side,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: side / 4,
+      borderWidth: isPhone ? 2 : 1,
+      borderColor: color.border.input,
+      backgroundColor: color.surface.base,
+    },
     on: { backgroundColor: color.brand.solid, borderColor: color.brand.solid },
-    rail: { width: side * 2, padding: space.xxs, borderRadius: radius.pill, backgroundColor: color.border.input },
+    rail: {
+      width: side * 2,
+      padding: space.xxs,
+      borderRadius: radius.pill,
+      backgroundColor: color.border.input,
+    },
     railOn: { alignItems: 'flex-end', backgroundColor: color.brand.solid },
-    knob: { width: side - 2, height: side - 2, borderRadius: radius.pill, backgroundColor: color.brand.onSolid },
+    knob: {
+      width: side - 2,
+      height: side - 2,
+      borderRadius: radius.pill,
+      backgroundColor: color.brand.onSolid,
+    },
   };
 });

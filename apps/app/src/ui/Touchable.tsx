@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { onKeys } from './keys';
 import { makeStyles } from './theme';
 
@@ -19,7 +25,16 @@ const TOGGLE_ROLES = new Set(['checkbox', 'switch', 'radio', 'tab', 'menuitem'])
 export const RING_INSIDE = { dataSet: { ring: 'inside' } };
 
 /** Anything that can be pressed: a button for screen readers, with hover and pressed states. */
-export function Touchable({ role = 'button', onPress, style, hoverStyle, pressedStyle, flush, disabled, ...rest }: TouchableProps): ReactNode {
+export function Touchable({
+  role = 'button',
+  onPress,
+  style,
+  hoverStyle,
+  pressedStyle,
+  flush,
+  disabled,
+  ...rest
+}: TouchableProps): ReactNode {
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
   return (

@@ -35,7 +35,11 @@ export function PendingQuestion(): ReactNode {
   const buttons = (
     <>
       <Button label={cancelLabel} onPress={() => answer(false)} />
-      <Button label={confirmLabel} variant={danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
+      <Button
+        label={confirmLabel}
+        variant={danger ? 'danger' : 'primary'}
+        onPress={() => answer(true)}
+      />
     </>
   );
   return (

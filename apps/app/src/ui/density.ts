@@ -20,7 +20,16 @@ const desktop = {
     timer: face(56, 62, '700', -2),
   },
   radius: { bar: 3, shift: 6, chip: 6, control: 8, card: 12, pill: 999 },
-  size: { icon: 16, smallIcon: 13, chip: 22, small: 28, control: 32, field: 36, large: 40, row: 36 },
+  size: {
+    icon: 16,
+    smallIcon: 13,
+    chip: 22,
+    small: 28,
+    control: 32,
+    field: 36,
+    large: 40,
+    row: 36,
+  },
   /** The margin around a page. */
   gutter: 20,
 };
@@ -41,7 +50,16 @@ const phone: Density = {
     timer: face(72, 78, '700', -2.6),
   },
   radius: { bar: 3, shift: 14, chip: 15, control: 14, card: 20, pill: 999 },
-  size: { icon: 24, smallIcon: 16, chip: 30, small: 48, control: 48, field: 52, large: 56, row: 60 },
+  size: {
+    icon: 24,
+    smallIcon: 16,
+    chip: 30,
+    small: 48,
+    control: 48,
+    field: 52,
+    large: 56,
+    row: 60,
+  },
   gutter: 16,
 };
 

@@ -8,6 +8,14 @@ html {
 }
 
 /* These fill a box that clips, so their ring is drawn inside. */
-:is(input, textarea, [role='row'], [role='rowgroup'], [role='listbox'], [role='menuitem'], [data-ring='inside']):focus-visible {
+:is(
+  input,
+  textarea,
+  [role='row'],
+  [role='rowgroup'],
+  [role='listbox'],
+  [role='menuitem'],
+  [data-ring='inside']
+):focus-visible {
   outline-offset: -2px;
 }

@@ -91,10 +91,33 @@ export function CurrentToast(): ReactNode {
 }
 
 const useStyles = makeStyles(({ color, space, radius, size, shadow, isPhone }) => ({
-  place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
-  bar: { flexDirection: 'row', alignItems: 'center', width: isPhone ? '100%' : undefined, maxWidth: 560, padding: space.xs, paddingLeft: space.lg, borderRadius: radius.control, backgroundColor: color.surface.inverse, ...shadow.popover },
+  place: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: isPhone ? '100%' : undefined,
+    maxWidth: 560,
+    padding: space.xs,
+    paddingLeft: space.lg,
+    borderRadius: radius.control,
+    backgroundColor: color.surface.inverse,
+    ...shadow.popover,
+  },
   failed: { backgroundColor: color.danger.solid },
   message: { flexGrow: 1, paddingVertical: space.xs, paddingRight: space.sm },
-  button: { minHeight: size.control, minWidth: size.control, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.control },
+  button: {
+    minHeight: size.control,
+    minWidth: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
   underlined: { textDecorationLine: 'underline' },
 }));

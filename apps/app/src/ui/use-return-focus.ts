@@ -9,7 +9,12 @@ export function useReturnFocus(): void {
   const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
   useEffect(
     () => () => {
-      if (opener && opener instanceof HTMLElement && !document.activeElement?.matches('input, textarea')) opener.focus();
+      if (
+        opener &&
+        opener instanceof HTMLElement &&
+        !document.activeElement?.matches('input, textarea')
+      )
+        opener.focus();
     },
     [opener],
   );

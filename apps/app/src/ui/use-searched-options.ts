@@ -10,7 +10,11 @@ type ItemOf<R extends Route> = RouteOutput<R> extends Page<infer Item> ? Item : 
 type QueryOf<R extends Route> = RouteInput<R> extends { query: infer Query } ? Query : never;
 
 /** Options from a list route that takes `search`, a page at a time. Spread it into a select. */
-export function useSearchedOptions<R extends Route>(route: R, query: QueryOf<R> & object, toOption: (item: ItemOf<R>) => Option): OptionSource {
+export function useSearchedOptions<R extends Route>(
+  route: R,
+  query: QueryOf<R> & object,
+  toOption: (item: ItemOf<R>) => Option,
+): OptionSource {
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
   useTypingPause(typed, search, setSearch);

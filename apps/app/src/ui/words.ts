@@ -70,7 +70,8 @@ export const useKitText = defineText('kit', {
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',
     offlineTitle: 'Vous êtes hors ligne',
-    offlineMessage: 'Ces données ne sont pas encore sur votre appareil. Elles se chargeront au retour du réseau.',
+    offlineMessage:
+      'Ces données ne sont pas encore sur votre appareil. Elles se chargeront au retour du réseau.',
     failedTitle: 'Le chargement a échoué',
     previous_week: 'Semaine précédente',
     next_week: 'Semaine suivante',

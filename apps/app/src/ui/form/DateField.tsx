@@ -12,11 +12,24 @@ interface DateOptions extends Pick<DateInputProps, 'min' | 'max' | 'disabled'> {
   nullable?: boolean;
 }
 
-export function DateField<Values extends FieldValues, Output>({ nullable, min, max, disabled, ...props }: FieldProps<Values, Output> & DateOptions): ReactNode {
+export function DateField<Values extends FieldValues, Output>({
+  nullable,
+  min,
+  max,
+  disabled,
+  ...props
+}: FieldProps<Values, Output> & DateOptions): ReactNode {
   const { value, onChange, invalid, frame } = useField<LocalDate, Values, Output>(props);
   return (
     <Field {...frame}>
-      <DateInput label={props.label} value={value ?? ''} onChange={(date) => onChange(nullable && date === '' ? null : date)} onSubmit={use(SubmitContext)} clearable={nullable} {...{ min, max, disabled, invalid }} />
+      <DateInput
+        label={props.label}
+        value={value ?? ''}
+        onChange={(date) => onChange(nullable && date === '' ? null : date)}
+        onSubmit={use(SubmitContext)}
+        clearable={nullable}
+        {...{ min, max, disabled, invalid }}
+      />
     </Field>
   );
 }

@@ -13,7 +13,13 @@ export interface FieldFrame {
 }
 
 /** A label above a control, and its hint or error under it. */
-export function Field({ label, hint, error, noteId, children }: FieldFrame & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  noteId,
+  children,
+}: FieldFrame & { children: ReactNode }): ReactNode {
   const note = error ?? hint;
   return (
     <Stack gap="xs">
@@ -22,7 +28,13 @@ export function Field({ label, hint, error, noteId, children }: FieldFrame & { c
       </Text>
       {children}
       {note ? (
-        <Text key={error} id={noteId} role={error ? 'alert' : undefined} variant="caption" tone={error ? 'danger' : 'muted'}>
+        <Text
+          key={error}
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          tone={error ? 'danger' : 'muted'}
+        >
           {note}
         </Text>
       ) : null}

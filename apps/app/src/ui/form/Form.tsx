@@ -20,7 +20,15 @@ export interface FormProps<Input extends FieldValues, Output> {
 }
 
 /** A form on a page. With `wide` its button is large and fills the width, as for signing in. */
-export function Form<Input extends FieldValues, Output>({ form, onSubmit, submitLabel, submitVariant = 'primary', renderActions, wide, children }: FormProps<Input, Output> & { wide?: boolean }): ReactNode {
+export function Form<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  submitVariant = 'primary',
+  renderActions,
+  wide,
+  children,
+}: FormProps<Input, Output> & { wide?: boolean }): ReactNode {
   const t = useKitText();
   const { submitWith, isBusy, error } = useSubmit(form);
   const submit = (): void => submitWith(onSubmit);
@@ -31,7 +39,14 @@ export function Form<Input extends FieldValues, Output>({ form, onSubmit, submit
       {error !== null && <Banner tone="danger" message={error} />}
       <Row wrap justify="end">
         {renderActions?.(submitWith)}
-        <Button label={submitLabel ?? t('save')} variant={submitVariant} size={isWide ? 'large' : 'control'} grow={isWide} loading={isBusy} onPress={submit} />
+        <Button
+          label={submitLabel ?? t('save')}
+          variant={submitVariant}
+          size={isWide ? 'large' : 'control'}
+          grow={isWide}
+          loading={isBusy}
+          onPress={submit}
+        />
       </Row>
     </Stack>
   );

@@ -11,10 +11,20 @@ import { useKitText } from '../words';
 import type { FormProps } from './Form';
 import { SubmitContext, useSubmit } from './use-submit';
 
-type FormDialogProps<Input extends FieldValues, Output> = FormProps<Input, Output> & Pick<SheetProps, 'title' | 'subtitle' | 'size' | 'onClose'>;
+type FormDialogProps<Input extends FieldValues, Output> = FormProps<Input, Output> &
+  Pick<SheetProps, 'title' | 'subtitle' | 'size' | 'onClose'>;
 
 /** Closes once `onSubmit` succeeds, unless that returns false, and asks before discarding typing. */
-export function FormDialog<Input extends FieldValues, Output>({ form, onSubmit, submitLabel, submitVariant = 'primary', renderActions, onClose, children, ...dialog }: FormDialogProps<Input, Output>): ReactNode {
+export function FormDialog<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  submitVariant = 'primary',
+  renderActions,
+  onClose,
+  children,
+  ...dialog
+}: FormDialogProps<Input, Output>): ReactNode {
   const { isPhone } = useTheme();
   const t = useKitText();
   const { dirtyFields } = useFormState({ control: form.control });
@@ -22,7 +32,13 @@ export function FormDialog<Input extends FieldValues, Output>({ form, onSubmit, 
   const submit = (): void => submitWith(onSubmit);
 
   async function leave(): Promise<void> {
-    const question = { title: t('discardTitle'), message: t('discardMessage'), confirmLabel: t('discard'), cancelLabel: t('keepEditing'), danger: true };
+    const question = {
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      cancelLabel: t('keepEditing'),
+      danger: true,
+    };
     if (Object.keys(dirtyFields).length === 0 || (await confirm(question))) onClose();
   }
 
@@ -35,7 +51,12 @@ export function FormDialog<Input extends FieldValues, Output>({ form, onSubmit, 
       )}
       {!isPhone && <Button label={t('cancel')} variant="ghost" onPress={() => void leave()} />}
       {renderActions?.(submitWith)}
-      <Button label={submitLabel ?? t('save')} variant={submitVariant} loading={isBusy} onPress={submit} />
+      <Button
+        label={submitLabel ?? t('save')}
+        variant={submitVariant}
+        loading={isBusy}
+        onPress={submit}
+      />
     </>
   );
   return (

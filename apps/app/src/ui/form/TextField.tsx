@@ -25,11 +25,22 @@ interface Conversion<Value> {
 }
 
 /** Shows what was typed for as long as it stands for the form's value, and tidies it on leaving. */
-function TypedField<Value, Values extends FieldValues, Output>({ control, name, label, hint, nullable, parse, print, onBlur, ...input }: TypedFieldProps<Values, Output> & Conversion<Value>): ReactNode {
+function TypedField<Value, Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  nullable,
+  parse,
+  print,
+  onBlur,
+  ...input
+}: TypedFieldProps<Values, Output> & Conversion<Value>): ReactNode {
   const field = useField<Value, Values, Output>({ control, name, label, hint });
   const submit = use(SubmitContext);
   const [typed, setTyped] = useState<string | null>(null);
-  const read = (text: string): Value | null => (nullable && text.trim() === '' ? null : parse(text));
+  const read = (text: string): Value | null =>
+    nullable && text.trim() === '' ? null : parse(text);
   const value = field.value ?? null;
   const printed = value === null ? '' : print(value);
   return (
@@ -60,15 +71,36 @@ function TypedField<Value, Values extends FieldValues, Output>({ control, name, 
 // After Enter the browser would otherwise take the focus from the field that is to be corrected.
 const KEEP_FOCUS = Platform.select<object>({ web: { blurOnSubmit: false } });
 
-export function TextField<Values extends FieldValues, Output>(props: TypedFieldProps<Values, Output>): ReactNode {
+export function TextField<Values extends FieldValues, Output>(
+  props: TypedFieldProps<Values, Output>,
+): ReactNode {
   return <TypedField {...props} parse={String} print={String} />;
 }
 
-export function PasswordField<Values extends FieldValues, Output>(props: TypedFieldProps<Values, Output>): ReactNode {
+export function PasswordField<Values extends FieldValues, Output>(
+  props: TypedFieldProps<Values, Output>,
+): ReactNode {
   const t = useKitText();
   const [isShown, setShown] = useState(false);
-  const toggle = <IconButton icon={isShown ? EyeOff : Eye} label={t(isShown ? 'conceal' : 'reveal')} variant="ghost" size="control" onPress={() => setShown(!isShown)} />;
-  return <TextField autoCapitalize="none" autoCorrect={false} autoComplete="current-password" secureTextEntry={!isShown} suffix={toggle} {...props} />;
+  const toggle = (
+    <IconButton
+      icon={isShown ? EyeOff : Eye}
+      label={t(isShown ? 'conceal' : 'reveal')}
+      variant="ghost"
+      size="control"
+      onPress={() => setShown(!isShown)}
+    />
+  );
+  return (
+    <TextField
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="current-password"
+      secureTextEntry={!isShown}
+      suffix={toggle}
+      {...props}
+    />
+  );
 }
 
 /** Writes a decimal with the language's own mark. Either mark is read. */
@@ -84,7 +116,10 @@ function parseNumber(typed: string): number {
 }
 
 /** Gives a number, null when empty. With `scale={60}` hours are typed and whole minutes given. */
-export function NumberField<Values extends FieldValues, Output>({ scale, ...props }: TypedFieldProps<Values, Output> & { scale?: number }): ReactNode {
+export function NumberField<Values extends FieldValues, Output>({
+  scale,
+  ...props
+}: TypedFieldProps<Values, Output> & { scale?: number }): ReactNode {
   const print = usePrintDecimal();
   return (
     <TypedField<number, Values, Output>
@@ -98,16 +133,43 @@ export function NumberField<Values extends FieldValues, Output>({ scale, ...prop
 }
 
 /** Gives a decimal string, never a float. Name the currency in `suffix`. */
-export function MoneyField<Values extends FieldValues, Output>(props: TypedFieldProps<Values, Output>): ReactNode {
+export function MoneyField<Values extends FieldValues, Output>(
+  props: TypedFieldProps<Values, Output>,
+): ReactNode {
   const parse = (typed: string): string => typed.replace(/\s/g, '').replace(/,(?!\d{3}$)/, '.');
-  return <TypedField<string, Values, Output> inputMode="decimal" {...props} parse={parse} print={usePrintDecimal()} />;
+  return (
+    <TypedField<string, Values, Output>
+      inputMode="decimal"
+      {...props}
+      parse={parse}
+      print={usePrintDecimal()}
+    />
+  );
 }
 
 /** The schema of a `TimeField`. */
-export const TimeOfDay = v.pipe(v.string('bad_time'), v.check((typed) => parseTime(typed) === typed, 'bad_time'));
+export const TimeOfDay = v.pipe(
+  v.string('bad_time'),
+  v.check((typed) => parseTime(typed) === typed, 'bad_time'),
+);
 
 /** Takes `9`, `930`, `9h30` or `9:30 pm`, and gives `HH:mm`. Anything else is left to the schema. */
-export function TimeField<Values extends FieldValues, Output>(props: TypedFieldProps<Values, Output>): ReactNode {
-  const keyboardType = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const);
-  return <TypedField keyboardType={keyboardType} autoCorrect={false} autoComplete="off" selectTextOnFocus {...props} parse={(typed) => parseTime(typed) ?? typed} print={String} />;
+export function TimeField<Values extends FieldValues, Output>(
+  props: TypedFieldProps<Values, Output>,
+): ReactNode {
+  const keyboardType = Platform.select({
+    ios: 'numbers-and-punctuation',
+    android: 'numeric',
+  } as const);
+  return (
+    <TypedField
+      keyboardType={keyboardType}
+      autoCorrect={false}
+      autoComplete="off"
+      selectTextOnFocus
+      {...props}
+      parse={(typed) => parseTime(typed) ?? typed}
+      print={String}
+    />
+  );
 }

@@ -1,5 +1,11 @@
 import { useEffect, useId } from 'react';
-import { useController, type Control, type ControllerRenderProps, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import { useErrorText } from '../../i18n/error-text';
 import type { FieldFrame } from './Field';
 
@@ -29,7 +35,12 @@ interface BoundField<Value> extends Pick<ControllerRenderProps, 'ref' | 'onBlur'
   frame: FieldFrame;
 }
 
-export function useField<Value, Input extends FieldValues, Output>({ control, name, label, hint }: FieldProps<Input, Output>): BoundField<Value> {
+export function useField<Value, Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Input, Output>): BoundField<Value> {
   const { field, fieldState } = useController({ control, name });
   const errorText = useErrorText();
   const noteId = useId();
@@ -38,7 +49,16 @@ export function useField<Value, Input extends FieldValues, Output>({ control, na
     return () => void shownFields(control).delete(name);
   }, [control, name]);
   const failure = fieldState.error;
-  const error = failure && (failure.type === WORDED ? failure.message : errorText(failure.message ?? 'invalid'));
+  const error =
+    failure &&
+    (failure.type === WORDED ? failure.message : errorText(failure.message ?? 'invalid'));
   const { value, onChange, onBlur, ref } = field;
-  return { value, onChange, onBlur, ref, invalid: fieldState.invalid, frame: { label, hint, error, noteId } };
+  return {
+    value,
+    onChange,
+    onBlur,
+    ref,
+    invalid: fieldState.invalid,
+    frame: { label, hint, error, noteId },
+  };
 }

@@ -18,18 +18,23 @@ export interface Submission<Output> {
   error: string | null;
 }
 
-export function useSubmit<Input extends FieldValues, Output>(form: SchemaForm<Input, Output>, onDone?: () => void): Submission<Output> {
+export function useSubmit<Input extends FieldValues, Output>(
+  form: SchemaForm<Input, Output>,
+  onDone?: () => void,
+): Submission<Output> {
   const errorText = useErrorText();
   const [error, setError] = useState<string | null>(null);
   const { isSubmitting } = useFormState({ control: form.control });
   const isUnderWay = useRef(false);
   const shown = shownFields(form.control);
-  const shownAround = (path: string): string | undefined => [...shown].find((name) => `${path}.`.startsWith(`${name}.`));
+  const shownAround = (path: string): string | undefined =>
+    [...shown].find((name) => `${path}.`.startsWith(`${name}.`));
 
   const showRefusal = (refusal: unknown): void => {
     const field = refusal instanceof ApiError && shownAround(refusal.details.field ?? '');
     const message = errorText(refusal);
-    if (field) form.setError(field as FieldPath<Input>, { type: WORDED, message }, { shouldFocus: true });
+    if (field)
+      form.setError(field as FieldPath<Input>, { type: WORDED, message }, { shouldFocus: true });
     else setError(message);
   };
   const showUnseen = (errors: FieldErrors): void => {

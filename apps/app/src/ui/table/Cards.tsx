@@ -38,7 +38,13 @@ function Columns<Item>({ columns, cellOf, onPress }: ColumnsProps<Item>): ReactN
   );
 }
 
-function CardLine<Item>({ table, line }: { table: TableProps<Item>; line: Line<Item> }): ReactElement {
+function CardLine<Item>({
+  table,
+  line,
+}: {
+  table: TableProps<Item>;
+  line: Line<Item>;
+}): ReactElement {
   const styles = useStyles();
   const { columns, renderCard, renderRow, onRowPress, selection, inline } = table;
   if ('group' in line) {
@@ -50,12 +56,20 @@ function CardLine<Item>({ table, line }: { table: TableProps<Item>; line: Line<I
   }
   const { item, isFirst, isLast } = line;
   const ownCard = [styles.spaced, inline && styles.inset];
-  const joined = inline ? !isFirst && styles.ruled : [styles.joined, isFirst && styles.first, isLast && styles.last];
+  const joined = inline
+    ? !isFirst && styles.ruled
+    : [styles.joined, isFirst && styles.first, isLast && styles.last];
   return (
     <Row gap="none" style={renderCard ? ownCard : joined}>
       {selection && <RowCheckbox selection={selection} line={line} />}
       <Stack grow>
-        {(renderCard ?? renderRow)?.(item) ?? <Columns columns={columns} cellOf={({ render }) => render(item)} onPress={onRowPress && (() => onRowPress(item))} />}
+        {(renderCard ?? renderRow)?.(item) ?? (
+          <Columns
+            columns={columns}
+            cellOf={({ render }) => render(item)}
+            onPress={onRowPress && (() => onRowPress(item))}
+          />
+        )}
       </Stack>
     </Row>
   );
@@ -99,9 +113,25 @@ const useStyles = makeStyles(({ color, space, radius, gutter }) => ({
   group: { paddingHorizontal: space.xs, paddingVertical: space.sm },
   spaced: { paddingBottom: space.md },
   ruled: { borderTopWidth: 1, borderColor: color.border.subtle },
-  joined: { overflow: 'hidden', backgroundColor: color.surface.base, borderWidth: 1, borderBottomWidth: 0, borderColor: color.border.default, borderTopColor: color.border.subtle },
-  first: { borderTopColor: color.border.default, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { marginBottom: space.md, borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  joined: {
+    overflow: 'hidden',
+    backgroundColor: color.surface.base,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: color.border.default,
+    borderTopColor: color.border.subtle,
+  },
+  first: {
+    borderTopColor: color.border.default,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    marginBottom: space.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   facts: { marginTop: -space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
   totals: { backgroundColor: color.surface.subtle },
 }));

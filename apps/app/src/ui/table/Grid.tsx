@@ -29,7 +29,11 @@ function Cells<Item>({ table, role = 'cell', checkbox, children }: CellsProps<It
       {table.columns.map((column, index) => {
         const { width, flex = 1, align } = column;
         return (
-          <View key={index} role={role} style={[styles.cell, width ? { width } : { flex }, align === 'right' && styles.right]}>
+          <View
+            key={index}
+            role={role}
+            style={[styles.cell, width ? { width } : { flex }, align === 'right' && styles.right]}
+          >
             {children(column)}
           </View>
         );
@@ -44,7 +48,12 @@ function HeaderRow<Item>({ table }: { table: TableProps<Item> }): ReactNode {
   const { selection, rows, keyOf } = table;
   const count = rows.filter((item) => selection?.keys.has(keyOf(item))).length;
   const selectAll = (
-    <Checkbox hideLabel label={t('selectAll')} checked={count > 0 && (count === rows.length || 'mixed')} onChange={(all) => selection?.onChange(new Set(all ? rows.map(keyOf) : []))} />
+    <Checkbox
+      hideLabel
+      label={t('selectAll')}
+      checked={count > 0 && (count === rows.length || 'mixed')}
+      onChange={(all) => selection?.onChange(new Set(all ? rows.map(keyOf) : []))}
+    />
   );
   return (
     <View role="row" style={[styles.row, table.inline && styles.tinted]}>
@@ -59,7 +68,13 @@ function HeaderRow<Item>({ table }: { table: TableProps<Item> }): ReactNode {
   );
 }
 
-function BodyRow<Item>({ table, line }: { table: TableProps<Item>; line: Line<Item> }): ReactElement {
+function BodyRow<Item>({
+  table,
+  line,
+}: {
+  table: TableProps<Item>;
+  line: Line<Item>;
+}): ReactElement {
   const styles = useStyles();
   if ('group' in line) {
     return (
@@ -72,7 +87,11 @@ function BodyRow<Item>({ table, line }: { table: TableProps<Item>; line: Line<It
   }
   const { selection, onRowPress, activeKey } = table;
   const isActive = line.key === activeKey;
-  const style = [styles.row, (isActive || selection?.keys.has(line.key)) && styles.selected, isActive && styles.active];
+  const style = [
+    styles.row,
+    (isActive || selection?.keys.has(line.key)) && styles.selected,
+    isActive && styles.active,
+  ];
   const cells = (
     <Cells table={table} checkbox={selection && <RowCheckbox selection={selection} line={line} />}>
       {({ render, align }) => (
@@ -83,7 +102,13 @@ function BodyRow<Item>({ table, line }: { table: TableProps<Item>; line: Line<It
     </Cells>
   );
   return onRowPress ? (
-    <Touchable role="row" aria-current={isActive} onPress={() => onRowPress(line.item)} style={style} hoverStyle={!isActive && styles.tinted}>
+    <Touchable
+      role="row"
+      aria-current={isActive}
+      onPress={() => onRowPress(line.item)}
+      style={style}
+      hoverStyle={!isActive && styles.tinted}
+    >
       {cells}
     </Touchable>
   ) : (
@@ -98,9 +123,16 @@ export function Grid<Item>(table: TableProps<Item>): ReactNode {
   const styles = useStyles();
   const { label, columns, inline, onEndReached } = table;
   const lines = linesOf(table);
-  const minWidth = columns.reduce((sum, { width, flex = 1 }) => sum + (width ?? flex * MIN_SHARE_WIDTH), 0);
+  const minWidth = columns.reduce(
+    (sum, { width, flex = 1 }) => sum + (width ?? flex * MIN_SHARE_WIDTH),
+    0,
+  );
   return (
-    <ScrollView horizontal style={inline ? styles.inline : styles.fill} contentContainerStyle={{ width: '100%', minWidth }}>
+    <ScrollView
+      horizontal
+      style={inline ? styles.inline : styles.fill}
+      contentContainerStyle={{ width: '100%', minWidth }}
+    >
       <View role="table" aria-label={label} style={styles.fill}>
         <HeaderRow table={table} />
         {inline ? (
@@ -110,7 +142,17 @@ export function Grid<Item>(table: TableProps<Item>): ReactNode {
             ))}
           </View>
         ) : (
-          <FlatList role="rowgroup" tabIndex={0} data={lines} renderItem={({ item }) => <BodyRow table={table} line={item} />} initialNumToRender={30} maxToRenderPerBatch={30} windowSize={5} onEndReached={onEndReached} onEndReachedThreshold={1} />
+          <FlatList
+            role="rowgroup"
+            tabIndex={0}
+            data={lines}
+            renderItem={({ item }) => <BodyRow table={table} line={item} />}
+            initialNumToRender={30}
+            maxToRenderPerBatch={30}
+            windowSize={5}
+            onEndReached={onEndReached}
+            onEndReachedThreshold={1}
+          />
         )}
         {columns.some((column) => column.footer !== undefined) && (
           <View role="row" style={[styles.row, styles.tinted, styles.footer]}>
@@ -131,7 +173,14 @@ export function Grid<Item>(table: TableProps<Item>): ReactNode {
 const useStyles = makeStyles(({ color, space, size }) => ({
   fill: { flex: 1 },
   inline: { flexGrow: 0, marginBottom: -1 },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: size.row, paddingHorizontal: 10, borderBottomWidth: 1, borderColor: color.border.subtle },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.row,
+    paddingHorizontal: 10,
+    borderBottomWidth: 1,
+    borderColor: color.border.subtle,
+  },
   tinted: { backgroundColor: color.surface.subtle },
   group: { minHeight: size.control },
   selected: { backgroundColor: color.surface.selected },

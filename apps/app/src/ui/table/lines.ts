@@ -62,7 +62,12 @@ export function linesOf<Item>({ rows, keyOf, groupOf }: TableProps<Item>): Line<
   const startsRun = (index: number): boolean =>
     index === 0 || index === rows.length || groups[index]?.title !== groups[index - 1]?.title;
   return rows.flatMap((item, index): Line<Item>[] => {
-    const line = { key: keyOf(item), item, isFirst: startsRun(index), isLast: startsRun(index + 1) };
+    const line = {
+      key: keyOf(item),
+      item,
+      isFirst: startsRun(index),
+      isLast: startsRun(index + 1),
+    };
     const group = groups[index];
     return group && line.isFirst ? [{ key: `above ${line.key}`, group }, line] : [line];
   });

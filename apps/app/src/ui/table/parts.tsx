@@ -17,11 +17,24 @@ export function GroupTitle({ title, detail }: Group): ReactNode {
   );
 }
 
-export function RowCheckbox<Item>({ selection, line }: { selection: Selection<Item>; line: ItemLine<Item> }): ReactNode {
+export function RowCheckbox<Item>({
+  selection,
+  line,
+}: {
+  selection: Selection<Item>;
+  line: ItemLine<Item>;
+}): ReactNode {
   const toggle = (): void => {
     const keys = new Set(selection.keys);
     if (!keys.delete(line.key)) keys.add(line.key);
     selection.onChange(keys);
   };
-  return <Checkbox hideLabel label={selection.labelOf(line.item)} checked={selection.keys.has(line.key)} onChange={toggle} />;
+  return (
+    <Checkbox
+      hideLabel
+      label={selection.labelOf(line.item)}
+      checked={selection.keys.has(line.key)}
+      onChange={toggle}
+    />
+  );
 }
