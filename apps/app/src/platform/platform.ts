@@ -1,15 +1,21 @@
 import { createContext, use } from 'react';
 import type { Connectivity } from './connectivity';
 import type { Files } from './files';
+import type { Haptics } from './haptics';
+import type { Locator } from './location';
 import type { ServerLink, TokenVault } from './server';
+import type { DeviceStore } from './store';
 
 /** Everything that differs between a phone and a browser. Each entry point hands in its own. */
 export interface Platform {
   connectivity: Connectivity;
   device: { languageTag: string; timeZone: string; currency: string | null };
   files: Files;
+  haptics: Haptics;
+  location: Locator;
   newId: () => string;
   server: ServerLink;
+  store: DeviceStore;
   tokens: TokenVault;
 }
 

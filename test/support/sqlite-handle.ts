@@ -1,0 +1,26 @@
+import sqlite from 'node-sqlite3-wasm';
+import type { SqlHandle } from '../../apps/app/src/platform/native/sql-store';
+
+/** Real SQLite in memory, behind op-sqlite's interface. Keep the handle to restart an app on it. */
+export function openSqliteHandle(): SqlHandle & { close: () => void } {
+  const database = new sqlite.Database();
+  let queue: Promise<unknown> = Promise.resolve();
+
+  return {
+    close: () => database.close(),
+    executeSync: (sql) => database.exec(sql),
+    transaction(work) {
+      const done = queue.then(async () => {
+        database.exec('BEGIN');
+        try {
+          await work({ execute: async (sql, params) => ({ rows: database.all(sql, params) }) });
+          database.exec('COMMIT');
+        } finally {
+          if (database.inTransaction) database.exec('ROLLBACK');
+        }
+      });
+      queue = done.catch(() => {});
+      return done;
+    },
+  };
+}
