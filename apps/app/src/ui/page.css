@@ -1,7 +1,3 @@
-html {
-  -webkit-font-smoothing: antialiased;
-}
-
 :focus-visible {
   outline: 2px solid var(--focus);
   outline-offset: 1px;
