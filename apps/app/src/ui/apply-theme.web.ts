@@ -10,7 +10,13 @@ const SUBSETS = [
   [latinExtended, 'U+100-151, U+154-2AF, U+1E00-1EFF'],
 ];
 for (const [url, unicodeRange] of SUBSETS) {
-  document.fonts.add(new FontFace('Inter Variable', `url("${url}")`, { weight: '100 900', display: 'swap', unicodeRange }));
+  document.fonts.add(
+    new FontFace('Inter Variable', `url("${url}")`, {
+      weight: '100 900',
+      display: 'swap',
+      unicodeRange,
+    }),
+  );
 }
 
 /** Makes what the browser draws (scroll bars, date pickers, focus rings) follow the theme. */

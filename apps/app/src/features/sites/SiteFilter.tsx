@@ -16,5 +16,14 @@ interface SiteFilterProps {
 
 export function SiteFilter({ value, onChange }: SiteFilterProps): ReactNode {
   const t = useText();
-  return <Select {...useSiteOptions({})} label={t('site')} noneLabel={t('all')} icon={MapPin} value={value} onChange={(siteId) => onChange(siteId ?? undefined)} />;
+  return (
+    <Select
+      {...useSiteOptions({})}
+      label={t('site')}
+      noneLabel={t('all')}
+      icon={MapPin}
+      value={value}
+      onChange={(siteId) => onChange(siteId ?? undefined)}
+    />
+  );
 }
