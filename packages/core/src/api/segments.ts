@@ -13,10 +13,8 @@ const Segment = v.object({
 export type Segment = v.InferOutput<typeof Segment>;
 
 export const NewSegment = v.object({ name: Name, code: requiredText(40) });
-export type NewSegment = v.InferOutput<typeof NewSegment>;
 
 const SegmentChanges = v.partial(v.object({ ...NewSegment.entries, active: v.boolean() }));
-export type SegmentChanges = v.InferOutput<typeof SegmentChanges>;
 
 export const segmentRoutes = {
   list: defineRoute({

@@ -79,6 +79,11 @@ export const generalProblems = {
     en: 'Sign in to continue.',
     fr: 'Connectez-vous pour continuer.',
   },
+  deactivated: {
+    status: 401,
+    en: 'This account has been deactivated.',
+    fr: 'Ce compte a été désactivé.',
+  },
   forbidden: {
     status: 403,
     en: 'Your role does not allow this.',

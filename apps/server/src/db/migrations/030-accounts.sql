@@ -1,0 +1,39 @@
+CREATE TABLE users (
+  company_id uuid NOT NULL REFERENCES companies,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  role text NOT NULL CHECK (role IN ('admin', 'manager', 'payroll', 'employee', 'client')),
+  name text NOT NULL,
+  sort_name text NOT NULL GENERATED ALWAYS AS (fold(name)) STORED,
+  email text CHECK (email = lower(email)),
+  sign_in_name text,
+  password_hash text,
+  phone text,
+  language text NOT NULL DEFAULT 'en' CHECK (language IN ('en', 'fr')),
+  client_id uuid,
+  -- Narrows a manager or a client user; null is every site.
+  site_ids uuid[],
+  payroll_number text,
+  contract_min integer,
+  rules text
+    CHECK (rules IN ('none', 'france', 'germany', 'uk', 'eu', 'us-federal', 'us-california')),
+  deactivated_at timestamptz,
+  active boolean NOT NULL GENERATED ALWAYS AS (deactivated_at IS NULL) STORED,
+  PRIMARY KEY (company_id, id),
+  CHECK ((role = 'client') = (client_id IS NOT NULL)),
+  CONSTRAINT email_taken__email UNIQUE (email, company_id),
+  CONSTRAINT not_found__client_id FOREIGN KEY (company_id, client_id) REFERENCES clients
+);
+CREATE INDEX ON users (company_id, sort_name, id);
+CALL isolate_by_company('users');
+
+-- A token is good only while its session's row exists.
+CREATE TABLE sessions (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, user_id) REFERENCES users
+);
+CREATE INDEX ON sessions (company_id, user_id);
+CALL isolate_by_company('sessions');

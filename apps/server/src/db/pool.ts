@@ -1,0 +1,39 @@
+import { userInfo } from 'node:os';
+import { toInstant } from '@timesheet/core/time/instants';
+import pg from 'pg';
+
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+
+// Rows carry dates and instants in the spelling that core and the API use.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, String);
+types.setTypeParser(TIMESTAMPTZ, toInstant);
+types.setTypeParser(INT8, Number);
+
+/** Like psql, an address with no user means the system user. The driver would need `$USER` set. */
+export function withDefaultUser(address: string): string {
+  const url = new URL(address);
+  if (!url.username && !url.searchParams.has('user') && !process.env.PGUSER) {
+    url.searchParams.set('user', userInfo().username);
+  }
+  return url.href;
+}
+
+/** Every connection of the pool runs `setUp` once, before its first use. */
+export function createPool(address: string, max: number, setUp: string[]): pg.Pool {
+  const statements = ["SET TimeZone = 'UTC'", "SET DateStyle = 'ISO'", 'SET jit = off', ...setUp];
+  const pool = new pg.Pool({
+    connectionString: withDefaultUser(address),
+    max,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 30_000,
+    // oxlint-disable-next-line typescript/no-misused-promises -- the pool awaits it; its types lag
+    onConnect: (client) => client.query(statements.join(';')),
+  });
+  // A lost connection fails its next query, where it is reported. Unheard, it would end the process.
+  const leaveToNextQuery = (): void => undefined;
+  pool.on('error', leaveToNextQuery);
+  pool.on('connect', (client) => client.on('error', leaveToNextQuery));
+  return pool;
+}

@@ -1,0 +1,103 @@
+import type { Entry, EntryFilter, EntrySummary } from '@timesheet/core/api/entries';
+import { notFound } from '@timesheet/core/api/error';
+import type { Page, PageRequest } from '@timesheet/core/api/paging';
+import { hasRole, OFFICE } from '@timesheet/core/roles';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { paginate } from '../../db/paginate';
+import type { DB } from '../../db/schema.generated';
+import { prepared, type Db } from '../../db/transaction';
+import type { Actor, Context } from '../../http/context';
+import { hasSite } from '../sites/scope';
+import { entryIsLocked, greatestDistanceM, type EntryRow } from './entry-rows';
+import { entryFilter, entryScope } from './scope';
+
+type NamedRow = EntryRow &
+  Pick<
+    Entry,
+    'userName' | 'siteName' | 'timeZone' | 'radiusM' | 'missionTitle' | 'deciderName' | 'locked'
+  >;
+
+function selectEntries(db: Db): SelectQueryBuilder<DB, 'timeEntries' | 'sites', NamedRow> {
+  return db
+    .selectFrom('timeEntries')
+    .innerJoin('sites', 'sites.id', 'timeEntries.siteId')
+    .selectAll('timeEntries')
+    .select([
+      'sites.name as siteName',
+      'sites.timeZone',
+      'sites.radiusM',
+      sql<string>`(SELECT name FROM users WHERE id = time_entries.user_id)`.as('userName'),
+      sql<string | null>`(SELECT name FROM users WHERE id = time_entries.decided_by)`.as(
+        'deciderName',
+      ),
+      sql<string | null>`(SELECT title FROM missions WHERE id = time_entries.mission_id)`.as(
+        'missionTitle',
+      ),
+      entryIsLocked.as('locked'),
+    ]);
+}
+
+/** The one place that decides which of an entry's fields an actor sees. */
+function present(actor: Actor, row: NamedRow): Entry {
+  const seesMoney = hasRole(actor, OFFICE) && hasSite(actor, row.siteId);
+  const coordinate = (value: number | undefined): number | null | undefined =>
+    actor.role === 'client' ? undefined : (value ?? null);
+  return {
+    ...row,
+    note: row.note?.value || null,
+    distanceM: greatestDistanceM(row),
+    validatedBy: row.status === 'validated' ? row.decidedBy : null,
+    paid: row.paidPeriodId !== null,
+    inLat: coordinate(row.inPosition?.lat),
+    inLng: coordinate(row.inPosition?.lng),
+    outLat: coordinate(row.outPosition?.lat),
+    outLng: coordinate(row.outPosition?.lng),
+    cost: seesMoney ? row.cost : undefined,
+    rebillAmount: seesMoney ? row.rebillAmount : undefined,
+  };
+}
+
+export async function getEntry({ db, actor }: Context, id: string): Promise<Entry> {
+  const row = await selectEntries(db)
+    .where('timeEntries.id', '=', id)
+    .where(entryScope(actor))
+    .$call(prepared)
+    .executeTakeFirst();
+  return present(actor, row ?? notFound());
+}
+
+export async function listEntries(
+  { db, actor }: Context,
+  query: EntryFilter & PageRequest & { order: 'asc' | 'desc' },
+): Promise<Page<Entry>> {
+  const { items, nextCursor } = await paginate(
+    selectEntries(db).where(entryScope(actor)).where(entryFilter(query)),
+    [
+      ['timeEntries.workDate', 'workDate', 'date'],
+      ['timeEntries.clockIn', 'clockIn', 'instant'],
+      ['timeEntries.id', 'id', 'id'],
+    ],
+    query,
+  );
+  return { items: items.map((row) => present(actor, row)), nextCursor };
+}
+
+export async function summariseEntries(
+  { db, actor }: Context,
+  filter: EntryFilter,
+): Promise<EntrySummary> {
+  const groups = await db
+    .selectFrom('timeEntries')
+    .select([
+      'status',
+      sql<boolean>`flags <> '{}'`.as('flagged'),
+      sql<number>`count(*)`.as('count'),
+      sql<number>`count(*) FILTER (WHERE 'conflict' = ANY(flags))`.as('conflicts'),
+      sql<number>`sum(worked_min)`.as('workedMin'),
+    ])
+    .where(entryScope(actor))
+    .where(entryFilter(filter))
+    .groupBy(['status', 'flagged'])
+    .execute();
+  return { groups };
+}

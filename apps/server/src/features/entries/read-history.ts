@@ -1,0 +1,27 @@
+import type { EntryChange, EntryEvent, EntrySnapshot } from '@timesheet/core/api/entry-events';
+import type { Actor, Context } from '../../http/context';
+import { hasSite } from '../sites/scope';
+import { getEntry } from './read-entries';
+
+/** An entry that was moved must not tell its new client where it came from. */
+export function withoutOtherSites(actor: Actor, change: EntryChange): EntryChange {
+  const hide = ({ siteId, missionId, ...times }: EntrySnapshot): EntrySnapshot =>
+    siteId && hasSite(actor, siteId) ? { ...times, siteId, missionId } : times;
+  if ('before' in change)
+    return { ...change, before: hide(change.before), after: hide(change.after) };
+  return 'after' in change ? { ...change, after: hide(change.after) } : change;
+}
+
+export async function readHistory(ctx: Context, entryId: string): Promise<EntryEvent[]> {
+  const { id } = await getEntry(ctx, entryId);
+  const events = await ctx.db
+    .selectFrom('events')
+    .leftJoin('users', 'users.id', 'events.actorId')
+    .select(['events.id', 'at', 'actorId', 'users.name as actorName', 'change'])
+    .where('entryId', '=', id)
+    .where('type', 'like', 'entry.%')
+    .orderBy('events.id')
+    .$narrowType<{ change: EntryChange }>()
+    .execute();
+  return events.map((event) => ({ ...event, change: withoutOtherSites(ctx.actor, event.change) }));
+}

@@ -1,0 +1,144 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Entry, PunchUpload } from '@timesheet/core/api/entries';
+import { ApiError, notFound } from '@timesheet/core/api/error';
+import { changeFlags, hasClockSkew } from '@timesheet/core/entries/flags';
+import type { Punch } from '@timesheet/core/entries/punch';
+import {
+  receiveFirstUpload,
+  receiveUpload,
+  toPunch,
+  type Reception,
+} from '@timesheet/core/entries/receive-upload';
+import { dateIn } from '@timesheet/core/time/zones';
+import { recordEvents } from '../../db/events';
+import { holdDates, lockPeople } from '../../db/locks';
+import { prepared } from '../../db/transaction';
+import type { Context } from '../../http/context';
+import { blankEntry, entryEvent, isLocked, type EntryRow } from './entry-rows';
+import { findShiftLink, findSite, withDistances } from './place-and-plan';
+import { getEntry } from './read-entries';
+import { saveEntry, saveMarks } from './save-entry';
+
+interface Upload extends PunchUpload {
+  id: string;
+  userId: string;
+  punch: Punch;
+}
+
+/** Notes how a punch arrived. One for a locked date is kept, and carried to a later period. */
+function withArrival(
+  { actor, now }: Context,
+  entry: EntryRow,
+  upload: Upload,
+  afterLock: boolean,
+): EntryRow {
+  const flags = changeFlags(entry.flags, {
+    clock_skew: hasClockSkew(upload.punch, upload.sentAt, now) || undefined,
+    after_deactivation: !actor.active || undefined,
+    after_lock: afterLock || undefined,
+    no_location: entry.inPosition ? false : undefined,
+  });
+  return { ...entry, flags, carried: entry.carried || afterLock };
+}
+
+function recordReception(
+  ctx: Context,
+  entry: EntryRow,
+  { news, conflicts }: Reception,
+): Promise<void> {
+  const changes = [
+    { type: 'entry.punched', facts: news },
+    { type: 'entry.conflict', facts: conflicts },
+  ] as const;
+  return recordEvents(
+    ctx,
+    changes.filter(({ facts }) => facts.length > 0).map((change) => entryEvent(entry, change)),
+  );
+}
+
+async function startEntry(ctx: Context, upload: Upload): Promise<void> {
+  const { id, userId, siteId, shiftId, clockIn } = upload;
+  const site = await findSite(ctx.db, siteId);
+  const workDate = dateIn(clockIn, site.timeZone);
+  const lockedDates = await holdDates(ctx.db, [workDate]);
+
+  const reception = receiveFirstUpload(upload.punch);
+  const punched = {
+    ...blankEntry({ id, userId, siteId, workDate, clockIn }),
+    ...reception.punch,
+    seen: reception.seen,
+  };
+  const link = shiftId ? await findShiftLink(ctx.db, punched, shiftId) : null;
+  const flags = changeFlags([], {
+    stale_shift: !!shiftId && !link,
+    no_location: ctx.company.locationEnabled,
+  });
+  const entry = withArrival(ctx, { ...punched, ...link, flags }, upload, lockedDates.has(workDate));
+  await saveEntry(ctx, withDistances(entry, site));
+  await recordReception(ctx, entry, reception);
+}
+
+/** Returns a refusal, rather than throwing it, so that the refused time stays in the history. */
+async function mergeInto(ctx: Context, known: EntryRow, upload: Upload): Promise<ApiError | null> {
+  const site = await findSite(ctx.db, known.siteId);
+  const uploadedDate = dateIn(upload.clockIn, site.timeZone);
+  const lockedDates = await holdDates(ctx.db, [known.workDate, uploadedDate]);
+  const closedAndLocked = known.status !== 'open' && isLocked(known, lockedDates);
+  const settled = closedAndLocked || known.decidedAt ? 'everything' : known.corrected;
+
+  const reception = receiveUpload({ punch: known, seen: known.seen }, upload.punch, settled);
+  const merged = { ...known, ...reception.punch, seen: reception.seen };
+  if (isDeepStrictEqual(merged, known)) return null;
+
+  const hasConflict = reception.conflicts.length > 0;
+  const flagged = {
+    ...merged,
+    flags: changeFlags(known.flags, { conflict: hasConflict || undefined }),
+  };
+  if (settled === 'everything') {
+    await saveMarks(ctx, flagged);
+  } else {
+    const workDate = merged.clockIn === known.clockIn ? known.workDate : uploadedDate;
+    const afterLock = lockedDates.has(known.workDate) || lockedDates.has(workDate);
+    // The shift may have been lengthened or shortened while the clock ran.
+    const link = known.shiftId ? await findShiftLink(ctx.db, merged, known.shiftId) : null;
+    const entry = withArrival(
+      ctx,
+      { ...flagged, workDate, plan: link?.plan ?? known.plan },
+      upload,
+      afterLock,
+    );
+    await saveEntry(ctx, withDistances(entry, site), known);
+  }
+  await recordReception(ctx, known, reception);
+  return closedAndLocked && hasConflict ? new ApiError('period_locked') : null;
+}
+
+export async function recordPunch(
+  ctx: Context,
+  id: string,
+  body: PunchUpload,
+): Promise<Entry | ApiError> {
+  const { db, actor, company } = ctx;
+  const userId = body.userId ?? actor.id;
+  if (userId !== actor.id) throw new ApiError('forbidden', { field: 'userId' });
+  const punch = {
+    ...toPunch(body),
+    ...(!company.locationEnabled && { inPosition: null, outPosition: null }),
+  };
+  const upload = { ...body, id, userId, punch };
+
+  await lockPeople(db, [userId]);
+  const known = await db
+    .selectFrom('timeEntries')
+    .selectAll()
+    .where('id', '=', id)
+    .$call(prepared)
+    .executeTakeFirst();
+  if (!known) {
+    await startEntry(ctx, upload);
+    return getEntry(ctx, id);
+  }
+  if (known.userId !== userId) notFound();
+  return (await mergeInto(ctx, known, upload)) ?? getEntry(ctx, id);
+}

@@ -1,0 +1,9 @@
+export interface Settings {
+  jwtSecret: string;
+  /** Where people reach the app, with no trailing slash. Links are never built from headers. */
+  publicUrl?: string;
+  mapStyleUrl?: string;
+  /** The folder of the built web app. Without it only the API is served. */
+  webRoot?: string;
+  logLevel?: 'info' | 'warn' | 'error' | 'silent';
+}
