@@ -1,0 +1,153 @@
+import * as v from 'valibot';
+import { LANGUAGES } from '../languages';
+import { ADMINS, ROLES, STAFF } from '../roles';
+import {
+  ById,
+  DateField,
+  Email,
+  Id,
+  Minutes,
+  Name,
+  Phone,
+  QueryFlag,
+  RateField,
+  requiredText,
+} from './fields';
+import { namedListQuery, pageOf } from './paging';
+import { defineRoute } from './route';
+
+const INVITE_STATES = ['not_invited', 'invited', 'expired', 'joined'] as const;
+export type InviteState = (typeof INVITE_STATES)[number];
+
+const WEEK_MIN = 7 * 24 * 60;
+const MAX_SITES_PER_PERSON = 2000;
+
+export const Person = v.object({
+  id: v.string(),
+  name: v.string(),
+  role: v.picklist(ROLES),
+  active: v.boolean(),
+  // An employee gets these for themselves and for the office only.
+  email: v.nullish(v.string()),
+  phone: v.nullish(v.string()),
+  // The rest is for the office.
+  /** What someone with no e-mail address signs in with. The server makes it up. */
+  signInName: v.nullish(v.string()),
+  clientId: v.nullish(v.string()),
+  clientName: v.nullish(v.string()),
+  /** Narrows a manager or a client user. Null is every site. */
+  siteIds: v.nullish(v.array(v.string())),
+  payrollNumber: v.nullish(v.string()),
+  /** Minutes a week. */
+  contractMin: v.nullish(v.number()),
+  language: v.optional(v.picklist(LANGUAGES)),
+  inviteState: v.optional(v.picklist(INVITE_STATES)),
+  /** Today's; null while it is missing. A narrowed manager gets it for people at their sites. */
+  hourlyCost: v.nullish(v.string()),
+});
+export type Person = v.InferOutput<typeof Person>;
+
+export const NewPerson = v.object({
+  name: Name,
+  role: v.picklist(ROLES),
+  email: v.nullish(Email),
+  phone: v.nullish(Phone),
+  clientId: v.nullish(Id),
+  siteIds: v.nullish(v.pipe(v.array(Id), v.maxLength(MAX_SITES_PER_PERSON))),
+  payrollNumber: v.nullish(requiredText(40)),
+  contractMin: v.nullish(v.pipe(Minutes, v.maxValue(WEEK_MIN, 'bad_contract_hours'))),
+  language: v.optional(v.picklist(LANGUAGES)),
+  hourlyCost: v.optional(RateField),
+});
+export type NewPerson = v.InferOutput<typeof NewPerson>;
+
+/** A field left out stays as it is; null clears it. */
+const PersonChanges = v.partial(
+  v.object({ ...NewPerson.entries, active: v.boolean(), effectiveFrom: DateField }),
+);
+export type PersonChanges = v.InferOutput<typeof PersonChanges>;
+
+const PeopleQuery = v.object({
+  ...namedListQuery,
+  role: v.optional(v.picklist(ROLES)),
+  /** True leaves client users out. */
+  staff: v.optional(QueryFlag),
+  clientId: v.optional(Id),
+  inviteState: v.optional(v.picklist(INVITE_STATES)),
+});
+export type PeopleQuery = v.InferOutput<typeof PeopleQuery>;
+
+const Invite = v.object({
+  user: Person,
+  code: v.string(),
+  expiresAt: v.string(),
+  /** False when the code has to be handed over: no address, or no mail. */
+  mailed: v.boolean(),
+});
+export type Invite = v.InferOutput<typeof Invite>;
+
+export const peopleRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/users',
+    summary: 'List people by name; an employee gets the directory of active staff',
+    roles: STAFF,
+    topics: ['people', 'rates'],
+    query: PeopleQuery,
+    response: pageOf(Person),
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/users/:id',
+    summary: 'Read one person',
+    roles: STAFF,
+    topics: ['people', 'rates'],
+    params: ById,
+    response: Person,
+  }),
+  create: defineRoute({
+    method: 'POST',
+    path: '/users',
+    summary: 'Add a person without inviting them',
+    roles: ADMINS,
+    topics: ['people'],
+    body: NewPerson,
+    response: Person,
+  }),
+  update: defineRoute({
+    method: 'PATCH',
+    path: '/users/:id',
+    summary: 'Change or deactivate a person, or change their hourly cost from a date',
+    roles: ADMINS,
+    topics: ['people', 'rates', 'entries', 'shifts', 'account'],
+    params: ById,
+    body: PersonChanges,
+    response: Person,
+  }),
+  invite: defineRoute({
+    method: 'POST',
+    path: '/auth/invite',
+    summary: 'Add a person and invite them with a one-time code',
+    roles: ADMINS,
+    topics: ['people'],
+    body: NewPerson,
+    response: Invite,
+  }),
+  inviteAgain: defineRoute({
+    method: 'POST',
+    path: '/users/:id/invite',
+    summary: 'Issue a new invite, which voids the previous one',
+    roles: ADMINS,
+    topics: ['people'],
+    params: ById,
+    response: Invite,
+  }),
+  inviteAll: defineRoute({
+    method: 'POST',
+    path: '/users/invite-all',
+    summary: 'Invite everyone who has never been invited',
+    roles: ADMINS,
+    topics: ['people'],
+    response: v.object({ mailed: v.number(), toHandOver: v.array(Invite) }),
+  }),
+};
