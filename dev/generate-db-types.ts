@@ -13,6 +13,8 @@ import {
 /** Columns whose type PostgreSQL cannot tell. A `CHECK (column IN (...))` needs no line here. */
 const COLUMN_TYPES: Record<string, string> = {
   'events.change': 'Change',
+  'notices.content': 'NoticeContent',
+  'shifts.pending_values': 'DatedValues',
   'time_entries.breaks': 'Break[]',
   'time_entries.confirmed_break_min': 'Revised<number>',
   'time_entries.flags': 'EntryFlag[]',
@@ -25,7 +27,9 @@ const COLUMN_TYPES: Record<string, string> = {
 const IMPORTS: Record<string, string> = {
   Break: '@timesheet/core/entries/punch',
   Change: '@timesheet/core/api/changes',
+  DatedValues: '@timesheet/core/api/plan',
   EntryFlag: '@timesheet/core/entries/flags',
+  NoticeContent: '@timesheet/core/api/notices',
   Plan: '@timesheet/core/entries/worked-time',
   Position: '@timesheet/core/sites/distance',
   Revised: '@timesheet/core/entries/punch',

@@ -1,17 +1,23 @@
 import type { Feature } from '../http/feature';
+import { absences } from './absences/routes';
 import { clients } from './clients/routes';
 import { entries } from './entries/routes';
+import { notices } from './notices/routes';
 import { rates } from './rates/routes';
 import { segments } from './segments/routes';
+import { shifts } from './shifts/routes';
 import { sites } from './sites/routes';
 import { system } from './system/routes';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
+  absences,
   clients,
   entries,
+  notices,
   rates,
   segments,
+  shifts,
   sites,
   system,
 ];

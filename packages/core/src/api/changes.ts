@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 import { EntryChange } from './entry-events';
+import { PlanChange } from './plan-notices';
 import { RateChange } from './rates';
 
 /** What an event can say. Each feature adds its own kinds. */
 // prettier-ignore
 export const Change = v.variant('type', [
   EntryChange,
+  PlanChange,
   RateChange,
 ]);
 export type Change = v.InferOutput<typeof Change>;

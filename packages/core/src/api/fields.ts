@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { normaliseRate } from '../money/amounts';
 import { isLocalDate } from '../time/dates';
 import { toInstant } from '../time/instants';
+import { parseTime } from '../time/parse-time';
 import { isTimeZone } from '../time/zones';
 
 export const Id = v.pipe(v.string('required'), v.nonEmpty('required'), v.uuid(), v.toLowerCase());
@@ -77,3 +78,10 @@ export const QueryFlag = v.pipe(
 
 /** The answer of a write that leaves no record to show. */
 export const Done = v.object({});
+
+/** A wall-clock time as people type it, given as `HH:mm`. */
+export const TimeField = v.pipe(requiredText(20), v.transform(parseTime), v.string('bad_time'));
+
+/** Monday is 1, Sunday 7. */
+export const Weekday = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7));
+export const Weekdays = v.pipe(v.array(Weekday), v.minLength(1, 'required'), v.maxLength(7));

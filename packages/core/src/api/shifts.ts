@@ -1,12 +1,11 @@
 import * as v from 'valibot';
 import { PLANNERS, ROLES } from '../roles';
-import { ById, DateField, Done, Id, InstantField, Minutes, text } from './fields';
+import { ById, DateField, Done, Id, InstantField, Minutes, text, Version } from './fields';
 import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 
 /** `planned` is a draft, which only planners see. */
-export const ShiftStatus = v.picklist(['planned', 'published', 'cancelled']);
-export type ShiftStatus = v.InferOutput<typeof ShiftStatus>;
+const ShiftStatus = v.picklist(['planned', 'published', 'cancelled']);
 
 /** A shift as staff see it. It carries its names and zone, so it can be shown offline alone. */
 export const Shift = v.object({
@@ -32,8 +31,7 @@ export const Shift = v.object({
 });
 export type Shift = v.InferOutput<typeof Shift>;
 
-export const Version = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(2 ** 31 - 1));
-export const ShiftNote = text(500);
+const ShiftNote = text(500);
 
 export const shiftFields = {
   userId: v.nullable(Id),

@@ -1,20 +1,28 @@
+import { absenceRoutes } from './absences';
 import { clientRoutes } from './clients';
 import { decisionRoutes } from './decisions';
 import { entryRoutes } from './entries';
+import { noticeRoutes } from './notices';
+import { planRoutes } from './plan';
 import { rateRoutes } from './rates';
 import type { Route } from './route';
 import { segmentRoutes } from './segments';
+import { shiftRoutes } from './shifts';
 import { siteRoutes } from './sites';
 import { systemRoutes } from './system';
 
 /** Every route. The app imports each feature's own file instead, to keep its first load small. */
 // prettier-ignore
 export const ROUTES: Route[] = [
+  absenceRoutes,
   clientRoutes,
   decisionRoutes,
   entryRoutes,
+  noticeRoutes,
+  planRoutes,
   rateRoutes,
   segmentRoutes,
+  shiftRoutes,
   siteRoutes,
   systemRoutes,
 ].flatMap((routes) => Object.values<Route>(routes));

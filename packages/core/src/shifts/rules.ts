@@ -12,7 +12,7 @@ export interface BrokenRule {
   field: 'end' | 'breakMin';
 }
 
-/** The rules that a shift keeps on its own. Overlaps need its neighbours: see `Occupancy`. */
+/** The rules that a shift keeps on its own. Overlaps need its neighbours: see `findOverlaps`. */
 export function checkShiftTimes({ start, end, breakMin }: ShiftTimes): BrokenRule | null {
   const elapsedMin = minutesBetween(start, end);
   if (elapsedMin <= 0) return { problem: 'end_before_start', field: 'end' };

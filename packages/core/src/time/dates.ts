@@ -30,6 +30,15 @@ export function datesIn({ from, to }: DateRange): LocalDate[] {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
 }
 
+export function covers({ from, to }: DateRange, date: LocalDate): boolean {
+  return from <= date && date <= to;
+}
+
+/** The range with this many more days at each end. */
+export function widen({ from, to }: DateRange, days: number): DateRange {
+  return { from: addDays(from, -days), to: addDays(to, days) };
+}
+
 /** Monday is 1, Sunday 7. */
 export function weekdayOf(date: LocalDate): number {
   return new Date(date).getUTCDay() || 7;

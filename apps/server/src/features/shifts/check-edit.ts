@@ -1,0 +1,60 @@
+import { ApiError } from '@timesheet/core/api/error';
+import type { PlanShift, ShiftEdit, ShiftValues } from '@timesheet/core/api/plan';
+import type { Problem } from '@timesheet/core/problems/catalogue';
+import { asPublished } from '@timesheet/core/shifts/edits';
+import { checkShiftTimes } from '@timesheet/core/shifts/rules';
+import type { Actor } from '../../http/context';
+import { hasSite } from '../sites/scope';
+import type { References } from './references';
+
+export interface Fault {
+  problem: Problem;
+  field?: string;
+}
+
+export function toError({ problem, field }: Fault): ApiError {
+  return new ApiError(problem, { field });
+}
+
+/** A deactivated person, site or mission may stay on the shift as published, but not be given anew. */
+export function checkValues(
+  actor: Actor,
+  values: ShiftValues,
+  { people, sites, missions }: References,
+  published: ShiftValues | null = null,
+): Fault | null {
+  const { userId, siteId, missionId } = values;
+  const site = sites.get(siteId);
+  const person = userId ? people.get(userId) : null;
+  const mission = missionId ? missions.get(missionId) : null;
+  if (!site || !hasSite(actor, siteId)) return { problem: 'not_found', field: 'siteId' };
+  if (userId && !person) return { problem: 'not_found', field: 'userId' };
+  if (missionId && mission?.siteId !== siteId) return { problem: 'not_found', field: 'missionId' };
+
+  if (person?.active === false && userId !== published?.userId) {
+    return { problem: 'shift_person_inactive', field: 'userId' };
+  }
+  if (!site.active && siteId !== published?.siteId)
+    return { problem: 'shift_site_inactive', field: 'siteId' };
+  if (mission?.active === false && missionId !== published?.missionId) {
+    return { problem: 'shift_mission_inactive', field: 'missionId' };
+  }
+  return checkShiftTimes(values);
+}
+
+export function checkEdit(
+  actor: Actor,
+  edit: ShiftEdit,
+  before: PlanShift | null,
+  references: References,
+): Fault | null {
+  if (before) {
+    if (!hasSite(actor, (before.was ?? before).siteId)) return { problem: 'not_found' };
+    if (!hasSite(actor, before.siteId)) return { problem: 'shift_moving_away' };
+    if (edit.version !== before.version) return { problem: 'stale_version' };
+    if (before.state === 'cancelled' && !edit.values) return { problem: 'wrong_status' };
+  } else if (edit.version !== undefined || !edit.values) {
+    return { problem: 'not_found' };
+  }
+  return edit.values && checkValues(actor, edit.values, references, asPublished(before));
+}

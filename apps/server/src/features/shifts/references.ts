@@ -1,0 +1,56 @@
+import type { ShiftValues } from '@timesheet/core/api/plan';
+import type { ShiftLine } from '@timesheet/core/api/plan-notices';
+import type { Language } from '@timesheet/core/languages';
+import { byId, unique } from '@timesheet/core/lists';
+import type { ZoneOf } from '@timesheet/core/shifts/placing';
+import { isAnyOf } from '../../db/expressions';
+import type { CompanyContext } from '../../http/context';
+
+type Links = Pick<ShiftValues, 'userId' | 'siteId' | 'missionId'>;
+
+/** The staff, sites and missions that some shifts name. */
+export interface References {
+  people: Map<string, { name: string; email: string | null; language: Language; active: boolean }>;
+  sites: Map<string, { name: string; timeZone: string; active: boolean }>;
+  missions: Map<string, { siteId: string; active: boolean }>;
+  zoneOf: ZoneOf;
+}
+
+export async function readReferences(
+  { db, company }: CompanyContext,
+  shifts: Links[],
+): Promise<References> {
+  const named = (link: keyof Links): string[] =>
+    unique(shifts.flatMap((shift) => shift[link] ?? []));
+  const people = await db
+    .selectFrom('users')
+    .select(['id', 'name', 'email', 'language', 'active'])
+    .where(isAnyOf('id', named('userId')))
+    .where('role', '<>', 'client')
+    .execute();
+  const missions = await db
+    .selectFrom('missions')
+    .select(['id', 'siteId', 'active'])
+    .where(isAnyOf('id', named('missionId')))
+    .execute();
+  const sites = byId(
+    await db
+      .selectFrom('sites')
+      .select(['id', 'name', 'timeZone', 'active'])
+      .where(isAnyOf('id', named('siteId')))
+      .execute(),
+  );
+  return {
+    people: byId(people),
+    missions: byId(missions),
+    sites,
+    zoneOf: (siteId) => sites.get(siteId)?.timeZone ?? company.timeZone,
+  };
+}
+
+export function lineOf(
+  { start, end, siteId }: ShiftValues,
+  { sites, zoneOf }: References,
+): ShiftLine {
+  return { start, end, timeZone: zoneOf(siteId), siteName: sites.get(siteId)?.name ?? '' };
+}

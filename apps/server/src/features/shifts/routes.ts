@@ -1,0 +1,29 @@
+import { planRoutes } from '@timesheet/core/api/plan';
+import { shiftRoutes } from '@timesheet/core/api/shifts';
+import { implement, type Feature } from '../../http/feature';
+import { copyWeek, repeatShift } from './draft-many';
+import { editFollowing } from './edit-following';
+import { listShifts } from './read-shifts';
+import { publishChanges, saveMany } from './save-many';
+import { createShift, removeShift, updateShift } from './save-one';
+
+export const shifts: Feature = {
+  handlers: [
+    implement(shiftRoutes.list, (ctx, { query }) => listShifts(ctx, query)),
+    implement(shiftRoutes.create, (ctx, { body }) => createShift(ctx, body)),
+    implement(shiftRoutes.update, (ctx, { params, body }) => updateShift(ctx, params.id, body)),
+    implement(shiftRoutes.remove, async (ctx, { params }) => {
+      await removeShift(ctx, params.id);
+      return {};
+    }),
+    implement(planRoutes.edit, (ctx, { body: { edits, ...options } }) =>
+      saveMany(ctx, edits, options),
+    ),
+    implement(planRoutes.repeat, (ctx, { body }) => repeatShift(ctx, body)),
+    implement(planRoutes.copyWeek, (ctx, { body }) => copyWeek(ctx, body)),
+    implement(planRoutes.editFollowing, (ctx, { params, body }) =>
+      editFollowing(ctx, params.id, body),
+    ),
+    implement(planRoutes.publish, (ctx, { body }) => publishChanges(ctx, body.shifts)),
+  ],
+};

@@ -1,0 +1,73 @@
+import type { ShiftValues } from '../api/plan';
+import { addDays, datesIn, daysBetween, weekdayOf, type LocalDate } from '../time/dates';
+import type { Span } from '../time/instants';
+import { spanAt, wallClock, type LocalTime } from '../time/zones';
+import { valuesOf } from './edits';
+
+export type ZoneOf = (siteId: string) => string;
+
+interface WallTimes {
+  date: LocalDate;
+  startTime: LocalTime;
+  endTime: LocalTime;
+}
+
+export function wallTimes({ start, end }: Span, zone: string): WallTimes {
+  const { date, time } = wallClock(start, zone);
+  return { date, startTime: time, endTime: wallClock(end, zone).time };
+}
+
+export interface Move extends Partial<Pick<ShiftValues, 'userId' | 'siteId'>> {
+  days: number;
+}
+
+/** Keeps the wall-clock times across clock changes and zones. A mission stays with its own site. */
+export function moveShift(shift: ShiftValues, move: Move, zoneOf: ZoneOf): ShiftValues {
+  const { days, userId = shift.userId, siteId = shift.siteId } = move;
+  const { date, startTime, endTime } = wallTimes(shift, zoneOf(shift.siteId));
+  return {
+    ...valuesOf(shift),
+    ...spanAt(addDays(date, days), startTime, endTime, zoneOf(siteId)),
+    userId,
+    siteId,
+    missionId: siteId === shift.siteId ? shift.missionId : null,
+  };
+}
+
+export function repeatDates(repeat: {
+  from: LocalDate;
+  until: LocalDate;
+  weekdays: number[];
+}): LocalDate[] {
+  return datesIn({ from: repeat.from, to: repeat.until }).filter((date) =>
+    repeat.weekdays.includes(weekdayOf(date)),
+  );
+}
+
+/** Gives a later shift of a series what was changed in an earlier one, and leaves the rest its own. */
+export function followChange(
+  later: ShiftValues,
+  before: ShiftValues,
+  after: ShiftValues,
+  zoneOf: ZoneOf,
+): ShiftValues {
+  const onTheWall = (shift: ShiftValues): ShiftValues & WallTimes => ({
+    ...shift,
+    ...wallTimes(shift, zoneOf(shift.siteId)),
+  });
+  const [own, old, wanted] = [onTheWall(later), onTheWall(before), onTheWall(after)];
+  const follow = <Field extends keyof typeof own>(field: Field): (typeof own)[Field] =>
+    old[field] === wanted[field] ? own[field] : wanted[field];
+
+  const keepsPlace = old.siteId === wanted.siteId && old.missionId === wanted.missionId;
+  const { siteId, missionId } = keepsPlace ? own : wanted;
+  const date = addDays(own.date, daysBetween(old.date, wanted.date));
+  return {
+    ...spanAt(date, follow('startTime'), follow('endTime'), zoneOf(siteId)),
+    siteId,
+    missionId,
+    userId: follow('userId'),
+    breakMin: follow('breakMin'),
+    note: follow('note'),
+  };
+}
