@@ -3,6 +3,7 @@ import { absences } from './absences/routes';
 import { clients } from './clients/routes';
 import { entries } from './entries/routes';
 import { notices } from './notices/routes';
+import { messages } from './messages/routes';
 import { rates } from './rates/routes';
 import { segments } from './segments/routes';
 import { shifts } from './shifts/routes';
@@ -15,6 +16,7 @@ export const FEATURES: Feature[] = [
   clients,
   entries,
   notices,
+  messages,
   rates,
   segments,
   shifts,

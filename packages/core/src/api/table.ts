@@ -4,6 +4,7 @@ import { decisionRoutes } from './decisions';
 import { entryRoutes } from './entries';
 import { noticeRoutes } from './notices';
 import { planRoutes } from './plan';
+import { messageRoutes } from './messages';
 import { rateRoutes } from './rates';
 import type { Route } from './route';
 import { segmentRoutes } from './segments';
@@ -20,6 +21,7 @@ export const ROUTES: Route[] = [
   entryRoutes,
   noticeRoutes,
   planRoutes,
+  messageRoutes,
   rateRoutes,
   segmentRoutes,
   shiftRoutes,

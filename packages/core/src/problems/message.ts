@@ -1,3 +1,14 @@
 import type { Wordings } from './wording';
 
-export const messageProblems = {} as const satisfies Wordings;
+export const messageProblems = {
+  bad_attachment: {
+    status: 400,
+    en: 'Only a photo or a PDF can be attached.',
+    fr: 'Seuls une photo ou un PDF peuvent être joints.',
+  },
+  attachment_too_large: {
+    status: 413,
+    en: 'An attachment can be at most {megabytes} MB.',
+    fr: 'Une pièce jointe ne peut pas dépasser {megabytes} Mo.',
+  },
+} as const satisfies Wordings;
