@@ -15,6 +15,7 @@ const COLUMN_TYPES: Record<string, string> = {
   'events.change': 'Change',
   'notices.content': 'NoticeContent',
   'shifts.pending_values': 'DatedValues',
+  'rule_sets.rules': 'RuleSet',
   'time_entries.breaks': 'Break[]',
   'time_entries.confirmed_break_min': 'Revised<number>',
   'time_entries.flags': 'EntryFlag[]',
@@ -22,6 +23,7 @@ const COLUMN_TYPES: Record<string, string> = {
   'time_entries.note': 'Revised<string>',
   'time_entries.out_position': 'Position',
   'time_entries.plan': 'Plan',
+  'users.labour_terms': 'PersonalTerms',
 };
 
 const IMPORTS: Record<string, string> = {
@@ -30,9 +32,11 @@ const IMPORTS: Record<string, string> = {
   DatedValues: '@timesheet/core/api/plan',
   EntryFlag: '@timesheet/core/entries/flags',
   NoticeContent: '@timesheet/core/api/notices',
+  PersonalTerms: '@timesheet/core/labour/work',
   Plan: '@timesheet/core/entries/worked-time',
   Position: '@timesheet/core/sites/distance',
   Revised: '@timesheet/core/entries/punch',
+  RuleSet: '@timesheet/core/labour/rule-set',
 };
 
 interface Column {

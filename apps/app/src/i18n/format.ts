@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { createFormat, type Format } from './create-format';
+import { createFormat, type Format } from '@timesheet/core/format';
 
 export const FormatContext = createContext<Format>(
   createFormat('en', { currency: 'EUR', timeZone: 'UTC' }, 'UTC'),

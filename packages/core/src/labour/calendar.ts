@@ -2,6 +2,7 @@
  * The engine counts in whole numbers: minutes and days since 1970. This file ties them to a zone's
  * wall clock, looking each day up once.
  */
+import { getOrAdd } from '../lists';
 import { addDays, daysBetween, weekdayOf, type LocalDate } from '../time/dates';
 import { MINUTE_MS, type Instant } from '../time/instants';
 import { instantAt, type LocalTime } from '../time/zones';
@@ -52,16 +53,6 @@ function describeDay(number: number, zone: string, { dayStartsAt, night }: RuleS
     nightFrom: at(night?.from),
     nightTo: at(night?.to),
   };
-}
-
-export function getOrAdd<Key, Value>(
-  map: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
-  key: Key,
-  create: () => NoInfer<Value>,
-): Value {
-  let value = map.get(key);
-  if (value === undefined) map.set(key, (value = create()));
-  return value;
 }
 
 function createCalendar(zone: string, rules: RuleSet): Calendar {

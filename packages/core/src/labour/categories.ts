@@ -6,7 +6,7 @@ export type OvertimeCategory = `ot${number}`;
 /** These describe minutes that the regular and overtime categories already count. */
 const OVERLAPPING_CATEGORIES = ['night', 'sunday', 'holiday', 'travel', 'paidBreak'] as const;
 
-export const ABSENCE_CATEGORIES = ['paidLeave', 'sickLeave', 'otherLeave', 'unpaidLeave'] as const;
+export const ABSENCE_CATEGORIES = ['paidLeave', 'sickLeave', 'unpaidLeave'] as const;
 export type AbsenceCategory = (typeof ABSENCE_CATEGORIES)[number];
 
 export const NAMED_CATEGORIES = [

@@ -1,5 +1,6 @@
+import { getOrAdd } from '../lists';
 import type { LocalDate } from '../time/dates';
-import { dateOf, DAY_MIN, dayOf, getOrAdd, weekOfDay } from './calendar';
+import { dateOf, DAY_MIN, dayOf, weekOfDay } from './calendar';
 import type { Duty } from './duties';
 import type { Timeline } from './timeline';
 import type { LabourWarning } from './warning';

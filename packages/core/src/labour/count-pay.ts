@@ -1,5 +1,6 @@
+import { getOrAdd } from '../lists';
 import { sumMoney, toMoney, type Money } from '../money/amounts';
-import { dayOf, getOrAdd, weekOfDay } from './calendar';
+import { dayOf, weekOfDay } from './calendar';
 import { addToCategory, overtimeCategory, type PayMinutes } from './categories';
 import { dutiesOf } from './duties';
 import { checkMeals } from './meals';

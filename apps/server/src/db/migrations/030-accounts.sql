@@ -16,6 +16,7 @@ CREATE TABLE users (
   contract_min integer,
   rules text
     CHECK (rules IN ('none', 'france', 'germany', 'uk', 'eu', 'us-federal', 'us-california')),
+  labour_terms jsonb,
   deactivated_at timestamptz,
   active boolean NOT NULL GENERATED ALWAYS AS (deactivated_at IS NULL) STORED,
   PRIMARY KEY (company_id, id),

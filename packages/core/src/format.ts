@@ -1,8 +1,8 @@
-import type { Language } from '@timesheet/core/languages';
-import type { Money } from '@timesheet/core/money/amounts';
-import { daysBetween, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
-import type { Instant } from '@timesheet/core/time/instants';
-import { wallClock } from '@timesheet/core/time/zones';
+import type { Language } from './languages';
+import type { Money } from './money/amounts';
+import { daysBetween, type DateRange, type LocalDate } from './time/dates';
+import type { Instant } from './time/instants';
+import { wallClock } from './time/zones';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr' };
 

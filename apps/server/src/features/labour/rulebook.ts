@@ -1,0 +1,37 @@
+import type { RuleSetName } from '@timesheet/core/labour/rule-set-names';
+import type { OwnRules, Rulebook } from '@timesheet/core/labour/rulebook';
+import { STATUTORY_RULES } from '@timesheet/core/labour/statutory-rules';
+import type { Terms } from '@timesheet/core/labour/work';
+import { getOrAdd } from '@timesheet/core/lists';
+import type { CompanyContext } from '../../http/context';
+import { holidayTest } from './holidays';
+
+export type Books = Pick<CompanyContext, 'db' | 'company'>;
+export type TermsFor = (person: OwnRules) => Terms;
+
+export async function loadRulebook({ db, company }: Books): Promise<Rulebook> {
+  const edited = await db.selectFrom('ruleSets').select(['name', 'rules']).execute();
+  return {
+    companyRules: company.rules,
+    sets: {
+      ...STATUTORY_RULES,
+      ...Object.fromEntries(edited.map(({ name, rules }) => [name, rules])),
+    },
+    weekStartsOn: company.weekStartsOn,
+    currency: company.currency,
+  };
+}
+
+export function termsIn({ companyRules, sets, weekStartsOn, currency }: Rulebook): TermsFor {
+  const tests = new Map<RuleSetName, Terms['isHoliday']>();
+  return (person) => {
+    const name = person.rules ?? companyRules;
+    const isHoliday = getOrAdd(tests, name, () => holidayTest(sets[name]));
+    return { ...person.labourTerms, rules: sets[name], weekStartsOn, currency, isHoliday };
+  };
+}
+
+/** Gives the rules that govern a person now. */
+export async function loadTerms(ctx: Books): Promise<TermsFor> {
+  return termsIn(await loadRulebook(ctx));
+}
