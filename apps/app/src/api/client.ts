@@ -14,7 +14,6 @@ export class NetworkError extends Error {
 }
 
 export interface Connection {
-  /** Empty in a browser, where the API shares the page's origin. */
   serverUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   /** Null in a browser, which sends a cookie that scripts cannot read. */

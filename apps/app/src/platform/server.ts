@@ -2,7 +2,6 @@ export type LiveSocket = Pick<WebSocket, 'send' | 'close' | 'addEventListener'>;
 
 /** How this device reaches the server. */
 export interface ServerLink {
-  /** Empty in a browser, where the API shares the page's origin. */
   url: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   openSocket: (url: string) => LiveSocket;

@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND = '#2745D6';
+const APP_ID = process.env.APP_ID ?? 'org.example.timesheet';
+const updatesUrl = process.env.APP_UPDATES_URL;
+
+const config: ExpoConfig = {
+  name: 'Timesheet Planning',
+  slug: 'timesheet-planning',
+  scheme: 'timesheet',
+  version: '0.1.0',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  runtimeVersion: { policy: 'appVersion' },
+  updates: { enabled: Boolean(updatesUrl), url: updatesUrl },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './public/icons/maskable-512.png', backgroundColor: BRAND },
+    blockedPermissions: [
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { color: BRAND }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position is read when you clock in or out, to show your distance from the site.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo to attach to a message.',
+        cameraPermission: 'Take a photo to attach to a message.',
+        microphonePermission: false,
+      },
+    ],
+    '@maplibre/maplibre-react-native',
+  ],
+};
+
+export default config;

@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+import { generateSW } from 'workbox-build';
+
+const dist = fileURLToPath(new URL('../dist', import.meta.url));
+
+const { warnings } = await generateSW({
+  globDirectory: dist,
+  globPatterns: ['**/*.{html,js,mjs,css,json,svg,png,webmanifest}', '**/inter-latin*.woff2'],
+  // Metro keeps a library's assets under a folder named node_modules, which is ignored by default.
+  globIgnores: ['metadata.json'],
+  swDest: `${dist}/sw.js`,
+  dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
+  maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  navigateFallback: '/index.html',
+  navigateFallbackAllowlist: [/^\/(app(\/.*)?)?(\?.*)?$/],
+  clientsClaim: true,
+  cleanupOutdatedCaches: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+});
+
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
