@@ -6,8 +6,8 @@ const dist = fileURLToPath(new URL('../dist', import.meta.url));
 const { warnings } = await generateSW({
   globDirectory: dist,
   globPatterns: ['**/*.{html,js,mjs,css,json,svg,png,webmanifest}', '**/inter-latin*.woff2'],
-  // Metro keeps a library's assets under a folder named node_modules, which is ignored by default.
-  globIgnores: ['metadata.json'],
+  // The map weighs more than the rest together, and only the office opens it.
+  globIgnores: ['metadata.json', '**/SiteMap*.js', 'maplibre-gl-worker.mjs'],
   swDest: `${dist}/sw.js`,
   dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,

@@ -1,5 +1,5 @@
 import { ApiError, type ErrorBody } from '@timesheet/core/api/error';
-import { toHttpRequest } from '@timesheet/core/api/request';
+import { ACTOR_HEADER, toHttpRequest } from '@timesheet/core/api/request';
 import type { CallApi, DownloadedFile, Route } from '@timesheet/core/api/route';
 import { isProblem } from '@timesheet/core/problems/catalogue';
 
@@ -13,11 +13,13 @@ export class NetworkError extends Error {
   }
 }
 
-export interface Connection {
+interface Connection {
   serverUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   /** Null in a browser, which sends a cookie that scripts cannot read. */
   token: () => string | null;
+  /** Has the server refuse the call if the credentials have become someone else's. */
+  actorId?: string;
 }
 
 const REPEATABLE_TIMEOUT_MS = 20_000;
@@ -51,16 +53,18 @@ async function readRefusal(response: Response): Promise<Error> {
  * Calls throw `ApiError` when our server refuses, and `NetworkError` for everything else: no
  * route, a time-out, a proxy's error page, or a Wi-Fi portal that answers 200 with HTML.
  */
-export function createApiClient({ serverUrl, fetch, token }: Connection): CallApi {
+export function createApiClient({ serverUrl, fetch, token, actorId }: Connection): CallApi {
   async function call(route: Route, input?: object): Promise<unknown> {
     const { method, url, headers, body } = toHttpRequest(route, input);
     const bearer = token();
+    if (bearer) headers.authorization = `Bearer ${bearer}`;
+    if (actorId) headers[ACTOR_HEADER] = actorId;
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), timeoutOf(route));
     try {
       const response = await fetch(serverUrl + url, {
         method,
-        headers: bearer ? { ...headers, authorization: `Bearer ${bearer}` } : headers,
+        headers,
         body: body as BodyInit | undefined,
         signal: deadline.signal,
       });

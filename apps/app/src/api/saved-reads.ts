@@ -1,5 +1,6 @@
 import { dehydrate, hydrate, type DehydratedState, type Query, type QueryClient } from '@tanstack/react-query';
-import type { KeyValues } from '../platform/store';
+import { recall, remember } from '../platform/remember';
+import type { Table } from '../platform/store';
 
 /** Raise it when an answer changes shape in a way that screens cannot read from an old copy. */
 const FORMAT = 1;
@@ -69,18 +70,18 @@ interface Owner {
   scope: string;
 }
 
-export async function restoreReads(client: QueryClient, values: KeyValues, owner: Owner): Promise<void> {
-  const saved = await values.get<SavedReads>(savedReadsKey(owner.userId));
+export async function restoreReads(client: QueryClient, kv: Table, owner: Owner): Promise<void> {
+  const saved = await recall<SavedReads>(kv, savedReadsKey(owner.userId));
   if (saved?.format === FORMAT && saved.scope === owner.scope) hydrate(client, saved.state);
 }
 
 /** Keeps a user's reads on the device, so that the app starts offline. Returns the way to stop. */
-export function keepSavingReads(client: QueryClient, values: KeyValues, { userId, scope }: Owner): () => void {
+export function keepSavingReads(client: QueryClient, kv: Table, { userId, scope }: Owner): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function save(): void {
     timer = undefined;
     const reads: SavedReads = { scope, format: FORMAT, state: snapshot(client) };
-    values.set(savedReadsKey(userId), reads).catch(console.warn);
+    void remember(kv, savedReadsKey(userId), reads);
   }
   const unsubscribe = client.getQueryCache().subscribe((event) => {
     if (event.type === 'updated' && event.action.type === 'success') {

@@ -1,8 +1,9 @@
+import type { Session } from '@timesheet/core/api/accounts';
 import type { Language } from '@timesheet/core/languages';
 import type { Role } from '@timesheet/core/roles';
 import type { LucideIcon } from 'lucide-react-native';
 import { lazy, type ComponentType } from 'react';
-import type { Session } from '../session/session';
+
 
 export const MENU_GROUPS = ['main', 'finance', 'company', 'personal'] as const;
 export type MenuGroup = (typeof MENU_GROUPS)[number];

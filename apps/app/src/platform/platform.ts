@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { Connectivity } from './connectivity';
+import type { Device } from './device';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Locator } from './location';
@@ -9,7 +10,7 @@ import type { DeviceStore } from './store';
 /** Everything that differs between a phone and a browser. Each entry point hands in its own. */
 export interface Platform {
   connectivity: Connectivity;
-  device: { languageTag: string; timeZone: string; currency: string | null };
+  device: Device;
   files: Files;
   haptics: Haptics;
   location: Locator;

@@ -1,5 +1,6 @@
 import { ApiError } from '@timesheet/core/api/error';
 import { parseInput } from '@timesheet/core/api/parse-input';
+import { ACTOR_HEADER } from '@timesheet/core/api/request';
 import type { Route } from '@timesheet/core/api/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
@@ -24,9 +25,11 @@ function run(services: Services, { route, handle }: Handler, http: Http): Promis
     assertSameOrigin(request, services.settings);
     return handle(services, inputOf(route, request), http);
   }
-  return withActor(services, tokenOf(request, services.settings), { ...route, roles }, (ctx) =>
-    handle(ctx, inputOf(route, request), http),
-  );
+  return withActor(services, tokenOf(request, services.settings), { ...route, roles }, (ctx) => {
+    const expectedId = request.headers[ACTOR_HEADER] ?? ctx.actor.id;
+    if (expectedId !== ctx.actor.id) throw new ApiError('unauthenticated');
+    return handle(ctx, inputOf(route, request), http);
+  });
 }
 
 /** Serves one route of the table: checks the role, parses the input, and sends only listed fields. */

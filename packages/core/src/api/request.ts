@@ -1,5 +1,11 @@
 import type { Route } from './route';
 
+/**
+ * Names whom the caller believes it is. A browser's tabs share one cookie, so without it a tab left
+ * open could send one person's punches as the next person to sign in.
+ */
+export const ACTOR_HEADER = 'x-actor-id';
+
 export interface HttpRequest {
   method: Route['method'];
   url: string;

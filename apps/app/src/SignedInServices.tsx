@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useLiveUpdates } from './live/use-live-updates';
+import { useLanguageUpload } from './preferences/use-language-upload';
+import { useBeforeSignOut, useSession } from './session/session';
+import { useOutbox } from './sync/hooks';
+import { OutboxProvider } from './sync/OutboxProvider';
+
+function BackgroundWork(): null {
+  useLiveUpdates();
+  useLanguageUpload();
+  useBeforeSignOut(useOutbox().flush);
+  return null;
+}
+
+/** What runs for as long as someone is signed in, whichever screen they are on. */
+export function SignedInServices({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <OutboxProvider actorId={useSession().user.id}>
+      <BackgroundWork />
+      {children}
+    </OutboxProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigationState, type NavigationState } from '@react-navigation/native';
+import { Suspense, use, useEffect, type ReactNode } from 'react';
+import { SessionContext, useSession } from '../session/session';
+import { Loading } from '../ui/QueryState';
+import { BackContext } from '../ui/Screen';
+import { useTheme } from '../ui/theme';
+import { ErrorBoundary } from './ErrorBoundary';
+import { useGoBack, useReplace } from './hooks';
+import { isInMenu, mayOpen, sectionOf, useMenu } from './menu';
+import { SCREENS, type ScreenName } from './screens';
+
+function GoHome(): null {
+  const replace = useReplace();
+  useEffect(() => replace('home'), [replace]);
+  return null;
+}
+
+function UsersScreen({ name }: { name: ScreenName }): ReactNode {
+  const session = useSession();
+  const { isPhone } = useTheme();
+  const { all, tabs } = useMenu();
+  const section = sectionOf(name) ?? 'home';
+  const parent = section === name && isPhone ? 'more' : section;
+  const goBack = useGoBack(parent !== name && mayOpen(parent, session) ? parent : 'home');
+  const isOneTapAway = (isPhone ? tabs : all).some((entry) => entry.name === name);
+  const { Content } = SCREENS[mayOpen(name, session) ? name : 'notFound'];
+  return (
+    <BackContext value={isOneTapAway ? null : goBack}>
+      <Content />
+    </BackContext>
+  );
+}
+
+function AllowedScreen({ name }: { name: ScreenName }): ReactNode {
+  const isSignedIn = use(SessionContext) !== null;
+  const { roles, Content } = SCREENS[name];
+  if (roles === 'public') return <Content />;
+  if (roles === 'signedOut') return isSignedIn ? <GoHome /> : <Content />;
+  // Signing in happens at the address asked for, so a link from a mail still leads there.
+  return isSignedIn ? <UsersScreen name={name} /> : <SCREENS.signIn.Content />;
+}
+
+/** A list stays alive under its details, to come back as it was. Leaving by the menu frees it. */
+function isNeeded({ routes }: NavigationState, key: string): boolean {
+  const position = routes.findIndex((route) => route.key === key);
+  return position < 0 || !routes.slice(position + 1).some(({ name }) => isInMenu(name as ScreenName));
+}
+
+export function ScreenGate({ route }: { route: { key: string; name: ScreenName } }): ReactNode {
+  return (
+    useNavigationState((state) => isNeeded(state, route.key)) && (
+      <ErrorBoundary>
+        <Suspense fallback={<Loading />}>
+          <AllowedScreen name={route.name} />
+        </Suspense>
+      </ErrorBoundary>
+    )
+  );
+}

@@ -1,0 +1,45 @@
+import { ROLES } from '@timesheet/core/roles';
+import House from 'lucide-react-native/icons/house';
+import { screen, type ScreenDefinition } from './screen';
+
+/** Every screen, in the order of the menu. */
+const registry = {
+  // Main: home, schedule, hours, attendance, week, missions, sites, messages, dashboard.
+  home: screen({
+    path: '',
+    title: { en: 'Home', fr: 'Accueil' },
+    roles: ROLES,
+    menu: { group: 'main', icon: House, tabFor: ROLES },
+    load: async () => (await import('../features/home/HomeScreen')).HomeScreen,
+  }),
+
+  // Finance: payroll, billing.
+
+  // Company: people, clients, settings.
+
+  // Personal: shown in the user's menu.
+
+  // Outside the menu.
+  signIn: screen({
+    path: 'sign-in',
+    title: { en: 'Sign in', fr: 'Connexion' },
+    roles: 'signedOut',
+    load: async () => (await import('./NotFoundScreen')).NotFoundScreen,
+  }),
+  more: screen({
+    path: 'more',
+    title: { en: 'More', fr: 'Plus' },
+    roles: ROLES,
+    load: async () => (await import('./MoreScreen')).MoreScreen,
+  }),
+  notFound: screen({
+    path: '*',
+    title: { en: 'Page not found', fr: 'Page introuvable' },
+    roles: ROLES,
+    load: async () => (await import('./NotFoundScreen')).NotFoundScreen,
+  }),
+};
+
+export type ScreenName = keyof typeof registry;
+export const SCREENS: Record<ScreenName, ScreenDefinition> = registry;
+export const SCREEN_NAMES = Object.keys(registry) as ScreenName[];
