@@ -1,4 +1,10 @@
-import { dehydrate, hydrate, type DehydratedState, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hydrate,
+  type DehydratedState,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { recall, remember } from '../platform/remember';
 import type { Table } from '../platform/store';
 
@@ -61,7 +67,10 @@ function snapshot(client: QueryClient): DehydratedState {
   const healthy = { status: 'success', error: null, fetchFailureReason: null } as const;
   return {
     mutations: [],
-    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...healthy, isInvalidated: true } })),
+    queries: queries.map((query) => ({
+      ...query,
+      state: { ...query.state, ...healthy, isInvalidated: true },
+    })),
   };
 }
 
@@ -76,7 +85,11 @@ export async function restoreReads(client: QueryClient, kv: Table, owner: Owner)
 }
 
 /** Keeps a user's reads on the device, so that the app starts offline. Returns the way to stop. */
-export function keepSavingReads(client: QueryClient, kv: Table, { userId, scope }: Owner): () => void {
+export function keepSavingReads(
+  client: QueryClient,
+  kv: Table,
+  { userId, scope }: Owner,
+): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function save(): void {
     timer = undefined;

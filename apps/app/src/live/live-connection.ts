@@ -53,7 +53,9 @@ export function followChanges({ server, token, onChange }: LiveOptions): () => v
       const bearer = token();
       if (bearer) socket.send(JSON.stringify({ token: bearer } satisfies LiveHello));
     });
-    socket.addEventListener('message', ({ data }) => onFrame(JSON.parse(String(data)) as LiveFrame));
+    socket.addEventListener('message', ({ data }) =>
+      onFrame(JSON.parse(String(data)) as LiveFrame),
+    );
     socket.addEventListener('close', onClose);
   }
 

@@ -12,7 +12,9 @@ function Crashed(): ReactNode {
       icon={CircleAlert}
       title={t('crashTitle')}
       message={t('crashMessage')}
-      action={<Button variant="primary" label={t('reload')} onPress={() => void reloadAppAsync()} />}
+      action={
+        <Button variant="primary" label={t('reload')} onPress={() => void reloadAppAsync()} />
+      }
     />
   );
 }

@@ -21,7 +21,11 @@ function Menus({ current, children }: FrameProps): ReactNode {
   const hasMenu = use(SessionContext) !== null && typeof SCREENS[current].roles !== 'string';
   const hasSidebar = hasMenu && !isPhone;
   const hasTabs = hasMenu && isPhone;
-  const besideSidebar = { flexDirection: 'row', paddingTop: insets.top, paddingBottom: insets.bottom } as const;
+  const besideSidebar = {
+    flexDirection: 'row',
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+  } as const;
 
   // One tree for every layout, so that turning a tablet keeps what was typed.
   return (

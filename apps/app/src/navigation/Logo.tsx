@@ -7,7 +7,12 @@ export function Logo({ size }: { size: number }): ReactNode {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-14 -14 28 28">
       <Rect x={-14} y={-14} width={28} height={28} rx={8} fill={solid} />
-      <Path d="M-6 -5.5H2M-2 0H6M-6 5.5H0" stroke={onSolid} strokeWidth={3.4} strokeLinecap="round" />
+      <Path
+        d="M-6 -5.5H2M-2 0H6M-6 5.5H0"
+        stroke={onSolid}
+        strokeWidth={3.4}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -1,25 +1,53 @@
-import type { MouseEvent, ReactNode } from 'react';
-import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { CommonActions, useLinkProps, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Platform, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { RING_INSIDE } from '../ui/Touchable';
 import { useHref } from './hooks';
-import { useOpenSection } from './menu';
 import type { ScreenName } from './screens';
 
-interface MenuLinkProps extends Omit<TouchableProps, 'onPress'> {
+/** A browser's Back retraces every step. On a phone, Back from a tab leads Home and then out. */
+function opening(name: ScreenName): NavigationAction {
+  if (Platform.OS === 'web') return CommonActions.navigate(name);
+  const steps = name === 'home' ? [name] : ['home', name];
+  return CommonActions.reset({ routes: steps.map((step) => ({ name: step, key: step })) });
+}
+
+interface MenuLinkProps {
   to: ScreenName;
+  label: string;
   current: boolean;
+  style: StyleProp<ViewStyle>;
+  hoverStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
 /** A real link in a browser, so that it can be copied or opened in a new tab. */
-export function MenuLink({ to, current, ...rest }: MenuLinkProps): ReactNode {
-  const open = useOpenSection();
-  const href = useHref()(to);
-  const follow = (event: MouseEvent): void => {
-    if (event.metaKey || event.ctrlKey || event.shiftKey || event.altKey) return;
-    event.preventDefault();
-    open(to);
-  };
-  const behaviour = href
-    ? { href, onClickCapture: follow, 'aria-current': current ? 'page' : undefined }
-    : { onPress: () => open(to), 'aria-selected': current };
-  return <Touchable role="link" {...behaviour} {...rest} />;
+export function MenuLink({
+  to,
+  label,
+  current,
+  style,
+  hoverStyle,
+  children,
+}: MenuLinkProps): ReactNode {
+  const [hovered, setHovered] = useState(false);
+  const link = useLinkProps({ href: useHref()(to), action: opening(to) });
+  const state = link.href ? { 'aria-current': current && 'page' } : { 'aria-selected': current };
+  return (
+    <Pressable
+      {...link}
+      {...state}
+      {...RING_INSIDE}
+      aria-label={label}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      style={({ pressed }) => [
+        style,
+        hovered && !current && hoverStyle,
+        pressed && { opacity: 0.7 },
+      ]}
+    >
+      {children}
+    </Pressable>
+  );
 }

@@ -20,7 +20,12 @@ function Item({ entry: { name, title, icon, useBadge } }: { entry: MenuEntry }):
   const go = useGo();
   const count = useBadge();
   return (
-    <ListRow title={title} icon={icon} trailing={count > 0 && <Count value={count} />} onPress={() => go(name)} />
+    <ListRow
+      title={title}
+      icon={icon}
+      trailing={count > 0 && <Count value={count} />}
+      onPress={() => go(name)}
+    />
   );
 }
 
@@ -33,7 +38,11 @@ export function MoreScreen(): ReactNode {
   return (
     <Screen narrow title={SCREENS.more.title[language]} subtitle={company.name}>
       <Card flush>
-        <ListRow title={user.name} subtitle={t(user.role)} leading={<Avatar inverse name={user.name} />} />
+        <ListRow
+          title={user.name}
+          subtitle={t(user.role)}
+          leading={<Avatar inverse name={user.name} />}
+        />
       </Card>
       {MENU_GROUPS.filter((group) => others.some((entry) => entry.group === group)).map((group) => (
         <Card flush key={group}>

@@ -1,4 +1,9 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
@@ -29,7 +34,10 @@ export function Navigation(): ReactNode {
   const { scheme, color } = useTheme();
   const language = useLanguage();
   const { server } = usePlatform();
-  const linking = useMemo(() => ({ prefixes: ['timesheet://', server.url], config: ADDRESSES }), [server]);
+  const linking = useMemo(
+    () => ({ prefixes: ['timesheet://', server.url], config: ADDRESSES }),
+    [server],
+  );
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: color.surface.canvas } };
@@ -39,7 +47,9 @@ export function Navigation(): ReactNode {
     <NavigationContainer
       linking={linking}
       theme={theme}
-      documentTitle={{ formatter: (options) => [options?.title, PRODUCT_NAME].filter(Boolean).join(' · ') }}
+      documentTitle={{
+        formatter: (options) => [options?.title, PRODUCT_NAME].filter(Boolean).join(' · '),
+      }}
     >
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack.Navigator

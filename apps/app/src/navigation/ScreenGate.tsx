@@ -43,7 +43,9 @@ function AllowedScreen({ name }: { name: ScreenName }): ReactNode {
 /** A list stays alive under its details, to come back as it was. Leaving by the menu frees it. */
 function isNeeded({ routes }: NavigationState, key: string): boolean {
   const position = routes.findIndex((route) => route.key === key);
-  return position < 0 || !routes.slice(position + 1).some(({ name }) => isInMenu(name as ScreenName));
+  return (
+    position < 0 || !routes.slice(position + 1).some(({ name }) => isInMenu(name as ScreenName))
+  );
 }
 
 export function ScreenGate({ route }: { route: { key: string; name: ScreenName } }): ReactNode {

@@ -19,12 +19,24 @@ const GROUPS = ['main', 'finance', 'company'] as const;
 
 function Item({ entry, current }: { entry: MenuEntry; current: boolean }): ReactNode {
   const styles = useStyles();
+  const t = useNavigationText();
   const { name, icon, title, useBadge } = entry;
   const count = useBadge();
   return (
-    <MenuLink to={name} current={current} style={[styles.item, current && styles.current]}>
+    <MenuLink
+      to={name}
+      label={count > 0 ? t('waiting', { title, count }) : title}
+      hoverStyle={styles.hovered}
+      current={current}
+      style={[styles.item, current && styles.current]}
+    >
       <Icon icon={icon} tone={current ? 'brand' : 'muted'} />
-      <Text grow numberOfLines={1} tone={current ? 'primary' : 'secondary'} weight={current ? '600' : '500'}>
+      <Text
+        grow
+        numberOfLines={1}
+        tone={current ? 'primary' : 'secondary'}
+        weight={current ? '600' : '500'}
+      >
         {title}
       </Text>
       {count > 0 && <Count value={count} />}
@@ -96,7 +108,12 @@ const useStyles = makeStyles(({ color, space, radius, layout, size, shadow }) =>
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  current: { backgroundColor: color.surface.base, borderColor: color.border.default, ...shadow.control },
+  current: {
+    backgroundColor: color.surface.base,
+    borderColor: color.border.default,
+    ...shadow.control,
+  },
+  hovered: { backgroundColor: color.chart.track },
   offline: {
     marginHorizontal: space.md,
     marginBottom: space.sm,

@@ -28,12 +28,10 @@ function Tab({ entry: { name, title, icon, useBadge }, current, children }: TabP
   const tone = current ? 'brand' : 'secondary';
   return (
     <MenuLink
-      flush
       to={name}
       current={current}
-      aria-label={count > 0 ? t('waiting', { title, count }) : title}
+      label={count > 0 ? t('waiting', { title, count }) : title}
       style={styles.tab}
-      hoverStyle={styles.tab}
     >
       <View style={[styles.pill, current && styles.currentPill]}>
         <Icon icon={icon} tone={tone} />
@@ -63,7 +61,8 @@ export function TabBar({ section }: { section: ScreenName | undefined }): ReactN
     <View role="navigation" aria-label={t('main')} style={[styles.bar, { paddingBottom: bottom }]}>
       {tabs.map((tab) => (
         <Tab key={tab.name} entry={tab} current={tab.name === current}>
-          {tab.name === 'more' && others.map((entry) => <WaitingDot key={entry.name} entry={entry} />)}
+          {tab.name === 'more' &&
+            others.map((entry) => <WaitingDot key={entry.name} entry={entry} />)}
         </Tab>
       ))}
     </View>

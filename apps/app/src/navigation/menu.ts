@@ -1,8 +1,6 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { Session } from '@timesheet/core/api/accounts';
 import { hasRole } from '@timesheet/core/roles';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { Platform } from 'react-native';
 import { useLanguage } from '../i18n/language';
 import { useSession } from '../session/session';
 import type { MenuPlace } from './screen';
@@ -27,7 +25,9 @@ export const isInMenu = (name: ScreenName): boolean => name === 'more' || !!SCRE
 /** The menu screen to which a screen belongs: the one with the longest start of its path. */
 export function sectionOf(name: ScreenName): ScreenName | undefined {
   const path = `${SCREENS[name].path}/`;
-  return SCREEN_NAMES.filter((other) => isInMenu(other) && path.startsWith(`${SCREENS[other].path}/`))
+  return SCREEN_NAMES.filter(
+    (other) => isInMenu(other) && path.startsWith(`${SCREENS[other].path}/`),
+  )
     .sort((a, b) => SCREENS[b].path.length - SCREENS[a].path.length)
     .at(0);
 }
@@ -36,7 +36,10 @@ export function sectionOf(name: ScreenName): ScreenName | undefined {
 export function useMenu(): Record<'all' | 'tabs' | 'others', MenuEntry[]> {
   const session = useSession();
   const language = useLanguage();
-  const entryOf = (name: ScreenName, { group, icon, useBadge = noBadge }: MenuPlace): MenuEntry => ({
+  const entryOf = (
+    name: ScreenName,
+    { group, icon, useBadge = noBadge }: MenuPlace,
+  ): MenuEntry => ({
     name,
     group,
     icon,
@@ -46,7 +49,9 @@ export function useMenu(): Record<'all' | 'tabs' | 'others', MenuEntry[]> {
 
   const all = SCREEN_NAMES.flatMap((name) => {
     const { menu } = SCREENS[name];
-    return menu && mayOpen(name, session) && (menu.when?.(session) ?? true) ? entryOf(name, menu) : [];
+    return menu && mayOpen(name, session) && (menu.when?.(session) ?? true)
+      ? entryOf(name, menu)
+      : [];
   });
   const tabs = all
     .filter(({ name }) => hasRole(session.user, SCREENS[name].menu?.tabFor ?? []))
@@ -55,19 +60,11 @@ export function useMenu(): Record<'all' | 'tabs' | 'others', MenuEntry[]> {
     all,
     others: all.filter((entry) => !tabs.includes(entry)),
     tabs: [
-      ...tabs.map((tab) => ({ ...tab, title: SCREENS[tab.name].menu?.tabTitle?.[language] ?? tab.title })),
+      ...tabs.map((tab) => ({
+        ...tab,
+        title: SCREENS[tab.name].menu?.tabTitle?.[language] ?? tab.title,
+      })),
       entryOf('more', { group: 'main', icon: Ellipsis }),
     ],
-  };
-}
-
-/** A browser's Back retraces every step. On a phone, Back from a tab leads Home and then out. */
-export function useOpenSection(): (name: ScreenName) => void {
-  const navigation = useNavigation();
-  return (name) => {
-    const routes = [...new Set(['home', name])].map((step) => ({ name: step, key: step }));
-    navigation.dispatch(
-      Platform.OS === 'web' ? CommonActions.navigate(name) : CommonActions.reset({ routes }),
-    );
   };
 }

@@ -4,7 +4,6 @@ import type { Role } from '@timesheet/core/roles';
 import type { LucideIcon } from 'lucide-react-native';
 import { lazy, type ComponentType } from 'react';
 
-
 export const MENU_GROUPS = ['main', 'finance', 'company', 'personal'] as const;
 export type MenuGroup = (typeof MENU_GROUPS)[number];
 

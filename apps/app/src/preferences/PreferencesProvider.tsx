@@ -1,4 +1,12 @@
-import { useCallback, useEffect, useLayoutEffect, useMemo, useState, type ContextType, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ContextType,
+  type ReactNode,
+} from 'react';
 import { createFormat } from '../i18n/create-format';
 import { FormatContext } from '../i18n/format';
 import { languageOf, setLanguage } from '../i18n/language';
@@ -32,7 +40,10 @@ export function PreferencesProvider({ saved, children }: Props): ReactNode {
     () => createFormat(language, { currency, timeZone }, device.timeZone),
     [currency, device, language, timeZone],
   );
-  const control = useMemo<ContextType<typeof PreferencesContext>>(() => [preferences, choose], [choose, preferences]);
+  const control = useMemo<ContextType<typeof PreferencesContext>>(
+    () => [preferences, choose],
+    [choose, preferences],
+  );
 
   return (
     <PreferencesContext value={control}>

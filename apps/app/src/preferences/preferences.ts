@@ -11,10 +11,9 @@ export interface Preferences {
   language?: Language;
 }
 
-export const PreferencesContext = createContext<[Preferences, (changes: Partial<Preferences>) => void]>([
-  { theme: 'system' },
-  () => undefined,
-]);
+export const PreferencesContext = createContext<
+  [Preferences, (changes: Partial<Preferences>) => void]
+>([{ theme: 'system' }, () => undefined]);
 
 export function usePreferences(): [Preferences, choose: (changes: Partial<Preferences>) => void] {
   return use(PreferencesContext);

@@ -49,7 +49,11 @@ function waitBriefly(work: Promise<unknown>): Promise<void> {
 }
 
 /** Who is signed in. Only the server's 401 or the user ends a session, and neither touches the outbox. */
-export function createSessionStore({ server, tokens, store }: Pick<Platform, 'server' | 'tokens' | 'store'>): SessionStore {
+export function createSessionStore({
+  server,
+  tokens,
+  store,
+}: Pick<Platform, 'server' | 'tokens' | 'store'>): SessionStore {
   const connection = { serverUrl: server.url, fetch: server.fetch, token: tokens.read };
   const call = createApiClient(connection);
   const listeners = new Set<() => void>();
@@ -70,7 +74,10 @@ export function createSessionStore({ server, tokens, store }: Pick<Platform, 'se
   }
 
   const adopt: SessionStore['start'] = async ({ token, user, company, service }) => {
-    await Promise.all([token && tokens.keep(token), become({ session: { user, company, service } })]);
+    await Promise.all([
+      token && tokens.keep(token),
+      become({ session: { user, company, service } }),
+    ]);
   };
 
   const runLastTasks = (): Promise<unknown> =>

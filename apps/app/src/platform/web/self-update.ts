@@ -33,7 +33,10 @@ export async function keepInstalledAndUpdated(): Promise<void> {
   const registration = await serviceWorker.register('/sw.js');
   // The first worker to take over serves this very release. Any later one serves another.
   let ownWorker = serviceWorker.controller;
-  serviceWorker.addEventListener('controllerchange', () => (ownWorker ??= serviceWorker.controller));
+  serviceWorker.addEventListener(
+    'controllerchange',
+    () => (ownWorker ??= serviceWorker.controller),
+  );
 
   const checkForRelease = (): void => {
     // Offline this fails, and the next check will do.
