@@ -7,7 +7,7 @@ import {
   type ContextType,
   type ReactNode,
 } from 'react';
-import { createFormat } from '../i18n/create-format';
+import { createFormat } from '@timesheet/core/format';
 import { FormatContext } from '../i18n/format';
 import { languageOf, setLanguage } from '../i18n/language';
 import { usePlatform } from '../platform/platform';
