@@ -1,4 +1,8 @@
+import { punchKind } from '../features/clock/punch-kind';
 import type { RecordKind } from './record';
 
 /** Loaded at start-up, so that a record is sent without its screen: keep these files light. */
-export const RECORD_KINDS: readonly RecordKind[] = [];
+// prettier-ignore
+export const RECORD_KINDS: readonly RecordKind[] = [
+  punchKind,
+];

@@ -1,6 +1,6 @@
 import type { Change } from '@timesheet/core/api/changes';
 import type { Instant } from '@timesheet/core/time/instants';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { jsonb } from './expressions';
 import { prepared, type Db } from './transaction';
 
@@ -11,6 +11,13 @@ export interface NewEvent {
   siteId?: string | null;
   missionId?: string | null;
   entryId?: string;
+}
+
+/** The name of the user or kiosk whose id is in a column. */
+export function actorNameOf(column: string): RawBuilder<string | null> {
+  const id = sql.ref(column);
+  return sql`CASE WHEN ${id} IS NOT NULL THEN coalesce(
+    (SELECT name FROM users WHERE id = ${id}), (SELECT name FROM kiosks WHERE id = ${id})) END`;
 }
 
 export async function recordEvents(

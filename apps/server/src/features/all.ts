@@ -1,6 +1,7 @@
 import type { Feature } from '../http/feature';
 import { absences } from './absences/routes';
 import { clients } from './clients/routes';
+import { clock } from './clock/routes';
 import { entries } from './entries/routes';
 import { notices } from './notices/routes';
 import { messages } from './messages/routes';
@@ -14,6 +15,7 @@ import { system } from './system/routes';
 export const FEATURES: Feature[] = [
   absences,
   clients,
+  clock,
   entries,
   notices,
   messages,

@@ -35,6 +35,8 @@ export interface Actor {
   /** The sites of a narrowed manager, a client user or a kiosk. Null is every site. */
   siteIds: string[] | null;
   active: boolean;
+  /** Set for a revoked kiosk, which can still hand in what it recorded before. */
+  revokedAt?: Instant | null;
   language: Language;
   sessionId: string;
 }

@@ -29,7 +29,16 @@ const ClockPlan = v.object({ shifts: v.array(Shift), sites: v.array(ClockSite) }
 export type ClockPlan = v.InferOutput<typeof ClockPlan>;
 
 const ClockShift = v.object({
-  ...v.pick(Shift, ['id', 'siteId', 'timeZone', 'start', 'end', 'breakMin', 'plannedMin', 'workDate']).entries,
+  ...v.pick(Shift, [
+    'id',
+    'siteId',
+    'timeZone',
+    'start',
+    'end',
+    'breakMin',
+    'plannedMin',
+    'workDate',
+  ]).entries,
   userId: v.nullable(v.string()),
 });
 export type ClockShift = v.InferOutput<typeof ClockShift>;

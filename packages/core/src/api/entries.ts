@@ -56,6 +56,8 @@ export const Entry = v.object({
   validatedBy: v.nullable(v.string()),
   /** Who validated or rejected it. */
   deciderName: v.nullable(v.string()),
+  /** The team leader or kiosk that punched for the person. */
+  punchedByName: v.nullable(v.string()),
   /** Read-only: paid, or left in a locked period and not carried. */
   locked: v.boolean(),
   carried: v.boolean(),
@@ -73,6 +75,9 @@ export type Entry = v.InferOutput<typeof Entry>;
 
 const PunchUpload = v.object({
   userId: v.nullish(Id),
+  kind: v.nullish(v.picklist(ENTRY_KINDS)),
+  /** What was typed afterwards rather than punched: a forgotten end, or a whole missed entry. */
+  typed: v.nullish(v.picklist(['clock_out', 'entry'])),
   siteId: Id,
   shiftId: v.nullish(Id),
   clockIn: InstantField,
@@ -194,7 +199,7 @@ export const entryRoutes = {
     method: 'PUT',
     path: '/time-entries/:id',
     summary: 'Upload what a device knows of an entry; safe to repeat, in any order',
-    roles: STAFF,
+    roles: [...STAFF, 'kiosk'],
     topics: ['entries'],
     params: ById,
     body: PunchUpload,

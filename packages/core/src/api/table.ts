@@ -1,5 +1,6 @@
 import { absenceRoutes } from './absences';
 import { clientRoutes } from './clients';
+import { clockRoutes } from './clock';
 import { decisionRoutes } from './decisions';
 import { entryRoutes } from './entries';
 import { noticeRoutes } from './notices';
@@ -17,6 +18,7 @@ import { systemRoutes } from './system';
 export const ROUTES: Route[] = [
   absenceRoutes,
   clientRoutes,
+  clockRoutes,
   decisionRoutes,
   entryRoutes,
   noticeRoutes,

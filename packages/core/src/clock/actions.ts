@@ -102,7 +102,13 @@ export function applyAction(
     case 'claim': {
       const { place, span, breakMin, note } = action;
       const entry = { ...begin(place, moment), clockIn: span.start, clockOut: span.end };
-      return [{ ...entry, typed: 'entry', statement: { breakMin, note, revision: nextRevision(entry, at) } }];
+      return [
+        {
+          ...entry,
+          typed: 'entry',
+          statement: { breakMin, note, revision: nextRevision(entry, at) },
+        },
+      ];
     }
     case 'locate':
       return entries.flatMap((entry) => locate(entry, at, action.position));

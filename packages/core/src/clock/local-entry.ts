@@ -26,7 +26,13 @@ export function placeAt(
     breakMin: shift.breakMin,
     plannedMin: shift.plannedMin,
   };
-  return { siteId: site.id, siteName: site.name, timeZone: site.timeZone, shiftId: shift?.id ?? null, plan };
+  return {
+    siteId: site.id,
+    siteName: site.name,
+    timeZone: site.timeZone,
+    shiftId: shift?.id ?? null,
+    plan,
+  };
 }
 
 export function placeOfShift(shift: ClockShift & { siteName: string }): Place {
@@ -43,7 +49,15 @@ export function withServerCopy(local: LocalEntry | undefined, server: ClockEntry
   for (const { start, end } of local?.breaks ?? []) ends.set(start, end ?? ends.get(start) ?? null);
   return {
     ...local,
-    id, kind, userId, userName, siteId, siteName, timeZone, shiftId, plan,
+    id,
+    kind,
+    userId,
+    userName,
+    siteId,
+    siteName,
+    timeZone,
+    shiftId,
+    plan,
     clockIn: local?.clockIn ?? server.clockIn,
     clockOut: local?.clockOut ?? server.clockOut,
     breaks: [...ends].map(([start, end]) => ({ start, end })),
@@ -53,7 +67,15 @@ export function withServerCopy(local: LocalEntry | undefined, server: ClockEntry
 export function toUpload(entry: LocalEntry, sentAt: Instant): PunchUpload {
   const { userId, kind, siteId, shiftId, clockIn, clockOut, breaks, typed } = entry;
   return {
-    userId, kind, siteId, shiftId, clockIn, clockOut, breaks, typed, sentAt,
+    userId,
+    kind,
+    siteId,
+    shiftId,
+    clockIn,
+    clockOut,
+    breaks,
+    typed,
+    sentAt,
     inLat: entry.inPosition?.lat,
     inLng: entry.inPosition?.lng,
     outLat: entry.outPosition?.lat,

@@ -37,5 +37,8 @@ export function nextShift<S extends ClockShift>(
   now: Instant,
 ): S | null {
   const begun = new Set(entries.map(({ shiftId }) => shiftId));
-  return nearestShift(shifts.filter(({ id }) => !begun.has(id)), now);
+  return nearestShift(
+    shifts.filter(({ id }) => !begun.has(id)),
+    now,
+  );
 }

@@ -22,6 +22,9 @@ const RECORDED_FLAGS = [
   'stale_shift',
   'after_lock',
   'after_deactivation',
+  'revoked_kiosk',
+  'typed_end',
+  'claimed',
   'manual',
   'edited',
 ] as const;

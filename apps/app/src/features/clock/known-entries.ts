@@ -40,7 +40,11 @@ export function knownEntries<E extends ClockEntry>(
     const listed = known.get(id)?.server;
     if (!listed && wasClosedElsewhere(record, server)) continue;
     const newest = listed && listed.version >= (answer?.version ?? 0) ? listed : answer;
-    known.set(id, { local: newest ? withServerCopy(payload, newest) : payload, server: newest, record });
+    known.set(id, {
+      local: newest ? withServerCopy(payload, newest) : payload,
+      server: newest,
+      record,
+    });
   }
   return [...known.values()].sort((a, b) => msBetween(b.local.clockIn, a.local.clockIn));
 }

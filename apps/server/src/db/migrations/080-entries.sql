@@ -15,6 +15,8 @@ CREATE TABLE time_entries (
   breaks jsonb NOT NULL,
   confirmed_break_min jsonb,
   note jsonb,
+  -- The team leader or kiosk that punched for the person. The history has it punch by punch.
+  punched_by uuid,
   -- Keys of the punches received, which tell a replay from a time never seen.
   seen text[] NOT NULL,
   corrected text NOT NULL CHECK (corrected IN ('nothing', 'clock_in', 'everything')),

@@ -9,6 +9,7 @@ import type { Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
 import { blankEntry, entryEvent, snapshotOf, type EntryRow } from './entry-rows';
 import { assertMissionAtSite, findShiftLink, findSite } from './place-and-plan';
+import { findWorker } from './punch-authority';
 import { saveEntry } from './save-entry';
 
 /** A manager's entry for hours that were not punched. The database refuses one on a locked date. */
@@ -19,12 +20,7 @@ export async function addEntry(ctx: Context, typed: ManualEntry): Promise<string
   if (!hasSite(actor, siteId)) notFound('siteId');
   const site = await findSite(db, siteId);
   if (missionId) await assertMissionAtSite(db, missionId, siteId);
-  const worker = db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('role', '<>', 'client');
-  if (!(await worker.executeTakeFirst())) notFound('userId');
+  await findWorker(db, userId);
 
   await lockPeople(db, [userId]);
   const draft: EntryRow = {

@@ -24,6 +24,7 @@ export function blankEntry(
     breaks: [],
     confirmedBreakMin: null,
     note: null,
+    punchedBy: null,
     seen: [],
     corrected: 'nothing',
     correctedBreakMin: null,

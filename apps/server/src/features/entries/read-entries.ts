@@ -1,8 +1,9 @@
 import type { Entry, EntryFilter, EntrySummary } from '@timesheet/core/api/entries';
 import { notFound } from '@timesheet/core/api/error';
 import type { Page, PageRequest } from '@timesheet/core/api/paging';
-import { hasRole, OFFICE } from '@timesheet/core/roles';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { hasRole, OFFICE, STAFF } from '@timesheet/core/roles';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { actorNameOf } from '../../db/events';
 import { paginate } from '../../db/paginate';
 import type { DB } from '../../db/schema.generated';
 import { prepared, type Db } from '../../db/transaction';
@@ -14,7 +15,14 @@ import { entryFilter, entryScope } from './scope';
 type NamedRow = EntryRow &
   Pick<
     Entry,
-    'userName' | 'siteName' | 'timeZone' | 'radiusM' | 'missionTitle' | 'deciderName' | 'locked'
+    | 'userName'
+    | 'siteName'
+    | 'timeZone'
+    | 'radiusM'
+    | 'missionTitle'
+    | 'deciderName'
+    | 'punchedByName'
+    | 'locked'
   >;
 
 function selectEntries(db: Db): SelectQueryBuilder<DB, 'timeEntries' | 'sites', NamedRow> {
@@ -33,6 +41,7 @@ function selectEntries(db: Db): SelectQueryBuilder<DB, 'timeEntries' | 'sites', 
       sql<string | null>`(SELECT title FROM missions WHERE id = time_entries.mission_id)`.as(
         'missionTitle',
       ),
+      actorNameOf('timeEntries.punchedBy').as('punchedByName'),
       entryIsLocked.as('locked'),
     ]);
 }
@@ -41,7 +50,7 @@ function selectEntries(db: Db): SelectQueryBuilder<DB, 'timeEntries' | 'sites', 
 function present(actor: Actor, row: NamedRow): Entry {
   const seesMoney = hasRole(actor, OFFICE) && hasSite(actor, row.siteId);
   const coordinate = (value: number | undefined): number | null | undefined =>
-    actor.role === 'client' ? undefined : (value ?? null);
+    hasRole(actor, STAFF) ? (value ?? null) : undefined;
   return {
     ...row,
     note: row.note?.value || null,
@@ -64,6 +73,19 @@ export async function getEntry({ db, actor }: Context, id: string): Promise<Entr
     .$call(prepared)
     .executeTakeFirst();
   return present(actor, row ?? notFound());
+}
+
+/** Every entry that meets a condition, which the caller keeps narrow. */
+export async function findEntries(
+  { db, actor }: Context,
+  condition: RawBuilder<boolean>,
+): Promise<Entry[]> {
+  const rows = await selectEntries(db)
+    .where(entryScope(actor))
+    .where(condition)
+    .orderBy('timeEntries.clockIn')
+    .execute();
+  return rows.map((row) => present(actor, row));
 }
 
 export async function listEntries(

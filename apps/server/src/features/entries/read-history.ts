@@ -1,4 +1,5 @@
 import type { EntryChange, EntryEvent, EntrySnapshot } from '@timesheet/core/api/entry-events';
+import { actorNameOf } from '../../db/events';
 import type { Actor, Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
 import { getEntry } from './read-entries';
@@ -16,8 +17,7 @@ export async function readHistory(ctx: Context, entryId: string): Promise<EntryE
   const { id } = await getEntry(ctx, entryId);
   const events = await ctx.db
     .selectFrom('events')
-    .leftJoin('users', 'users.id', 'events.actorId')
-    .select(['events.id', 'at', 'actorId', 'users.name as actorName', 'change'])
+    .select(['events.id', 'at', 'actorId', actorNameOf('events.actorId').as('actorName'), 'change'])
     .where('entryId', '=', id)
     .where('type', 'like', 'entry.%')
     .orderBy('events.id')

@@ -16,6 +16,7 @@ import { prepared } from '../../db/transaction';
 import type { Context } from '../../http/context';
 import { blankEntry, entryEvent, isLocked, type EntryRow } from './entry-rows';
 import { findShiftLink, findSite, withDistances } from './place-and-plan';
+import { checkAuthority } from './punch-authority';
 import { getEntry } from './read-entries';
 import { saveEntry, saveMarks } from './save-entry';
 
@@ -23,6 +24,7 @@ interface Upload extends PunchUpload {
   id: string;
   userId: string;
   punch: Punch;
+  afterDeactivation: boolean;
 }
 
 /** Notes how a punch arrived. One for a locked date is kept, and carried to a later period. */
@@ -34,11 +36,14 @@ function withArrival(
 ): EntryRow {
   const flags = changeFlags(entry.flags, {
     clock_skew: hasClockSkew(upload.punch, upload.sentAt, now) || undefined,
-    after_deactivation: !actor.active || undefined,
+    after_deactivation: upload.afterDeactivation || undefined,
+    revoked_kiosk: !!actor.revokedAt || undefined,
+    typed_end: (upload.typed === 'clock_out' && upload.clockOut === entry.clockOut) || undefined,
     after_lock: afterLock || undefined,
     no_location: entry.inPosition ? false : undefined,
   });
-  return { ...entry, flags, carried: entry.carried || afterLock };
+  const punchedBy = entry.punchedBy ?? (actor.id === entry.userId ? null : actor.id);
+  return { ...entry, flags, punchedBy, carried: entry.carried || afterLock };
 }
 
 function recordReception(
@@ -57,7 +62,9 @@ function recordReception(
 }
 
 async function startEntry(ctx: Context, upload: Upload): Promise<void> {
-  const { id, userId, siteId, shiftId, clockIn } = upload;
+  const { id, userId, siteId, clockIn } = upload;
+  const shiftId = upload.kind === 'travel' ? null : upload.shiftId;
+  const isClaim = upload.typed === 'entry';
   const site = await findSite(ctx.db, siteId);
   const workDate = dateIn(clockIn, site.timeZone);
   const lockedDates = await holdDates(ctx.db, [workDate]);
@@ -66,12 +73,15 @@ async function startEntry(ctx: Context, upload: Upload): Promise<void> {
   const punched = {
     ...blankEntry({ id, userId, siteId, workDate, clockIn }),
     ...reception.punch,
+    kind: upload.kind ?? 'work',
     seen: reception.seen,
   };
   const link = shiftId ? await findShiftLink(ctx.db, punched, shiftId) : null;
   const flags = changeFlags([], {
     stale_shift: !!shiftId && !link,
-    no_location: ctx.company.locationEnabled,
+    claimed: isClaim,
+    // A kiosk stands at its site.
+    no_location: ctx.company.locationEnabled && !isClaim && ctx.actor.role !== 'kiosk',
   });
   const entry = withArrival(ctx, { ...punched, ...link, flags }, upload, lockedDates.has(workDate));
   await saveEntry(ctx, withDistances(entry, site));
@@ -121,12 +131,10 @@ export async function recordPunch(
 ): Promise<Entry | ApiError> {
   const { db, actor, company } = ctx;
   const userId = body.userId ?? actor.id;
-  if (userId !== actor.id) throw new ApiError('forbidden', { field: 'userId' });
   const punch = {
     ...toPunch(body),
     ...(!company.locationEnabled && { inPosition: null, outPosition: null }),
   };
-  const upload = { ...body, id, userId, punch };
 
   await lockPeople(db, [userId]);
   const known = await db
@@ -135,6 +143,8 @@ export async function recordPunch(
     .where('id', '=', id)
     .$call(prepared)
     .executeTakeFirst();
+  const authority = await checkAuthority(ctx, { ...body, userId }, known);
+  const upload = { ...body, ...authority, id, userId, punch };
   if (!known) {
     await startEntry(ctx, upload);
     return getEntry(ctx, id);

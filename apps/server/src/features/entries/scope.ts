@@ -15,11 +15,10 @@ export function entryScope(actor: Actor): RawBuilder<boolean> {
     case 'manager':
       return sql`(${atTheirSites} OR ${own})`;
     case 'client':
+    case 'kiosk':
       return sql`(${atTheirSites} AND time_entries.kind = 'work')`;
     case 'employee':
       return own;
-    case 'kiosk':
-      return sql`false`;
   }
 }
 

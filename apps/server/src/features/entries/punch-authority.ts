@@ -1,0 +1,46 @@
+import type { PunchUpload } from '@timesheet/core/api/entries';
+import { ApiError, notFound } from '@timesheet/core/api/error';
+import { hasRole, PLANNERS } from '@timesheet/core/roles';
+import { prepared, type Db } from '../../db/transaction';
+import type { Context } from '../../http/context';
+import { hasSite } from '../sites/scope';
+import type { EntryRow } from './entry-rows';
+
+/** Someone who can have hours, which is anyone but a client's user. */
+export async function findWorker(db: Db, userId: string): Promise<{ active: boolean }> {
+  const worker = await db
+    .selectFrom('users')
+    .select('active')
+    .where('id', '=', userId)
+    .where('role', '<>', 'client')
+    .$call(prepared)
+    .executeTakeFirst();
+  return worker ?? notFound('userId');
+}
+
+/**
+ * Everyone punches for themselves, anywhere. A team leader or a kiosk punches for others, at their
+ * own sites alone. Tells whether the person, or the leader, has been deactivated since.
+ */
+export async function checkAuthority(
+  { db, actor }: Context,
+  upload: PunchUpload & { userId: string },
+  known: EntryRow | undefined,
+): Promise<{ afterDeactivation: boolean }> {
+  const isKiosk = actor.role === 'kiosk';
+  if (upload.userId === actor.id) {
+    if (isKiosk) throw new ApiError('required', { field: 'userId' });
+    return { afterDeactivation: !actor.active };
+  }
+
+  if (!isKiosk && !hasRole(actor, PLANNERS)) throw new ApiError('forbidden', { field: 'userId' });
+  if (isKiosk && (upload.kind === 'travel' || upload.typed === 'entry')) {
+    throw new ApiError('forbidden');
+  }
+  if (!hasSite(actor, (known ?? upload).siteId)) notFound('siteId');
+  if (actor.revokedAt && (known ?? upload).clockIn > actor.revokedAt) {
+    throw new ApiError('punched_after_revocation');
+  }
+  const worker = await findWorker(db, upload.userId);
+  return { afterDeactivation: !worker.active || !actor.active };
+}
