@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useMessageAlerts } from './features/messages/use-unread';
 import { useLiveUpdates } from './live/use-live-updates';
 import { useLanguageUpload } from './preferences/use-language-upload';
 import { useBeforeSignOut, useSession } from './session/session';
@@ -7,6 +8,7 @@ import { OutboxProvider } from './sync/OutboxProvider';
 
 function BackgroundWork(): null {
   useLiveUpdates();
+  useMessageAlerts();
   useLanguageUpload();
   useBeforeSignOut(useOutbox().flush);
   return null;

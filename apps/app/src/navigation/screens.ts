@@ -1,5 +1,8 @@
-import { ROLES } from '@timesheet/core/roles';
+import { ROLES, STAFF } from '@timesheet/core/roles';
 import House from 'lucide-react-native/icons/house';
+import BookUser from 'lucide-react-native/icons/book-user';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { useUnreadCount } from '../features/messages/use-unread';
 import { screen, type ScreenDefinition } from './screen';
 
 /** Every screen, in the order of the menu. */
@@ -12,10 +15,24 @@ const registry = {
     menu: { group: 'main', icon: House, tabFor: ROLES },
     load: async () => (await import('../features/home/HomeScreen')).HomeScreen,
   }),
+  messages: screen({
+    path: 'messages/:thread?',
+    title: { en: 'Messages', fr: 'Messages' },
+    roles: ROLES,
+    menu: { group: 'main', icon: MessageSquare, tabFor: STAFF, useBadge: useUnreadCount },
+    load: async () => (await import('../features/messages/MessagesScreen')).MessagesScreen,
+  }),
 
   // Finance: payroll, billing.
 
   // Company: people, clients, settings.
+  directory: screen({
+    path: 'directory',
+    title: { en: 'Directory', fr: 'Annuaire' },
+    roles: ROLES,
+    menu: { group: 'company', icon: BookUser, when: ({ user }) => user.role === 'employee' },
+    load: async () => (await import('../features/messages/DirectoryScreen')).DirectoryScreen,
+  }),
 
   // Personal: shown in the user's menu.
 

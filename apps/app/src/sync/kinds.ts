@@ -1,8 +1,10 @@
 import { punchKind } from '../features/clock/punch-kind';
+import { messageKind } from '../features/messages/message-kind';
 import type { RecordKind } from './record';
 
 /** Loaded at start-up, so that a record is sent without its screen: keep these files light. */
 // prettier-ignore
 export const RECORD_KINDS: readonly RecordKind[] = [
+  messageKind,
   punchKind,
 ];

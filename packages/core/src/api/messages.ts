@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { ROLES, STAFF } from '../roles';
-import { ById, Done, Id, Name, requiredText, text, Version } from './fields';
+import { ById, Done, Id, Name, QueryFlag, requiredText, text, Version } from './fields';
 import { pageOf, pageQuery } from './paging';
 import { Bytes, defineRoute } from './route';
 
@@ -40,7 +40,7 @@ const Thread = v.object({
   kind: v.picklist(['direct', 'team']),
   title: v.string(),
   unread: v.number(),
-  activeAt: v.nullable(v.string()),
+  activeAt: v.string(),
   lastSenderName: v.nullable(v.string()),
   lastBody: v.nullable(v.string()),
 });
@@ -79,7 +79,7 @@ export const messageRoutes = {
     summary: 'List the people whom the caller can call or message',
     roles: ROLES,
     topics: ['people'],
-    query: searchQuery,
+    query: v.object({ ...searchQuery.entries, staff: v.optional(QueryFlag) }),
     response: pageOf(Contact),
   }),
   contact: defineRoute({

@@ -21,7 +21,7 @@ function contactScope(actor: Actor): RawBuilder<boolean> {
 
 export function listContacts(
   { db, actor }: Context,
-  query: NamedListRequest & { id?: string },
+  query: NamedListRequest & { id?: string; staff?: boolean },
 ): Promise<Page<Contact>> {
   const contacts = db
     .selectFrom('users')
@@ -30,6 +30,7 @@ export function listContacts(
     .where('active', '=', true)
     .where('id', '<>', actor.id)
     .where(contactScope(actor))
+    .$if(!!query.staff, (qb) => qb.where('role', '<>', 'client'))
     .where(equalsIfGiven('id', query.id))
     .where(matches('sortName', query.search));
   return paginate(contacts, byName('users'), query);
