@@ -1,4 +1,4 @@
-import { userInfo } from 'node:os';
+import { withDefaultUser } from '@timesheet/server/db/pool';
 import pg from 'pg';
 import { setting } from './environment';
 import { SetupError } from './setup-error';
@@ -16,11 +16,7 @@ export function databaseUrl(): string {
   if (!/^postgres(ql)?:\/\//.test(address) || !URL.canParse(address)) {
     throw new SetupError(`DATABASE_URL is not a PostgreSQL address: write it as ${EXAMPLE_URL}.`);
   }
-  const url = new URL(address);
-  if (url.username || url.searchParams.has('user')) return address;
-  // node-postgres would look at $USER, which is not always set.
-  url.searchParams.set('user', setting('PGUSER') ?? userInfo().username);
-  return url.href;
+  return withDefaultUser(address);
 }
 
 export function databaseName(url: string): string {

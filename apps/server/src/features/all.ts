@@ -3,6 +3,7 @@ import { absences } from './absences/routes';
 import { clients } from './clients/routes';
 import { clock } from './clock/routes';
 import { entries } from './entries/routes';
+import { missions } from './missions/routes';
 import { notices } from './notices/routes';
 import { messages } from './messages/routes';
 import { rates } from './rates/routes';
@@ -17,6 +18,7 @@ export const FEATURES: Feature[] = [
   clients,
   clock,
   entries,
+  missions,
   notices,
   messages,
   rates,

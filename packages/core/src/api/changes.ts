@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { EntryChange } from './entry-events';
 import { PlanChange } from './plan-notices';
 import { RateChange } from './rates';
+import { TaskChange } from './tasks';
 
 /** What an event can say. Each feature adds its own kinds. */
 // prettier-ignore
@@ -9,5 +10,6 @@ export const Change = v.variant('type', [
   EntryChange,
   PlanChange,
   RateChange,
+  TaskChange,
 ]);
 export type Change = v.InferOutput<typeof Change>;

@@ -3,6 +3,7 @@ import { clientRoutes } from './clients';
 import { clockRoutes } from './clock';
 import { decisionRoutes } from './decisions';
 import { entryRoutes } from './entries';
+import { missionRoutes } from './missions';
 import { noticeRoutes } from './notices';
 import { planRoutes } from './plan';
 import { messageRoutes } from './messages';
@@ -12,6 +13,7 @@ import { segmentRoutes } from './segments';
 import { shiftRoutes } from './shifts';
 import { siteRoutes } from './sites';
 import { systemRoutes } from './system';
+import { taskRoutes } from './tasks';
 
 /** Every route. The app imports each feature's own file instead, to keep its first load small. */
 // prettier-ignore
@@ -21,6 +23,7 @@ export const ROUTES: Route[] = [
   clockRoutes,
   decisionRoutes,
   entryRoutes,
+  missionRoutes,
   noticeRoutes,
   planRoutes,
   messageRoutes,
@@ -29,4 +32,5 @@ export const ROUTES: Route[] = [
   shiftRoutes,
   siteRoutes,
   systemRoutes,
+  taskRoutes,
 ].flatMap((routes) => Object.values<Route>(routes));
