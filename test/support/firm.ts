@@ -45,7 +45,7 @@ export async function createFirm(server: TestServer, columns = {}) {
         .executeTakeFirstOrThrow();
       const session = await db
         .insertInto('sessions')
-        .values({ userId: user.id, createdAt: server.clock.now })
+        .values({ userId: user.id, createdAt: server.clock.now, renewedAt: server.clock.now })
         .returning('id')
         .executeTakeFirstOrThrow();
       const token = await tokens.sign({
@@ -61,7 +61,7 @@ export async function createFirm(server: TestServer, columns = {}) {
   await inDatabase((db) =>
     db
       .insertInto('companies')
-      .values({ name: 'Test Firm', mode: 'agency', ...columns })
+      .values({ name: 'Test Firm', mode: 'agency', emailConfirmed: true, ...columns })
       .execute(),
   );
   const admin = await addPerson('admin');

@@ -3,6 +3,8 @@ export interface Settings {
   /** Where people reach the app, with no trailing slash. Links are never built from headers. */
   publicUrl?: string;
   mapStyleUrl?: string;
+  /** True refuses new companies; invites still work. */
+  signUpClosed?: boolean;
   /** The folder of the built web app. Without it only the API is served. */
   webRoot?: string;
   logLevel?: 'info' | 'warn' | 'error' | 'silent';

@@ -1,12 +1,16 @@
 import type { Feature } from '../http/feature';
 import { absences } from './absences/routes';
+import { accounts } from './accounts/routes';
 import { clients } from './clients/routes';
 import { clock } from './clock/routes';
+import { company } from './company/routes';
 import { entries } from './entries/routes';
 import { missions } from './missions/routes';
 import { notices } from './notices/routes';
 import { messages } from './messages/routes';
+import { people } from './people/routes';
 import { rates } from './rates/routes';
+import { security } from './security/routes';
 import { segments } from './segments/routes';
 import { shifts } from './shifts/routes';
 import { sites } from './sites/routes';
@@ -15,13 +19,17 @@ import { system } from './system/routes';
 // prettier-ignore
 export const FEATURES: Feature[] = [
   absences,
+  accounts,
   clients,
   clock,
+  company,
   entries,
   missions,
   notices,
   messages,
+  people,
   rates,
+  security,
   segments,
   shifts,
   sites,

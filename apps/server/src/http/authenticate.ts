@@ -17,21 +17,31 @@ const actorSiteIds = sql<string[] | null>`CASE users.role
     WHERE client_id = users.client_id AND (users.site_ids IS NULL OR id = ANY(users.site_ids)))
   END`;
 
-const clientAccessIsOn = sql<boolean>`(users.role <> 'client' OR (
+export const clientAccessIsOn = sql<boolean>`(users.role <> 'client' OR (
   companies.mode = 'agency' AND (SELECT active FROM clients WHERE id = users.client_id)))`;
+
+export const twoStepEnabled = sql<boolean>`EXISTS (
+  SELECT FROM second_factors WHERE user_id = users.id AND enabled)`;
+
+export const mustSetUpTwoStep = sql<boolean>`(
+  companies.two_step_required AND users.role IN ('admin', 'payroll') AND NOT ${twoStepEnabled})`;
 
 async function identify(
   db: Db,
   claims: Claims,
   now: Instant,
-): Promise<Pick<Context, 'actor' | 'company'>> {
+): Promise<Pick<Context, 'actor' | 'company'> & { lacksTwoStep: boolean }> {
   const row = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('companies', 'companies.id', 'sessions.companyId')
     .select(COMPANY_COLUMNS)
     .select(['users.name as userName', 'users.role', 'users.clientId', 'users.language'])
-    .select(['users.deactivatedAt', actorSiteIds.as('siteIds')])
+    .select([
+      'users.deactivatedAt',
+      actorSiteIds.as('siteIds'),
+      mustSetUpTwoStep.as('lacksTwoStep'),
+    ])
     .where('sessions.id', '=', claims.sid)
     .where('users.id', '=', claims.sub)
     .where(clientAccessIsOn)
@@ -41,12 +51,17 @@ async function identify(
     throw new ApiError('unauthenticated');
   }
 
-  const { userName, role, clientId, language, deactivatedAt, siteIds, ...company } = row;
+  const { userName, role, clientId, language, deactivatedAt, siteIds, lacksTwoStep, ...company } =
+    row;
   const person = { id: claims.sub, name: userName, role, clientId, language, siteIds };
-  return { company, actor: { ...person, active: !deactivatedAt, sessionId: claims.sid } };
+  return {
+    company,
+    lacksTwoStep,
+    actor: { ...person, active: !deactivatedAt, sessionId: claims.sid },
+  };
 }
 
-interface Access extends Pick<Route, 'acceptsDeactivated'> {
+interface Access extends Pick<Route, 'acceptsDeactivated' | 'beforeTwoStep'> {
   roles: readonly ActorRole[];
 }
 
@@ -61,9 +76,13 @@ export async function withActor<Result>(
   if (!claims) throw new ApiError('unauthenticated');
 
   return inTransaction(services, claims.companyId, async (ctx) => {
-    const { actor, company } = await identify(ctx.db, claims, ctx.now);
+    const { actor, company, lacksTwoStep } = await identify(ctx.db, claims, ctx.now);
     if (!actor.active && !access.acceptsDeactivated) throw new ApiError('deactivated');
     if (!access.roles.includes(actor.role)) throw new ApiError('forbidden');
+    // Recorded time must arrive whatever the state of the account.
+    if (lacksTwoStep && !access.beforeTwoStep && !access.acceptsDeactivated) {
+      throw new ApiError('two_step_required');
+    }
     return work({ ...ctx, actor, company });
   });
 }

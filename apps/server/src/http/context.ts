@@ -64,6 +64,8 @@ export const COMPANY_COLUMNS = [
   'companies.currency',
   'companies.rules',
   'companies.locationEnabled',
+  'companies.twoStepRequired',
+  'companies.emailConfirmed',
 ] as const;
 
 export async function inTransaction<Result>(

@@ -4,7 +4,11 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Settings } from '../settings';
 import { TOKEN_LIFETIME_S } from './tokens';
 
-export const SESSION_COOKIE = 'session';
+const isHttps = ({ publicUrl }: Settings): boolean => publicUrl?.startsWith('https:') ?? false;
+
+/** The prefix keeps a neighbouring subdomain from planting a cookie of this name. */
+const cookieName = (settings: Settings): string =>
+  isHttps(settings) ? '__Host-session' : 'session';
 
 /** Browsers name the asking page on every write and socket; other programs send no Origin. */
 export function assertSameOrigin({ headers }: FastifyRequest, { publicUrl }: Settings): void {
@@ -22,7 +26,9 @@ export function tokenOf(request: FastifyRequest, settings: Settings): string | u
   const { authorization } = request.headers;
   if (authorization) return /^Bearer +(\S+)$/i.exec(authorization)?.[1];
   assertSameOrigin(request, settings);
-  return request.cookies[SESSION_COOKIE];
+  // A link or an image sends no Origin, yet a read can have an effect: a first download ends undo.
+  if (request.headers['sec-fetch-site']?.endsWith('-site')) throw new ApiError('cross_site');
+  return request.cookies[cookieName(settings)];
 }
 
 /** A null token signs the browser out. */
@@ -31,11 +37,11 @@ export function setSessionCookie(
   token: string | null,
   settings: Settings,
 ): void {
-  reply.setCookie(SESSION_COOKIE, token ?? '', {
+  reply.setCookie(cookieName(settings), token ?? '', {
     path: '/',
     httpOnly: true,
-    sameSite: 'lax',
-    secure: settings.publicUrl?.startsWith('https:') ?? false,
+    sameSite: 'strict',
+    secure: isHttps(settings),
     maxAge: token ? TOKEN_LIFETIME_S : 0,
   });
 }

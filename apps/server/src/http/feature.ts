@@ -33,3 +33,9 @@ export interface Feature {
   handlers: Handler[];
   jobs?: Job[];
 }
+
+/** The answer of a route whose response is `Done`. */
+export async function done(work: Promise<unknown>): Promise<object> {
+  await work;
+  return {};
+}

@@ -1,3 +1,4 @@
+import { spend } from '../db/throttle';
 import type { CompanyContext } from '../http/context';
 import type { Mail } from '../ports/mailer';
 import { enqueue, type Job } from './job';
@@ -10,7 +11,27 @@ export const sendMail: Job<Mail> = {
   },
 };
 
-/** Sends once the transaction has committed, and again later if SMTP is down. With mail off, does nothing. */
-export async function queueMail(ctx: CompanyContext, mails: Mail[]): Promise<void> {
-  if (ctx.services.mailer && mails.length > 0) await enqueue(ctx.db, sendMail, mails);
+/** Anyone can sign up, so a stranger must not be able to send much through this server. */
+const DAILY_CAPS_UNTIL_CONFIRMED = { invites: 20, account: 10, notices: 20 };
+
+/**
+ * Sends once the transaction has committed, and again later if SMTP is down. Sends none and answers
+ * false when mail is off or over the cap. Each kind has its own, so that notices never use up invites.
+ */
+export async function queueMail(
+  ctx: CompanyContext,
+  mails: Mail[],
+  kind: keyof typeof DAILY_CAPS_UNTIL_CONFIRMED = 'notices',
+): Promise<boolean> {
+  if (!ctx.services.mailer) return false;
+  if (mails.length === 0) return true;
+  const { id, emailConfirmed } = ctx.company;
+  const cap = {
+    key: `mail ${kind} ${id}`,
+    max: DAILY_CAPS_UNTIL_CONFIRMED[kind],
+    windowMin: 24 * 60,
+  };
+  if (!emailConfirmed && !(await spend(ctx, cap, mails.length))) return false;
+  await enqueue(ctx.db, sendMail, mails);
+  return true;
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
-import { ROLES } from '../roles';
+import { ADMINS, ROLES } from '../roles';
 import { Company, CompanyChanges } from './company';
 import { Done, Email, Id, Name, Phone, requiredText } from './fields';
 import { defineRoute } from './route';
@@ -13,7 +13,7 @@ export const Password = v.pipe(
 );
 const NewPassword = v.pipe(Password, v.minLength(8, 'password_too_short'));
 
-const OneTimeCode = requiredText(100);
+export const OneTimeCode = requiredText(100);
 
 /** The signed-in person, as they see themselves. */
 const Account = v.object({
@@ -28,6 +28,9 @@ const Account = v.object({
   language: v.picklist(LANGUAGES),
   clientId: v.nullable(v.string()),
   siteIds: v.nullable(v.array(v.string())),
+  twoStepEnabled: v.boolean(),
+  /** The company requires it, and nothing but punches is served until it is on. */
+  mustSetUpTwoStep: v.boolean(),
 });
 export type Account = v.InferOutput<typeof Account>;
 
@@ -63,6 +66,8 @@ export const SignIn = v.object({
   email: v.pipe(requiredText(254), v.toLowerCase()),
   password: Password,
   companyId: v.optional(Id),
+  /** From the authenticator app, or a recovery code. Asked for by `second_factor_required`. */
+  secondFactor: v.optional(OneTimeCode),
 });
 export type SignIn = v.InferOutput<typeof SignIn>;
 
@@ -73,6 +78,7 @@ export type CompanyChoices = v.InferOutput<typeof CompanyChoices>;
 export const PasswordByCode = v.object({
   code: OneTimeCode,
   password: NewPassword,
+  secondFactor: v.optional(OneTimeCode),
   language: v.optional(v.picklist(LANGUAGES)),
 });
 export type PasswordByCode = v.InferOutput<typeof PasswordByCode>;
@@ -146,11 +152,28 @@ export const accountRoutes = {
     body: PasswordByCode,
     response: SignedIn,
   }),
+  confirmEmail: defineRoute({
+    ...publicPost,
+    path: '/auth/confirm-email',
+    summary: 'Confirm an admin’s address, which lifts the cap on the company’s mail',
+    topics: ['company'],
+    body: v.object({ code: OneTimeCode }),
+    response: Done,
+  }),
+  resendConfirmation: defineRoute({
+    method: 'POST',
+    path: '/auth/resend-confirmation',
+    summary: 'Mail the caller a new link to confirm their address',
+    roles: ADMINS,
+    topics: [],
+    response: Done,
+  }),
   session: defineRoute({
     method: 'GET',
     path: '/auth/session',
     summary: 'Read the session and renew it: in `token` for a bearer, else in the cookie',
     roles: ROLES,
+    beforeTwoStep: true,
     topics: ['account', 'company'],
     response: v.object({ ...Session.entries, token: v.optional(v.string()) }),
   }),

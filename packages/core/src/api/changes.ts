@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { AccountChange } from './account-events';
 import { EntryChange } from './entry-events';
 import { PlanChange } from './plan-notices';
 import { RateChange } from './rates';
@@ -7,6 +8,7 @@ import { TaskChange } from './tasks';
 /** What an event can say. Each feature adds its own kinds. */
 // prettier-ignore
 export const Change = v.variant('type', [
+  AccountChange,
   EntryChange,
   PlanChange,
   RateChange,

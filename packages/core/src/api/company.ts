@@ -17,6 +17,10 @@ export const Company = v.object({
   rules: v.picklist(RULE_SET_NAMES),
   /** Whether punches read the device's position. */
   locationEnabled: v.boolean(),
+  /** Whether admins and payroll must use two-step sign-in. */
+  twoStepRequired: v.boolean(),
+  /** Until an admin has confirmed their address, the company sends little mail. */
+  emailConfirmed: v.boolean(),
 });
 export type Company = v.InferOutput<typeof Company>;
 
@@ -29,6 +33,7 @@ export const CompanyChanges = v.partial(
     currency: v.pipe(text(16), v.toUpperCase(), v.regex(/^[A-Z]{3}$/, 'bad_currency')),
     rules: v.picklist(RULE_SET_NAMES),
     locationEnabled: v.boolean(),
+    twoStepRequired: v.boolean(),
   }),
 );
 export type CompanyChanges = v.InferOutput<typeof CompanyChanges>;

@@ -42,6 +42,8 @@ export const Person = v.object({
   contractMin: v.nullish(v.number()),
   language: v.optional(v.picklist(LANGUAGES)),
   inviteState: v.optional(v.picklist(INVITE_STATES)),
+  /** For admins. */
+  twoStepEnabled: v.optional(v.boolean()),
   /** Today's; null while it is missing. A narrowed manager gets it for people at their sites. */
   hourlyCost: v.nullish(v.string()),
 });

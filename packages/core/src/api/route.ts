@@ -17,6 +17,8 @@ export interface Route {
   maxBodyBytes?: number;
   /** Still open to a deactivated caller, so that recorded time arrives. */
   acceptsDeactivated?: true;
+  /** Still open to a caller who has yet to set up the two-step sign-in that their company requires. */
+  beforeTwoStep?: true;
 }
 
 export function defineRoute<const R extends Route>(route: R): R {

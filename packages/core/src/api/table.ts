@@ -1,14 +1,18 @@
 import { absenceRoutes } from './absences';
+import { accountRoutes } from './accounts';
 import { clientRoutes } from './clients';
 import { clockRoutes } from './clock';
+import { companyRoutes } from './company';
 import { decisionRoutes } from './decisions';
 import { entryRoutes } from './entries';
 import { missionRoutes } from './missions';
 import { noticeRoutes } from './notices';
 import { planRoutes } from './plan';
 import { messageRoutes } from './messages';
+import { peopleRoutes } from './people';
 import { rateRoutes } from './rates';
 import type { Route } from './route';
+import { securityRoutes } from './security';
 import { segmentRoutes } from './segments';
 import { shiftRoutes } from './shifts';
 import { siteRoutes } from './sites';
@@ -19,15 +23,19 @@ import { taskRoutes } from './tasks';
 // prettier-ignore
 export const ROUTES: Route[] = [
   absenceRoutes,
+  accountRoutes,
   clientRoutes,
   clockRoutes,
+  companyRoutes,
   decisionRoutes,
   entryRoutes,
   missionRoutes,
   noticeRoutes,
   planRoutes,
   messageRoutes,
+  peopleRoutes,
   rateRoutes,
+  securityRoutes,
   segmentRoutes,
   shiftRoutes,
   siteRoutes,

@@ -36,15 +36,30 @@ export const accountProblems = {
     en: 'Choose the client that this person works for.',
     fr: 'Choisissez le client pour lequel cette personne travaille.',
   },
+  staff_cannot_become_client: {
+    status: 400,
+    en: 'A member of staff cannot become a client user. Add them again as a new person.',
+    fr: 'Un membre du personnel ne peut pas devenir utilisateur client. Ajoutez-le comme nouvelle personne.',
+  },
+  wrong_second_factor: {
+    status: 400,
+    en: 'This code is wrong or already used. Wait for the next one and try again.',
+    fr: 'Ce code est incorrect ou déjà utilisé. Attendez le suivant et réessayez.',
+  },
   wrong_credentials: {
     status: 401,
     en: 'The e-mail address, sign-in name or password is wrong.',
     fr: 'L’adresse e-mail, l’identifiant ou le mot de passe est incorrect.',
   },
-  deactivated: {
+  client_access_off: {
     status: 401,
-    en: 'This account has been deactivated. Ask an admin of your company.',
-    fr: 'Ce compte a été désactivé. Adressez-vous à un administrateur de votre entreprise.',
+    en: 'Your agency has closed client access. Contact them to have it reopened.',
+    fr: 'Votre agence a fermé l’accès client. Contactez-la pour le rouvrir.',
+  },
+  two_step_required: {
+    status: 403,
+    en: 'Your company requires two-step sign-in for your role.',
+    fr: 'Votre entreprise exige la connexion en deux étapes pour votre rôle.',
   },
   sign_up_closed: {
     status: 403,
@@ -55,6 +70,21 @@ export const accountProblems = {
     status: 409,
     en: 'You have an account with several companies. Choose one.',
     fr: 'Vous avez un compte dans plusieurs entreprises. Choisissez-en une.',
+  },
+  second_factor_required: {
+    status: 409,
+    en: 'Enter the code from your authenticator app.',
+    fr: 'Saisissez le code de votre application d’authentification.',
+  },
+  own_two_step_first: {
+    status: 409,
+    en: 'Turn on two-step sign-in for your own account first.',
+    fr: 'Activez d’abord la connexion en deux étapes pour votre propre compte.',
+  },
+  confirm_email_first: {
+    status: 409,
+    en: 'Confirm your e-mail address before inviting this many people. The link is in your inbox.',
+    fr: 'Confirmez votre adresse e-mail avant d’inviter autant de personnes. Le lien est dans votre boîte de réception.',
   },
   email_taken: {
     status: 409,
@@ -72,7 +102,7 @@ export const accountProblems = {
     fr: 'L’entreprise doit garder un administrateur actif et inscrit. Nommez d’abord quelqu’un d’autre.',
   },
   agency_mode_required: {
-    status: 409,
+    status: 400,
     en: 'Client users need agency mode. Switch it on in the settings.',
     fr: 'Les utilisateurs clients nécessitent le mode agence. Activez-le dans les paramètres.',
   },

@@ -81,8 +81,8 @@ export const generalProblems = {
   },
   deactivated: {
     status: 401,
-    en: 'This account has been deactivated.',
-    fr: 'Ce compte a été désactivé.',
+    en: 'This account has been deactivated. Ask an admin of your company.',
+    fr: 'Ce compte a été désactivé. Adressez-vous à un administrateur de votre entreprise.',
   },
   forbidden: {
     status: 403,

@@ -8,6 +8,9 @@ CREATE TABLE companies (
   rules text NOT NULL DEFAULT 'none'
     CHECK (rules IN ('none', 'france', 'germany', 'uk', 'eu', 'us-federal', 'us-california')),
   location_enabled boolean NOT NULL DEFAULT true,
+  two_step_required boolean NOT NULL DEFAULT false,
+  -- Until an admin has confirmed their address, the company sends little mail.
+  email_confirmed boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CALL isolate_by_company('companies', 'id');

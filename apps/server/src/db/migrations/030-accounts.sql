@@ -21,7 +21,10 @@ CREATE TABLE users (
   active boolean NOT NULL GENERATED ALWAYS AS (deactivated_at IS NULL) STORED,
   PRIMARY KEY (company_id, id),
   CHECK ((role = 'client') = (client_id IS NOT NULL)),
-  CONSTRAINT email_taken__email UNIQUE (email, company_id),
+  -- Deferrable, so that one statement can swap two people's values.
+  CONSTRAINT email_taken__email UNIQUE (email, company_id) DEFERRABLE,
+  CONSTRAINT payroll_number_taken__payroll_number UNIQUE (company_id, payroll_number) DEFERRABLE,
+  UNIQUE (sign_in_name, company_id) DEFERRABLE,
   CONSTRAINT not_found__client_id FOREIGN KEY (company_id, client_id) REFERENCES clients
 );
 CREATE INDEX ON users (company_id, sort_name, id);
@@ -33,8 +36,43 @@ CREATE TABLE sessions (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
+  renewed_at timestamptz NOT NULL,
+  user_agent text NOT NULL DEFAULT '',
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, user_id) REFERENCES users
 );
 CREATE INDEX ON sessions (company_id, user_id);
 CALL isolate_by_company('sessions');
+
+-- A person has one live code of each purpose, so a new one voids the last.
+CREATE TABLE one_time_codes (
+  company_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  purpose text NOT NULL CHECK (purpose IN ('invite', 'reset', 'confirm')),
+  code_hash text NOT NULL UNIQUE,
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (company_id, user_id, purpose),
+  FOREIGN KEY (company_id, user_id) REFERENCES users
+);
+CALL isolate_by_company('one_time_codes');
+
+CREATE TABLE second_factors (
+  company_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  totp_secret text NOT NULL,
+  -- False until a first code has shown that the authenticator app holds the secret.
+  enabled boolean NOT NULL DEFAULT false,
+  -- The time step of the last code accepted, so that none works twice.
+  last_step bigint NOT NULL DEFAULT 0,
+  recovery_code_hashes text[] NOT NULL DEFAULT '{}',
+  PRIMARY KEY (company_id, user_id),
+  FOREIGN KEY (company_id, user_id) REFERENCES users
+);
+CALL isolate_by_company('second_factors');
+
+-- Counters that every server process shares. A key is a hash, and names nobody.
+CREATE TABLE throttles (
+  key text PRIMARY KEY,
+  spent integer NOT NULL,
+  expires_at timestamptz NOT NULL
+);

@@ -1,0 +1,98 @@
+import { notFound } from '@timesheet/core/api/error';
+import type { Page } from '@timesheet/core/api/paging';
+import type { InviteState, PeopleQuery, Person } from '@timesheet/core/api/people';
+import { hasRole, OFFICE } from '@timesheet/core/roles';
+import type { Instant } from '@timesheet/core/time/instants';
+import { dateIn } from '@timesheet/core/time/zones';
+import { sql, type RawBuilder } from 'kysely';
+import { equalsIfGiven } from '../../db/expressions';
+import { byName, paginate } from '../../db/paginate';
+import { twoStepEnabled } from '../../http/authenticate';
+import type { Actor, Context } from '../../http/context';
+import { hourlyCostOn } from '../rates/rate-on';
+import { clientScope, personScope } from '../sites/scope';
+
+const isStaff = sql<boolean>`(users.role <> 'client')`;
+
+const inviteStateAt = (now: Instant): RawBuilder<InviteState> => sql`CASE
+  WHEN users.password_hash IS NOT NULL THEN 'joined'
+  ELSE coalesce((
+    SELECT CASE WHEN expires_at > ${now} THEN 'invited' ELSE 'expired' END
+    FROM one_time_codes WHERE user_id = users.id AND purpose = 'invite'), 'not_invited')
+  END`;
+
+/** A manager may plan anyone, so sees all the staff, but only their own clients' users. */
+function visibleTo(actor: Actor): RawBuilder<boolean> {
+  return hasRole(actor, OFFICE)
+    ? sql`(${isStaff} OR ${clientScope(actor, 'users.clientId')})`
+    : sql`(${isStaff} AND users.active)`;
+}
+
+/** Every word, in any order. A search must not probe a field that the searcher cannot read. */
+function matchesSearch(actor: Actor, search = ''): RawBuilder<boolean> {
+  const searched = hasRole(actor, OFFICE)
+    ? sql`concat_ws(' ', users.sort_name, users.email, users.sign_in_name, lower(users.payroll_number))`
+    : sql`users.sort_name`;
+  const hasWords = (search.match(/\S+/g) ?? []).map(
+    (word) => sql`strpos(${searched}, fold(${word})) > 0`,
+  );
+  return sql`(${sql.join([sql`true`, ...hasWords], sql` AND `)})`;
+}
+
+function shownTo(actor: Actor, { inScope, ...person }: Person & { inScope: boolean }): Person {
+  const { id, name, role, active, email, phone } = person;
+  if (!hasRole(actor, OFFICE)) {
+    const isContact = id === actor.id || hasRole(person, OFFICE);
+    return { id, name, role, active, ...(isContact && { email, phone }) };
+  }
+  return {
+    ...person,
+    hourlyCost: inScope && role !== 'client' ? person.hourlyCost : undefined,
+    siteIds: actor.siteIds && id !== actor.id ? undefined : person.siteIds,
+    twoStepEnabled: actor.role === 'admin' ? person.twoStepEnabled : undefined,
+  };
+}
+
+export async function listPeople(
+  { db, actor, company, now }: Context,
+  query: PeopleQuery & { id?: string },
+): Promise<Page<Person>> {
+  const inviteState = inviteStateAt(now);
+  const people = db
+    .selectFrom('users')
+    .select([
+      'id',
+      'name',
+      'sortName',
+      'role',
+      'active',
+      'email',
+      'phone',
+      'signInName',
+      'language',
+    ])
+    .select(['clientId', 'siteIds', 'payrollNumber', 'contractMin'])
+    .select([
+      sql<string | null>`(SELECT name FROM clients WHERE id = users.client_id)`.as('clientName'),
+      hourlyCostOn(dateIn(now, company.timeZone), sql.ref('users.id')).as('hourlyCost'),
+      personScope(actor, 'users.id').as('inScope'),
+      inviteState.as('inviteState'),
+      twoStepEnabled.as('twoStepEnabled'),
+    ])
+    .where(visibleTo(actor))
+    .where(matchesSearch(actor, query.search))
+    .where(equalsIfGiven('id', query.id))
+    .where(equalsIfGiven('role', query.role))
+    .where(equalsIfGiven('active', query.active))
+    .where(equalsIfGiven('clientId', query.clientId))
+    .$if(query.staff !== undefined, (some) => some.where(isStaff, '=', query.staff === true))
+    .$if(query.inviteState !== undefined && hasRole(actor, OFFICE), (some) =>
+      some.where(sql<boolean>`${inviteState} = ${query.inviteState}`),
+    );
+  const { items, nextCursor } = await paginate(people, byName('users'), query);
+  return { items: items.map((person) => shownTo(actor, person)), nextCursor };
+}
+
+export async function getPerson(ctx: Context, id: string): Promise<Person> {
+  return (await listPeople(ctx, { id, limit: 1 })).items[0] ?? notFound();
+}
