@@ -1,0 +1,22 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { openDatabase } from '@timesheet/server/db/database';
+import { createServer } from '@timesheet/server/server';
+import { databaseUrl, dropDatabase, ensureDatabase, withDatabaseName } from '../../dev/database';
+
+const url = withDatabaseName(databaseUrl(), `timesheet_test_${randomBytes(4).toString('hex')}`);
+await ensureDatabase(url);
+const database = await openDatabase(url);
+const app = await createServer({
+  database,
+  mailer: null,
+  geocoder: null,
+  now: () => new Date(),
+  settings: { jwtSecret: randomBytes(32).toString('hex') },
+});
+process.send?.(await app.listen({ host: '127.0.0.1', port: 0 }));
+
+await once(process, 'disconnect');
+await app.close();
+await database.close();
+await dropDatabase(url);
