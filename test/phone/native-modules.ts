@@ -3,7 +3,10 @@ import { configure } from '@testing-library/react-native';
 // Screens load their code on demand, and Jest compiles it only then.
 configure({ asyncUtilTimeout: 60_000 });
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 // With no layout engine a list would measure nothing, and so draw no row.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));

@@ -22,7 +22,10 @@ export const apiAs = (token: string | null = null) =>
  * A phone with the whole app on it: real SQLite, the real server, and a network that can be cut.
  * With a token it starts signed in. Any adapter can be replaced.
  */
-export function createPhone({ token = null, ...adapters }: { token?: string | null } & Partial<Platform> = {}) {
+export function createPhone({
+  token = null,
+  ...adapters
+}: { token?: string | null } & Partial<Platform> = {}) {
   let online = true;
   const watchers = new Set<(online: boolean) => void>();
   const savedFiles: DownloadedFile[] = [];
@@ -41,7 +44,8 @@ export function createPhone({ token = null, ...adapters }: { token?: string | nu
     newId: randomUUID,
     server: {
       url: serverUrl,
-      fetch: (url, init) => (online ? nodeFetch(url, init) : Promise.reject(new TypeError('Network request failed'))),
+      fetch: (url, init) =>
+        online ? nodeFetch(url, init) : Promise.reject(new TypeError('Network request failed')),
       openSocket: (url) => new WebSocket(url).on('error', () => {}),
     },
     store: createSqlStore(openSqliteHandle()),

@@ -30,6 +30,7 @@ export function fromTypedTimes(typed: TypedTimes, zone: string, punched?: Times)
 
   const shown = toTypedTimes(punched, zone);
   if (shown.date !== typed.date || shown.clockIn !== typed.clockIn) return retyped;
-  if (shown.clockOut === typed.clockOut) return { clockIn: punched.clockIn, clockOut: punched.clockOut };
+  if (shown.clockOut === typed.clockOut)
+    return { clockIn: punched.clockIn, clockOut: punched.clockOut };
   return { ...retyped, clockIn: `${punched.clockIn.slice(0, 16)}:00.000Z` };
 }

@@ -24,7 +24,9 @@ const CorrectionForm = v.object({ ...TimesForm.entries, ...PlaceForm.entries, re
 function likelyBreakMin(entry: Entry): number {
   if (entry.clockOut || entry.breakSource === 'corrected') return entry.breakMin;
   const lastReturn = entry.breaks.findLast(({ end }) => end !== null)?.end;
-  return lastReturn ? workedTime({ ...entry, clockOut: lastReturn }).breakMin : (entry.plan?.breakMin ?? 0);
+  return lastReturn
+    ? workedTime({ ...entry, clockOut: lastReturn }).breakMin
+    : (entry.plan?.breakMin ?? 0);
 }
 
 interface CorrectionDialogProps {
@@ -51,10 +53,17 @@ export function CorrectionDialog({ entry: latest, onClose }: CorrectionDialogPro
   const isResubmission = entry.userId === user.id && entry.status === 'rejected';
   const managersTitle = entry.clockOut ? 'correctTitle' : 'closeTitle';
 
-  function save({ breakMin, siteId, missionId, reason, ...typed }: v.InferOutput<typeof CorrectionForm>): Promise<Entry> {
+  function save({
+    breakMin,
+    siteId,
+    missionId,
+    reason,
+    ...typed
+  }: v.InferOutput<typeof CorrectionForm>): Promise<Entry> {
     if (!zone) throw new NetworkError('unreachable');
     const { clockIn, clockOut } = fromTypedTimes(typed, zone, entry);
-    const isRetimed = clockIn !== entry.clockIn || clockOut !== entry.clockOut || breakMin !== entry.breakMin;
+    const isRetimed =
+      clockIn !== entry.clockIn || clockOut !== entry.clockOut || breakMin !== entry.breakMin;
     const end = clockOut && isRetimed ? { clockOut, breakMin } : {};
     return correct.mutateAsync({
       params: { id: entry.id },

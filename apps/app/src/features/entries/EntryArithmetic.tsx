@@ -7,7 +7,10 @@ import { Fact } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { useEntriesText } from './text';
 
-type Counted = Pick<Entry, 'clockIn' | 'clockOut' | 'timeZone' | 'breakMin' | 'breakSource' | 'workedMin'>;
+type Counted = Pick<
+  Entry,
+  'clockIn' | 'clockOut' | 'timeZone' | 'breakMin' | 'breakSource' | 'workedMin'
+>;
 
 /** Time clocked, less the break, gives the time worked. */
 export function EntryArithmetic({ entry }: { entry: Counted }): ReactNode {
@@ -17,7 +20,8 @@ export function EntryArithmetic({ entry }: { entry: Counted }): ReactNode {
   if (!clockOut) return <Text tone="muted">{t('stillOpen')}</Text>;
 
   // Seconds are rounded once, on the result. Rounding the elapsed time too could miss by a minute.
-  const elapsedMin = workedMin > 0 ? workedMin + breakMin : Math.round(minutesBetween(clockIn, clockOut));
+  const elapsedMin =
+    workedMin > 0 ? workedMin + breakMin : Math.round(minutesBetween(clockIn, clockOut));
   return (
     <Stack gap="xs">
       <Fact label={`${t('clocked')} ${format.timeRange(clockIn, clockOut, timeZone)}`}>
@@ -25,7 +29,9 @@ export function EntryArithmetic({ entry }: { entry: Counted }): ReactNode {
       </Fact>
       <Fact label={t(breakSource)}>{format.duration(-breakMin)}</Fact>
       <Divider />
-      <Fact label={t('worked')}>{`${format.duration(workedMin)} = ${format.hours(workedMin)}`}</Fact>
+      <Fact
+        label={t('worked')}
+      >{`${format.duration(workedMin)} = ${format.hours(workedMin)}`}</Fact>
     </Stack>
   );
 }

@@ -13,7 +13,15 @@ import { useHistorySteps, type Step } from './history-steps';
 
 type Subject = Pick<Entry, 'id' | 'userId' | 'timeZone' | 'workDate'>;
 
-function HistoryStep({ step, entry, isLast }: { step: Step; entry: Subject; isLast: boolean }): ReactNode {
+function HistoryStep({
+  step,
+  entry,
+  isLast,
+}: {
+  step: Step;
+  entry: Subject;
+  isLast: boolean;
+}): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const { color } = useTheme();
@@ -54,7 +62,12 @@ export function EntryHistory({ entry }: { entry: Subject }): ReactNode {
       {({ items }) => (
         <View role="list">
           {items.flatMap(stepsOf).map((step, index, steps) => (
-            <HistoryStep key={index} step={step} entry={entry} isLast={index === steps.length - 1} />
+            <HistoryStep
+              key={index}
+              step={step}
+              entry={entry}
+              isLast={index === steps.length - 1}
+            />
           ))}
         </View>
       )}

@@ -1,13 +1,12 @@
 import type { Entry } from '@timesheet/core/api/entries';
 import { Id } from '@timesheet/core/api/fields';
-import { missionRoutes } from '@timesheet/core/api/missions';
 import { siteRoutes } from '@timesheet/core/api/sites';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useApiQuery } from '../../api/queries';
 import { SelectField } from '../../ui/form/SelectField';
-import { useSearchedOptions } from '../../ui/use-searched-options';
+import { useMissionOptions } from '../missions/use-mission-options';
 import { useSiteOptions } from '../sites/use-site-options';
 import { useEntriesText } from './text';
 
@@ -16,7 +15,11 @@ export const PlaceForm = v.object({ siteId: Id, missionId: v.nullable(Id) });
 /** The zone in which times at a site are typed. Undefined until it is known. */
 export function useSiteZone(siteId: string, entry?: Entry): string | undefined {
   const isKnown = siteId === entry?.siteId;
-  const site = useApiQuery(siteRoutes.get, { params: { id: siteId } }, { enabled: !!siteId && !isKnown });
+  const site = useApiQuery(
+    siteRoutes.get,
+    { params: { id: siteId } },
+    { enabled: !!siteId && !isKnown },
+  );
   return isKnown ? entry.timeZone : site.data?.timeZone;
 }
 
@@ -25,11 +28,7 @@ export function PlaceFields({ entry }: { entry?: Entry }): ReactNode {
   const t = useEntriesText();
   const { control, setValue } = useFormContext<v.InferInput<typeof PlaceForm>>();
   const siteId = useWatch({ control, name: 'siteId' });
-  const missions = useSearchedOptions(
-    missionRoutes.list,
-    { siteId: siteId || undefined, active: true },
-    ({ id, title }) => ({ value: id, label: title }),
-  );
+  const missions = useMissionOptions(siteId || undefined);
   return (
     <>
       <SelectField
@@ -47,7 +46,9 @@ export function PlaceFields({ entry }: { entry?: Entry }): ReactNode {
           name="missionId"
           label={t('mission')}
           noneLabel={t('noMission')}
-          known={entry?.missionId ? [{ value: entry.missionId, label: entry.missionTitle ?? '' }] : []}
+          known={
+            entry?.missionId ? [{ value: entry.missionId, label: entry.missionTitle ?? '' }] : []
+          }
         />
       )}
     </>

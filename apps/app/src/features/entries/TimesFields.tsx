@@ -32,7 +32,10 @@ export function TimesFields({ zone, punched }: TimesFieldsProps): ReactNode {
   const { control } = useFormContext<v.InferInput<typeof TimesForm>>();
   const parsed = v.safeParse(TimesForm, useWatch({ control }));
   const typed = parsed.success ? parsed.output : null;
-  const times = typed && { ...fromTypedTimes(typed, zone, punched), correctedBreakMin: typed.breakMin };
+  const times = typed && {
+    ...fromTypedTimes(typed, zone, punched),
+    correctedBreakMin: typed.breakMin,
+  };
   const mayStayOpen = punched?.clockOut === null;
   const endsNextDay = !!typed?.clockOut && typed.clockOut < typed.clockIn;
   const openHint = mayStayOpen && !typed?.clockOut ? t('leaveOpen') : undefined;

@@ -48,7 +48,8 @@ export const useFlagText = defineText('entry-flags', {
     end_before_start: 'Fin avant le début',
     'end_before_start.why': 'Le départ précède l’arrivée. Corrigez-le d’abord.',
     overlap: 'Chevauchement',
-    'overlap.why': 'Un autre pointage de cette personne couvre ces heures. Un seul peut être validé.',
+    'overlap.why':
+      'Un autre pointage de cette personne couvre ces heures. Un seul peut être validé.',
     off_site: 'Hors site',
     'off_site.why': 'Un pointage a été fait hors du rayon du site.',
     too_long: 'Plus de 16 h',
@@ -64,7 +65,8 @@ export const useFlagText = defineText('entry-flags', {
     partial_break: 'Pause partielle',
     'partial_break.why': 'Journée écourtée : seule une partie de la pause prévue est déduite.',
     conflict: 'Conflit',
-    'conflict.why': 'Un pointage à une autre heure est arrivé sans être appliqué. Voir l’historique.',
+    'conflict.why':
+      'Un pointage à une autre heure est arrivé sans être appliqué. Voir l’historique.',
     no_location: 'Sans position',
     'no_location.why': 'L’appareil n’a pas donné de position à l’arrivée.',
     clock_skew: 'Horloge déréglée',

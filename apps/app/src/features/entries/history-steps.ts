@@ -99,14 +99,18 @@ export function useHistorySteps(ownerId: string, zone: string): (event: EntryEve
 
   return ({ at, actorId, actorName, change }) => {
     const tone = TONES[change.type] ?? 'neutral';
-    const signed = (deed: string): string => (actorName ? t('by', { deed, name: actorName }) : deed);
+    const signed = (deed: string): string =>
+      actorName ? t('by', { deed, name: actorName }) : deed;
     if (!('facts' in change)) {
       const reason = 'reason' in change && change.reason && t('quote', { words: change.reason });
       return [{ at, tone, title: signed(t(change.type)), details: [...changesOf(change), reason] }];
     }
 
     return change.facts.map((fact) => {
-      const deed = t(fact.type, fact.type === 'break_min' ? { minutes: format.minutes(fact.minutes) } : {});
+      const deed = t(
+        fact.type,
+        fact.type === 'break_min' ? { minutes: format.minutes(fact.minutes) } : {},
+      );
       const punch = actorId === ownerId ? deed : signed(deed);
       const punchedAt = 'at' in fact ? fact.at : at;
       const isDelayed = Math.abs(minutesBetween(punchedAt, at)) >= 1;
