@@ -12,6 +12,7 @@ import {
 
 /** Columns whose type PostgreSQL cannot tell. A `CHECK (column IN (...))` needs no line here. */
 const COLUMN_TYPES: Record<string, string> = {
+  'availabilities.limits': 'DayLimit[]',
   'events.change': 'Change',
   'notices.content': 'NoticeContent',
   'shifts.pending_values': 'DatedValues',
@@ -30,6 +31,7 @@ const IMPORTS: Record<string, string> = {
   Break: '@timesheet/core/entries/punch',
   Change: '@timesheet/core/api/changes',
   DatedValues: '@timesheet/core/api/plan',
+  DayLimit: '@timesheet/core/api/availability',
   EntryFlag: '@timesheet/core/entries/flags',
   NoticeContent: '@timesheet/core/api/notices',
   PersonalTerms: '@timesheet/core/labour/work',

@@ -1,6 +1,10 @@
+import { absenceRoutes } from '@timesheet/core/api/absences';
+import { boardRoutes } from '@timesheet/core/api/board';
+import { noticeRoutes } from '@timesheet/core/api/notices';
 import { shiftRoutes } from '@timesheet/core/api/shifts';
 import { spanAt } from '@timesheet/core/time/zones';
-import type { Firm, Member } from './firm';
+import { createFirm, type Firm, type Member } from './firm';
+import type { TestServer } from './server';
 
 /** The week after the test server's "now". */
 export const NEXT_WEEK = { from: '2027-01-18', to: '2027-01-24' };
@@ -34,4 +38,47 @@ export async function endings(calls: Promise<unknown>[]) {
   return results
     .map((result) => (result.status === 'fulfilled' ? 'ok' : String(result.reason.problem)))
     .sort();
+}
+
+/** A firm with a manager and two employees. */
+export async function createCrew(server: TestServer, company = {}) {
+  const firm = await createFirm(server, company);
+  return {
+    firm,
+    manager: await firm.addPerson('manager', { name: 'Max' }),
+    ana: await firm.addPerson('employee', { name: 'Ana', contractMin: 35 * 60 }),
+    ben: await firm.addPerson('employee', { name: 'Ben', contractMin: 35 * 60 }),
+  };
+}
+
+export function boardOf(planner: Member, query = {}) {
+  return planner.api(boardRoutes.get, { query: { ...NEXT_WEEK, ...query } });
+}
+
+export async function noticesOf(person: Member) {
+  return (await person.api(noticeRoutes.list, { query: {} })).items.map(({ content }) => content);
+}
+
+/** Paid leave of 7 hours each working day. It is approved at once if `by` is a planner. */
+export function addAbsence(by: Member, person: Member, from: string, to = from) {
+  return by.api(absenceRoutes.create, {
+    body: {
+      userId: person.id,
+      kind: 'paid_leave',
+      from,
+      to,
+      weekdays: [1, 2, 3, 4, 5],
+      dailyMin: 420,
+    },
+  });
+}
+
+export function addMission(firm: Firm, siteId = firm.site.id) {
+  return firm.inDatabase((db) =>
+    db
+      .insertInto('missions')
+      .values({ siteId, title: 'Loading' })
+      .returning('id')
+      .executeTakeFirstOrThrow(),
+  );
 }

@@ -1,6 +1,8 @@
 import type { Feature } from '../http/feature';
 import { absences } from './absences/routes';
 import { accounts } from './accounts/routes';
+import { board } from './board/routes';
+import { calendar } from './calendar/routes';
 import { clients } from './clients/routes';
 import { clock } from './clock/routes';
 import { company } from './company/routes';
@@ -14,12 +16,16 @@ import { security } from './security/routes';
 import { segments } from './segments/routes';
 import { shifts } from './shifts/routes';
 import { sites } from './sites/routes';
+import { skills } from './skills/routes';
+import { staffing } from './staffing/routes';
 import { system } from './system/routes';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
   absences,
   accounts,
+  board,
+  calendar,
   clients,
   clock,
   company,
@@ -33,5 +39,7 @@ export const FEATURES: Feature[] = [
   segments,
   shifts,
   sites,
+  skills,
+  staffing,
   system,
 ];

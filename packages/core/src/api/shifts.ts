@@ -63,6 +63,15 @@ export const shiftRoutes = {
     }),
     response: pageOf(Shift),
   }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/shifts/:id',
+    summary: 'Read one shift, and whether a change to it awaits publishing',
+    roles: PLANNERS,
+    topics: ['shifts'],
+    params: ById,
+    response: v.object({ ...Shift.entries, hasChange: v.boolean() }),
+  }),
   create: defineRoute({
     method: 'POST',
     path: '/shifts',

@@ -1,5 +1,8 @@
 import { absenceRoutes } from './absences';
 import { accountRoutes } from './accounts';
+import { availabilityRoutes } from './availability';
+import { boardRoutes } from './board';
+import { calendarRoutes } from './calendar';
 import { clientRoutes } from './clients';
 import { clockRoutes } from './clock';
 import { companyRoutes } from './company';
@@ -16,6 +19,8 @@ import { securityRoutes } from './security';
 import { segmentRoutes } from './segments';
 import { shiftRoutes } from './shifts';
 import { siteRoutes } from './sites';
+import { skillRoutes } from './skills';
+import { staffingRoutes } from './staffing';
 import { systemRoutes } from './system';
 import { taskRoutes } from './tasks';
 
@@ -24,6 +29,9 @@ import { taskRoutes } from './tasks';
 export const ROUTES: Route[] = [
   absenceRoutes,
   accountRoutes,
+  availabilityRoutes,
+  boardRoutes,
+  calendarRoutes,
   clientRoutes,
   clockRoutes,
   companyRoutes,
@@ -39,6 +47,8 @@ export const ROUTES: Route[] = [
   segmentRoutes,
   shiftRoutes,
   siteRoutes,
+  skillRoutes,
+  staffingRoutes,
   systemRoutes,
   taskRoutes,
 ].flatMap((routes) => Object.values<Route>(routes));

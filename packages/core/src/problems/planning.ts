@@ -76,6 +76,11 @@ export const planningProblems = {
     en: 'That is more than 50,000 shifts at once. Choose fewer people, sites or dates.',
     fr: 'Cela fait plus de 50 000 créneaux à la fois. Choisissez moins de personnes, de sites ou de dates.',
   },
+  rota_too_large: {
+    status: 400,
+    en: 'A rota holds 5,000 shifts at most. Print one site or one week at a time.',
+    fr: 'Un planning imprimé contient 5 000 créneaux au plus. Imprimez un site ou une semaine à la fois.',
+  },
   absence_overlap: {
     status: 409,
     en: 'There is already an absence or a request on one of these dates.',

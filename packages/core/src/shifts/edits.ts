@@ -1,4 +1,5 @@
 import type { DatedValues, PlanShift, ShiftEdit, ShiftValues } from '../api/plan';
+import { byId } from '../lists';
 import { dateIn } from '../time/zones';
 import { plannedMinutes } from './rules';
 
@@ -106,15 +107,19 @@ export function inverseOf({ id, before, after }: Transition): ShiftEdit {
 }
 
 /**
- * An undo gives old values a new version. An earlier undo that expects those values follows it, and
- * one that expects anything else stays stale, so that it cannot erase another planner's change.
+ * The stack of undos once its last one has been applied. That gave old values a new version: a
+ * shift's next undo follows it if it expects those values, and otherwise stays stale, so that it
+ * cannot erase another planner's change.
  */
-export function afterUndo(earlier: ShiftEdit[], undone: ShiftEdit[]): ShiftEdit[] {
-  const undoneById = new Map(undone.map((edit) => [edit.id, edit]));
-  return earlier.map((edit) => {
-    const { restores, version = restores } = undoneById.get(edit.id) ?? {};
+export function afterUndo(stack: ShiftEdit[][]): ShiftEdit[][] {
+  const [last = [], ...earlier] = [...stack].reverse();
+  const undone = byId(last);
+  const follow = (edit: ShiftEdit): ShiftEdit => {
+    const { restores, version = restores } = undone.get(edit.id) ?? {};
+    undone.delete(edit.id);
     return version && restores && restores === edit.version
       ? { ...edit, version: version + 1 }
       : edit;
-  });
+  };
+  return earlier.map((edits) => edits.map(follow)).reverse();
 }

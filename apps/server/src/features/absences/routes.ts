@@ -1,5 +1,7 @@
 import { absenceRoutes } from '@timesheet/core/api/absences';
+import { availabilityRoutes } from '@timesheet/core/api/availability';
 import { implement, type Feature } from '../../http/feature';
+import { getAvailability, setAvailability } from './availability';
 import { listAbsences } from './read-absences';
 import { createAbsence, decideAbsence } from './save-absence';
 
@@ -15,6 +17,10 @@ export const absences: Feature = {
     ),
     implement(absenceRoutes.cancel, (ctx, { params }) =>
       decideAbsence(ctx, params.id, 'cancelled'),
+    ),
+    implement(availabilityRoutes.get, (ctx, { params }) => getAvailability(ctx, params.id)),
+    implement(availabilityRoutes.set, (ctx, { params, body }) =>
+      setAvailability(ctx, params.id, body.limits),
     ),
   ],
 };

@@ -15,11 +15,11 @@ export async function findOwnPerson(
   { db, actor }: Context,
   userId: string,
   field?: string,
-): Promise<{ name: string }> {
+): Promise<{ contractMin: number | null }> {
   if (userId !== actor.id && !hasRole(actor, PLANNERS)) notFound(field);
   const person = await db
     .selectFrom('users')
-    .select('name')
+    .select('contractMin')
     .where('id', '=', userId)
     .where('role', '<>', 'client')
     .where(staffScope(actor, 'users.id'))

@@ -1,13 +1,15 @@
+import { notFound } from '@timesheet/core/api/error';
 import type { Page } from '@timesheet/core/api/paging';
 import type { ParsedInput } from '@timesheet/core/api/route';
 import type { Shift, shiftRoutes } from '@timesheet/core/api/shifts';
 import { hasRole, OFFICE } from '@timesheet/core/roles';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { equalsIfGiven } from '../../db/expressions';
 import { paginate } from '../../db/paginate';
 import type { DB } from '../../db/schema.generated';
 import type { Db } from '../../db/transaction';
 import type { Actor, Context } from '../../http/context';
+import { siteScope } from '../sites/scope';
 import { shiftScope } from './scope';
 
 /** Shifts as staff see them, with their names. The caller adds the scope. */
@@ -63,6 +65,18 @@ export async function listShifts(
     query,
   );
   return { ...page, items: page.items.map((shift) => withoutOthersNote(actor, shift)) };
+}
+
+export async function getShift(
+  { db, actor }: Context,
+  id: string,
+): Promise<Shift & { hasChange: boolean }> {
+  const shift = await selectShifts(db)
+    .select(sql<boolean>`pending IS NOT NULL`.as('hasChange'))
+    .where('shifts.id', '=', id)
+    .where(siteScope(actor, 'shifts.siteId'))
+    .executeTakeFirst();
+  return shift ?? notFound();
 }
 
 /** For answering a write, which has checked the scope. */

@@ -1,21 +1,19 @@
 import { planRoutes } from '@timesheet/core/api/plan';
 import { shiftRoutes } from '@timesheet/core/api/shifts';
-import { implement, type Feature } from '../../http/feature';
+import { done, implement, type Feature } from '../../http/feature';
 import { copyWeek, repeatShift } from './draft-many';
 import { editFollowing } from './edit-following';
-import { listShifts } from './read-shifts';
+import { getShift, listShifts } from './read-shifts';
 import { publishChanges, saveMany } from './save-many';
 import { createShift, removeShift, updateShift } from './save-one';
 
 export const shifts: Feature = {
   handlers: [
     implement(shiftRoutes.list, (ctx, { query }) => listShifts(ctx, query)),
+    implement(shiftRoutes.get, (ctx, { params }) => getShift(ctx, params.id)),
     implement(shiftRoutes.create, (ctx, { body }) => createShift(ctx, body)),
     implement(shiftRoutes.update, (ctx, { params, body }) => updateShift(ctx, params.id, body)),
-    implement(shiftRoutes.remove, async (ctx, { params }) => {
-      await removeShift(ctx, params.id);
-      return {};
-    }),
+    implement(shiftRoutes.remove, (ctx, { params }) => done(removeShift(ctx, params.id))),
     implement(planRoutes.edit, (ctx, { body: { edits, ...options } }) =>
       saveMany(ctx, edits, options),
     ),

@@ -1,8 +1,8 @@
 import { clientRoutes } from '@timesheet/core/api/clients';
 import { shiftRoutes } from '@timesheet/core/api/shifts';
 import { describe, expect, it } from 'vitest';
-import { createFirm } from '../../../../../test/support/firm';
 import {
+  createCrew,
   endings,
   planShift,
   shiftsSeenBy,
@@ -13,14 +13,9 @@ import { startTestServer } from '../../../../../test/support/server';
 const server = await startTestServer();
 const MONDAY = '2027-01-18 09:00 17:00';
 
-async function setUp() {
-  const firm = await createFirm(server);
-  return { firm, ana: await firm.addPerson('employee', { name: 'Ana' }) };
-}
-
 describe('saving one shift', () => {
   it('publishes it, with its planned minutes and names', async () => {
-    const { firm, ana } = await setUp();
+    const { firm, ana } = await createCrew(server);
     await planShift(firm, ana, MONDAY, { breakMin: 60 });
     expect(await shiftsSeenBy(ana)).toMatchObject([
       {
@@ -34,7 +29,7 @@ describe('saving one shift', () => {
   });
 
   it('dates it in the zone of its site, also on the long day of a clock change', async () => {
-    const { firm, ana } = await setUp();
+    const { firm, ana } = await createCrew(server);
     const paris = await firm.addSite({ timeZone: 'Europe/Paris' });
     const dateOf = async (when: string) =>
       (await planShift(firm, ana, when, { siteId: paris.id })).workDate;
@@ -48,7 +43,7 @@ describe('saving one shift', () => {
     ['2027-01-18 09:00 10:00', 61, 'shift_break_too_long', 'breakMin'],
     ['2027-01-18 09:00 10:00', -1, 'bad_minutes', 'breakMin'],
   ])('refuses %s with a break of %i min', async (when, breakMin, problem, field) => {
-    const { firm, ana } = await setUp();
+    const { firm, ana } = await createCrew(server);
     await expect(planShift(firm, ana, when, { breakMin })).rejects.toMatchObject({
       status: 400,
       problem,
@@ -57,7 +52,7 @@ describe('saving one shift', () => {
   });
 
   it('accepts 16 hours, shifts that touch, and open shifts at the same time', async () => {
-    const { firm, ana } = await setUp();
+    const { firm, ana } = await createCrew(server);
     await planShift(firm, ana, '2027-01-18 06:00 22:00');
     await planShift(firm, ana, '2027-01-18 22:00 06:00');
     await planShift(firm, null, MONDAY);
@@ -69,7 +64,7 @@ describe('saving one shift', () => {
   });
 
   it('keeps one of 20 overlapping shifts sent at once', async () => {
-    const { firm, ana } = await setUp();
+    const { firm, ana } = await createCrew(server);
     const results = await endings(Array.from({ length: 20 }, () => planShift(firm, ana, MONDAY)));
     expect(results).toEqual(['ok', ...Array(19).fill('shift_overlap')]);
   });
@@ -77,7 +72,7 @@ describe('saving one shift', () => {
   it.each(['planned', 'published'] as const)(
     'has the database itself refuse a %s shift that overlaps',
     async (status) => {
-      const { firm, ana } = await setUp();
+      const { firm, ana } = await createCrew(server);
       const { start, end, workDate, siteId } = await planShift(firm, ana, MONDAY);
       const twin = {
         userId: ana.id,
@@ -98,7 +93,7 @@ describe('saving one shift', () => {
   );
 
   it('refuses a change made from an older version', async () => {
-    const { firm, ana } = await setUp();
+    const { firm, ana } = await createCrew(server);
     const { id, version } = await planShift(firm, ana, MONDAY);
     const change = (breakMin: number) =>
       firm.admin.api(shiftRoutes.update, { params: { id }, body: { version, breakMin } });
@@ -107,7 +102,7 @@ describe('saving one shift', () => {
   });
 
   it('deletes a draft, and cancels a published shift so that its time is free again', async () => {
-    const { firm, ana } = await setUp();
+    const { firm, ana } = await createCrew(server);
     for (const status of ['published', 'planned']) {
       const { id } = await planShift(firm, ana, MONDAY, { status });
       await firm.admin.api(shiftRoutes.remove, { params: { id } });
@@ -117,8 +112,8 @@ describe('saving one shift', () => {
   });
 
   it('checks every id against the company and the planner’s sites', async () => {
-    const { firm, ana } = await setUp();
-    const other = await setUp();
+    const { firm, ana } = await createCrew(server);
+    const other = await createCrew(server);
     const elsewhere = await firm.addSite();
     const manager = await firm.addPerson('manager', { siteIds: [elsewhere.id] });
     const gone = await firm.addPerson('employee', { deactivatedAt: server.clock.now });
@@ -142,12 +137,11 @@ describe('saving one shift', () => {
 });
 
 it('shows each role its own share of the schedule', async () => {
-  const { firm, ana } = await setUp();
+  const { firm, ana, ben } = await createCrew(server);
   const acme = await firm.admin.api(clientRoutes.create, {
     body: { name: 'Acme', billRate: '30' },
   });
   const plant = await firm.addSite({ name: 'Plant', clientId: acme.id });
-  const ben = await firm.addPerson('employee', { name: 'Ben' });
   await planShift(firm, ana, MONDAY, { note: 'Gate B' });
   await planShift(firm, ben, '2027-01-19 09:00 17:00', { note: 'For Ben alone' });
   await planShift(firm, ben, '2027-01-20 09:00 17:00', { siteId: plant.id, note: 'Agency only' });

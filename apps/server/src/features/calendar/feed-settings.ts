@@ -1,0 +1,48 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { calendarRoutes } from '@timesheet/core/api/calendar';
+import { toHttpRequest } from '@timesheet/core/api/request';
+import type { RouteOutput } from '@timesheet/core/api/route';
+import type { Context } from '../../http/context';
+
+export const hashKey = (key: string): string => createHash('sha256').update(key).digest('hex');
+
+export async function getFeed({
+  db,
+  actor,
+}: Context): Promise<RouteOutput<typeof calendarRoutes.get>> {
+  const feed = await db
+    .selectFrom('calendarFeeds')
+    .select('reminderMin')
+    .where('userId', '=', actor.id)
+    .executeTakeFirst();
+  return { active: feed !== undefined, reminderMin: feed?.reminderMin ?? null };
+}
+
+export async function createFeed(
+  { db, actor }: Context,
+  reminderMin: number | null,
+): Promise<{ path: string }> {
+  const key = randomBytes(24).toString('base64url');
+  const feed = { tokenHash: hashKey(key), reminderMin };
+  await db
+    .insertInto('calendarFeeds')
+    .values({ userId: actor.id, ...feed })
+    .onConflict((conflict) => conflict.columns(['companyId', 'userId']).doUpdateSet(feed))
+    .execute();
+  return { path: toHttpRequest(calendarRoutes.feed, { query: { key } }).url };
+}
+
+export async function setReminder(
+  { db, actor }: Context,
+  reminderMin: number | null,
+): Promise<void> {
+  await db
+    .updateTable('calendarFeeds')
+    .set({ reminderMin })
+    .where('userId', '=', actor.id)
+    .execute();
+}
+
+export async function revokeFeed({ db, actor }: Context): Promise<void> {
+  await db.deleteFrom('calendarFeeds').where('userId', '=', actor.id).execute();
+}

@@ -1,0 +1,74 @@
+import type { Shift } from '@timesheet/core/api/shifts';
+import type { Vacancy } from '@timesheet/core/api/staffing';
+import { groupBy } from '@timesheet/core/lists';
+import { mayClaim } from '@timesheet/core/shifts/concerns';
+import { rangeOf } from '@timesheet/core/shifts/effects';
+import { addDays } from '@timesheet/core/time/dates';
+import { dateIn } from '@timesheet/core/time/zones';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { equalsIfGiven } from '../../db/expressions';
+import type { Context } from '../../http/context';
+import { selectShifts } from '../shifts/read-shifts';
+import { siteScope } from '../sites/scope';
+import { asJobs, readRoster, withEarlierWeeks } from './roster';
+
+const HORIZON_DAYS = 12 * 7;
+
+/** Coming shifts that are open, or offered and not yet asked for by someone else. */
+export function readVacant(
+  { db, actor, now }: Context,
+  which: Expression<SqlBool>,
+): Promise<Vacancy[]> {
+  return selectShifts(db)
+    .leftJoin('shiftOffers', 'shiftId', 'shifts.id')
+    .select([
+      sql<boolean>`shift_id IS NOT NULL`.as('offered'),
+      sql<boolean>`taker_id IS NOT NULL`.as('requested'),
+    ])
+    .where(which)
+    .where('shifts.status', '=', 'published')
+    .where('shifts.pending', 'is', null)
+    .where('shifts.startAt', '>', now)
+    .where(siteScope(actor, 'shifts.siteId'))
+    .where(
+      sql<boolean>`(shifts.user_id IS NULL OR (shift_id IS NOT NULL
+        AND shifts.user_id <> ${actor.id} AND coalesce(taker_id = ${actor.id}, true)))`,
+    )
+    .orderBy('shifts.startAt')
+    .orderBy('shifts.id')
+    .execute();
+}
+
+/** Those of the shifts that the actor may take. */
+export async function claimable(ctx: Context, shifts: Vacancy[]): Promise<Vacancy[]> {
+  if (shifts.length === 0) return [];
+  const range = rangeOf(shifts);
+  const { members } = await readRoster(ctx, range, equalsIfGiven('id', ctx.actor.id));
+  const [profile] = await withEarlierWeeks(ctx, range, members);
+  return profile ? (await asJobs(ctx, shifts)).filter((job) => mayClaim(profile, job)) : [];
+}
+
+/** Open shifts of one place and time are as good as each other, so they are listed and claimed as one. */
+export function twinKey({
+  siteId,
+  missionId,
+  start,
+  end,
+  breakMin,
+}: Pick<Shift, 'siteId' | 'missionId' | 'start' | 'end' | 'breakMin'>): string {
+  return [siteId, missionId, start, end, breakMin].join();
+}
+
+export async function listVacancies(ctx: Context): Promise<Vacancy[]> {
+  const today = dateIn(ctx.now, ctx.company.timeZone);
+  const vacant = await readVacant(
+    ctx,
+    sql`shifts.work_date BETWEEN ${addDays(today, -1)} AND ${addDays(today, HORIZON_DAYS)}`,
+  );
+  const untaken = groupBy(
+    vacant.filter(({ requested }) => !requested),
+    (shift) => (shift.offered ? shift.id : twinKey(shift)),
+  );
+  const distinct = [...untaken.values()].flatMap((twins) => twins.slice(0, 1));
+  return [...vacant.filter(({ requested }) => requested), ...(await claimable(ctx, distinct))];
+}

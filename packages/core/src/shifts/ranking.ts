@@ -1,0 +1,48 @@
+import type { Candidate } from '../api/staffing';
+import { covers, weekOf } from '../time/dates';
+import { absenceMinutes } from './absences';
+import type { Job, Profile } from './concerns';
+
+/** From this many recent shifts, a person knows the site. */
+const REGULAR_FROM = 5;
+
+/** The minutes of the job's week that other shifts and approved absences leave in the contract. */
+export function contractLeft(
+  person: Profile & { contractMin: number | null },
+  job: Job,
+): number | null {
+  if (person.contractMin === null) return null;
+  const week = weekOf(job.workDate, person.terms.weekStartsOn);
+  const used = [
+    ...person.jobs
+      .filter(({ id, workDate }) => id !== job.id && covers(week, workDate))
+      .map(({ workedMin }) => workedMin),
+    ...person.absences
+      .filter(({ status }) => status === 'approved')
+      .map((absence) => absenceMinutes(absence, week)),
+  ];
+  return used.reduce((left, minutes) => left - minutes, person.contractMin);
+}
+
+function ranksOf({ concerns, leftMin, siteShifts, cost }: Candidate, plannedMin: number): number[] {
+  const contractRank = leftMin === null ? 1 : leftMin >= plannedMin ? 0 : 2;
+  return [
+    Number(concerns.some(({ kind }) => kind === 'absent')),
+    concerns.length,
+    contractRank,
+    Number(siteShifts < REGULAR_FROM) + Number(siteShifts === 0),
+    Number(cost ?? Number.MAX_SAFE_INTEGER),
+    -(leftMin ?? 0),
+  ];
+}
+
+/** Fewest concerns first, then room in the contract, then knowing the site, then the lowest cost. */
+export function rankCandidates<Person extends Candidate>(
+  people: Person[],
+  plannedMin: number,
+): Person[] {
+  return people
+    .map((person) => ({ person, ranks: ranksOf(person, plannedMin) }))
+    .sort((a, b) => a.ranks.map((rank, index) => rank - (b.ranks[index] ?? 0)).find(Boolean) ?? 0)
+    .map(({ person }) => person);
+}
