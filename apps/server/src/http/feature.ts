@@ -29,12 +29,6 @@ export function implement<R extends Route>(route: R, handle: NoInfer<Handle<R>>)
   return { route, handle: handle as unknown as Handler['handle'] };
 }
 
-/** Answers `Done` for a write that leaves no record to show. */
-export async function done(write: Promise<void>): Promise<object> {
-  await write;
-  return {};
-}
-
 export interface Feature {
   handlers: Handler[];
   jobs?: Job[];
