@@ -41,7 +41,37 @@ const registry = {
     path: 'sign-in',
     title: { en: 'Sign in', fr: 'Connexion' },
     roles: 'signedOut',
-    load: async () => (await import('./NotFoundScreen')).NotFoundScreen,
+    load: async () => (await import('../features/accounts/SignInScreen')).SignInScreen,
+  }),
+  signUp: screen({
+    path: 'sign-up',
+    title: { en: 'Create your company', fr: 'Créez votre entreprise' },
+    roles: 'signedOut',
+    load: async () => (await import('../features/accounts/SignUpScreen')).SignUpScreen,
+  }),
+  acceptInvite: screen({
+    path: 'invite',
+    title: { en: 'Join your team', fr: 'Rejoignez votre équipe' },
+    roles: 'public',
+    load: async () => (await import('../features/accounts/AcceptInviteScreen')).AcceptInviteScreen,
+  }),
+  forgotPassword: screen({
+    path: 'forgot-password',
+    title: { en: 'Reset your password', fr: 'Mot de passe oublié' },
+    roles: 'public',
+    load: async () => (await import('../features/accounts/ResetScreens')).ForgotPasswordScreen,
+  }),
+  resetPassword: screen({
+    path: 'reset',
+    title: { en: 'Choose a new password', fr: 'Nouveau mot de passe' },
+    roles: 'public',
+    load: async () => (await import('../features/accounts/ResetScreens')).ResetPasswordScreen,
+  }),
+  confirmEmail: screen({
+    path: 'confirm',
+    title: { en: 'Confirm your address', fr: 'Confirmez votre adresse' },
+    roles: 'public',
+    load: async () => (await import('../features/accounts/ConfirmEmailScreen')).ConfirmEmailScreen,
   }),
   more: screen({
     path: 'more',

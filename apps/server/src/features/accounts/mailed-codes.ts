@@ -34,7 +34,7 @@ export async function requestReset({ mailer, database }: Services, email: string
   if (mailer) await database.acrossCompanies((db) => enqueue(db, mailResetLinks, [{ email }]));
 }
 
-/** The link stays good until it expires, since a mail scanner may open it before its reader does. */
+/** The link stays good until it expires: opening it twice is no error. */
 export function confirmEmail(services: Services, code: string): Promise<void> {
   return withCode(services, { purpose: 'confirm', code }, async ({ db, announce }) => {
     await db.updateTable('companies').set({ emailConfirmed: true }).execute();
