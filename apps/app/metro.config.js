@@ -1,11 +1,10 @@
-const { copyFileSync } = require('node:fs');
+const { cpSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 
-// The map starts its worker from a URL, so that file is served as it is and not bundled.
-copyFileSync(
-  require.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'),
-  `${__dirname}/public/maplibre-gl-worker.mjs`,
-);
+// The map fetches its worker and its style sheet by URL, and only when it is shown.
+for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl.css']) {
+  cpSync(require.resolve(`maplibre-gl/dist/${file}`), `${__dirname}/public/map/${file}`);
+}
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');

@@ -7,7 +7,7 @@ const { warnings } = await generateSW({
   globDirectory: dist,
   globPatterns: ['**/*.{html,js,mjs,css,json,svg,png,webmanifest}', '**/inter-latin*.woff2'],
   // The map weighs more than the rest together, and only the office opens it.
-  globIgnores: ['metadata.json', '**/SiteMap*.js', 'maplibre-gl-worker.mjs'],
+  globIgnores: ['metadata.json', '**/MapCanvas*.js', 'map/*'],
   swDest: `${dist}/sw.js`,
   dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,

@@ -43,7 +43,8 @@ const SEARCHABLE_FROM = 8;
 // Only the browser has this role.
 const LISTBOX: object = { role: 'listbox' };
 
-const fold = (text: string): string =>
+/** Searching ignores case, accents and underscores. */
+export const fold = (text: string): string =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -11,6 +11,11 @@ export const organisationProblems = {
     en: 'Give both latitude and longitude, or neither.',
     fr: 'Indiquez la latitude et la longitude, ou aucune des deux.',
   },
+  bad_position: {
+    status: 400,
+    en: 'Enter latitude then longitude, such as 51.5072, -0.1276.',
+    fr: 'Saisissez la latitude puis la longitude, comme 45.7640, 4.8357.',
+  },
   bad_radius: {
     status: 400,
     en: 'Enter a whole number of metres, from 10 to 100,000.',
