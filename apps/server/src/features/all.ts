@@ -3,9 +3,11 @@ import { absences } from './absences/routes';
 import { accounts } from './accounts/routes';
 import { board } from './board/routes';
 import { calendar } from './calendar/routes';
+import { activity } from './activity/routes';
 import { clients } from './clients/routes';
 import { clock } from './clock/routes';
 import { company } from './company/routes';
+import { dashboard } from './dashboard/routes';
 import { entries } from './entries/routes';
 import { missions } from './missions/routes';
 import { notices } from './notices/routes';
@@ -26,9 +28,11 @@ export const FEATURES: Feature[] = [
   accounts,
   board,
   calendar,
+  activity,
   clients,
   clock,
   company,
+  dashboard,
   entries,
   missions,
   notices,

@@ -12,6 +12,7 @@ import {
   Latitude,
   Longitude,
   Minutes,
+  placeFilter,
   QueryFlag,
   Reason,
   text,
@@ -123,17 +124,14 @@ export type ManualEntry = v.InferOutput<typeof ManualEntry>;
 
 /** `counted` is what totals count: submitted and validated. */
 const StatusFilter = v.picklist([...ENTRY_STATUSES, 'counted']);
-const IdOrNone = v.union([v.literal('none'), Id]);
 
 const EntryFilter = v.object({
   from: v.optional(DateField),
   to: v.optional(DateField),
   status: v.optional(StatusFilter),
   userId: v.optional(Id),
-  siteId: v.optional(Id),
   missionId: v.optional(Id),
-  clientId: v.optional(IdOrNone),
-  segmentId: v.optional(IdOrNone),
+  ...placeFilter,
   flagged: v.optional(QueryFlag),
   flag: v.optional(v.picklist(ENTRY_FLAGS)),
   /** Part of a person's name. */

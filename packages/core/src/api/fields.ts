@@ -76,6 +76,16 @@ export const QueryFlag = v.pipe(
   v.transform((input) => String(input) === 'true'),
 );
 
+const IdOrNone = v.union([v.literal('none'), Id]);
+
+/** Spread into a query that can be narrowed by where the work is done. */
+export const placeFilter = {
+  siteId: v.optional(Id),
+  clientId: v.optional(IdOrNone),
+  segmentId: v.optional(IdOrNone),
+};
+export type PlaceFilter = Partial<Record<keyof typeof placeFilter, string>>;
+
 /** The answer of a write that leaves no record to show. */
 export const Done = v.object({});
 

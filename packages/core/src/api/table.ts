@@ -3,9 +3,11 @@ import { accountRoutes } from './accounts';
 import { availabilityRoutes } from './availability';
 import { boardRoutes } from './board';
 import { calendarRoutes } from './calendar';
+import { activityRoutes } from './activity';
 import { clientRoutes } from './clients';
 import { clockRoutes } from './clock';
 import { companyRoutes } from './company';
+import { dashboardRoutes } from './dashboard';
 import { decisionRoutes } from './decisions';
 import { entryRoutes } from './entries';
 import { missionRoutes } from './missions';
@@ -32,9 +34,11 @@ export const ROUTES: Route[] = [
   availabilityRoutes,
   boardRoutes,
   calendarRoutes,
+  activityRoutes,
   clientRoutes,
   clockRoutes,
   companyRoutes,
+  dashboardRoutes,
   decisionRoutes,
   entryRoutes,
   missionRoutes,

@@ -14,6 +14,11 @@ CREATE TABLE events (
   PRIMARY KEY (company_id, id)
 );
 CREATE INDEX ON events (entry_id) WHERE entry_id IS NOT NULL;
+CREATE INDEX ON events (company_id, at, id);
+CREATE INDEX ON events (user_id, at) WHERE user_id IS NOT NULL;
+CREATE INDEX ON events (site_id, at) WHERE site_id IS NOT NULL;
+-- Finds plan changes, ticks and the audit trail among far more punches, at no cost to a punch.
+CREATE INDEX ON events (company_id, at) WHERE entry_id IS NULL;
 CALL isolate_by_company('events');
 
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON events
