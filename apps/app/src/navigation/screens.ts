@@ -1,5 +1,6 @@
-import { ROLES, STAFF } from '@timesheet/core/roles';
+import { OFFICE, ROLES, STAFF } from '@timesheet/core/roles';
 import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import BookUser from 'lucide-react-native/icons/book-user';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useUnreadCount } from '../features/messages/use-unread';
@@ -14,6 +15,13 @@ const registry = {
     roles: ROLES,
     menu: { group: 'main', icon: House, tabFor: ROLES },
     load: async () => (await import('../features/home/HomeScreen')).HomeScreen,
+  }),
+  sites: screen({
+    path: 'sites',
+    title: { en: 'Sites', fr: 'Sites' },
+    roles: OFFICE,
+    menu: { group: 'main', icon: MapPin, when: ({ user }) => user.role !== 'payroll' },
+    load: async () => (await import('../features/sites/SitesScreen')).SitesScreen,
   }),
   messages: screen({
     path: 'messages/:thread?',
