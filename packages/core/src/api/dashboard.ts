@@ -7,7 +7,9 @@ import { defineRoute } from './route';
 
 export const MAX_REPORT_DAYS = 3660;
 
-function overRange<Input, Query extends DateRange>(query: v.GenericSchema<Input, Query>): v.GenericSchema<Input, Query> {
+function overRange<Input, Query extends DateRange>(
+  query: v.GenericSchema<Input, Query>,
+): v.GenericSchema<Input, Query> {
   return v.pipe(
     query,
     v.check(({ from, to }) => from <= to, 'end_before_start'),
@@ -102,13 +104,31 @@ const RightNow = v.object({
   ...headcount,
   /** A large company's lists are cut short, never its counts. People with no punch come first. */
   sites: v.array(
-    v.object({ id: v.string(), name: v.string(), clientName: v.nullable(v.string()), timeZone: v.string(), ...headcount, people: v.array(Presence) }),
+    v.object({
+      id: v.string(),
+      name: v.string(),
+      clientName: v.nullable(v.string()),
+      timeZone: v.string(),
+      ...headcount,
+      people: v.array(Presence),
+    }),
   ),
 });
 export type RightNow = v.InferOutput<typeof RightNow>;
 
 const Backlog = v.object({
-  kind: v.picklist(['conflicts', 'forgotten', 'submitted', 'rejected', 'absences', 'handovers', 'openShifts', 'drafts', 'periods', 'missingCosts']),
+  kind: v.picklist([
+    'conflicts',
+    'forgotten',
+    'submitted',
+    'rejected',
+    'absences',
+    'handovers',
+    'openShifts',
+    'drafts',
+    'periods',
+    'missingCosts',
+  ]),
   count: v.number(),
   /** The first and last dates concerned. */
   from: v.string(),
@@ -116,7 +136,11 @@ const Backlog = v.object({
 });
 export type Backlog = v.InferOutput<typeof Backlog>;
 
-const report = { method: 'GET', roles: OFFICE, topics: ['entries', 'shifts', 'rates', 'sites', 'clients', 'segments', 'people'] } as const;
+const report = {
+  method: 'GET',
+  roles: OFFICE,
+  topics: ['entries', 'shifts', 'rates', 'sites', 'clients', 'segments', 'people'],
+} as const;
 
 export const dashboardRoutes = {
   totals: defineRoute({

@@ -43,6 +43,11 @@ export function cumulativeCost(days: Dashboard['days'], range: DateRange): CostP
     actual = actual.plus(day?.actualCost ?? 0);
     forecast = forecast.plus(day?.forecastCost ?? 0);
     remaining = remaining.plus(day?.remainingCost ?? 0);
-    return { date, actual: actual.toFixed(), forecast: forecast.toFixed(), projected: actual.plus(remaining).toFixed() };
+    return {
+      date,
+      actual: actual.toFixed(),
+      forecast: forecast.toFixed(),
+      projected: actual.plus(remaining).toFixed(),
+    };
   });
 }

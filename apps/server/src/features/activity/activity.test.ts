@@ -9,7 +9,10 @@ import { startTestServer } from '../../../../../test/support/server';
 const server = await startTestServer();
 const firm = await createFirm(server, { timeZone: 'Europe/Paris' });
 const yard = await firm.addSite({ name: 'Yard' });
-const [ann, bob] = [await firm.addPerson('employee', { name: 'Ann' }), await firm.addPerson('employee', { name: 'Bob' })];
+const [ann, bob] = [
+  await firm.addPerson('employee', { name: 'Ann' }),
+  await firm.addPerson('employee', { name: 'Bob' }),
+];
 const day = { clockIn: '2027-01-14T08:00:00Z', clockOut: '2027-01-14T16:00:00Z' };
 
 await firm.admin.api(peopleRoutes.update, { params: { id: ann.id }, body: { hourlyCost: '20' } });
@@ -19,16 +22,27 @@ const bobsEntry = await firm.punch(bob, day);
 // Half past midnight in Paris.
 server.clock.now = '2027-01-14T23:30:00.000Z';
 await firm.validate(annsEntry);
-await firm.admin.api(entryRoutes.correct, { params: { id: bobsEntry.id }, body: { version: bobsEntry.version, reason: 'Wrong site', siteId: yard.id } });
+await firm.admin.api(entryRoutes.correct, {
+  params: { id: bobsEntry.id },
+  body: { version: bobsEntry.version, reason: 'Wrong site', siteId: yard.id },
+});
 
 async function feed(query: object, { api } = firm.admin, cursor?: string): Promise<string[]> {
-  const { items, nextCursor } = await api(activityRoutes.list, { query: { ...query, cursor, limit: 2 } });
+  const { items, nextCursor } = await api(activityRoutes.list, {
+    query: { ...query, cursor, limit: 2 },
+  });
   const rest = nextCursor ? await feed(query, { ...firm.admin, api }, nextCursor) : [];
   return [...items.map(({ change, userName }) => `${userName} ${change.type}`), ...rest];
 }
 
 test('activity runs from the latest event back', async () => {
-  expect(await feed({})).toEqual(['Bob entry.corrected', 'Ann entry.validated', 'Bob entry.punched', 'Ann entry.punched', 'Ann plan.changed']);
+  expect(await feed({})).toEqual([
+    'Bob entry.corrected',
+    'Ann entry.validated',
+    'Bob entry.punched',
+    'Ann entry.punched',
+    'Ann plan.changed',
+  ]);
 });
 
 test('it narrows by kind, person, site and the company’s dates', async () => {
@@ -44,7 +58,9 @@ test('a manager sees their own sites, nothing of where an entry was moved from o
   const ofYard = await firm.addPerson('manager', { siteIds: [yard.id] });
   const ofDepot = await firm.addPerson('manager', { siteIds: [firm.site.id] });
   expect(await feed({}, ofYard)).toEqual(['Bob entry.corrected']);
-  expect(JSON.stringify(await ofYard.api(activityRoutes.list, { query: {} }))).not.toContain(firm.site.id);
+  expect(JSON.stringify(await ofYard.api(activityRoutes.list, { query: {} }))).not.toContain(
+    firm.site.id,
+  );
   expect(await feed({ userId: bob.id }, ofDepot)).toEqual([]);
   expect(await feed({ kind: 'admin' }, ofDepot)).toEqual([]);
 });

@@ -4,6 +4,7 @@ import type { Page } from '@timesheet/core/api/paging';
 import { addDays } from '@timesheet/core/time/dates';
 import { instantAt } from '@timesheet/core/time/zones';
 import * as v from 'valibot';
+import { actorNameOf } from '../../db/events';
 import { equalsIfGiven } from '../../db/expressions';
 import { paginate } from '../../db/paginate';
 import type { Context } from '../../http/context';
@@ -11,16 +12,23 @@ import { withoutOtherSites } from '../entries/read-history';
 import { atPlace } from '../sites/place-filter';
 import { eventScope, isOfKind } from './scope';
 
-export async function listActivity({ db, actor, company }: Context, query: ActivityQuery): Promise<Page<Activity>> {
+export async function listActivity(
+  { db, actor, company }: Context,
+  query: ActivityQuery,
+): Promise<Page<Activity>> {
   let events = db
     .selectFrom('events')
-    .leftJoin('users as actors', 'actors.id', 'events.actorId')
     .leftJoin('users', 'users.id', 'events.userId')
     .leftJoin('sites', 'sites.id', 'events.siteId')
     .leftJoin('missions', 'missions.id', 'events.missionId')
     .leftJoin('timeEntries', 'timeEntries.id', 'events.entryId')
     .select(['events.id', 'events.at', 'events.change', 'events.entryId', 'timeEntries.workDate'])
-    .select(['events.actorId', 'actors.name as actorName', 'events.userId', 'users.name as userName'])
+    .select([
+      'events.actorId',
+      actorNameOf('events.actorId').as('actorName'),
+      'events.userId',
+      'users.name as userName',
+    ])
     .select(['sites.name as siteName', 'sites.timeZone'])
     .select(['events.missionId', 'missions.title as missionTitle'])
     .where(eventScope(actor))
@@ -33,7 +41,17 @@ export async function listActivity({ db, actor, company }: Context, query: Activ
   if (query.from) events = events.where('events.at', '>=', startOf(query.from));
   if (query.to) events = events.where('events.at', '<', startOf(addDays(query.to, 1)));
 
-  const page = await paginate(events, [['events.at', 'at', 'instant'], ['events.id', 'id', 'number']], { ...query, order: 'desc' });
-  const items = page.items.map(({ change, ...event }) => ({ ...event, change: v.is(EntryChange, change) ? withoutOtherSites(actor, change) : change }));
+  const page = await paginate(
+    events,
+    [
+      ['events.at', 'at', 'instant'],
+      ['events.id', 'id', 'number'],
+    ],
+    { ...query, order: 'desc' },
+  );
+  const items = page.items.map(({ change, ...event }) => ({
+    ...event,
+    change: v.is(EntryChange, change) ? withoutOtherSites(actor, change) : change,
+  }));
   return { ...page, items };
 }

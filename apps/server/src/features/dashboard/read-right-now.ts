@@ -23,7 +23,10 @@ interface Row extends Presence {
 }
 
 /** A punch at the right site counts even when it is not linked to the shift. */
-function unpunchedShifts({ actor, company, now }: Context, filter: PlaceFilter): RawBuilder<unknown> {
+function unpunchedShifts(
+  { actor, company, now }: Context,
+  filter: PlaceFilter,
+): RawBuilder<unknown> {
   const today = dateIn(now, company.timeZone);
   return sql`
     SELECT id, CASE WHEN end_at > ${now} THEN 'awaited' ELSE 'missed' END, user_id, site_id, start_at
@@ -62,7 +65,16 @@ export async function readRightNow(ctx: Context, filter: PlaceFilter): Promise<R
     LIMIT ${MAX_PEOPLE}`.execute(ctx.db);
 
   const sites = [...groupBy(rows, (row) => row.siteId)].flatMap(([id, people]) =>
-    people.slice(0, 1).map(({ siteName, clientName, timeZone, atSite }) => ({ id, name: siteName, clientName, timeZone, ...atSite, people })),
+    people
+      .slice(0, 1)
+      .map(({ siteName, clientName, timeZone, atSite }) => ({
+        id,
+        name: siteName,
+        clientName,
+        timeZone,
+        ...atSite,
+        people,
+      })),
   );
   return { clockedIn: 0, awaited: 0, missed: 0, ...rows[0]?.inAll, sites };
 }

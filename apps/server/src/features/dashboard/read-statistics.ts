@@ -1,4 +1,9 @@
-import type { Dimension, StatisticsFilter, StatisticsQuery, StatisticsRow } from '@timesheet/core/api/dashboard';
+import type {
+  Dimension,
+  StatisticsFilter,
+  StatisticsQuery,
+  StatisticsRow,
+} from '@timesheet/core/api/dashboard';
 import type { Page } from '@timesheet/core/api/paging';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { matches } from '../../db/expressions';
@@ -8,7 +13,10 @@ import type { Context } from '../../http/context';
 import { figures, JOIN_SEGMENTS, partialSums, type Grain } from './sums';
 
 const SUBJECTS: Record<Dimension, { grain: Grain; join: RawBuilder<unknown> }> = {
-  person: { grain: ['user_id'], join: sql`LEFT JOIN users AS subject ON subject.id = sums.user_id` },
+  person: {
+    grain: ['user_id'],
+    join: sql`LEFT JOIN users AS subject ON subject.id = sums.user_id`,
+  },
   site: { grain: ['site_id'], join: sql`JOIN sites AS subject ON subject.id = sums.site_id` },
   client: {
     grain: ['site_id'],
@@ -19,7 +27,11 @@ const SUBJECTS: Record<Dimension, { grain: Grain; join: RawBuilder<unknown> }> =
 
 type Line = StatisticsRow & { sortKey: string };
 
-export function selectStatistics(ctx: Context, filter: StatisticsFilter, withPlan = true): SelectQueryBuilder<DB & { line: Line }, 'line', Line> {
+export function selectStatistics(
+  ctx: Context,
+  filter: StatisticsFilter,
+  withPlan = true,
+): SelectQueryBuilder<DB & { line: Line }, 'line', Line> {
   const { grain, join } = SUBJECTS[filter.by];
   const lines = sql<Line>`(
     SELECT subject.id, min(subject.name) AS name, ${figures(ctx, withPlan)},

@@ -11,19 +11,24 @@ import type { Context } from '../../http/context';
 import { entryFilter, entryScope } from '../entries/scope';
 import { shiftScope } from '../shifts/scope';
 import { atPlace } from '../sites/place-filter';
+import { siteScope } from '../sites/scope';
 
 type Sql = RawBuilder<unknown>;
 export type Grain = readonly ('work_date' | 'user_id' | 'site_id' | 'mission_id')[];
 
-const columnsOf = (table: string, grain: Grain): Sql => sql.join(grain.map((column) => sql.id(table, column)));
+const columnsOf = (table: string, grain: Grain): Sql =>
+  sql.join(grain.map((column) => sql.id(table, column)));
 
 function entrySums({ actor }: Context, filter: ReportFilter, grain: Grain): Sql {
   const { from, to, siteId, clientId, segmentId } = filter;
   const counted = entryFilter({ from, to, siteId, clientId, segmentId, status: 'counted' });
+  // A manager sees their own hours at any site, but amounts only at their sites.
+  const seesAmounts = siteScope(actor, 'siteId');
   return sql`
     SELECT ${columnsOf('time_entries', grain)},
       count(*) AS entry_count, sum(worked_min) AS worked_min,
-      sum(cost) AS actual_cost, sum(rebill_amount) AS rebill_amount,
+      sum(cost) FILTER (WHERE ${seesAmounts}) AS actual_cost,
+      sum(rebill_amount) FILTER (WHERE ${seesAmounts}) AS rebill_amount,
       count(*) - count(cost) AS unpriced_entries, count(shift_id) AS planned_entries,
       count(shift_id) FILTER (WHERE 'late' = ANY (flags)) AS late_entries,
       0 AS planned_min, 0 AS forecast_minor, 0 AS unpriced_shifts, 0 AS remaining_min, 0 AS remaining_minor
@@ -54,7 +59,8 @@ function shiftSums({ actor, company, now }: Context, filter: ReportFilter, grain
       CASE WHEN remains THEN minutes END, CASE WHEN remains THEN minor END
     FROM (
       SELECT ${columnsOf('shifts', grain)}, ${remains} AS remains,
-        sum(planned_min) AS minutes, sum(${price}) AS minor, count(*) - count(cost.units) AS unpriced
+        sum(planned_min) AS minutes, count(*) - count(cost.units) AS unpriced,
+        sum(${price}) FILTER (WHERE ${siteScope(actor, 'siteId')}) AS minor
       FROM shifts LEFT JOIN (${costSpans}) AS cost
         ON cost.user_id = shifts.user_id AND work_date >= cost.since AND work_date < cost.until
       WHERE ${shiftScope(actor, filter)} AND status = 'published' AND ${atPlace('shifts', filter)}
@@ -63,9 +69,16 @@ function shiftSums({ actor, company, now }: Context, filter: ReportFilter, grain
 }
 
 /** A table named `sums`, with the columns of `grain`, for `figures` to add up. */
-export function partialSums(ctx: Context, filter: ReportFilter, grain: Grain, withPlan = true): Sql {
+export function partialSums(
+  ctx: Context,
+  filter: ReportFilter,
+  grain: Grain,
+  withPlan = true,
+): Sql {
   const entries = entrySums(ctx, filter, grain);
-  return withPlan ? sql`(${entries} UNION ALL ${shiftSums(ctx, filter, grain)}) AS sums` : sql`(${entries}) AS sums`;
+  return withPlan
+    ? sql`(${entries} UNION ALL ${shiftSums(ctx, filter, grain)}) AS sums`
+    : sql`(${entries}) AS sums`;
 }
 
 export function figures({ company }: Context, withPlan = true): Sql {

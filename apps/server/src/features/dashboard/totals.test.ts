@@ -29,7 +29,15 @@ const workDays = fc.uniqueArray(
     plannedMin: fc.integer({ min: 1, max: 540 }),
     workedMin: fc.integer({ min: 1, max: 540 }),
     lateMin: fc.constantFrom(0, 20),
-    shift: fc.constantFrom('published', 'published', 'published', 'planned', 'cancelled', 'open', 'none'),
+    shift: fc.constantFrom(
+      'published',
+      'published',
+      'published',
+      'planned',
+      'cancelled',
+      'open',
+      'none',
+    ),
     entry: fc.constantFrom('submitted', 'validated', 'rejected', 'none'),
   }),
   { selector: ({ person, date }) => `${person} ${date}`, minLength: 18, maxLength: 24 },
@@ -44,7 +52,8 @@ async function buildCompany(currency: string, days: WorkDays) {
   const [docks, events] = [await segment('Docks'), await segment('Events')];
   const hub = await firm.addSite({ clientId: client.id, segmentId: docks.id });
   const far = await firm.addSite({ clientId: client.id, timeZone: 'Pacific/Auckland' });
-  const mission = async (segmentId?: string) => (await api(missionRoutes.create, { body: { siteId: hub.id, title: 'Loading', segmentId } })).id;
+  const mission = async (segmentId?: string) =>
+    (await api(missionRoutes.create, { body: { siteId: hub.id, title: 'Loading', segmentId } })).id;
   const places = [
     { siteId: firm.site.id },
     { siteId: hub.id },
@@ -54,11 +63,18 @@ async function buildCompany(currency: string, days: WorkDays) {
   ];
 
   // The manager also works at sites that are not theirs.
-  const people = [await firm.addPerson('employee'), await firm.addPerson('manager', { siteIds: [hub.id] }), await firm.addPerson('employee')];
+  const people = [
+    await firm.addPerson('employee'),
+    await firm.addPerson('manager', { siteIds: [hub.id] }),
+    await firm.addPerson('employee'),
+  ];
   for (const [index, [first, raised]] of COSTS.slice(0, 2).entries()) {
     const params = { id: people[index]!.id };
     await api(peopleRoutes.update, { params, body: { hourlyCost: first } });
-    await api(peopleRoutes.update, { params, body: { hourlyCost: raised, effectiveFrom: RAISE_ON } });
+    await api(peopleRoutes.update, {
+      params,
+      body: { hourlyCost: raised, effectiveFrom: RAISE_ON },
+    });
   }
 
   for (const work of days) {
@@ -68,71 +84,135 @@ async function buildCompany(currency: string, days: WorkDays) {
     if (work.shift !== 'none') {
       const status = work.shift === 'planned' ? 'planned' : 'published';
       const userId = work.shift === 'open' ? null : person.id;
-      const { id } = await api(shiftRoutes.create, { body: { ...place, userId, start, end: addMinutes(start, work.plannedMin), breakMin: 0, status } });
+      const { id } = await api(shiftRoutes.create, {
+        body: {
+          ...place,
+          userId,
+          start,
+          end: addMinutes(start, work.plannedMin),
+          breakMin: 0,
+          status,
+        },
+      });
       if (work.shift === 'cancelled') await api(shiftRoutes.remove, { params: { id }, query: {} });
       if (work.shift === 'published') shiftId = id;
     }
     if (work.entry === 'none') continue;
     const clockIn = addMinutes(start, work.lateMin);
-    const entry = await firm.punch(person, { siteId: place.siteId, shiftId, clockIn, clockOut: addMinutes(clockIn, work.workedMin) });
+    const entry = await firm.punch(person, {
+      siteId: place.siteId,
+      shiftId,
+      clockIn,
+      clockOut: addMinutes(clockIn, work.workedMin),
+    });
     if (work.entry === 'validated') await firm.validate(entry);
-    if (work.entry === 'rejected') await api(decisionRoutes.reject, { params: { id: entry.id }, body: { version: entry.version, reason: 'Absent' } });
+    if (work.entry === 'rejected')
+      await api(decisionRoutes.reject, {
+        params: { id: entry.id },
+        body: { version: entry.version, reason: 'Absent' },
+      });
   }
 
   return {
     viewers: [firm.admin, people[1]!, await firm.addPerson('payroll')],
-    filters: [{}, { siteId: hub.id }, { clientId: client.id }, { clientId: 'none' }, { segmentId: docks.id }, { segmentId: events.id }, { segmentId: 'none' }],
+    managersSiteId: hub.id,
+    filters: [
+      {},
+      { siteId: hub.id },
+      { clientId: client.id },
+      { clientId: 'none' },
+      { segmentId: docks.id },
+      { segmentId: events.id },
+      { segmentId: 'none' },
+    ],
     placeOf: ({ siteId, missionId }: { siteId: string; missionId?: string | null }) => ({
       siteId,
       clientId: siteId === firm.site.id ? 'none' : client.id,
-      segmentId: missionId === places[4]!.missionId ? events.id : siteId === hub.id ? docks.id : 'none',
+      segmentId:
+        missionId === places[4]!.missionId ? events.id : siteId === hub.id ? docks.id : 'none',
     }),
-    costOf: (userId: string | null, date: string) => COSTS[people.findIndex(({ id }) => id === userId)]?.[date < RAISE_ON ? 0 : 1],
+    costOf: (userId: string | null, date: string) =>
+      COSTS[people.findIndex(({ id }) => id === userId)]?.[date < RAISE_ON ? 0 : 1],
   };
 }
 
-const sum = (numbers: (number | undefined)[]) => numbers.reduce<number>((total, number = 0) => total + number, 0);
+const sum = (numbers: (number | undefined)[]) =>
+  numbers.reduce<number>((total, number = 0) => total + number, 0);
 
 test('totals equal the sums of the entries and shifts that the same viewer can list', async () => {
-  const questions = fc.array(fc.record({ viewer: fc.nat(2), filter: fc.nat(6), ends: fc.tuple(day, day) }), { minLength: 10, maxLength: 10 });
-  const property = fc.asyncProperty(fc.constantFrom('EUR', 'JPY', 'KWD'), workDays, questions, async (currency, days, asked) => {
-    const company = await buildCompany(currency, days);
-    for (const { viewer, filter, ends } of asked) {
-      const { api } = company.viewers[viewer]!;
-      const place = company.filters[filter]!;
-      const [from, to] = ends.toSorted() as typeof ends;
-      const query = { from, to, ...place };
+  const questions = fc.array(
+    fc.record({ viewer: fc.nat(2), filter: fc.nat(6), ends: fc.tuple(day, day) }),
+    { minLength: 10, maxLength: 10 },
+  );
+  const property = fc.asyncProperty(
+    fc.constantFrom('EUR', 'JPY', 'KWD'),
+    workDays,
+    questions,
+    async (currency, days, asked) => {
+      const company = await buildCompany(currency, days);
+      for (const { viewer, filter, ends } of asked) {
+        const { api } = company.viewers[viewer]!;
+        const place = company.filters[filter]!;
+        const [from, to] = ends.toSorted() as typeof ends;
+        const query = { from, to, ...place };
 
-      const listed = (await api(entryRoutes.list, { query })).items;
-      const entries = listed.filter(({ status }) => status === 'submitted' || status === 'validated');
-      const shifts = (await api(shiftRoutes.list, { query: { from, to } })).items.filter(
-        (shift) => shift.status === 'published' && Object.entries(place).every(([key, id]) => Reflect.get(company.placeOf(shift), key) === id),
-      );
-      const remaining = shifts.filter(({ id, end }) => end > server.clock.now && !entries.some(({ shiftId }) => shiftId === id));
-      const price = (some: typeof shifts) => some.map(({ plannedMin, userId, workDate }) => priceMinutes(plannedMin, company.costOf(userId, workDate) ?? 0, currency));
-      const add = (amounts: (string | null | undefined)[]) => sumMoney(amounts, currency);
-      const costs = { actualCost: add(entries.map(({ cost }) => cost)), forecastCost: add(price(shifts)) };
-      const minutes = { workedMin: sum(entries.map(({ workedMin }) => workedMin)), plannedMin: sum(shifts.map(({ plannedMin }) => plannedMin)) };
+        const listed = (await api(entryRoutes.list, { query })).items;
+        const entries = listed.filter(
+          ({ status }) => status === 'submitted' || status === 'validated',
+        );
+        const shifts = (await api(shiftRoutes.list, { query: { from, to } })).items.filter(
+          (shift) =>
+            shift.status === 'published' &&
+            Object.entries(place).every(
+              ([key, id]) => Reflect.get(company.placeOf(shift), key) === id,
+            ),
+        );
+        const remaining = shifts.filter(
+          ({ id, end }) => end > server.clock.now && !entries.some(({ shiftId }) => shiftId === id),
+        );
+        const seesCostAt = (siteId: string) => viewer !== 1 || siteId === company.managersSiteId;
+        const price = (some: typeof shifts) =>
+          some
+            .filter(({ siteId }) => seesCostAt(siteId))
+            .map(({ plannedMin, userId, workDate }) =>
+              priceMinutes(plannedMin, company.costOf(userId, workDate) ?? 0, currency),
+            );
+        const add = (amounts: (string | null | undefined)[]) => sumMoney(amounts, currency);
+        const costs = {
+          actualCost: add(entries.map(({ cost }) => cost)),
+          forecastCost: add(price(shifts)),
+        };
+        const minutes = {
+          workedMin: sum(entries.map(({ workedMin }) => workedMin)),
+          plannedMin: sum(shifts.map(({ plannedMin }) => plannedMin)),
+        };
 
-      const dashboard = await api(dashboardRoutes.totals, { query });
-      expect(dashboard).toMatchObject({
-        ...costs,
-        ...minutes,
-        entryCount: entries.length,
-        lateEntries: entries.filter(({ flags }) => flags.includes('late')).length,
-        rebillAmount: add(entries.map(({ rebillAmount }) => rebillAmount)),
-        projectedCost: add([costs.actualCost, ...price(remaining)]),
-      });
+        const dashboard = await api(dashboardRoutes.totals, { query });
+        expect(dashboard).toMatchObject({
+          ...costs,
+          ...minutes,
+          entryCount: entries.length,
+          lateEntries: entries.filter(({ flags }) => flags.includes('late')).length,
+          rebillAmount: add(entries.map(({ rebillAmount }) => rebillAmount)),
+          projectedCost: add([costs.actualCost, ...price(remaining)]),
+        });
 
-      const costsOf = (rows: { actualCost: string; forecastCost?: string }[]) => ({ actualCost: add(rows.map((row) => row.actualCost)), forecastCost: add(rows.map((row) => row.forecastCost)) });
-      expect(costsOf(dashboard.days)).toEqual(costs);
-      expect(costsOf(dashboard.segments)).toEqual(costs);
-      for (const by of DIMENSIONS) {
-        const { items } = await api(dashboardRoutes.statistics, { query: { ...query, by } });
-        expect(costsOf(items)).toEqual(costs);
-        expect({ workedMin: sum(items.map((row) => row.workedMin)), plannedMin: sum(items.map((row) => row.plannedMin)) }).toEqual(minutes);
+        const costsOf = (rows: { actualCost: string; forecastCost?: string }[]) => ({
+          actualCost: add(rows.map((row) => row.actualCost)),
+          forecastCost: add(rows.map((row) => row.forecastCost)),
+        });
+        expect(costsOf(dashboard.days)).toEqual(costs);
+        expect(costsOf(dashboard.segments)).toEqual(costs);
+        for (const by of DIMENSIONS) {
+          const { items } = await api(dashboardRoutes.statistics, { query: { ...query, by } });
+          expect(costsOf(items)).toEqual(costs);
+          expect({
+            workedMin: sum(items.map((row) => row.workedMin)),
+            plannedMin: sum(items.map((row) => row.plannedMin)),
+          }).toEqual(minutes);
+        }
       }
-    }
-  });
+    },
+  );
   await fc.assert(property, { numRuns: 6, endOnFailure: true });
 }, 120_000);

@@ -8,10 +8,10 @@ const idOrNone = (id: string): RawBuilder<unknown> => (id === 'none' ? sql`IS NU
  * Narrows entries, shifts or events. Their client is their site's, and their segment is their
  * mission's, else their site's.
  */
-export function atPlace(table: string, filter: PlaceFilter, missionColumn = 'missionId'): RawBuilder<boolean> {
+export function atPlace(table: string, filter: PlaceFilter): RawBuilder<boolean> {
   const { siteId, clientId, segmentId } = filter;
   const site = sql.ref(`${table}.siteId`);
-  const mission = sql.ref(`${table}.${missionColumn}`);
+  const mission = sql.ref(`${table}.missionId`);
   const conditions = [
     equalsIfGiven(`${table}.siteId`, siteId),
     clientId && sql`${site} IN (SELECT id FROM sites WHERE client_id ${idOrNone(clientId)})`,
