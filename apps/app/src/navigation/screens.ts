@@ -1,4 +1,6 @@
 import { OFFICE, ROLES, STAFF } from '@timesheet/core/roles';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import BookUser from 'lucide-react-native/icons/book-user';
@@ -15,6 +17,18 @@ const registry = {
     roles: ROLES,
     menu: { group: 'main', icon: House, tabFor: ROLES },
     load: async () => (await import('../features/home/HomeScreen')).HomeScreen,
+  }),
+  hours: screen({
+    path: 'hours',
+    title: { en: 'My hours', fr: 'Mes heures' },
+    roles: STAFF,
+    menu: {
+      group: 'main',
+      icon: Clock,
+      tabFor: ['employee'],
+      tabTitle: { en: 'Hours', fr: 'Heures' },
+    },
+    load: async () => (await import('../features/hours/HoursScreen')).HoursScreen,
   }),
   sites: screen({
     path: 'sites',
@@ -43,8 +57,21 @@ const registry = {
   }),
 
   // Personal: shown in the user's menu.
+  sync: screen({
+    path: 'sync',
+    title: { en: 'Sync', fr: 'Synchronisation' },
+    roles: STAFF,
+    menu: { group: 'personal', icon: CloudUpload },
+    load: async () => (await import('../features/sync/SyncScreen')).SyncScreen,
+  }),
 
   // Outside the menu.
+  clock: screen({
+    path: 'clock',
+    title: { en: 'My clock', fr: 'Ma pointeuse' },
+    roles: STAFF,
+    load: async () => (await import('../features/clock/EmployeeHome')).EmployeeHome,
+  }),
   signIn: screen({
     path: 'sign-in',
     title: { en: 'Sign in', fr: 'Connexion' },

@@ -80,3 +80,7 @@ export function createLedger(table: Table, actorId: string): Ledger {
     },
   };
 }
+
+export async function readEveryonesRecords(table: Table): Promise<OutboxRecord[]> {
+  return parse(await table.list(''));
+}

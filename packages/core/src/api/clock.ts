@@ -9,6 +9,9 @@ import { Shift } from './shifts';
 /** How far these reads look back and ahead: two weeks with no signal, and a week to spare. */
 export const CLOCK_WINDOW_DAYS = 21;
 
+/** Past this, a site where the person has neither worked nor been planned is searched online. */
+export const SITES_ON_DEVICE = 200;
+
 export const ClockPerson = v.object({ id: v.string(), name: v.string() });
 export type ClockPerson = v.InferOutput<typeof ClockPerson>;
 

@@ -1,18 +1,25 @@
 import type { ClockPerson } from '../api/clock';
 import { MAX_BREAKS } from '../api/entries';
 import { ApiError } from '../api/error';
+import { assertTypedTimes } from '../entries/typed-times';
 import type { Position } from '../sites/distance';
 import type { Instant, Span } from '../time/instants';
 import { clockStateOf, isForgotten, type LocalEntry, type Place } from './local-entry';
+
+/** What a worker says of an entry. A null break leaves it as it is. */
+interface Words {
+  breakMin: number | null;
+  note: string;
+}
 
 export type ClockAction =
   | { type: 'clock_in' | 'arrive'; place: Place }
   | { type: 'start_break' | 'end_break' | 'clock_out' | 'leave' }
   /** The real end of an entry that was left running. */
   | { type: 'close'; entryId: string; clockOut: Instant }
-  | { type: 'confirm'; entryId: string; breakMin: number | null; note: string | null }
+  | ({ type: 'confirm'; entryId: string } & Words)
   /** Hours that were worked and never punched. */
-  | { type: 'claim'; place: Place; span: Span; breakMin: number; note: string }
+  | ({ type: 'claim'; place: Place; span: Span } & Words)
   /** The fix that came for the punches made at this moment. */
   | { type: 'locate'; position: Position };
 
@@ -50,9 +57,20 @@ function locate(entry: LocalEntry, at: Instant, position: Position): LocalEntry[
   return [];
 }
 
-/** Follows the time, so that of two devices the one that spoke last wins. */
-function nextRevision({ statement }: LocalEntry, at: Instant): number {
-  return Math.max((statement?.revision ?? 0) + 1, Date.parse(at));
+function closeAt(entry: LocalEntry, clockOut: Instant, now: Instant): LocalEntry {
+  assertTypedTimes(entry.clockIn, clockOut, null);
+  if (clockOut > now) throw new ApiError('time_in_future', { field: 'clockOut' });
+  return { ...entry, clockOut, typed: 'clock_out' };
+}
+
+function confirm(entry: LocalEntry, { breakMin, note }: Words, now: Instant): LocalEntry {
+  if (breakMin) assertTypedTimes(entry.clockIn, entry.clockOut, breakMin);
+  // The revision follows the time, so that of two devices the one that spoke last wins.
+  const revision = Math.max((entry.statement?.revision ?? 0) + 1, Date.parse(now));
+  return {
+    ...entry,
+    statement: { breakMin: breakMin ?? entry.statement?.breakMin ?? null, note, revision },
+  };
 }
 
 /**
@@ -87,28 +105,16 @@ export function applyAction(
     case 'close':
       return entries
         .filter(({ id, clockOut }) => id === action.entryId && clockOut === null)
-        .map((entry) => ({ ...entry, clockOut: action.clockOut, typed: 'clock_out' }));
+        .map((entry) => closeAt(entry, action.clockOut, at));
     case 'confirm':
       return entries
         .filter(({ id }) => id === action.entryId)
-        .map((entry) => ({
-          ...entry,
-          statement: {
-            breakMin: action.breakMin ?? entry.statement?.breakMin ?? null,
-            note: action.note ?? entry.statement?.note ?? null,
-            revision: nextRevision(entry, at),
-          },
-        }));
+        .map((entry) => confirm(entry, action, at));
     case 'claim': {
-      const { place, span, breakMin, note } = action;
-      const entry = { ...begin(place, moment), clockIn: span.start, clockOut: span.end };
-      return [
-        {
-          ...entry,
-          typed: 'entry',
-          statement: { breakMin, note, revision: nextRevision(entry, at) },
-        },
-      ];
+      const begun = begin(action.place, { ...moment, at: action.span.start });
+      if (action.span.end === begun.clockIn)
+        throw new ApiError('end_before_start', { field: 'clockOut' });
+      return [{ ...confirm(closeAt(begun, action.span.end, at), action, at), typed: 'entry' }];
     }
     case 'locate':
       return entries.flatMap((entry) => locate(entry, at, action.position));

@@ -1,4 +1,4 @@
-import type { ClockEntry, ClockShift } from '../api/clock';
+import type { ClockEntry, ClockShift, Roster } from '../api/clock';
 import type { PunchUpload } from '../api/entries';
 import { LONG_ENTRY_MIN } from '../entries/assess';
 import type { Position } from '../sites/distance';
@@ -16,10 +16,9 @@ export interface LocalEntry extends Omit<ClockEntry, 'version'> {
 /** Where an entry is worked, and against which shift. */
 export type Place = Pick<LocalEntry, 'siteId' | 'siteName' | 'timeZone' | 'shiftId' | 'plan'>;
 
-export function placeAt(
-  site: { id: string; name: string; timeZone: string },
-  shift: ClockShift | null,
-): Place {
+export type SiteName = Roster['site'];
+
+export function placeAt(site: SiteName, shift: ClockShift | null): Place {
   const plan = shift && {
     start: shift.start,
     end: shift.end,

@@ -1,6 +1,7 @@
 import type { ClockShift } from '../api/clock';
-import { minutesBetween, msBetween, type Instant } from '../time/instants';
+import { addMinutes, earliest, minutesBetween, msBetween, type Instant } from '../time/instants';
 import { dateIn } from '../time/zones';
+import type { LocalEntry } from './local-entry';
 
 /** Someone who comes at 23:50 for midnight is early, not unplanned. */
 const EARLY_MIN = 120;
@@ -39,6 +40,18 @@ export function nextShift<S extends ClockShift>(
   const begun = new Set(entries.map(({ shiftId }) => shiftId));
   return nearestShift(
     shifts.filter(({ id }) => !begun.has(id)),
+    now,
+  );
+}
+
+/** A clock that still runs this long after its shift has ended brings a reminder. */
+export const CLOCK_OUT_REMINDER_MIN = 15;
+const USUAL_MIN = { work: 8 * 60, travel: 30 };
+
+/** What to offer as the end of an entry that was left running. */
+export function likelyEnd({ kind, clockIn, plan }: LocalEntry, now: Instant): Instant {
+  return earliest(
+    plan && plan.end > clockIn ? plan.end : addMinutes(clockIn, USUAL_MIN[kind]),
     now,
   );
 }

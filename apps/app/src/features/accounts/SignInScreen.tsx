@@ -16,6 +16,7 @@ import { Form } from '../../ui/form/Form';
 import { SelectField } from '../../ui/form/SelectField';
 import { PasswordField, TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { LeftBehind } from '../sync/LeftBehind';
 import { Doorway } from './Doorway';
 import { EMAIL_INPUT } from './input-kinds';
 import { SecondFactorField } from './SecretFields';
@@ -85,6 +86,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Doorway title={t('signIn')} links={<OtherWaysIn />}>
       <Situation isUnreachable={isUnreachable} />
+      <LeftBehind />
       <Form wide form={form} onSubmit={submit} submitLabel={t('signIn')}>
         <TextField
           {...EMAIL_INPUT}

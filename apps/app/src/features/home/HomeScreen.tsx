@@ -5,7 +5,7 @@ import { useSession } from '../../session/session';
 
 const OfficeHome = onDemand(async () => (await import('../../navigation/MoreScreen')).MoreScreen);
 
-const EmployeeHome = onDemand(async () => (await import('../../navigation/MoreScreen')).MoreScreen);
+const EmployeeHome = onDemand(async () => (await import('../clock/EmployeeHome')).EmployeeHome);
 
 const ClientHome = onDemand(async () => (await import('../../navigation/MoreScreen')).MoreScreen);
 

@@ -1,4 +1,9 @@
-import { CLOCK_WINDOW_DAYS, type ClockPlan, type ClockSite } from '@timesheet/core/api/clock';
+import {
+  CLOCK_WINDOW_DAYS,
+  SITES_ON_DEVICE,
+  type ClockPlan,
+  type ClockSite,
+} from '@timesheet/core/api/clock';
 import { unique } from '@timesheet/core/lists';
 import { addDays, type DateRange } from '@timesheet/core/time/dates';
 import { dateIn } from '@timesheet/core/time/zones';
@@ -6,9 +11,6 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { CompanyContext, Context } from '../../http/context';
 import { selectShifts } from '../shifts/read-shifts';
-
-/** Past this, a site where the person has neither worked nor been planned is searched online. */
-const SITES_ON_DEVICE = 200;
 
 export function clockWindow({ now, company }: CompanyContext): DateRange {
   const today = dateIn(now, company.timeZone);

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useErrorText } from '../../i18n/error-text';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Layout';
+import { BigButton } from './BigButton';
+import type { Clock } from './use-clock';
+import { usePunchButtons, type PunchType } from './use-punch-buttons';
+
+/** Stays until the next punch succeeds: a toast would be gone before a busy person looked. */
+export function PunchError({ error }: { error: unknown }): ReactNode {
+  const errorText = useErrorText();
+  return error !== null && <Banner tone="danger" message={errorText(error)} />;
+}
+
+export function ClockButtons({ clock, small }: { clock: Clock; small?: boolean }): ReactNode {
+  const { status, suggested, isGuarded } = clock;
+  const press = (type: PunchType): void =>
+    type === 'clock_in' || type === 'arrive' ? clock.start(suggested) : clock.tap({ type });
+
+  // Keyed by place, so that the keyboard's focus stays when Clock in becomes Break.
+  return (
+    <Row gap={small ? 'sm' : 'md'} align="stretch" wrap={small}>
+      {usePunchButtons(status).map(({ type, alone, ...face }, place) => {
+        const button = { ...face, disabled: isGuarded, onPress: () => press(type) };
+        const hint = type === 'arrive' ? suggested?.siteName : undefined;
+        return small ? (
+          <Button key={place} {...button} grow variant={alone ? 'secondary' : face.variant} />
+        ) : (
+          <BigButton key={place} {...button} alone={alone} hint={hint} />
+        );
+      })}
+    </Row>
+  );
+}

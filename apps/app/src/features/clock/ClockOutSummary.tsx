@@ -1,0 +1,37 @@
+import { minutesBetween } from '@timesheet/core/time/instants';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../i18n/format';
+import { Card } from '../../ui/Card';
+import { TextOrView } from '../../ui/Text';
+import { EntryArithmetic } from '../entries/EntryArithmetic';
+import { EntryFlags } from '../entries/EntryFlags';
+import { AdjustButton } from './AdjustButton';
+import { EntryStateChip } from './EntryStateChip';
+import { useClockText } from './text';
+import type { Clock } from './use-clock';
+
+const SHOWN_FOR_MIN = 6 * 60;
+
+/** What the last clock-out came to. It asks for nothing, so clocking out stays one tap. */
+export function ClockOutSummary({ clock }: { clock: Clock }): ReactNode {
+  const t = useClockText();
+  const format = useFormat();
+  const entry = clock.entries.at(-1);
+  if (
+    clock.running ||
+    !entry?.clockOut ||
+    minutesBetween(entry.clockOut, clock.now) > SHOWN_FOR_MIN
+  )
+    return null;
+  return (
+    <Card
+      title={t('clockedOutAt', { time: format.time(entry.clockOut, entry.timeZone) })}
+      action={<EntryStateChip entry={entry} />}
+    >
+      <EntryArithmetic entry={entry} />
+      <EntryFlags entry={entry} />
+      <TextOrView tone="secondary">{entry.note || undefined}</TextOrView>
+      <AdjustButton entry={entry} save={clock.save} />
+    </Card>
+  );
+}

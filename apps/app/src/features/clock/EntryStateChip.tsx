@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { EntryStatusChip } from '../entries/EntryStatusChip';
+import { SyncChip } from '../sync/SyncChip';
+import type { ShownEntry } from './shown-entries';
+
+/** An entry's status, once it has reached the server. Until then, how far it has got. */
+export function EntryStateChip({ entry: { record, status } }: { entry: ShownEntry }): ReactNode {
+  return record && record.state !== 'sent' ? (
+    <SyncChip short state={record.state} />
+  ) : (
+    <EntryStatusChip status={status} />
+  );
+}

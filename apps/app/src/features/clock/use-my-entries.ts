@@ -1,0 +1,35 @@
+import { clockRoutes } from '@timesheet/core/api/clock';
+import type { Entry } from '@timesheet/core/api/entries';
+import { useMemo } from 'react';
+import { useApiQuery } from '../../api/queries';
+import { useSession } from '../../session/session';
+import { useOutboxRecords } from '../../sync/hooks';
+import { knownEntries, type ServerEntries } from './known-entries';
+import { punchKind } from './punch-kind';
+import { shownEntries, type ShownEntry } from './shown-entries';
+
+interface MyEntries {
+  entries: ShownEntry[];
+  server: ServerEntries<Entry>;
+  isLoading: boolean;
+}
+
+/** The user's recent entries, sent or not. `older` adds those of a week further back. */
+export function useMyEntries(older?: readonly Entry[]): MyEntries {
+  const { user, company } = useSession();
+  const { data, dataUpdatedAt, isLoading } = useApiQuery(clockRoutes.entries);
+  const sites = useApiQuery(clockRoutes.plan).data?.sites;
+  const records = useOutboxRecords(punchKind);
+
+  return useMemo(() => {
+    // Where both reads hold an entry, the later version comes last and wins.
+    const items = [...(older ?? []), ...(data?.items ?? [])].sort((a, b) => a.version - b.version);
+    const server = { items, readAtMs: dataUpdatedAt };
+    const known = knownEntries(
+      server,
+      records.filter(({ lane }) => lane === user.id),
+    );
+    const around = { sites: sites ?? [], locationEnabled: company.locationEnabled };
+    return { server, isLoading, entries: shownEntries(known, around) };
+  }, [older, data, dataUpdatedAt, isLoading, records, sites, user.id, company.locationEnabled]);
+}

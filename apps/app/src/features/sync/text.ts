@@ -1,0 +1,83 @@
+import { defineText } from '../../i18n/define-text';
+
+export const useSyncText = defineText('sync', {
+  en: {
+    title: 'Sync',
+    pending: 'Saved on this device',
+    pendingShort: 'Pending sync',
+    sent: 'Sent',
+    refused: 'Needs attention',
+    pendingCount_one: '{{count}} pending sync',
+    pendingCount_other: '{{count}} pending sync',
+    refusedCount_one: '{{count}} needs attention',
+    refusedCount_other: '{{count}} need attention',
+    pendingHint: 'These are sent by themselves as soon as the server can be reached.',
+    sendNow: 'Send now',
+    stillUnsent: 'The server cannot be reached. Everything stays saved on this device.',
+    allSent: 'Everything is sent',
+    allSentHint: 'What you record with no network waits here until it has been sent.',
+    showMore: 'Show more',
+    retry: 'Try again',
+    discard: 'Remove',
+    discardTitle: 'Remove this from the device?',
+    discardMessage:
+      'The server did not accept it, so this may be the only copy. Remove it once a manager has dealt with it.',
+    wayOutOpen: 'Another device clocked in first. This entry is sent as soon as it is clocked out.',
+    wayOutLocked: 'The time is kept in the entry’s history, and is flagged for a manager.',
+    wayOutPunch:
+      'It stays on this device. Try again, or show it to a manager, who can enter the hours.',
+    wayOut: 'It stays on this device until you try again or remove it.',
+    signOutTitle_one: '{{count}} record is not sent yet',
+    signOutTitle_other: '{{count}} records are not sent yet',
+    signOutMessage:
+      'Unsent records stay on this device, and are sent the next time you sign in here.',
+    signOut: 'Sign out anyway',
+    stay: 'Stay signed in',
+    leftBehind_one: '{{count}} entry on this device was never sent',
+    leftBehind_other: '{{count}} entries on this device were never sent',
+    leftBehindHint:
+      'They are sent when their owner signs in here. If that is no longer possible, show them to a manager.',
+    show: 'Show',
+    breakAt: 'Break {{times}}',
+  },
+  fr: {
+    title: 'Synchronisation',
+    pending: 'Enregistré sur cet appareil',
+    pendingShort: 'À envoyer',
+    sent: 'Envoyé',
+    refused: 'À vérifier',
+    pendingCount_one: '{{count}} à envoyer',
+    pendingCount_other: '{{count}} à envoyer',
+    refusedCount_one: '{{count}} à vérifier',
+    refusedCount_other: '{{count}} à vérifier',
+    pendingHint: 'Ces éléments partent d’eux-mêmes dès que le serveur est joignable.',
+    sendNow: 'Envoyer maintenant',
+    stillUnsent: 'Le serveur est injoignable. Tout reste enregistré sur cet appareil.',
+    allSent: 'Tout est envoyé',
+    allSentHint: 'Ce que vous enregistrez sans réseau attend ici jusqu’à son envoi.',
+    showMore: 'Afficher plus',
+    retry: 'Réessayer',
+    discard: 'Retirer',
+    discardTitle: 'Retirer cet élément de l’appareil ?',
+    discardMessage:
+      'Le serveur ne l’a pas accepté : c’est peut-être la seule copie. Retirez-le une fois qu’un responsable l’a traité.',
+    wayOutOpen:
+      'Un autre appareil a pointé en premier. Ce pointage partira dès que son départ sera pointé.',
+    wayOutLocked:
+      'L’heure est conservée dans l’historique du pointage et signalée à un responsable.',
+    wayOutPunch:
+      'Il reste sur cet appareil. Réessayez, ou montrez-le à un responsable, qui pourra saisir les heures.',
+    wayOut: 'Il reste sur cet appareil jusqu’à ce que vous réessayiez ou le retiriez.',
+    signOutTitle_one: '{{count}} élément n’est pas encore envoyé',
+    signOutTitle_other: '{{count}} éléments ne sont pas encore envoyés',
+    signOutMessage: 'Ils restent sur cet appareil et partiront à votre prochaine connexion ici.',
+    signOut: 'Se déconnecter quand même',
+    stay: 'Rester connecté',
+    leftBehind_one: '{{count}} pointage de cet appareil n’a pas été envoyé',
+    leftBehind_other: '{{count}} pointages de cet appareil n’ont pas été envoyés',
+    leftBehindHint:
+      'Ils partiront quand leur auteur se connectera ici. Si ce n’est plus possible, montrez-les à un responsable.',
+    show: 'Afficher',
+    breakAt: 'Pause {{times}}',
+  },
+});
