@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes, type SignedIn } from '@timesheet/core/api/accounts';
 import { peopleRoutes } from '@timesheet/core/api/people';
+import { securityRoutes } from '@timesheet/core/api/security';
+import { hashNewPassword } from '@timesheet/server/features/accounts/passwords';
+import { URI } from 'otpauth';
 import { vi } from 'vitest';
 import { localApi } from '../../dev/local-api';
+import type { Firm, Member } from './firm';
 import type { TestServer } from './server';
 
 export const PASSWORD = 'plum kettle harbour';
@@ -15,6 +19,18 @@ export const problemOf = (call: Promise<unknown>): Promise<string> =>
     () => 'accepted',
     (error) => error.problem ?? Promise.reject(error),
   );
+
+/** Gives `PASSWORD` to everyone in a firm. */
+export async function givePasswords(firm: Firm) {
+  const passwordHash = await hashNewPassword(PASSWORD, []);
+  await firm.inDatabase((db) => db.updateTable('users').set({ passwordHash }).execute());
+}
+
+/** Starts the set-up of two-step sign-in, and returns what the app would show at an instant. */
+export async function authenticatorOf({ api }: Pick<Member, 'api'>) {
+  const { uri } = await api(securityRoutes.startTwoStep, { body: { currentPassword: PASSWORD } });
+  return (instant: string) => URI.parse(uri).generate({ timestamp: Date.parse(instant) });
+}
 
 /** Accounts made the way people make them, with real passwords. */
 export function realAccounts(server: TestServer) {

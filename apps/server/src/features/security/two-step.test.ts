@@ -3,9 +3,13 @@ import { companyRoutes } from '@timesheet/core/api/company';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { securityRoutes } from '@timesheet/core/api/security';
 import { addMinutes } from '@timesheet/core/time/instants';
-import { URI } from 'otpauth';
 import { expect, test } from 'vitest';
-import { PASSWORD, problemOf, realAccounts } from '../../../../../test/support/accounts';
+import {
+  authenticatorOf,
+  PASSWORD,
+  problemOf,
+  realAccounts,
+} from '../../../../../test/support/accounts';
 import { createFirm } from '../../../../../test/support/firm';
 import { startTestServer } from '../../../../../test/support/server';
 
@@ -18,8 +22,8 @@ const signInWith = ({ user }, secondFactor) => problemOf(signIn(user.email, { se
 const listPeople = ({ api }) => problemOf(api(peopleRoutes.list, { query: {} }));
 
 async function turnOn({ api }) {
-  const app = URI.parse((await api(securityRoutes.startTwoStep, { body: proof })).uri);
-  const freshCode = () => app.generate({ timestamp: Date.parse(passMinutes(1)) });
+  const codeAt = await authenticatorOf({ api });
+  const freshCode = () => codeAt(passMinutes(1));
   return {
     freshCode,
     ...(await api(securityRoutes.enableTwoStep, { body: { secondFactor: freshCode() } })),

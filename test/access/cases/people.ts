@@ -1,0 +1,20 @@
+import { peopleRoutes } from '@timesheet/core/api/people';
+import { ADMIN, OFFICE, STAFF, type Cases } from '../case';
+
+const cases: Cases = async ({ api, employee, client, site }) => {
+  const newcomer = await api(peopleRoutes.create, { body: { name: 'Newcomer', role: 'employee' } });
+  const body = { name: 'Sam', role: 'client', clientId: client.id, siteIds: [site.id] };
+  const params = { id: employee.id };
+
+  return {
+    'GET /users': { roles: STAFF },
+    'GET /users/:id': { roles: STAFF, input: { params }, sharedWith: ['manager', 'employee'] },
+    'GET /users/:id/rates': { roles: OFFICE, input: { params } },
+    'POST /users': { roles: ADMIN, input: { body } },
+    'PATCH /users/:id': { roles: ADMIN, input: { params: { id: newcomer.id }, body } },
+    'POST /auth/invite': { roles: ADMIN, input: { body } },
+    'POST /users/:id/invite': { roles: ADMIN, input: { params: { id: newcomer.id } } },
+    'POST /users/invite-all': { roles: ADMIN },
+  };
+};
+export default cases;
