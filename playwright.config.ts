@@ -16,7 +16,5 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    // Filling its cache for every new page would take longer than most tests do.
-    serviceWorkers: 'block',
   },
 });

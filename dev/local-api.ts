@@ -3,7 +3,7 @@ import { toHttpRequest } from '@timesheet/core/api/request';
 import type { CallApi, Route } from '@timesheet/core/api/route';
 import type { createServer } from '@timesheet/server/server';
 
-type Server = Awaited<ReturnType<typeof createServer>>;
+export type Server = Awaited<ReturnType<typeof createServer>>;
 
 /** Calls a server in this process, through its whole HTTP stack, as the token's holder. */
 export function localApi(server: Server, token?: string): CallApi {

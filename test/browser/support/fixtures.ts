@@ -75,6 +75,10 @@ export const test = base.extend<TestFixtures, { server: WebServer }>({
       devices.push(device);
       device.on('weberror', (crash) => crashes.push(crash.error()));
       await device.clock.setSystemTime(server.clock.now);
+      // Filling the worker's cache for every device would take longer than most tests do.
+      if (options.serviceWorkers !== 'allow') {
+        await device.addInitScript('delete Navigator.prototype.serviceWorker');
+      }
       if (person) {
         const cookie = { name: 'session', value: person.token, httpOnly: true };
         await device.addCookies([{ ...cookie, url: server.url }]);
