@@ -11,6 +11,7 @@ import { dashboard } from './dashboard/routes';
 import { entries } from './entries/routes';
 import { missions } from './missions/routes';
 import { notices } from './notices/routes';
+import { kiosks } from './kiosks/routes';
 import { messages } from './messages/routes';
 import { people } from './people/routes';
 import { rates } from './rates/routes';
@@ -21,6 +22,7 @@ import { sites } from './sites/routes';
 import { skills } from './skills/routes';
 import { staffing } from './staffing/routes';
 import { system } from './system/routes';
+import { weekSheet } from './week-sheet/routes';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -36,6 +38,7 @@ export const FEATURES: Feature[] = [
   entries,
   missions,
   notices,
+  kiosks,
   messages,
   people,
   rates,
@@ -46,4 +49,5 @@ export const FEATURES: Feature[] = [
   skills,
   staffing,
   system,
+  weekSheet,
 ];

@@ -7,7 +7,7 @@ import { prepared, type Db } from '../db/transaction';
 import { COMPANY_COLUMNS, inTransaction, type Context, type Services } from './context';
 import type { Claims } from './tokens';
 
-/** How long a deactivated person's device may still hand in what it recorded. */
+/** How long a deactivated person's device, or a revoked kiosk, may still hand in what it recorded. */
 const GRACE_MIN = 14 * 24 * 60;
 
 const actorSiteIds = sql<string[] | null>`CASE users.role
@@ -26,11 +26,28 @@ export const twoStepEnabled = sql<boolean>`EXISTS (
 export const mustSetUpTwoStep = sql<boolean>`(
   companies.two_step_required AND users.role IN ('admin', 'payroll') AND NOT ${twoStepEnabled})`;
 
-async function identify(
-  db: Db,
-  claims: Claims,
-  now: Instant,
-): Promise<Pick<Context, 'actor' | 'company'> & { lacksTwoStep: boolean }> {
+type Identity = Pick<Context, 'actor' | 'company'> & { lacksTwoStep?: boolean };
+
+const isPastGrace = (endedAt: Instant | null, now: Instant): boolean =>
+  endedAt !== null && minutesBetween(endedAt, now) > GRACE_MIN;
+
+async function identifyKiosk(db: Db, { sub: id }: Claims, now: Instant): Promise<Identity> {
+  const row = await db
+    .selectFrom('kiosks')
+    .innerJoin('companies', 'companies.id', 'kiosks.companyId')
+    .select(COMPANY_COLUMNS)
+    .select(['kiosks.name as kioskName', 'kiosks.siteId', 'kiosks.revokedAt'])
+    .where('kiosks.id', '=', id)
+    .$call(prepared)
+    .executeTakeFirst();
+  if (!row || isPastGrace(row.revokedAt, now)) throw new ApiError('unauthenticated');
+
+  const { kioskName: name, siteId, revokedAt, ...company } = row;
+  const kiosk = { id, name, role: 'kiosk', clientId: null, language: 'en', sessionId: id } as const;
+  return { company, actor: { ...kiosk, siteIds: [siteId], active: true, revokedAt } };
+}
+
+async function identifyUser(db: Db, claims: Claims, now: Instant): Promise<Identity> {
   const row = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -47,7 +64,7 @@ async function identify(
     .where(clientAccessIsOn)
     .$call(prepared)
     .executeTakeFirst();
-  if (!row || (row.deactivatedAt && minutesBetween(row.deactivatedAt, now) > GRACE_MIN)) {
+  if (!row || isPastGrace(row.deactivatedAt, now)) {
     throw new ApiError('unauthenticated');
   }
 
@@ -76,8 +93,10 @@ export async function withActor<Result>(
   if (!claims) throw new ApiError('unauthenticated');
 
   return inTransaction(services, claims.companyId, async (ctx) => {
+    const identify = claims.role === 'kiosk' ? identifyKiosk : identifyUser;
     const { actor, company, lacksTwoStep } = await identify(ctx.db, claims, ctx.now);
     if (!actor.active && !access.acceptsDeactivated) throw new ApiError('deactivated');
+    if (actor.revokedAt && !access.acceptsDeactivated) throw new ApiError('kiosk_revoked');
     if (!access.roles.includes(actor.role)) throw new ApiError('forbidden');
     // Recorded time must arrive whatever the state of the account.
     if (lacksTwoStep && !access.beforeTwoStep && !access.acceptsDeactivated) {

@@ -68,7 +68,7 @@ export const Roster = v.object({
   site: v.pick(ClockSite, ['id', 'name', 'timeZone']),
   people: v.array(ClockPerson),
   shifts: v.array(ClockShift),
-  /** The site's open entries, and those of the last two days. */
+  /** The site's entries since yesterday, and every open one of its people that the caller may see. */
   entries: v.array(ClockEntry),
 });
 export type Roster = v.InferOutput<typeof Roster>;

@@ -13,6 +13,7 @@ import { entryRoutes } from './entries';
 import { missionRoutes } from './missions';
 import { noticeRoutes } from './notices';
 import { planRoutes } from './plan';
+import { kioskRoutes } from './kiosks';
 import { messageRoutes } from './messages';
 import { peopleRoutes } from './people';
 import { rateRoutes } from './rates';
@@ -25,6 +26,7 @@ import { skillRoutes } from './skills';
 import { staffingRoutes } from './staffing';
 import { systemRoutes } from './system';
 import { taskRoutes } from './tasks';
+import { weekSheetRoutes } from './week-sheet';
 
 /** Every route. The app imports each feature's own file instead, to keep its first load small. */
 // prettier-ignore
@@ -44,6 +46,7 @@ export const ROUTES: Route[] = [
   missionRoutes,
   noticeRoutes,
   planRoutes,
+  kioskRoutes,
   messageRoutes,
   peopleRoutes,
   rateRoutes,
@@ -55,4 +58,5 @@ export const ROUTES: Route[] = [
   staffingRoutes,
   systemRoutes,
   taskRoutes,
+  weekSheetRoutes,
 ].flatMap((routes) => Object.values<Route>(routes));

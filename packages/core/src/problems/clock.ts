@@ -11,6 +11,16 @@ export const clockProblems = {
     en: 'This time has not come yet.',
     fr: 'Cette heure n’est pas encore passée.',
   },
+  hours_already_recorded: {
+    status: 409,
+    en: '{name} already has hours at that time on {date}. Nothing was saved.',
+    fr: '{name} a déjà des heures à ce moment-là le {date}. Rien n’a été enregistré.',
+  },
+  sheet_too_long: {
+    status: 400,
+    en: 'Save at most 1,000 entries at a time.',
+    fr: 'Enregistrez au plus 1 000 pointages à la fois.',
+  },
   bad_pin: { status: 400, en: 'Enter 6 digits.', fr: 'Saisissez 6 chiffres.' },
   pin_too_simple: {
     status: 400,

@@ -49,8 +49,9 @@ export async function readRoster(ctx: Context, siteId: string): Promise<Omit<Ros
     .execute();
   const entries = await findEntries(
     ctx,
-    sql`time_entries.site_id = ${siteId} AND kind = 'work'
-      AND (status = 'open' OR work_date >= ${yesterday})`,
+    sql`((time_entries.site_id = ${siteId} AND work_date >= ${yesterday})
+      OR (status = 'open' AND (punched_by = ${ctx.actor.id}
+        OR user_id IN (SELECT id FROM users WHERE ${worksAt(ctx, siteId)}))))`,
   );
   return { site, shifts, entries };
 }
