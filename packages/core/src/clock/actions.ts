@@ -12,6 +12,9 @@ interface Words {
   note: string;
 }
 
+/** The actions that have a big button. */
+export type PunchType = 'clock_in' | 'arrive' | 'start_break' | 'end_break' | 'clock_out';
+
 export type ClockAction =
   | { type: 'clock_in' | 'arrive'; place: Place }
   | { type: 'start_break' | 'end_break' | 'clock_out' | 'leave' }

@@ -1,3 +1,4 @@
+import type { PunchType } from '@timesheet/core/clock/actions';
 import type { ReactNode } from 'react';
 import { useErrorText } from '../../i18n/error-text';
 import { Banner } from '../../ui/Banner';
@@ -5,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { BigButton } from './BigButton';
 import type { Clock } from './use-clock';
-import { usePunchButtons, type PunchType } from './use-punch-buttons';
+import { usePunchButtons } from './use-punch-buttons';
 
 /** Stays until the next punch succeeds: a toast would be gone before a busy person looked. */
 export function PunchError({ error }: { error: unknown }): ReactNode {

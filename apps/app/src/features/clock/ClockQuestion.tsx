@@ -44,7 +44,7 @@ export function ClockQuestion({ clock }: { clock: Clock }): ReactNode {
   return (
     <EndTimeDialog
       entry={question.entry}
-      onSubmit={(clockOut) => clock.answerEnd(question.entry, clockOut)}
+      save={clock.answerEnd}
       onClose={() => clock.dismiss('end')}
     />
   );

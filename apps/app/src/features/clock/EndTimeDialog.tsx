@@ -1,7 +1,8 @@
 import { DateField as DateSchema } from '@timesheet/core/api/fields';
+import type { ClockAction } from '@timesheet/core/clock/actions';
 import type { LocalEntry } from '@timesheet/core/clock/local-entry';
 import { likelyEnd } from '@timesheet/core/clock/shifts';
-import { toInstant, type Instant } from '@timesheet/core/time/instants';
+import { toInstant } from '@timesheet/core/time/instants';
 import { instantAt, wallClock } from '@timesheet/core/time/zones';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
@@ -18,11 +19,11 @@ const EndForm = v.object({ date: DateSchema, clockOut: TimeOfDay });
 
 interface EndTimeDialogProps {
   entry: LocalEntry;
-  onSubmit: (clockOut: Instant) => Promise<void>;
+  save: (action: ClockAction) => Promise<void>;
   onClose: () => void;
 }
 
-export function EndTimeDialog({ entry, onSubmit, onClose }: EndTimeDialogProps): ReactNode {
+export function EndTimeDialog({ entry, save, onClose }: EndTimeDialogProps): ReactNode {
   const t = useClockText();
   const format = useFormat();
   const { clockIn, timeZone, siteName } = entry;
@@ -33,7 +34,7 @@ export function EndTimeDialog({ entry, onSubmit, onClose }: EndTimeDialogProps):
       title={t('endTitle')}
       subtitle={t('endSubtitle', { time: format.dateTime(clockIn, timeZone), site: siteName })}
       form={form}
-      onSubmit={({ date, clockOut }) => onSubmit(instantAt(date, clockOut, timeZone))}
+      onSubmit={({ date, clockOut }) => save({ type: 'close', entryId: entry.id, clockOut: instantAt(date, clockOut, timeZone) })}
       onClose={onClose}
     >
       <FieldRow>

@@ -4,7 +4,7 @@ import { Chip } from '../../ui/Chip';
 import type { Tone } from '../../ui/theme';
 import { useClockText } from './text';
 
-const TONES: Record<ClockState['status'], Tone> = {
+export const STATUS_TONES: Record<ClockState['status'], Tone> = {
   out: 'neutral',
   working: 'success',
   on_break: 'warning',
@@ -13,5 +13,5 @@ const TONES: Record<ClockState['status'], Tone> = {
 };
 
 export function StatusChip({ status }: Pick<ClockState, 'status'>): ReactNode {
-  return <Chip label={useClockText()(status)} tone={TONES[status]} />;
+  return <Chip label={useClockText()(status)} tone={STATUS_TONES[status]} />;
 }

@@ -4,7 +4,7 @@ import { withServerCopy, type LocalEntry } from '@timesheet/core/clock/local-ent
 import { msBetween } from '@timesheet/core/time/instants';
 import type { PunchRecord } from './punch-kind';
 
-/** A read of entries that leaves out no open one. */
+/** Reads of entries that leave out no open one. Two reads may each hold a version of one entry. */
 export interface ServerEntries<E extends ClockEntry = ClockEntry> {
   items: readonly E[];
   /** On the device's clock. Zero when nothing has been read yet. */
@@ -33,6 +33,7 @@ export function knownEntries<E extends ClockEntry>(
 ): KnownEntry<E>[] {
   const known = new Map<string, KnownEntry<E>>();
   for (const item of server.items) {
+    if (item.version < (known.get(item.id)?.server?.version ?? 0)) continue;
     known.set(item.id, { local: withServerCopy(undefined, item), server: item, record: null });
   }
   for (const record of records) {

@@ -50,7 +50,7 @@ export interface Clock extends Pick<Puncher, 'isGuarded' | 'isLocating' | 'error
   save: (action: ClockAction) => Promise<void>;
   question: Question | null;
   askEnd: (entry: LocalEntry) => void;
-  answerEnd: (entry: LocalEntry, clockOut: Instant) => Promise<void>;
+  answerEnd: (close: ClockAction) => Promise<void>;
   dismiss: (about: Question['about']) => void;
 }
 
@@ -110,8 +110,8 @@ export function useClock(): Clock {
       punchIn(placeAt(site, shift), question?.start?.tappedAt);
     },
     askEnd: (entry) => setQuestion({ about: 'end', entry }),
-    async answerEnd({ id }, clockOut) {
-      await save({ type: 'close', entryId: id, clockOut });
+    async answerEnd(close) {
+      await save(close);
       if (question?.start) proceed(question.start);
     },
     dismiss: (about) => setQuestion((asked) => (asked?.about === about ? null : asked)),

@@ -22,8 +22,7 @@ export function useMyEntries(older?: readonly Entry[]): MyEntries {
   const records = useOutboxRecords(punchKind);
 
   return useMemo(() => {
-    // Where both reads hold an entry, the later version comes last and wins.
-    const items = [...(older ?? []), ...(data?.items ?? [])].sort((a, b) => a.version - b.version);
+    const items = [...(older ?? []), ...(data?.items ?? [])];
     const server = { items, readAtMs: dataUpdatedAt };
     const known = knownEntries(
       server,

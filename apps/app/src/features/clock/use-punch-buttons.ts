@@ -1,3 +1,4 @@
+import type { PunchType } from '@timesheet/core/clock/actions';
 import type { ClockState } from '@timesheet/core/clock/local-entry';
 import Coffee from 'lucide-react-native/icons/coffee';
 import LogIn from 'lucide-react-native/icons/log-in';
@@ -14,7 +15,6 @@ const FACES = {
   end_break: { word: 'endBreak', icon: Play },
   clock_out: { word: 'clockOut', icon: LogOut },
 } as const;
-export type PunchType = keyof typeof FACES;
 
 const OFFERS: Record<ClockState['status'], [PunchType, BigButtonProps['variant']][]> = {
   out: [['clock_in', 'primary']],

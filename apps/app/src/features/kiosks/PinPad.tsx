@@ -1,0 +1,92 @@
+import { PIN_LENGTH } from '@timesheet/core/api/kiosks';
+import { addMinutes, toInstant } from '@timesheet/core/time/instants';
+import { wallClock } from '@timesheet/core/time/zones';
+import Delete from 'lucide-react-native/icons/delete';
+import { useState, type ReactNode } from 'react';
+import { useErrorText } from '../../i18n/error-text';
+import { usePlatform } from '../../platform/platform';
+import { StoreError } from '../../sync/ledger';
+import { Icon } from '../../ui/Icon';
+import { Input } from '../../ui/Input';
+import { Row, Stack } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { makeStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { checkPin, type PinHolder } from './check-pin';
+import { useKioskText } from './text';
+
+const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
+
+interface PinPadProps {
+  holder: PinHolder;
+  zone: string;
+  onRight: () => void;
+  onKey: () => void;
+}
+
+export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode {
+  const styles = useStyles();
+  const t = useKioskText();
+  const errorText = useErrorText();
+  const { store, haptics } = usePlatform();
+  const [pin, setPin] = useState('');
+  const [complaint, setComplaint] = useState<string | null>(null);
+
+  async function complaintAbout(typed: string): Promise<string | null> {
+    try {
+      const { isRight, lockedUntil } = await checkPin(store.kv, holder, typed, toInstant(Date.now()));
+      if (lockedUntil) return t('locked', { time: wallClock(addMinutes(lockedUntil, 1), zone).time });
+      return isRight ? null : t('wrongPin');
+    } catch (cause) {
+      return errorText(new StoreError(cause));
+    }
+  }
+
+  async function type(typed: string): Promise<void> {
+    if (pin.length === PIN_LENGTH) return;
+    onKey();
+    setPin(typed);
+    setComplaint(null);
+    if (typed.length < PIN_LENGTH) return;
+    const refusal = await complaintAbout(typed);
+    if (refusal === null) return onRight();
+    haptics.signal('failure');
+    setComplaint(refusal);
+    setPin('');
+  }
+
+  return (
+    <Stack>
+      <Text role={complaint ? 'alert' : undefined} tone={complaint ? 'danger' : 'secondary'} weight="500" align="center">
+        {complaint ?? t('enterPin')}
+      </Text>
+      {/* Shows dots of its own: a password field would make the browser offer to save the PIN. */}
+      <Input
+        autoFocus
+        label={t('enterPin')}
+        inputMode="none"
+        autoComplete="off"
+        caretHidden
+        value={'●'.repeat(pin.length)}
+        style={styles.dots}
+        onChangeText={(shown) => void type((pin.slice(0, shown.split('●').length - 1) + shown.replace(/\D/g, '')).slice(0, PIN_LENGTH))}
+      />
+      <Row wrap justify="end">
+        {DIGITS.map((digit) => (
+          <Touchable key={digit} style={styles.key} onPress={() => void type(pin + digit)}>
+            <Text variant="title" weight="600">{digit}</Text>
+          </Touchable>
+        ))}
+        <Touchable aria-label={t('erase')} style={[styles.key, styles.erase]} onPress={() => void type(pin.slice(0, -1))}>
+          <Icon icon={Delete} size={28} />
+        </Touchable>
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ color, radius }) => ({
+  dots: { textAlign: 'center', letterSpacing: 12 },
+  key: { width: '31.4%', minHeight: 64, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, backgroundColor: color.surface.sunken },
+  erase: { backgroundColor: 'transparent' },
+}));
