@@ -1,4 +1,4 @@
-import { OFFICE, ROLES, STAFF } from '@timesheet/core/roles';
+import { ADMINS, OFFICE, PLANNERS, ROLES, STAFF } from '@timesheet/core/roles';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import House from 'lucide-react-native/icons/house';
@@ -71,6 +71,30 @@ const registry = {
     title: { en: 'My clock', fr: 'Ma pointeuse' },
     roles: STAFF,
     load: async () => (await import('../features/clock/EmployeeHome')).EmployeeHome,
+  }),
+  crew: screen({
+    path: 'crew',
+    title: { en: 'Crew clock', fr: 'Pointage d’équipe' },
+    roles: PLANNERS,
+    load: async () => (await import('../features/crew/CrewScreen')).CrewScreen,
+  }),
+  weekSheet: screen({
+    path: 'attendance/fill',
+    title: { en: 'Fill from the plan', fr: 'Remplir d’après le planning' },
+    roles: PLANNERS,
+    load: async () => (await import('../features/week-sheet/WeekSheetScreen')).WeekSheetScreen,
+  }),
+  kiosks: screen({
+    path: 'settings/kiosks',
+    title: { en: 'Kiosks', fr: 'Bornes' },
+    roles: ADMINS,
+    load: async () => (await import('../features/kiosks/KiosksScreen')).KiosksScreen,
+  }),
+  kiosk: screen({
+    path: 'kiosk',
+    title: { en: 'Kiosk', fr: 'Borne' },
+    roles: 'public',
+    load: async () => (await import('../features/kiosks/KioskScreen')).KioskScreen,
   }),
   signIn: screen({
     path: 'sign-in',

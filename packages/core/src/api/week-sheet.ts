@@ -24,7 +24,12 @@ export const weekSheetRoutes = {
     summary: 'List the people who have shifts with no hours in the seven days from a date',
     roles: PLANNERS,
     topics: ['entries', 'shifts'],
-    query: v.object({ from: DateField, siteId: v.optional(Id), search: v.optional(text(200)), ...pageQuery }),
+    query: v.object({
+      from: DateField,
+      siteId: v.optional(Id),
+      search: v.optional(text(200)),
+      ...pageQuery,
+    }),
     response: pageOf(SheetRow),
   }),
   fill: defineRoute({
@@ -34,7 +39,11 @@ export const weekSheetRoutes = {
     roles: PLANNERS,
     topics: ['entries'],
     body: v.object({
-      entries: v.pipe(v.array(entryRoutes.create.body), v.nonEmpty('required'), v.maxLength(MAX_SHEET_ENTRIES, 'sheet_too_long')),
+      entries: v.pipe(
+        v.array(entryRoutes.create.body),
+        v.nonEmpty('required'),
+        v.maxLength(MAX_SHEET_ENTRIES, 'sheet_too_long'),
+      ),
       validate: v.optional(v.boolean(), false),
     }),
     response: v.object({ added: v.number(), validated: v.number() }),

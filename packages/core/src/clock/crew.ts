@@ -22,7 +22,12 @@ export function standingsAt<Person extends ClockPerson>(
   const entriesOf = groupBy(entries, ({ userId }) => userId);
   return people.map((person) => {
     const shift = nearestShift(shiftsOf.get(person.id) ?? [], now);
-    return { ...clockStateOf(entriesOf.get(person.id) ?? [], now), person, shift, place: placeAt(site, shift) };
+    return {
+      ...clockStateOf(entriesOf.get(person.id) ?? [], now),
+      person,
+      shift,
+      place: placeAt(site, shift),
+    };
   });
 }
 

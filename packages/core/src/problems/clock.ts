@@ -16,6 +16,11 @@ export const clockProblems = {
     en: '{name} already has hours at that time on {date}. Nothing was saved.',
     fr: '{name} a déjà des heures à ce moment-là le {date}. Rien n’a été enregistré.',
   },
+  outside_week: {
+    status: 400,
+    en: 'Choose a day of this week.',
+    fr: 'Choisissez un jour de cette semaine.',
+  },
   sheet_too_long: {
     status: 400,
     en: 'Save at most 1,000 entries at a time.',

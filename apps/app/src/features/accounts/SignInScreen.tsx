@@ -16,6 +16,7 @@ import { Form } from '../../ui/form/Form';
 import { SelectField } from '../../ui/form/SelectField';
 import { PasswordField, TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { KioskLink } from '../kiosks/KioskLink';
 import { LeftBehind } from '../sync/LeftBehind';
 import { Doorway } from './Doorway';
 import { EMAIL_INPUT } from './input-kinds';
@@ -47,6 +48,7 @@ function OtherWaysIn(): ReactNode {
       {service.data?.signUpOpen !== false && (
         <Button variant="link" label={t('newCompany')} onPress={() => go('signUp')} />
       )}
+      <KioskLink />
     </>
   );
 }

@@ -1,10 +1,13 @@
+import { hasRole, PLANNERS } from '@timesheet/core/roles';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { useGo } from '../../navigation/hooks';
+import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
+import { CrewButton } from '../crew/CrewButton';
 import { SyncBadge } from '../sync/SyncBadge';
 import { ClockButtons, PunchError } from './ClockButtons';
 import { LocationNote } from './ClockNote';
@@ -19,6 +22,7 @@ export function ClockCard(): ReactNode {
   const t = useClockText();
   const format = useFormat();
   const go = useGo();
+  const { user } = useSession();
   const clock = useClock();
   const { running, suggested, status, plan } = clock;
   const span = running ? { ...running, start: running.clockIn, end: null } : suggested;
@@ -48,6 +52,7 @@ export function ClockCard(): ReactNode {
       </Row>
       <PunchError error={clock.error} />
       <ClockButtons small clock={clock} />
+      {hasRole(user, PLANNERS) && <CrewButton />}
       <LocationNote clock={clock} />
       <ClockQuestion clock={clock} />
     </Card>

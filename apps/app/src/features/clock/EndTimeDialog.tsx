@@ -34,7 +34,9 @@ export function EndTimeDialog({ entry, save, onClose }: EndTimeDialogProps): Rea
       title={t('endTitle')}
       subtitle={t('endSubtitle', { time: format.dateTime(clockIn, timeZone), site: siteName })}
       form={form}
-      onSubmit={({ date, clockOut }) => save({ type: 'close', entryId: entry.id, clockOut: instantAt(date, clockOut, timeZone) })}
+      onSubmit={({ date, clockOut }) =>
+        save({ type: 'close', entryId: entry.id, clockOut: instantAt(date, clockOut, timeZone) })
+      }
       onClose={onClose}
     >
       <FieldRow>

@@ -9,10 +9,15 @@ function useSituation({ status, entry, shift, place }: Standing): string {
   const t = useClockText();
   const format = useFormat();
   if (!entry) {
-    return shift ? t('plannedFor', { times: format.timeRange(shift.start, shift.end, shift.timeZone) }) : t(status);
+    return shift
+      ? t('plannedFor', { times: format.timeRange(shift.start, shift.end, shift.timeZone) })
+      : t(status);
   }
   const start = entry.breaks.find(({ end }) => end === null)?.start ?? entry.clockIn;
-  const since = status === 'forgotten' ? `· ${format.dateTime(entry.clockIn, entry.timeZone)}` : t('since', { time: format.time(start, entry.timeZone) });
+  const since =
+    status === 'forgotten'
+      ? `· ${format.dateTime(entry.clockIn, entry.timeZone)}`
+      : t('since', { time: format.time(start, entry.timeZone) });
   return `${t(status)} ${since}${entry.siteId === place.siteId ? '' : ` · ${entry.siteName}`}`;
 }
 

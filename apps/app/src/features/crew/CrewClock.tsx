@@ -62,15 +62,31 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
     );
   });
   const footer = (
-    <Stack gap="sm" style={{ width: '100%', maxWidth: layout.form - 2 * space.xl, alignSelf: 'center' }}>
+    <Stack
+      gap="sm"
+      style={{ width: '100%', maxWidth: layout.form - 2 * space.xl, alignSelf: 'center' }}
+    >
       <PunchError error={puncher.error} />
-      {ticked.length === 0 && <Text tone="muted" align="center">{t('nobody')}</Text>}
-      <Row gap="md" align="stretch">{buttons}</Row>
+      {ticked.length === 0 && (
+        <Text tone="muted" align="center">
+          {t('nobody')}
+        </Text>
+      )}
+      <Row gap="md" align="stretch">
+        {buttons}
+      </Row>
     </Stack>
   );
 
   return (
-    <Screen narrow title={t('title')} subtitle={roster.site.name} actions={<SyncBadge />} toolbar={toolbar} footer={footer}>
+    <Screen
+      narrow
+      title={t('title')}
+      subtitle={roster.site.name}
+      actions={<SyncBadge />}
+      toolbar={toolbar}
+      footer={footer}
+    >
       <Card flush>
         <Row justify="between" style={{ paddingHorizontal: space.lg, paddingVertical: space.xs }}>
           <Checkbox
@@ -84,10 +100,24 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
         </Row>
         {today.map(row)}
       </Card>
-      {others.length > 0 && <Card flush title={t('others')}>{others.map(row)}</Card>}
-      {isOnline && <Row><PersonPicker label={t('add')} onPick={add} /></Row>}
+      {others.length > 0 && (
+        <Card flush title={t('others')}>
+          {others.map(row)}
+        </Card>
+      )}
+      {isOnline && (
+        <Row>
+          <PersonPicker label={t('add')} onPick={add} />
+        </Row>
+      )}
       <OfflineNote />
-      {closing?.entry && <EndTimeDialog entry={closing.entry} save={(action) => puncher.save([{ person: closing.person, action }])} onClose={() => setClosing(null)} />}
+      {closing?.entry && (
+        <EndTimeDialog
+          entry={closing.entry}
+          save={(action) => puncher.save([{ person: closing.person, action }])}
+          onClose={() => setClosing(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -23,31 +23,62 @@ interface CrewRowProps {
   onSetEnd: () => void;
 }
 
-export function CrewRow({ standing, isTicked, onTick, onPunch, onSetEnd }: CrewRowProps): ReactNode {
+export function CrewRow({
+  standing,
+  isTicked,
+  onTick,
+  onPunch,
+  onSetEnd,
+}: CrewRowProps): ReactNode {
   const styles = useStyles();
   const t = useCrewText();
   const clockText = useClockText();
   const { person, status, entry } = standing;
   const { name } = person;
   const isSelf = useSession().user.id === person.id;
-  const punches = usePunchButtons(status).map(({ label, icon, type }) => ({ label, icon, onPress: () => onPunch(type) }));
+  const punches = usePunchButtons(status).map(({ label, icon, type }) => ({
+    label,
+    icon,
+    onPress: () => onPunch(type),
+  }));
   const setEnd = entry && { label: clockText('setEnd'), icon: Pencil, onPress: onSetEnd };
 
   return (
     <Row gap="none" style={styles.row}>
-      <Touchable flush role="checkbox" aria-checked={isTicked} onPress={() => onTick(!isTicked)} style={styles.person}>
+      <Touchable
+        flush
+        role="checkbox"
+        aria-checked={isTicked}
+        onPress={() => onTick(!isTicked)}
+        style={styles.person}
+      >
         <CheckMark checked={isTicked} />
         <Stack gap="none" grow>
-          <Text weight="600" numberOfLines={1}>{isSelf ? t('you', { name }) : name}</Text>
+          <Text weight="600" numberOfLines={1}>
+            {isSelf ? t('you', { name }) : name}
+          </Text>
           <Situation standing={standing} />
         </Stack>
       </Touchable>
-      <Menu iconOnly icon={Ellipsis} variant="ghost" label={t('onlyFor', { name })} items={status === 'forgotten' ? [setEnd] : [...punches, setEnd]} />
+      <Menu
+        iconOnly
+        icon={Ellipsis}
+        variant="ghost"
+        label={t('onlyFor', { name })}
+        items={status === 'forgotten' ? [setEnd] : [...punches, setEnd]}
+      />
     </Row>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
   row: { paddingRight: space.sm },
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: space.lg, paddingVertical: space.sm },
+  person: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.sm,
+  },
 }));

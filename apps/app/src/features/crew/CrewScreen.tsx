@@ -31,13 +31,31 @@ export function CrewScreen(): ReactNode {
     setParams({ siteId });
   }
   const options = source.options.filter(({ value }) => siteIds?.includes(value) ?? true);
-  const toolbar = sites.length > 1 && <Select {...source} options={options} icon={MapPin} label={t('site')} value={id} onChange={choose} />;
+  const toolbar = sites.length > 1 && (
+    <Select
+      {...source}
+      options={options}
+      icon={MapPin}
+      label={t('site')}
+      value={id}
+      onChange={choose}
+    />
+  );
 
-  if (crew.data) return <CrewClock key={id} roster={crew.data} readAtMs={crew.dataUpdatedAt} toolbar={toolbar} />;
+  if (crew.data)
+    return (
+      <CrewClock key={id} roster={crew.data} readAtMs={crew.dataUpdatedAt} toolbar={toolbar} />
+    );
   return (
     <Screen title={t('title')} toolbar={toolbar}>
       <QueryState<unknown> query={id || sites.length > 0 ? crew : plan}>
-        {() => <EmptyState icon={MapPin} title={clockText('noSites')} message={clockText('noSitesHint')} />}
+        {() => (
+          <EmptyState
+            icon={MapPin}
+            title={clockText('noSites')}
+            message={clockText('noSitesHint')}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -23,16 +23,25 @@ export function useCrewSites(): CrewSites {
   const client = useQueryClient();
   const plan = useApiQuery(clockRoutes.plan).data;
   const key = `crew-site:${user.id}`;
-  const last = useQuery({ queryKey: [key], queryFn: () => recall<{ siteId: string }>(kv, key), networkMode: 'always', staleTime: Infinity });
+  const last = useQuery({
+    queryKey: [key],
+    queryFn: () => recall<{ siteId: string }>(kv, key),
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
 
   const sites = plan?.sites.filter(({ id }) => user.siteIds?.includes(id) ?? true) ?? [];
   const shifts = plan?.shifts ?? [];
-  const clues = [nearestShift(shifts, toInstant(Date.now())), last.data, ...shifts].map((clue) => clue?.siteId);
+  const clues = [nearestShift(shifts, toInstant(Date.now())), last.data, ...shifts].map(
+    (clue) => clue?.siteId,
+  );
   const allIds = sites.map(({ id }) => id);
   const cluedIds = clues.filter((id) => id !== undefined).filter((id) => allIds.includes(id));
   return {
     sites,
-    likelyIds: last.isPending ? [] : unique([...cluedIds, ...allIds.slice(0, allIds.length <= FEW_SITES ? FEW_SITES : 1)]),
+    likelyIds: last.isPending
+      ? []
+      : unique([...cluedIds, ...allIds.slice(0, allIds.length <= FEW_SITES ? FEW_SITES : 1)]),
     keepChoice(siteId) {
       client.setQueryData([key], { siteId });
       void remember(kv, key, { siteId });

@@ -29,7 +29,10 @@ export function useCrew(roster: Roster, readAtMs: number): Crew {
   const [exceptions, setExceptions] = useState<Record<string, boolean>>({});
   const [added, setAdded] = useState<ClockPerson[]>([]);
 
-  const server = { items: [...roster.entries, ...own.items], readAtMs: Math.min(readAtMs, own.readAtMs) };
+  const server = {
+    items: [...roster.entries, ...own.items],
+    readAtMs: Math.min(readAtMs, own.readAtMs),
+  };
   const entries = knownEntries(server, useOutboxRecords(punchKind)).map(({ local }) => local);
   // Whoever this device has punched for can follow it to another site with no network.
   const met = entries.map(({ userId, userName }) => ({ id: userId, name: userName }));
@@ -38,15 +41,21 @@ export function useCrew(roster: Roster, readAtMs: number): Crew {
 
   const isFree = ({ entry }: Standing): boolean => entry?.kind !== 'work';
   const hasNoPlan = !all.some((one) => one.person.id !== user.id && isExpected(one));
-  const usualIds = new Set([user, ...added, ...(hasNoPlan ? roster.people : [])].map(({ id }) => id));
-  const isToday = (one: Standing): boolean => isExpected(one) || (isFree(one) && usualIds.has(one.person.id));
+  const usualIds = new Set(
+    [user, ...added, ...(hasNoPlan ? roster.people : [])].map(({ id }) => id),
+  );
+  const isToday = (one: Standing): boolean =>
+    isExpected(one) || (isFree(one) && usualIds.has(one.person.id));
 
   return {
     today: all.filter(isToday),
     others: all.filter((one) => !isToday(one)),
     ticked: all.filter((one) => exceptions[one.person.id] ?? isToday(one)),
     tick: (chosen, isTicked) =>
-      setExceptions((before) => ({ ...before, ...Object.fromEntries(chosen.map(({ person }) => [person.id, isTicked])) })),
+      setExceptions((before) => ({
+        ...before,
+        ...Object.fromEntries(chosen.map(({ person }) => [person.id, isTicked])),
+      })),
     clearExceptions: () => setExceptions({}),
     add: (person) => setAdded([...added, person]),
     puncher: usePunch(server, company.locationEnabled),

@@ -22,8 +22,12 @@ function WallClock({ zone }: { zone: string }): ReactNode {
   const { date, time } = wallClock(useNow(1000), zone);
   return (
     <Stack gap="none" align="end">
-      <Text variant="label" tone="secondary">{useFormat().date(date)}</Text>
-      <Text variant="title" tabular>{time}</Text>
+      <Text variant="label" tone="secondary">
+        {useFormat().date(date)}
+      </Text>
+      <Text variant="title" tabular>
+        {time}
+      </Text>
     </Stack>
   );
 }
@@ -52,15 +56,25 @@ export function KioskDesk({ pairing: { kiosk, readAtMs }, onVisit }: KioskDeskPr
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
         <Row gap="lg" align="start">
           <Stack gap="none" grow>
-            <Text variant="label" tone="secondary" numberOfLines={1}>{kiosk.name}</Text>
-            <Text variant="title" level={1} numberOfLines={2}>{kiosk.site.name}</Text>
+            <Text variant="label" tone="secondary" numberOfLines={1}>
+              {kiosk.name}
+            </Text>
+            <Text variant="title" level={1} numberOfLines={2}>
+              {kiosk.site.name}
+            </Text>
           </Stack>
           <WallClock zone={kiosk.site.timeZone} />
         </Row>
-        {visitor ? <Visit key={visitorId} visitor={visitor} server={server} onLeave={leave} /> : <NameGrid standings={standings} onPick={visit} />}
+        {visitor ? (
+          <Visit key={visitorId} visitor={visitor} server={server} onLeave={leave} />
+        ) : (
+          <NameGrid standings={standings} onPick={visit} />
+        )}
         <Spacer />
         <Row wrap justify="between" gap="md">
-          <Stack style={styles.language}><LanguageChoice /></Stack>
+          <Stack style={styles.language}>
+            <LanguageChoice />
+          </Stack>
           <OfflineNote />
           <SyncBadge shared />
         </Row>
@@ -71,6 +85,13 @@ export function KioskDesk({ pairing: { kiosk, readAtMs }, onVisit }: KioskDeskPr
 
 const useStyles = makeStyles(({ color, space }) => ({
   page: { flex: 1, backgroundColor: color.surface.canvas },
-  column: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 1120, gap: space.lg, padding: space.xl },
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 1120,
+    gap: space.lg,
+    padding: space.xl,
+  },
   language: { width: 220 },
 }));

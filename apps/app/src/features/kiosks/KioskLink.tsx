@@ -15,5 +15,7 @@ export function KioskLink(): ReactNode {
   useEffect(() => {
     if (isAtHome && pairing && !pairing.endedBy) replace('kiosk');
   }, [isAtHome, pairing, replace]);
-  return <Button variant="link" label={t(pairing ? 'openKiosk' : 'setUp')} onPress={() => go('kiosk')} />;
+  return (
+    <Button variant="link" label={t(pairing ? 'openKiosk' : 'setUp')} onPress={() => go('kiosk')} />
+  );
 }

@@ -24,7 +24,11 @@ function PairedKiosk({ pairing }: { pairing: Pairing }): ReactNode {
   useEffect(() => {
     token.current = kiosk.token;
   }, [kiosk.token]);
-  const call = useMemo(() => createApiClient({ serverUrl: server.url, fetch: server.fetch, token: () => token.current }), [server]);
+  const call = useMemo(
+    () =>
+      createApiClient({ serverUrl: server.url, fetch: server.fetch, token: () => token.current }),
+    [server],
+  );
 
   async function refresh(): Promise<null> {
     try {
@@ -35,7 +39,11 @@ function PairedKiosk({ pairing }: { pairing: Pairing }): ReactNode {
     }
     return null;
   }
-  const { refetch } = useQuery({ queryKey: ['kiosk refresh', kiosk.id], queryFn: refresh, refetchInterval: REFRESH_EVERY_MS });
+  const { refetch } = useQuery({
+    queryKey: ['kiosk refresh', kiosk.id],
+    queryFn: refresh,
+    refetchInterval: REFRESH_EVERY_MS,
+  });
 
   return (
     <ApiContext value={call}>
@@ -56,5 +64,9 @@ function PairedKiosk({ pairing }: { pairing: Pairing }): ReactNode {
 export function KioskScreen(): ReactNode {
   const { pairing } = usePairing();
   if (pairing === undefined) return <Loading />;
-  return pairing ? <PairedKiosk key={`${pairing.kiosk.id} ${pairing.endedBy}`} pairing={pairing} /> : <PairForm />;
+  return pairing ? (
+    <PairedKiosk key={`${pairing.kiosk.id} ${pairing.endedBy}`} pairing={pairing} />
+  ) : (
+    <PairForm />
+  );
 }

@@ -28,7 +28,11 @@ import { SitePins } from './SitePins';
 function KioskStatus({ kiosk }: { kiosk: Kiosk }): ReactNode {
   const t = useKiosksText();
   if (kiosk.revokedAt) return <Chip label={t('revoked')} />;
-  return kiosk.lastSeenAt ? <Chip tone="success" label={t('paired')} /> : <Chip tone="warning" label={t('unpaired')} />;
+  return kiosk.lastSeenAt ? (
+    <Chip tone="success" label={t('paired')} />
+  ) : (
+    <Chip tone="warning" label={t('unpaired')} />
+  );
 }
 
 interface Issuing {
@@ -41,31 +45,53 @@ function AddKioskDialog({ onCode, onClose }: Issuing): ReactNode {
   const form = useSchemaForm(kioskRoutes.create.body, { siteId: '', name: '' });
   const create = useApiMutation(kioskRoutes.create, { onSuccess: onCode });
   return (
-    <FormDialog title={t('add')} form={form} onSubmit={(body) => create.mutateAsync({ body })} onClose={onClose}>
+    <FormDialog
+      title={t('add')}
+      form={form}
+      onSubmit={(body) => create.mutateAsync({ body })}
+      onClose={onClose}
+    >
       <SelectField {...useSiteOptions()} control={form.control} name="siteId" label={t('site')} />
       <TextField control={form.control} name="name" label={t('name')} hint={t('nameHint')} />
     </FormDialog>
   );
 }
 
-function KioskPanel({ kiosk, onCode, onClose, children }: Issuing & { kiosk: Kiosk; children: ReactNode }): ReactNode {
+function KioskPanel({
+  kiosk,
+  onCode,
+  onClose,
+  children,
+}: Issuing & { kiosk: Kiosk; children: ReactNode }): ReactNode {
   const t = useKiosksText();
   const params = { id: kiosk.id };
   const newCode = useApiMutation(kioskRoutes.newCode, { onSuccess: onCode, onError: toastError });
   const revoke = useApiMutation(kioskRoutes.revoke, { onError: toastError });
   async function askToRevoke(): Promise<void> {
     const question = { title: t('revokeTitle', { name: kiosk.name }), message: t('revokeMessage') };
-    if (await confirm({ ...question, confirmLabel: t('revoke'), danger: true })) revoke.mutate({ params });
+    if (await confirm({ ...question, confirmLabel: t('revoke'), danger: true }))
+      revoke.mutate({ params });
   }
   const footer = !kiosk.revokedAt && (
     <>
-      <Button variant="dangerOutline" label={t('revoke')} loading={revoke.isPending} onPress={() => void askToRevoke()} />
-      <Button label={t('newCode')} loading={newCode.isPending} onPress={() => newCode.mutate({ params })} />
+      <Button
+        variant="dangerOutline"
+        label={t('revoke')}
+        loading={revoke.isPending}
+        onPress={() => void askToRevoke()}
+      />
+      <Button
+        label={t('newCode')}
+        loading={newCode.isPending}
+        onPress={() => newCode.mutate({ params })}
+      />
     </>
   );
   return (
     <DetailPanel title={kiosk.name} onClose={onClose} footer={footer}>
-      <Fact label={kiosk.siteName}><KioskStatus kiosk={kiosk} /></Fact>
+      <Fact label={kiosk.siteName}>
+        <KioskStatus kiosk={kiosk} />
+      </Fact>
       {!kiosk.revokedAt && <SitePins key={kiosk.siteId} siteId={kiosk.siteId} />}
       {children}
     </DetailPanel>
@@ -90,16 +116,25 @@ export function KiosksScreen(): ReactNode {
     <Screen
       scroll={false}
       title={t('title')}
-      primary={<Button variant="primary" icon={Plus} label={t('add')} onPress={() => setAdding(true)} />}
+      primary={
+        <Button variant="primary" icon={Plus} label={t('add')} onPress={() => setAdding(true)} />
+      }
       detail={
         opened && (
-          <KioskPanel kiosk={opened} onCode={showCode} onClose={() => setParams({ kiosk: undefined })}>
+          <KioskPanel
+            kiosk={opened}
+            onCode={showCode}
+            onClose={() => setParams({ kiosk: undefined })}
+          >
             {issued && <PairingCodeDialog issued={issued} onClose={() => setIssued(null)} />}
           </KioskPanel>
         )
       }
     >
-      <QueryState query={kiosks} empty={<EmptyState icon={Tablet} title={t('empty')} message={t('emptyHint')} />}>
+      <QueryState
+        query={kiosks}
+        empty={<EmptyState icon={Tablet} title={t('empty')} message={t('emptyHint')} />}
+      >
         {(rows) => (
           <DataTable
             label={t('title')}
@@ -112,7 +147,10 @@ export function KiosksScreen(): ReactNode {
               { title: t('name'), render: ({ name }) => name },
               { title: t('site'), render: ({ siteName }) => siteName },
               { title: t('status'), render: (kiosk) => <KioskStatus kiosk={kiosk} /> },
-              { title: t('lastSeen'), render: ({ lastSeenAt }) => lastSeenAt && format.dateTime(lastSeenAt) },
+              {
+                title: t('lastSeen'),
+                render: ({ lastSeenAt }) => lastSeenAt && format.dateTime(lastSeenAt),
+              },
             ]}
           />
         )}

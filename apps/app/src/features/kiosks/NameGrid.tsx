@@ -34,22 +34,40 @@ export function NameGrid({ standings, onPick }: NameGridProps): ReactNode {
 
   return (
     <Stack>
-      <Input role="searchbox" icon={Search} label={t('search')} placeholder={t('search')} autoCorrect={false} value={search} onChangeText={setSearch} />
-      <Text variant="heading" level={2}>{t(found.length > 0 ? 'whoAreYou' : 'noMatch')}</Text>
+      <Input
+        role="searchbox"
+        icon={Search}
+        label={t('search')}
+        placeholder={t('search')}
+        autoCorrect={false}
+        value={search}
+        onChangeText={setSearch}
+      />
+      <Text variant="heading" level={2}>
+        {t(found.length > 0 ? 'whoAreYou' : 'noMatch')}
+      </Text>
       <Row wrap gap="none" align="stretch" style={styles.grid}>
         {found.slice(0, MOST_TILES).map(({ person, status }) => (
           <View key={person.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
             <Touchable onPress={() => onPick(person.id)} style={styles.tile}>
               <Avatar name={person.name} size={48} />
               <Stack gap="none" grow>
-                <Text variant="strong" numberOfLines={2}>{person.name}</Text>
-                {status !== 'out' && <Text variant="label" tone={STATUS_TONES[status]}>{clockText(status)}</Text>}
+                <Text variant="strong" numberOfLines={2}>
+                  {person.name}
+                </Text>
+                {status !== 'out' && (
+                  <Text variant="label" tone={STATUS_TONES[status]}>
+                    {clockText(status)}
+                  </Text>
+                )}
               </Stack>
             </Touchable>
           </View>
         ))}
       </Row>
-      {found.length > MOST_TILES && <Text tone="muted">{t('more', { count: found.length - MOST_TILES })}</Text>}
+      {found.length > MOST_TILES && (
+        <Text tone="muted">{t('more', { count: found.length - MOST_TILES })}</Text>
+      )}
     </Stack>
   );
 }

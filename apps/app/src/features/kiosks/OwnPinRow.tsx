@@ -14,8 +14,23 @@ function OwnPinDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useSchemaForm(kioskRoutes.choosePin.body, { pin: '' });
   const choose = useApiMutation(kioskRoutes.choosePin, { onSuccess: () => toast(t('pinSaved')) });
   return (
-    <FormDialog size="small" title={t('ownPin')} form={form} onSubmit={(body) => choose.mutateAsync({ body })} onClose={onClose}>
-      <TextField autoFocus control={form.control} name="pin" label={t('newPin')} hint={t('ownPinHint')} inputMode="numeric" autoComplete="off" maxLength={PIN_LENGTH} />
+    <FormDialog
+      size="small"
+      title={t('ownPin')}
+      form={form}
+      onSubmit={(body) => choose.mutateAsync({ body })}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        control={form.control}
+        name="pin"
+        label={t('newPin')}
+        hint={t('ownPinHint')}
+        inputMode="numeric"
+        autoComplete="off"
+        maxLength={PIN_LENGTH}
+      />
     </FormDialog>
   );
 }
@@ -25,7 +40,12 @@ export function OwnPinRow(): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <ListRow icon={Tablet} title={t('ownPin')} subtitle={t('ownPinHint')} onPress={() => setOpen(true)} />
+      <ListRow
+        icon={Tablet}
+        title={t('ownPin')}
+        subtitle={t('ownPinHint')}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <OwnPinDialog onClose={() => setOpen(false)} />}
     </>
   );

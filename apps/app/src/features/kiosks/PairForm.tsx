@@ -16,7 +16,13 @@ import { SyncBadge } from '../sync/SyncBadge';
 import { useKioskText } from './text';
 import { usePairing, type Pairing } from './use-pairing';
 
-export function PairForm({ notice, blocked }: { notice?: ReactNode; blocked?: boolean }): ReactNode {
+export function PairForm({
+  notice,
+  blocked,
+}: {
+  notice?: ReactNode;
+  blocked?: boolean;
+}): ReactNode {
   const t = useKioskText();
   const go = useGo();
   const { session } = useSessionState();
@@ -31,14 +37,25 @@ export function PairForm({ notice, blocked }: { notice?: ReactNode; blocked?: bo
   }
 
   return (
-    <Doorway title={t('setUp')} hint={t('pairHint')} links={<Button variant="link" label={t('cancel')} onPress={() => go('home')} />}>
+    <Doorway
+      title={t('setUp')}
+      hint={t('pairHint')}
+      links={<Button variant="link" label={t('cancel')} onPress={() => go('home')} />}
+    >
       {notice}
       {session && <Banner message={t('signsOut')} />}
       {blocked ? (
         <Banner message={t('sendFirst')} />
       ) : (
         <Form wide form={form} onSubmit={submit} submitLabel={t('pair')}>
-          <TextField control={form.control} name="code" label={t('code')} autoCapitalize="characters" autoComplete="off" autoCorrect={false} />
+          <TextField
+            control={form.control}
+            name="code"
+            label={t('code')}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+          />
         </Form>
       )}
     </Doorway>
@@ -53,8 +70,13 @@ export function PairAgain({ pairing: { kiosk, endedBy } }: { pairing: Pairing })
   const hasPending = useUnsentRecords().some(({ state }) => state === 'pending');
   const notice = (
     <>
-      <Banner tone="warning" message={isRevoked ? errorText(endedBy) : t('expired', { name: kiosk.name })} />
-      <Row><SyncBadge shared /></Row>
+      <Banner
+        tone="warning"
+        message={isRevoked ? errorText(endedBy) : t('expired', { name: kiosk.name })}
+      />
+      <Row>
+        <SyncBadge shared />
+      </Row>
     </>
   );
   return <PairForm notice={notice} blocked={isRevoked && hasPending} />;

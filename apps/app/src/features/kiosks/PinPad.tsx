@@ -34,8 +34,14 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
 
   async function complaintAbout(typed: string): Promise<string | null> {
     try {
-      const { isRight, lockedUntil } = await checkPin(store.kv, holder, typed, toInstant(Date.now()));
-      if (lockedUntil) return t('locked', { time: wallClock(addMinutes(lockedUntil, 1), zone).time });
+      const { isRight, lockedUntil } = await checkPin(
+        store.kv,
+        holder,
+        typed,
+        toInstant(Date.now()),
+      );
+      if (lockedUntil)
+        return t('locked', { time: wallClock(addMinutes(lockedUntil, 1), zone).time });
       return isRight ? null : t('wrongPin');
     } catch (cause) {
       return errorText(new StoreError(cause));
@@ -57,7 +63,12 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
 
   return (
     <Stack>
-      <Text role={complaint ? 'alert' : undefined} tone={complaint ? 'danger' : 'secondary'} weight="500" align="center">
+      <Text
+        role={complaint ? 'alert' : undefined}
+        tone={complaint ? 'danger' : 'secondary'}
+        weight="500"
+        align="center"
+      >
         {complaint ?? t('enterPin')}
       </Text>
       {/* Shows dots of its own: a password field would make the browser offer to save the PIN. */}
@@ -69,15 +80,28 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
         caretHidden
         value={'●'.repeat(pin.length)}
         style={styles.dots}
-        onChangeText={(shown) => void type((pin.slice(0, shown.split('●').length - 1) + shown.replace(/\D/g, '')).slice(0, PIN_LENGTH))}
+        onChangeText={(shown) =>
+          void type(
+            (pin.slice(0, shown.split('●').length - 1) + shown.replace(/\D/g, '')).slice(
+              0,
+              PIN_LENGTH,
+            ),
+          )
+        }
       />
       <Row wrap justify="end">
         {DIGITS.map((digit) => (
           <Touchable key={digit} style={styles.key} onPress={() => void type(pin + digit)}>
-            <Text variant="title" weight="600">{digit}</Text>
+            <Text variant="title" weight="600">
+              {digit}
+            </Text>
           </Touchable>
         ))}
-        <Touchable aria-label={t('erase')} style={[styles.key, styles.erase]} onPress={() => void type(pin.slice(0, -1))}>
+        <Touchable
+          aria-label={t('erase')}
+          style={[styles.key, styles.erase]}
+          onPress={() => void type(pin.slice(0, -1))}
+        >
           <Icon icon={Delete} size={28} />
         </Touchable>
       </Row>
@@ -87,6 +111,13 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
 
 const useStyles = makeStyles(({ color, radius }) => ({
   dots: { textAlign: 'center', letterSpacing: 12 },
-  key: { width: '31.4%', minHeight: 64, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, backgroundColor: color.surface.sunken },
+  key: {
+    width: '31.4%',
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: color.surface.sunken,
+  },
   erase: { backgroundColor: 'transparent' },
 }));

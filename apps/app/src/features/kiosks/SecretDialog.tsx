@@ -22,19 +22,36 @@ export function SecretDialog({ title, steps, secret, onClose }: SecretDialogProp
   return (
     <Dialog size="small" title={title} onClose={onClose} footer={done}>
       <Text tone="secondary">{steps}</Text>
-      <Text selectable tabular weight="700" align="center" style={useStyles().secret}>{secret}</Text>
+      <Text selectable tabular weight="700" align="center" style={useStyles().secret}>
+        {secret}
+      </Text>
     </Dialog>
   );
 }
 
-export function PairingCodeDialog({ issued, onClose }: { issued: PairingCode; onClose: () => void }): ReactNode {
+export function PairingCodeDialog({
+  issued,
+  onClose,
+}: {
+  issued: PairingCode;
+  onClose: () => void;
+}): ReactNode {
   const t = useKiosksText();
   const { server } = usePlatform();
   const address = `${(useSession().service.publicUrl ?? server.url).replace(/\/$/, '')}/app/kiosk`;
   const steps = t('codeSteps', { address, time: useFormat().time(issued.expiresAt) });
-  return <SecretDialog title={t('codeTitle')} steps={steps} secret={issued.code} onClose={onClose} />;
+  return (
+    <SecretDialog title={t('codeTitle')} steps={steps} secret={issued.code} onClose={onClose} />
+  );
 }
 
 const useStyles = makeStyles(({ color, space, radius }) => ({
-  secret: { fontSize: 28, lineHeight: 36, letterSpacing: 1.5, paddingVertical: space.lg, borderRadius: radius.card, backgroundColor: color.surface.sunken },
+  secret: {
+    fontSize: 28,
+    lineHeight: 36,
+    letterSpacing: 1.5,
+    paddingVertical: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: color.surface.sunken,
+  },
 }));

@@ -19,19 +19,34 @@ export function SitePins({ siteId }: { siteId: string }): ReactNode {
   const t = useKiosksText();
   const [search, setSearch] = useState('');
   const [issued, setIssued] = useState<{ name: string; pin: string } | null>(null);
-  const people = useApiPages(kioskRoutes.people, { params: { id: siteId }, query: { search, limit: 30 } }, { keepPrevious: true });
+  const people = useApiPages(
+    kioskRoutes.people,
+    { params: { id: siteId }, query: { search, limit: 30 } },
+    { keepPrevious: true },
+  );
   const issuePin = useApiMutation(kioskRoutes.issuePin, { onError: toastError });
 
   async function issue({ id, name }: ClockPerson, mayHaveOne: boolean): Promise<void> {
-    const question = { title: t('reissueTitle', { name }), message: t('reissueMessage'), confirmLabel: t('reissue') };
+    const question = {
+      title: t('reissueTitle', { name }),
+      message: t('reissueMessage'),
+      confirmLabel: t('reissue'),
+    };
     if (mayHaveOne && !(await confirm(question))) return;
-    issuePin.mutate({ params: { id }, body: { siteId } }, { onSuccess: ({ pin }) => setIssued({ name, pin }) });
+    issuePin.mutate(
+      { params: { id }, body: { siteId } },
+      { onSuccess: ({ pin }) => setIssued({ name, pin }) },
+    );
   }
 
   return (
     <Section title={t('pins')}>
-      <Text variant="caption" tone="muted">{t('pinsHint')}</Text>
-      {(people.hasNextPage || search !== '') && <SearchField wide value={search} onChange={setSearch} />}
+      <Text variant="caption" tone="muted">
+        {t('pinsHint')}
+      </Text>
+      {(people.hasNextPage || search !== '') && (
+        <SearchField wide value={search} onChange={setSearch} />
+      )}
       <QueryState query={people}>
         {(items) =>
           items.length > 0 && (
@@ -43,7 +58,13 @@ export function SitePins({ siteId }: { siteId: string }): ReactNode {
                     key={person.id}
                     title={person.name}
                     subtitle={t(person.hasPin ? 'hasPin' : 'noPin')}
-                    actions={<Button label={label} aria-label={`${label}, ${person.name}`} onPress={() => void issue(person, person.hasPin)} />}
+                    actions={
+                      <Button
+                        label={label}
+                        aria-label={`${label}, ${person.name}`}
+                        onPress={() => void issue(person, person.hasPin)}
+                      />
+                    }
                   />
                 );
               })}
@@ -52,7 +73,14 @@ export function SitePins({ siteId }: { siteId: string }): ReactNode {
         }
       </QueryState>
       <PersonPicker label={t('someoneElse')} onPick={(person) => void issue(person, true)} />
-      {issued && <SecretDialog title={t('pinTitle', { name: issued.name })} steps={t('pinSteps')} secret={issued.pin} onClose={() => setIssued(null)} />}
+      {issued && (
+        <SecretDialog
+          title={t('pinTitle', { name: issued.name })}
+          steps={t('pinSteps')}
+          secret={issued.pin}
+          onClose={() => setIssued(null)}
+        />
+      )}
     </Section>
   );
 }

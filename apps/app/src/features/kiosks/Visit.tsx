@@ -24,7 +24,10 @@ import { useKioskText } from './text';
 /** How long each step waits before the kiosk is free for the next person. */
 const PATIENCE_MS = { pin: 30_000, choice: 20_000, end: 90_000, saved: 4000 };
 
-type Step = { name: 'pin' | 'choice' } | { name: 'end'; entry: LocalEntry } | { name: 'saved'; words: string };
+type Step =
+  | { name: 'pin' | 'choice' }
+  | { name: 'end'; entry: LocalEntry }
+  | { name: 'saved'; words: string };
 
 interface VisitProps {
   visitor: Standing<PinHolder>;
@@ -48,24 +51,41 @@ export function Visit({ visitor, server, onLeave }: VisitProps): ReactNode {
   async function punch(type: PunchType): Promise<void> {
     const at = toInstant(Date.now());
     const isSaved = await puncher.tap([{ person, action: actionFor(visitor, type) }], at);
-    if (isSaved) setStep({ name: 'saved', words: t(type, { time: wallClock(at, place.timeZone).time }) });
+    if (isSaved)
+      setStep({ name: 'saved', words: t(type, { time: wallClock(at, place.timeZone).time }) });
   }
   const press = (type: PunchType): void =>
-    visitor.status === 'forgotten' ? setStep({ name: 'end', entry: visitor.entry }) : void punch(type);
+    visitor.status === 'forgotten'
+      ? setStep({ name: 'end', entry: visitor.entry })
+      : void punch(type);
 
   return (
     <Card style={{ width: '100%', maxWidth: 440, alignSelf: 'center' }}>
-      <Text variant="action" level={2} align="center">{person.name}</Text>
+      <Text variant="action" level={2} align="center">
+        {person.name}
+      </Text>
       {step.name === 'pin' && (
-        <PinPad holder={person} zone={place.timeZone} onKey={() => setStep({ name: 'pin' })} onRight={() => setStep({ name: 'choice' })} />
+        <PinPad
+          holder={person}
+          zone={place.timeZone}
+          onKey={() => setStep({ name: 'pin' })}
+          onRight={() => setStep({ name: 'choice' })}
+        />
       )}
       {step.name === 'choice' && (
         <>
-          <Row justify="center"><Situation standing={visitor} /></Row>
+          <Row justify="center">
+            <Situation standing={visitor} />
+          </Row>
           <PunchError error={puncher.error} />
           <Row gap="md" align="stretch">
             {buttons.map(({ type, ...face }) => (
-              <BigButton key={type} {...face} disabled={puncher.isGuarded} onPress={() => press(type)} />
+              <BigButton
+                key={type}
+                {...face}
+                disabled={puncher.isGuarded}
+                onPress={() => press(type)}
+              />
             ))}
           </Row>
         </>
@@ -80,10 +100,16 @@ export function Visit({ visitor, server, onLeave }: VisitProps): ReactNode {
       {step.name === 'saved' && (
         <Stack role="status" align="center" padding="xl">
           <Icon icon={CircleCheck} tone="success" size={72} />
-          <Text variant="title" tone="success" align="center">{step.words}</Text>
+          <Text variant="title" tone="success" align="center">
+            {step.words}
+          </Text>
         </Stack>
       )}
-      <Button variant="ghost" label={t(step.name === 'saved' ? 'done' : 'cancel')} onPress={onLeave} />
+      <Button
+        variant="ghost"
+        label={t(step.name === 'saved' ? 'done' : 'cancel')}
+        onPress={onLeave}
+      />
     </Card>
   );
 }

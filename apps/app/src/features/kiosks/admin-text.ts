@@ -5,7 +5,8 @@ export const useKiosksText = defineText('kiosks', {
     title: 'Kiosks',
     add: 'Add a kiosk',
     empty: 'No kiosks yet',
-    emptyHint: 'A kiosk is a tablet or computer at a site, where staff punch with a PIN, even with no network.',
+    emptyHint:
+      'A kiosk is a tablet or computer at a site, where staff punch with a PIN, even with no network.',
     name: 'Name',
     nameHint: 'Shown on each entry that it punches, such as “Gate B tablet”.',
     site: 'Site',
@@ -19,9 +20,11 @@ export const useKiosksText = defineText('kiosks', {
     codeSteps: 'On the device, open {{address}} and type this code. It works once, until {{time}}.',
     revoke: 'Revoke',
     revokeTitle: 'Revoke “{{name}}”?',
-    revokeMessage: 'It stops taking punches for good. Those that it already holds can arrive for 14 days, flagged.',
+    revokeMessage:
+      'It stops taking punches for good. Those that it already holds can arrive for 14 days, flagged.',
     pins: 'PINs',
-    pinsHint: 'People who work at this site appear on the kiosk once they have a PIN. They can also choose one in their account.',
+    pinsHint:
+      'People who work at this site appear on the kiosk once they have a PIN. They can also choose one in their account.',
     hasPin: 'Has a PIN',
     noPin: 'No PIN',
     issue: 'Give a PIN',
@@ -30,7 +33,8 @@ export const useKiosksText = defineText('kiosks', {
     reissueMessage: 'Any PIN that they have stops working.',
     someoneElse: 'Give someone else a PIN',
     pinTitle: 'PIN for {{name}}',
-    pinSteps: 'Hand it over in person: it is shown only now. A kiosk learns it within a minute of being online.',
+    pinSteps:
+      'Hand it over in person: it is shown only now. A kiosk learns it within a minute of being online.',
     done: 'Done',
     ownPin: 'Kiosk PIN',
     ownPinHint: 'For punching on a site’s shared tablet. It cannot be used to sign in.',
@@ -41,7 +45,8 @@ export const useKiosksText = defineText('kiosks', {
     title: 'Bornes',
     add: 'Ajouter une borne',
     empty: 'Aucune borne',
-    emptyHint: 'Une borne est une tablette ou un ordinateur sur site, où l’on pointe avec un code PIN, même sans réseau.',
+    emptyHint:
+      'Une borne est une tablette ou un ordinateur sur site, où l’on pointe avec un code PIN, même sans réseau.',
     name: 'Nom',
     nameHint: 'Figure sur chacun de ses pointages, par exemple « Tablette porte B ».',
     site: 'Site',
@@ -52,12 +57,15 @@ export const useKiosksText = defineText('kiosks', {
     lastSeen: 'Dernier contact',
     newCode: 'Nouveau code',
     codeTitle: 'Associer un appareil',
-    codeSteps: 'Sur l’appareil, ouvrez {{address}} et saisissez ce code. Il sert une fois, jusqu’à {{time}}.',
+    codeSteps:
+      'Sur l’appareil, ouvrez {{address}} et saisissez ce code. Il sert une fois, jusqu’à {{time}}.',
     revoke: 'Révoquer',
     revokeTitle: 'Révoquer « {{name}} » ?',
-    revokeMessage: 'Elle cesse définitivement de pointer. Les pointages qu’elle détient peuvent arriver pendant 14 jours, signalés.',
+    revokeMessage:
+      'Elle cesse définitivement de pointer. Les pointages qu’elle détient peuvent arriver pendant 14 jours, signalés.',
     pins: 'Codes PIN',
-    pinsHint: 'Les personnes de ce site figurent sur la borne dès qu’elles ont un code PIN. Elles peuvent aussi le choisir dans leur compte.',
+    pinsHint:
+      'Les personnes de ce site figurent sur la borne dès qu’elles ont un code PIN. Elles peuvent aussi le choisir dans leur compte.',
     hasPin: 'A un code PIN',
     noPin: 'Sans code PIN',
     issue: 'Donner un code',
@@ -66,7 +74,8 @@ export const useKiosksText = defineText('kiosks', {
     reissueMessage: 'Son éventuel code actuel cesse de fonctionner.',
     someoneElse: 'Donner un code à quelqu’un d’autre',
     pinTitle: 'Code PIN de {{name}}',
-    pinSteps: 'Remettez-le en personne : il n’est affiché qu’une fois. Une borne en ligne le reçoit en une minute.',
+    pinSteps:
+      'Remettez-le en personne : il n’est affiché qu’une fois. Une borne en ligne le reçoit en une minute.',
     done: 'Terminé',
     ownPin: 'Code PIN de borne',
     ownPinHint: 'Pour pointer sur la tablette d’un site. Il ne permet pas de se connecter.',

@@ -11,7 +11,12 @@ interface Verdict {
 }
 
 /** A try is counted on disk before it is checked, so neither a reload nor a second tab gives more. */
-export async function checkPin(kv: Table, holder: PinHolder, pin: string, now: Instant): Promise<Verdict> {
+export async function checkPin(
+  kv: Table,
+  holder: PinHolder,
+  pin: string,
+  now: Instant,
+): Promise<Verdict> {
   const key = `pin-tries:${holder.id}`;
   const tally = { mayTry: false, lockedUntil: null as Instant | null };
   await kv.change([key], ([row]) => {
@@ -24,7 +29,8 @@ export async function checkPin(kv: Table, holder: PinHolder, pin: string, now: I
     return [[key, JSON.stringify({ ...tries, pinHash: holder.pinHash })]];
   });
 
-  if (!tally.mayTry || !(await isRightPin(pin, holder.pinHash))) return { isRight: false, lockedUntil: tally.lockedUntil };
+  if (!tally.mayTry || !(await isRightPin(pin, holder.pinHash)))
+    return { isRight: false, lockedUntil: tally.lockedUntil };
   await kv.delete(key);
   return { isRight: true, lockedUntil: null };
 }

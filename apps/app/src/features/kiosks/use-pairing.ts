@@ -24,7 +24,12 @@ interface KeptPairing {
 export function usePairing(): KeptPairing {
   const { kv } = usePlatform().store;
   const client = useQueryClient();
-  const { data } = useQuery({ queryKey: [KEY], queryFn: () => recall<Pairing>(kv, KEY), networkMode: 'always', staleTime: Infinity });
+  const { data } = useQuery({
+    queryKey: [KEY],
+    queryFn: () => recall<Pairing>(kv, KEY),
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
   return {
     pairing: data,
     async keep(kiosk, endedBy) {

@@ -15,5 +15,14 @@ export function PersonPicker({ label, onPick }: PersonPickerProps): ReactNode {
     const option = source.options.find(({ value }) => value === id);
     if (option) onPick({ id: option.value, name: option.label });
   };
-  return <Select {...source} icon={UserPlus} label={label} placeholder={label} value={null} onChange={pick} />;
+  return (
+    <Select
+      {...source}
+      icon={UserPlus}
+      label={label}
+      placeholder={label}
+      value={null}
+      onChange={pick}
+    />
+  );
 }

@@ -27,7 +27,11 @@ interface LineDialogProps {
 export function LineDialog({ name, line, week, onChange, onClose }: LineDialogProps): ReactNode {
   const t = useWeekSheetText();
   const shown = toTypedTimes(line, line.timeZone);
-  const form = useSchemaForm(LineForm, { ...shown, clockOut: shown.clockOut ?? '', breakMin: line.breakMin });
+  const form = useSchemaForm(LineForm, {
+    ...shown,
+    clockOut: shown.clockOut ?? '',
+    breakMin: line.breakMin,
+  });
 
   function apply({ date, clockIn, clockOut, breakMin }: v.InferOutput<typeof LineForm>): void {
     if (!covers(week, date)) throw new ApiError('outside_week', { field: 'date' });
@@ -41,7 +45,14 @@ export function LineDialog({ name, line, week, onChange, onClose }: LineDialogPr
   };
 
   return (
-    <FormDialog title={name} form={form} submitLabel={t('apply')} onSubmit={apply} onClose={onClose} renderActions={() => <Button label={t('absent')} onPress={markAbsent} />}>
+    <FormDialog
+      title={name}
+      form={form}
+      submitLabel={t('apply')}
+      onSubmit={apply}
+      onClose={onClose}
+      renderActions={() => <Button label={t('absent')} onPress={markAbsent} />}
+    >
       <FormProvider {...form}>
         <TimesFields zone={line.timeZone} />
       </FormProvider>

@@ -23,12 +23,22 @@ function LineChip({ line, onPress }: { line: SheetLine; onPress: () => void }): 
   const t = useWeekSheetText();
   const format = useFormat();
   const { neutral } = theme.color;
-  const hue = line.isAbsent ? { ...neutral, fill: neutral.soft } : hueOf(theme, line.missionId ?? line.siteId);
+  const hue = line.isAbsent
+    ? { ...neutral, fill: neutral.soft }
+    : hueOf(theme, line.missionId ?? line.siteId);
   const day = format.date(dateIn(line.clockIn, line.timeZone), 'day');
-  const times = line.isAbsent ? t('absent') : format.timeRange(line.clockIn, line.clockOut, line.timeZone);
+  const times = line.isAbsent
+    ? t('absent')
+    : format.timeRange(line.clockIn, line.clockOut, line.timeZone);
   return (
-    <Touchable aria-label={`${day} · ${times}`} onPress={onPress} style={[styles.chip, { backgroundColor: hue.fill, borderColor: hue.border }]}>
-      <Text variant="label" color={hue.text} tabular>{theme.isPhone ? `${day} · ${times}` : times}</Text>
+    <Touchable
+      aria-label={`${day} · ${times}`}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor: hue.fill, borderColor: hue.border }]}
+    >
+      <Text variant="label" color={hue.text} tabular>
+        {theme.isPhone ? `${day} · ${times}` : times}
+      </Text>
     </Touchable>
   );
 }
@@ -48,7 +58,8 @@ export function SheetTable({ week, linesOf, onEdit, ...table }: SheetTableProps)
   const format = useFormat();
   const today = useToday();
   const { newId } = usePlatform();
-  const total = (row: SheetRow): string => format.hours(linesOf(row).reduce((sum, line) => sum + minutesOf(line), 0));
+  const total = (row: SheetRow): string =>
+    format.hours(linesOf(row).reduce((sum, line) => sum + minutesOf(line), 0));
   const chips = (row: SheetRow, lines: SheetLine[]): ReactNode =>
     lines.map((line) => <LineChip key={line.id} line={line} onPress={() => onEdit(row, line)} />);
 
@@ -57,20 +68,37 @@ export function SheetTable({ week, linesOf, onEdit, ...table }: SheetTableProps)
     const [model] = row.unfilled;
     if (!model) return;
     const zone = model.timeZone;
-    const span = spanAt(date, wallClock(model.start, zone).time, wallClock(model.end, zone).time, zone);
+    const span = spanAt(
+      date,
+      wallClock(model.start, zone).time,
+      wallClock(model.end, zone).time,
+      zone,
+    );
     onEdit(row, lineOf(row.id, { ...model, ...span, id: newId() }));
   }
 
   function dayCell(row: SheetRow, date: LocalDate): ReactNode {
-    const lines = linesOf(row).filter(({ clockIn, timeZone }) => dateIn(clockIn, timeZone) === date);
+    const lines = linesOf(row).filter(
+      ({ clockIn, timeZone }) => dateIn(clockIn, timeZone) === date,
+    );
     const recorded = row.recorded.find(({ workDate }) => workDate === date);
     const label = t('add', { name: row.name, date: format.date(date) });
     return (
       <Stack gap="xs" style={styles.cell}>
         {chips(row, lines)}
-        {recorded && <Text variant="caption" tone="muted">{t('recorded', { hours: format.hours(recorded.workedMin) })}</Text>}
+        {recorded && (
+          <Text variant="caption" tone="muted">
+            {t('recorded', { hours: format.hours(recorded.workedMin) })}
+          </Text>
+        )}
         {!recorded && lines.length === 0 && date <= today && (
-          <IconButton icon={Plus} size="small" variant="ghost" label={label} onPress={() => addDay(row, date)} />
+          <IconButton
+            icon={Plus}
+            size="small"
+            variant="ghost"
+            label={label}
+            onPress={() => addDay(row, date)}
+          />
         )}
       </Stack>
     );
@@ -79,11 +107,20 @@ export function SheetTable({ week, linesOf, onEdit, ...table }: SheetTableProps)
   const phoneRow = (row: SheetRow): ReactElement => (
     <Stack gap="sm" padding="md">
       <Row justify="between">
-        <Text variant="strong" grow>{row.name}</Text>
-        <Text variant="strong" tabular>{total(row)}</Text>
+        <Text variant="strong" grow>
+          {row.name}
+        </Text>
+        <Text variant="strong" tabular>
+          {total(row)}
+        </Text>
       </Row>
       {chips(row, linesOf(row))}
-      <Button variant="link" icon={Plus} label={t('addDay')} onPress={() => addDay(row, week.from)} />
+      <Button
+        variant="link"
+        icon={Plus}
+        label={t('addDay')}
+        onPress={() => addDay(row, week.from)}
+      />
     </Stack>
   );
 
@@ -95,7 +132,10 @@ export function SheetTable({ week, linesOf, onEdit, ...table }: SheetTableProps)
       renderRow={phoneRow}
       columns={[
         { title: t('person'), flex: 1.4, render: ({ name }) => name },
-        ...datesIn(week).map((date) => ({ title: format.date(date, 'day'), render: (row: SheetRow) => dayCell(row, date) })),
+        ...datesIn(week).map((date) => ({
+          title: format.date(date, 'day'),
+          render: (row: SheetRow) => dayCell(row, date),
+        })),
         { title: t('toAdd'), width: 84, align: 'right', render: total },
       ]}
     />

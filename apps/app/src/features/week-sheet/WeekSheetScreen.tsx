@@ -29,7 +29,11 @@ function WeekSheet({ week }: { week: DateRange }): ReactNode {
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const [editing, setEditing] = useState<{ name: string; line: SheetLine } | null>(null);
   const { linesOf, change, forget } = useSheetLines();
-  const sheet = useApiPages(weekSheetRoutes.read, { query: { from: week.from, siteId, search } }, { keepPrevious: true });
+  const sheet = useApiPages(
+    weekSheetRoutes.read,
+    { query: { from: week.from, siteId, search } },
+    { keepPrevious: true },
+  );
   const fill = useApiMutation(weekSheetRoutes.fill, {
     onError: toastError,
     onSuccess({ added }, { body }) {
@@ -52,19 +56,34 @@ function WeekSheet({ week }: { week: DateRange }): ReactNode {
       title={t('title')}
       toolbar={
         <>
-          <PeriodStepper unit="week" value={week} onChange={({ from }) => setParams({ date: from })} />
+          <PeriodStepper
+            unit="week"
+            value={week}
+            onChange={({ from }) => setParams({ date: from })}
+          />
           <SiteFilter value={siteId} onChange={(id) => setParams({ siteId: id ?? undefined })} />
           <SearchField value={search} onChange={setSearch} />
         </>
       }
       primary={
         <Row>
-          {entries.length > 0 && <Button label={t('save')} disabled={fill.isPending} onPress={save(false)} />}
-          <Button variant="primary" label={t('saveAndValidate')} disabledReason={entries.length === 0 && t('tickFirst')} loading={fill.isPending} onPress={save(true)} />
+          {entries.length > 0 && (
+            <Button label={t('save')} disabled={fill.isPending} onPress={save(false)} />
+          )}
+          <Button
+            variant="primary"
+            label={t('saveAndValidate')}
+            disabledReason={entries.length === 0 && t('tickFirst')}
+            loading={fill.isPending}
+            onPress={save(true)}
+          />
         </Row>
       }
     >
-      <QueryState query={sheet} empty={<EmptyState icon={CalendarCheck} title={t('empty')} message={t('emptyHint')} />}>
+      <QueryState
+        query={sheet}
+        empty={<EmptyState icon={CalendarCheck} title={t('empty')} message={t('emptyHint')} />}
+      >
         {(rows) => (
           <SheetTable
             week={week}

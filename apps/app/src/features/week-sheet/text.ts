@@ -7,7 +7,8 @@ export const useWeekSheetText = defineText('week-sheet', {
     toAdd: 'To add',
     recorded: '{{hours}} recorded',
     empty: 'Nothing to fill',
-    emptyHint: 'This lists the shifts that have ended with no hours, such as those of staff with no phone.',
+    emptyHint:
+      'This lists the shifts that have ended with no hours, such as those of staff with no phone.',
     tickFirst: 'Tick the people to fill',
     save: 'Save',
     saveAndValidate: 'Save and validate',
@@ -25,7 +26,8 @@ export const useWeekSheetText = defineText('week-sheet', {
     toAdd: 'À ajouter',
     recorded: '{{hours}} pointées',
     empty: 'Rien à remplir',
-    emptyHint: 'Vous trouverez ici les créneaux terminés sans heures, comme ceux du personnel sans téléphone.',
+    emptyHint:
+      'Vous trouverez ici les créneaux terminés sans heures, comme ceux du personnel sans téléphone.',
     tickFirst: 'Cochez les personnes à remplir',
     save: 'Enregistrer',
     saveAndValidate: 'Enregistrer et valider',

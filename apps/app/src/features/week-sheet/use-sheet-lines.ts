@@ -13,7 +13,16 @@ export interface SheetLine extends Omit<ManualEntry, 'reason'> {
 
 export function lineOf(userId: string, shift: Shift): SheetLine {
   const { id, siteId, missionId, timeZone, breakMin } = shift;
-  return { id, userId, siteId, missionId, timeZone, breakMin, clockIn: shift.start, clockOut: shift.end };
+  return {
+    id,
+    userId,
+    siteId,
+    missionId,
+    timeZone,
+    breakMin,
+    clockIn: shift.start,
+    clockOut: shift.end,
+  };
 }
 
 export function minutesOf(line: SheetLine): number {
@@ -32,10 +41,13 @@ export function useSheetLines(): SheetLines {
   return {
     linesOf: (row) =>
       [
-        ...row.unfilled.filter(({ id }) => !changes.some((line) => line.id === id)).map((shift) => lineOf(row.id, shift)),
+        ...row.unfilled
+          .filter(({ id }) => !changes.some((line) => line.id === id))
+          .map((shift) => lineOf(row.id, shift)),
         ...changes.filter(({ userId }) => userId === row.id),
       ].sort((a, b) => a.clockIn.localeCompare(b.clockIn)),
     change: (line) => setChanges((before) => [...before.filter(({ id }) => id !== line.id), line]),
-    forget: (userIds) => setChanges((before) => before.filter(({ userId }) => !userIds.has(userId))),
+    forget: (userIds) =>
+      setChanges((before) => before.filter(({ userId }) => !userIds.has(userId))),
   };
 }

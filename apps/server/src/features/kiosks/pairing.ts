@@ -9,7 +9,10 @@ import { readKioskState, signKioskToken } from './read-state';
 
 const CODE_LIFETIME_MIN = 60;
 
-export async function issuePairingCode({ db, now, announce }: Context, id: string): Promise<PairingCode> {
+export async function issuePairingCode(
+  { db, now, announce }: Context,
+  id: string,
+): Promise<PairingCode> {
   const issued = { id, code: randomCode(3), expiresAt: addMinutes(now, CODE_LIFETIME_MIN) };
   const kiosk = await db
     .updateTable('kiosks')

@@ -24,13 +24,22 @@ export function selectKioskPeople(ctx: Context, siteId: string): KioskPeople {
     .where(sql<boolean>`(${worksAt(ctx, siteId)} OR ${siteId} = ANY(kiosk_pins.site_ids))`);
 }
 
-export async function setPin({ db, announce }: Context, userId: string, pin: string, siteIds: string[] = []): Promise<void> {
+export async function setPin(
+  { db, announce }: Context,
+  userId: string,
+  pin: string,
+  siteIds: string[] = [],
+): Promise<void> {
   const pinHash = await hashPin(pin, randomBytes(16).toString('hex'));
-  const allSiteIds = sql<string[]>`ARRAY(SELECT DISTINCT unnest(kiosk_pins.site_ids || excluded.site_ids))`;
+  const allSiteIds = sql<
+    string[]
+  >`ARRAY(SELECT DISTINCT unnest(kiosk_pins.site_ids || excluded.site_ids))`;
   await db
     .insertInto('kioskPins')
     .values({ userId, pinHash, siteIds })
-    .onConflict((conflict) => conflict.columns(['companyId', 'userId']).doUpdateSet({ pinHash, siteIds: allSiteIds }))
+    .onConflict((conflict) =>
+      conflict.columns(['companyId', 'userId']).doUpdateSet({ pinHash, siteIds: allSiteIds }),
+    )
     .execute();
   announce('kiosks', { roles: ['admin'] });
 }

@@ -3,7 +3,10 @@ import type { Context, Services } from '../../http/context';
 import { readRoster } from '../clock/read-roster';
 import { selectKioskPeople } from './pins';
 
-export function signKioskToken({ tokens }: Services, { id, companyId }: { id: string; companyId: string }): Promise<string> {
+export function signKioskToken(
+  { tokens }: Services,
+  { id, companyId }: { id: string; companyId: string },
+): Promise<string> {
   return tokens.sign({ sub: id, sid: id, companyId, role: 'kiosk', clientId: null });
 }
 

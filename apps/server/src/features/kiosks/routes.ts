@@ -19,7 +19,11 @@ export const kiosks: Feature = {
       return paginate(all, byName('kiosks'), query);
     }),
     implement(kioskRoutes.create, async (ctx, { body }) => {
-      const { id } = await ctx.db.insertInto('kiosks').values(body).returning('id').executeTakeFirstOrThrow();
+      const { id } = await ctx.db
+        .insertInto('kiosks')
+        .values(body)
+        .returning('id')
+        .executeTakeFirstOrThrow();
       return issuePairingCode(ctx, id);
     }),
     implement(kioskRoutes.newCode, (ctx, { params }) => issuePairingCode(ctx, params.id)),

@@ -10,16 +10,27 @@ import { findEntries } from '../entries/read-entries';
 
 type Fill = typeof weekSheetRoutes.fill;
 
-export async function fillSheet(ctx: Context, { entries, validate }: ParsedInput<Fill>['body']): Promise<RouteOutput<Fill>> {
-  await lockPeople(ctx.db, entries.map(({ userId }) => userId));
+export async function fillSheet(
+  ctx: Context,
+  { entries, validate }: ParsedInput<Fill>['body'],
+): Promise<RouteOutput<Fill>> {
+  await lockPeople(
+    ctx.db,
+    entries.map(({ userId }) => userId),
+  );
   const ids: string[] = [];
   for (const entry of entries) ids.push(await addEntry(ctx, entry));
 
   // This is what stops a sheet sent twice, or filled while a phone's punches were arriving.
   const added = await findEntries(ctx, isAnyOf('timeEntries.id', ids));
   const twin = added.find(({ flags }) => flags.includes('overlap'));
-  if (twin) throw new ApiError('hours_already_recorded', { values: { name: twin.userName, date: twin.workDate } });
+  if (twin)
+    throw new ApiError('hours_already_recorded', {
+      values: { name: twin.userName, date: twin.workDate },
+    });
 
-  const decided = validate ? (await decideEntries(ctx, added, { type: 'entry.validated' })).done : [];
+  const decided = validate
+    ? (await decideEntries(ctx, added, { type: 'entry.validated' })).done
+    : [];
   return { added: added.length, validated: decided.length };
 }

@@ -33,12 +33,18 @@ export async function readSheet(
       .selectFrom('users')
       .select(['id', 'name', 'sortName'])
       .where(matches('sortName', query.search))
-      .where(sql<boolean>`EXISTS (SELECT FROM shifts WHERE shifts.user_id = users.id AND ${isUnfilled})`),
+      .where(
+        sql<boolean>`EXISTS (SELECT FROM shifts WHERE shifts.user_id = users.id AND ${isUnfilled})`,
+      ),
     byName('users'),
     query,
   );
   const userIds = people.items.map(({ id }) => id);
-  const shifts = await selectShifts(db).where(isAnyOf('shifts.userId', userIds)).where(isUnfilled).orderBy('shifts.startAt').execute();
+  const shifts = await selectShifts(db)
+    .where(isAnyOf('shifts.userId', userIds))
+    .where(isUnfilled)
+    .orderBy('shifts.startAt')
+    .execute();
   const days = await db
     .selectFrom('timeEntries')
     .select(['userId', 'workDate', sql<number>`sum(worked_min)`.as('workedMin')])
