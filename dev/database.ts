@@ -1,3 +1,4 @@
+import { openDatabase, type Database } from '@timesheet/server/db/database';
 import { withDefaultUser } from '@timesheet/server/db/pool';
 import pg from 'pg';
 import { setting } from './environment';
@@ -41,6 +42,14 @@ export async function ensureDatabase(url: string): Promise<void> {
   }
 }
 
+/** Creates the database if it is missing, and migrates it. */
+export async function openDevDatabase(url: string): Promise<Database> {
+  await ensureDatabase(url);
+  return openDatabase(url).catch((error: unknown) => {
+    throw explainDatabaseError(error, url);
+  });
+}
+
 export async function dropDatabase(url: string): Promise<void> {
   const statement = `drop database if exists ${quotedName(url)} with (force)`;
   await runSql(withDatabaseName(url, 'postgres'), statement);
@@ -61,7 +70,7 @@ export async function runSql<Row extends pg.QueryResultRow>(
 }
 
 /** Turns the failures that a newcomer meets into a sentence; any other error is left as it is. */
-export function explainDatabaseError(error: unknown, url: string): unknown {
+function explainDatabaseError(error: unknown, url: string): unknown {
   const { host, port, user } = new pg.Client({ connectionString: url });
   const code = codeOf(error);
   const message = error instanceof Error ? error.message : '';

@@ -1,11 +1,10 @@
-import { openDatabase, type Database } from '@timesheet/server/db/database';
-import { createServer } from '@timesheet/server/server';
+import type { Database } from '@timesheet/server/db/database';
+import { createServer, type Server } from '@timesheet/server/server';
 import type { Settings } from '@timesheet/server/settings';
-import { ensureDatabase, explainDatabaseError, runSql } from './database';
+import { openDevDatabase, runSql } from './database';
 import { seedDemo } from './demo/seed';
 import { setting } from './environment';
 import { createGazetteer } from './gazetteer/gazetteer';
-import type { Server } from './local-api';
 import { createMailbox } from './mailbox';
 import { serveDevPage } from './page/serve-dev-page';
 
@@ -29,10 +28,7 @@ export async function createDevServer(
   settings: Pick<Settings, 'publicUrl' | 'webRoot'>,
   now = (): Date => new Date(),
 ): Promise<Server> {
-  await ensureDatabase(url);
-  const database = await openDatabase(url).catch((error: unknown) => {
-    throw explainDatabaseError(error, url);
-  });
+  const database = await openDevDatabase(url);
   const demoId = await seedOnce(url, database, now());
   const mailbox = createMailbox();
   const server = await createServer({

@@ -1,9 +1,7 @@
 import { ApiError, type ErrorBody } from '@timesheet/core/api/error';
 import { toHttpRequest } from '@timesheet/core/api/request';
 import type { CallApi, Route } from '@timesheet/core/api/route';
-import type { createServer } from '@timesheet/server/server';
-
-export type Server = Awaited<ReturnType<typeof createServer>>;
+import type { Server } from '@timesheet/server/server';
 
 /** Calls a server in this process, through its whole HTTP stack, as the token's holder. */
 export function localApi(server: Server, token?: string): CallApi {

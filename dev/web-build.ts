@@ -8,8 +8,7 @@ import { APP_ROOT, EXPO_ENVIRONMENT } from './expo';
 export const WEB_ROOT = join(APP_ROOT, 'dist');
 
 const STAMP_FILE = join(PROJECT_ROOT, '.cache', 'web-build');
-const NOT_A_SOURCE =
-  /^(node_modules|dist|ios|android|\..*|maplibre-gl-.*)$|\.test\.|\.tsbuildinfo$/;
+const NOT_A_SOURCE = /^(node_modules|dist|ios|android|\..*)$|^maplibre-gl-|\.test\.|\.tsbuildinfo$/;
 
 function sourcesIn(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })

@@ -7,7 +7,7 @@ const SHOWN_MAILS = 50;
 const STYLE = readFileSync(new URL('dev-page.css', import.meta.url), 'utf8');
 
 const PITCHES: Record<Role, string> = {
-  admin: 'Sets up people, sites and rates, and sees everything',
+  admin: 'Sets up people, sites and rates',
   manager: 'Plans the week and validates hours',
   payroll: 'Locks periods and exports them',
   employee: 'Clocks in and ticks tasks; best in a narrow window',

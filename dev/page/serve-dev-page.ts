@@ -1,7 +1,7 @@
 import { accountRoutes } from '@timesheet/core/api/accounts';
 import { ROLES } from '@timesheet/core/roles';
+import type { Server } from '@timesheet/server/server';
 import { emailOf, FACES, PASSWORD } from '../demo/cast';
-import type { Server } from '../local-api';
 import type { Mailbox } from '../mailbox';
 import { renderDevPage } from './render-dev-page';
 

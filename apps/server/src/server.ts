@@ -3,11 +3,12 @@ import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
 import fastifyHelmet from '@fastify/helmet';
 import { notFound } from '@timesheet/core/api/error';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { FEATURES } from './features/all';
 import type { Services } from './http/context';
 import { sendError } from './http/errors';
 import { mount } from './http/mount';
+import { loggerOptions, logRequests } from './http/request-log';
 import { createTokens } from './http/tokens';
 import { serveWebApp } from './http/web-app';
 import { sendMail } from './jobs/mail';
@@ -15,15 +16,18 @@ import { startJobs } from './jobs/runner';
 import { openHintBus } from './realtime/hint-bus';
 import { serveLiveSocket } from './realtime/live-socket';
 
+export type Server = FastifyInstance;
 export type ServerOptions = Pick<Services, 'database' | 'mailer' | 'geocoder' | 'now' | 'settings'>;
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
 /** The API, the live socket, the web app and the jobs. Closing it leaves the database open. */
-export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
+export async function createServer(options: ServerOptions): Promise<Server> {
   const { database, now, settings } = options;
   const app = Fastify({
-    logger: { level: settings.logLevel ?? 'warn' },
+    logger: loggerOptions(settings),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
   });
@@ -34,6 +38,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     hints: await openHintBus(database.systemPool, app.log),
   };
 
+  logRequests(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => notFound());
   app.addContentTypeParser(

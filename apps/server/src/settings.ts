@@ -2,6 +2,8 @@ export interface Settings {
   jwtSecret: string;
   /** Where people reach the app, with no trailing slash. Links are never built from headers. */
   publicUrl?: string;
+  /** The proxies whose X-Forwarded-For is believed: addresses or ranges, between commas. */
+  trustProxy?: string;
   mapStyleUrl?: string;
   /** True refuses new companies; invites still work. */
   signUpClosed?: boolean;

@@ -14,6 +14,8 @@ export interface Database {
   acrossCompanies<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** For the job queue and the fan-out between processes. */
   systemPool: pg.Pool;
+  /** To watch how busy `inCompany` is. */
+  companyPool: Pick<pg.Pool, 'totalCount' | 'idleCount' | 'waitingCount'>;
   close(): Promise<void>;
 }
 
@@ -92,6 +94,7 @@ function toDatabase(pool: pg.Pool, systemPool: pg.Pool): Database {
     },
     acrossCompanies: (work) => transact(systemPool, 'BEGIN', work),
     systemPool,
+    companyPool: pool,
     async close() {
       await Promise.all([pool.end(), systemPool.end()]);
     },

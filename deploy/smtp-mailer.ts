@@ -1,0 +1,25 @@
+import type { Mailer } from '@timesheet/server/ports/mailer';
+import { createTransport } from 'nodemailer';
+
+/** Options in the address's query, such as `?requireTLS=false`, override those given here. */
+export function createSmtpMailer(url: string, from: string): Mailer {
+  const transport = createTransport({
+    url,
+    // Otherwise a password goes in the clear to a server that offers no STARTTLS.
+    requireTLS: new URL(url).password !== '',
+    connectionTimeout: 15_000,
+    greetingTimeout: 30_000,
+    socketTimeout: 60_000,
+  });
+  return {
+    async send({ to, subject, text }) {
+      await transport.sendMail({
+        from,
+        to: { name: '', address: to },
+        subject,
+        text,
+        headers: { 'auto-submitted': 'auto-generated' },
+      });
+    },
+  };
+}
