@@ -8,6 +8,7 @@ import { seedAgency } from './agency';
 import { ZONE } from './cast';
 import type { Deed, Demo } from './demo';
 import { seedEntries } from './entries';
+import { seedMessages } from './messages';
 import { seedShifts } from './shifts';
 
 const WEEKS_OF_HISTORY = 6;
@@ -17,6 +18,7 @@ const WEEKS_OF_HISTORY = 6;
 const STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedShifts,
   seedEntries,
+  seedMessages,
 ];
 
 /** Lives the agency's last weeks through the API, on a server of its own. Returns the company's id. */
