@@ -2,7 +2,9 @@ import { peopleRoutes } from '@timesheet/core/api/people';
 import { ADMIN, OFFICE, STAFF, type Cases } from '../case';
 
 const cases: Cases = async ({ api, employee, client, site }) => {
-  const newcomer = await api(peopleRoutes.create, { body: { name: 'Newcomer', role: 'employee' } });
+  const { user: newcomer, code } = await api(peopleRoutes.invite, {
+    body: { name: 'Newcomer', role: 'employee' },
+  });
   const body = { name: 'Sam', role: 'client', clientId: client.id, siteIds: [site.id] };
   const params = { id: employee.id };
 
@@ -15,6 +17,12 @@ const cases: Cases = async ({ api, employee, client, site }) => {
     'POST /auth/invite': { roles: ADMIN, input: { body } },
     'POST /users/:id/invite': { roles: ADMIN, input: { params: { id: newcomer.id } } },
     'POST /users/invite-all': { roles: ADMIN },
+    'POST /users/invite-all-again': { roles: ADMIN },
+    'POST /users/invites.pdf': {
+      roles: ADMIN,
+      input: { body: { codes: [code], origin: 'http://timesheet.test' } },
+    },
+    'GET /users/headcount': { roles: ADMIN },
   };
 };
 export default cases;

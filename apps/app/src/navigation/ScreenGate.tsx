@@ -9,9 +9,12 @@ import { useGoBack, useReplace } from './hooks';
 import { isInMenu, mayOpen, sectionOf, useMenu } from './menu';
 import { SCREENS, type ScreenName } from './screens';
 
-function GoHome(): null {
+/** `more` is where a phone signs out. */
+const OPEN_BEFORE_TWO_STEP: ScreenName[] = ['account', 'more'];
+
+function Redirect({ to }: { to: ScreenName }): null {
   const replace = useReplace();
-  useEffect(() => replace('home'), [replace]);
+  useEffect(() => replace(to), [replace, to]);
   return null;
 }
 
@@ -24,6 +27,8 @@ function UsersScreen({ name }: { name: ScreenName }): ReactNode {
   const goBack = useGoBack(parent !== name && mayOpen(parent, session) ? parent : 'home');
   const isOneTapAway = (isPhone ? tabs : all).some((entry) => entry.name === name);
   const { Content } = SCREENS[mayOpen(name, session) ? name : 'notFound'];
+  if (session.user.mustSetUpTwoStep && !OPEN_BEFORE_TWO_STEP.includes(name))
+    return <Redirect to="account" />;
   return (
     <BackContext value={isOneTapAway ? null : goBack}>
       <Content />
@@ -35,7 +40,7 @@ function AllowedScreen({ name }: { name: ScreenName }): ReactNode {
   const isSignedIn = use(SessionContext) !== null;
   const { roles, Content } = SCREENS[name];
   if (roles === 'public') return <Content />;
-  if (roles === 'signedOut') return isSignedIn ? <GoHome /> : <Content />;
+  if (roles === 'signedOut') return isSignedIn ? <Redirect to="home" /> : <Content />;
   // Signing in happens at the address asked for, so a link from a mail still leads there.
   return isSignedIn ? <UsersScreen name={name} /> : <SCREENS.signIn.Content />;
 }

@@ -1,6 +1,10 @@
 import { ADMINS, OFFICE, PLANNERS, ROLES, STAFF } from '@timesheet/core/roles';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Users from 'lucide-react-native/icons/users';
+import Settings from 'lucide-react-native/icons/settings';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import Building from 'lucide-react-native/icons/building';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import BookUser from 'lucide-react-native/icons/book-user';
@@ -48,6 +52,49 @@ const registry = {
   // Finance: payroll, billing.
 
   // Company: people, clients, settings.
+  people: screen({
+    path: 'people',
+    title: { en: 'People', fr: 'Personnes' },
+    roles: OFFICE,
+    menu: { group: 'company', icon: Users },
+    load: async () => (await import('../features/people/PeopleScreen')).PeopleScreen,
+  }),
+  person: screen({
+    path: 'people/:id',
+    title: { en: 'People', fr: 'Personnes' },
+    roles: OFFICE,
+    load: async () => (await import('../features/people/PersonScreen')).PersonScreen,
+  }),
+  clients: screen({
+    path: 'clients',
+    title: { en: 'Clients', fr: 'Clients' },
+    roles: OFFICE,
+    menu: {
+      group: 'company',
+      icon: Building,
+      when: ({ user, company }) => user.role === 'admin' || company.mode === 'agency',
+    },
+    load: async () => (await import('../features/clients/ClientsScreen')).ClientsScreen,
+  }),
+  client: screen({
+    path: 'clients/:id',
+    title: { en: 'Clients', fr: 'Clients' },
+    roles: OFFICE,
+    load: async () => (await import('../features/clients/ClientScreen')).ClientScreen,
+  }),
+  settings: screen({
+    path: 'settings',
+    title: { en: 'Settings', fr: 'Paramètres' },
+    roles: ADMINS,
+    menu: { group: 'company', icon: Settings },
+    load: async () => (await import('../features/settings/SettingsScreen')).SettingsScreen,
+  }),
+  segments: screen({
+    path: 'settings/segments',
+    title: { en: 'Cost segments', fr: 'Segments de coût' },
+    roles: ADMINS,
+    load: async () => (await import('../features/segments/SegmentsScreen')).SegmentsScreen,
+  }),
   directory: screen({
     path: 'directory',
     title: { en: 'Directory', fr: 'Annuaire' },
@@ -57,6 +104,13 @@ const registry = {
   }),
 
   // Personal: shown in the user's menu.
+  account: screen({
+    path: 'account',
+    title: { en: 'My account', fr: 'Mon compte' },
+    roles: ROLES,
+    menu: { group: 'personal', icon: CircleUser },
+    load: async () => (await import('../features/security/AccountScreen')).AccountScreen,
+  }),
   sync: screen({
     path: 'sync',
     title: { en: 'Sync', fr: 'Synchronisation' },

@@ -65,6 +65,8 @@ interface PdfDocument {
   subtitle: string;
   language: Language;
   landscape?: boolean;
+  /** Leaves the heading out, for pages that go to different people. */
+  handOut?: boolean;
   /** Plain data, which may use the styles `heading` and `muted`. */
   content: Content[];
 }
@@ -75,8 +77,14 @@ export function renderPdf({
   subtitle,
   language,
   landscape,
+  handOut,
   content,
 }: PdfDocument): Promise<Buffer> {
+  const heading: Content[] = [
+    { text: companyName, style: 'muted', fontSize: 10 },
+    { text: title, fontSize: 18, bold: true, margin: [0, 4, 0, 2] },
+    { text: subtitle, style: 'muted', fontSize: 10, marginBottom: 14 },
+  ];
   return loadPdfMake()
     .createPdf({
       info: { title: `${title} · ${subtitle}`, author: companyName },
@@ -90,12 +98,7 @@ export function renderPdf({
         columnTitle: { color: MUTED, bold: true, fontSize: 8, fillColor: TINT },
         total: { bold: true, fillColor: TINT },
       },
-      content: [
-        { text: companyName, style: 'muted', fontSize: 10 },
-        { text: title, fontSize: 18, bold: true, margin: [0, 4, 0, 2] },
-        { text: subtitle, style: 'muted', fontSize: 10, marginBottom: 14 },
-        ...withPlainSpaces(content),
-      ],
+      content: [...(handOut ? [] : heading), ...withPlainSpaces(content)],
       footer: (page, pages) => ({
         columns: [
           `${title} · ${subtitle}`,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { RULE_SET_NAMES } from '../labour/rule-set-names';
+import { CURRENCIES } from '../money/currencies';
 import { ADMINS } from '../roles';
 import { Name, text, TimeZoneField } from './fields';
 import { defineRoute } from './route';
@@ -30,7 +31,7 @@ export const CompanyChanges = v.partial(
     mode: v.picklist(COMPANY_MODES),
     timeZone: TimeZoneField,
     weekStartsOn: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7)),
-    currency: v.pipe(text(16), v.toUpperCase(), v.regex(/^[A-Z]{3}$/, 'bad_currency')),
+    currency: v.pipe(text(16), v.toUpperCase(), v.values(CURRENCIES, 'bad_currency')),
     rules: v.picklist(RULE_SET_NAMES),
     locationEnabled: v.boolean(),
     twoStepRequired: v.boolean(),

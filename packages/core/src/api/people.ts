@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
 import { ADMINS, ROLES, STAFF } from '../roles';
+import { OneTimeCode } from './accounts';
 import {
   ById,
   DateField,
@@ -88,6 +89,21 @@ const Invite = v.object({
 });
 export type Invite = v.InferOutput<typeof Invite>;
 
+const Invites = v.object({ mailed: v.number(), toHandOver: v.array(Invite) });
+export type Invites = v.InferOutput<typeof Invites>;
+
+const Headcount = v.object({ active: v.number(), notInvited: v.number(), awaited: v.number() });
+export type Headcount = v.InferOutput<typeof Headcount>;
+
+export const MAX_SHEETS_PER_FILE = 200;
+
+const InviteSheets = v.object({
+  codes: v.pipe(v.array(OneTimeCode), v.nonEmpty(), v.maxLength(MAX_SHEETS_PER_FILE)),
+  /** Where the caller reaches the app, for a server that has no public address set. */
+  origin: v.pipe(requiredText(200), v.regex(/^https?:\/\/[!-~]+$/)),
+});
+export type InviteSheets = v.InferOutput<typeof InviteSheets>;
+
 export const peopleRoutes = {
   list: defineRoute({
     method: 'GET',
@@ -150,6 +166,31 @@ export const peopleRoutes = {
     summary: 'Invite everyone who has never been invited',
     roles: ADMINS,
     topics: ['people'],
-    response: v.object({ mailed: v.number(), toHandOver: v.array(Invite) }),
+    response: Invites,
+  }),
+  inviteAllAgain: defineRoute({
+    method: 'POST',
+    path: '/users/invite-all-again',
+    summary: 'Issue a new invite to everyone who was invited and has not joined',
+    roles: ADMINS,
+    topics: ['people'],
+    response: Invites,
+  }),
+  inviteSheets: defineRoute({
+    method: 'POST',
+    path: '/users/invites.pdf',
+    summary: 'Print invites, a page each, with a QR code',
+    roles: ADMINS,
+    topics: [],
+    body: InviteSheets,
+    response: 'file',
+  }),
+  headcount: defineRoute({
+    method: 'GET',
+    path: '/users/headcount',
+    summary: 'Count the active people, those never invited, and those invited who have not joined',
+    roles: ADMINS,
+    topics: ['people'],
+    response: Headcount,
   }),
 };

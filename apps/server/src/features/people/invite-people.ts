@@ -1,6 +1,6 @@
 import { ApiError } from '@timesheet/core/api/error';
 import { MAX_PAGE_SIZE } from '@timesheet/core/api/paging';
-import type { Invite, Person } from '@timesheet/core/api/people';
+import type { Invite, Invites, InviteState, Person } from '@timesheet/core/api/people';
 import { only } from '@timesheet/core/lists';
 import { recordEvents } from '../../db/events';
 import { takeTurn } from '../../db/locks';
@@ -34,21 +34,24 @@ export async function invitePerson(ctx: Context, id: string): Promise<Invite> {
   return only(await invitePeople(ctx, [person]));
 }
 
-export async function inviteAll(ctx: Context): Promise<{ mailed: number; toHandOver: Invite[] }> {
+export async function inviteAll(ctx: Context, states: InviteState[]): Promise<Invites> {
   await takeTurn(ctx.db, 'people');
-  const invites: Invite[] = [];
-  let cursor: string | undefined;
-  do {
-    const waiting = await listPeople(ctx, {
-      active: true,
-      inviteState: 'not_invited',
-      limit: MAX_PAGE_SIZE,
-      cursor,
-    });
-    invites.push(...(await invitePeople(ctx, waiting.items)));
-    cursor = waiting.nextCursor ?? undefined;
-  } while (cursor);
+  const people: Person[] = [];
+  for (const inviteState of states) {
+    let cursor: string | undefined;
+    do {
+      const page = await listPeople(ctx, {
+        active: true,
+        inviteState,
+        limit: MAX_PAGE_SIZE,
+        cursor,
+      });
+      people.push(...page.items);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+  }
 
+  const invites = await invitePeople(ctx, people);
   const toHandOver = invites.filter(({ mailed }) => !mailed);
   // Confirming an address is quicker than handing out a pile of codes.
   if (ctx.services.mailer && toHandOver.some(({ user }) => user.email))

@@ -1,6 +1,6 @@
 import { notFound } from '@timesheet/core/api/error';
 import type { Page } from '@timesheet/core/api/paging';
-import type { InviteState, PeopleQuery, Person } from '@timesheet/core/api/people';
+import type { Headcount, InviteState, PeopleQuery, Person } from '@timesheet/core/api/people';
 import { hasRole, OFFICE } from '@timesheet/core/roles';
 import type { Instant } from '@timesheet/core/time/instants';
 import { dateIn } from '@timesheet/core/time/zones';
@@ -95,4 +95,19 @@ export async function listPeople(
 
 export async function getPerson(ctx: Context, id: string): Promise<Person> {
   return (await listPeople(ctx, { id, limit: 1 })).items[0] ?? notFound();
+}
+
+export function countPeople({ db }: Context): Promise<Headcount> {
+  const isInvited = sql`id IN (SELECT user_id FROM one_time_codes WHERE purpose = 'invite')`;
+  return db
+    .selectFrom('users')
+    .select([
+      sql<number>`count(*)`.as('active'),
+      sql<number>`count(*) FILTER (WHERE password_hash IS NULL AND NOT ${isInvited})`.as(
+        'notInvited',
+      ),
+      sql<number>`count(*) FILTER (WHERE password_hash IS NULL AND ${isInvited})`.as('awaited'),
+    ])
+    .where('active', '=', true)
+    .executeTakeFirstOrThrow();
 }

@@ -3,7 +3,8 @@ import { only } from '@timesheet/core/lists';
 import { implement, type Feature } from '../../http/feature';
 import { createPeople } from './create-people';
 import { inviteAll, invitePerson } from './invite-people';
-import { getPerson, listPeople } from './read-people';
+import { printInvites } from './invite-sheets';
+import { countPeople, getPerson, listPeople } from './read-people';
 import { updatePeople } from './update-people';
 
 export const people: Feature = {
@@ -21,6 +22,9 @@ export const people: Feature = {
       invitePerson(ctx, only(await createPeople(ctx, [body]))),
     ),
     implement(peopleRoutes.inviteAgain, (ctx, { params }) => invitePerson(ctx, params.id)),
-    implement(peopleRoutes.inviteAll, inviteAll),
+    implement(peopleRoutes.inviteAll, (ctx) => inviteAll(ctx, ['not_invited'])),
+    implement(peopleRoutes.inviteAllAgain, (ctx) => inviteAll(ctx, ['invited', 'expired'])),
+    implement(peopleRoutes.inviteSheets, (ctx, { body }) => printInvites(ctx, body)),
+    implement(peopleRoutes.headcount, countPeople),
   ],
 };

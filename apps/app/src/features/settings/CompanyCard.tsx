@@ -1,0 +1,62 @@
+import { CompanyChanges, companyRoutes } from '@timesheet/core/api/company';
+import { CURRENCIES } from '@timesheet/core/money/currencies';
+import { datesIn, weekdayOf, weekOf } from '@timesheet/core/time/dates';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { useApiMutation } from '../../api/mutations';
+import { useFormat } from '../../i18n/format';
+import { useSession } from '../../session/session';
+import { useToday } from '../../session/use-today';
+import { Card } from '../../ui/Card';
+import { FieldRow } from '../../ui/form/Field';
+import { Form } from '../../ui/form/Form';
+import { SelectField } from '../../ui/form/SelectField';
+import { TextField } from '../../ui/form/TextField';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { toast } from '../../ui/toast';
+import { useTimeZoneOptions } from '../sites/use-time-zone-options';
+import { useSettingsText } from './text';
+
+const Basics = v.pick(CompanyChanges, ['name', 'timeZone', 'weekStartsOn', 'currency']);
+const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
+
+export function CompanyCard(): ReactNode {
+  const t = useSettingsText();
+  const format = useFormat();
+  const { company } = useSession();
+  const form = useSchemaForm(Basics, company);
+  const update = useApiMutation(companyRoutes.update, { onSuccess: () => toast(t('saved')) });
+  const weekdays = datesIn(weekOf(useToday(), 1)).map((date) => ({
+    value: weekdayOf(date),
+    label: format.date(date, 'weekdayLong'),
+  }));
+  const { control } = form;
+  return (
+    <Card title={t('company')}>
+      <Form form={form} onSubmit={(body) => update.mutateAsync({ body })}>
+        <TextField control={control} name="name" label={t('name')} />
+        <SelectField
+          {...useTimeZoneOptions(company.timeZone)}
+          control={control}
+          name="timeZone"
+          label={t('timeZone')}
+          hint={t('timeZoneHint')}
+        />
+        <FieldRow>
+          <SelectField
+            control={control}
+            name="weekStartsOn"
+            label={t('weekStartsOn')}
+            options={weekdays}
+          />
+          <SelectField
+            control={control}
+            name="currency"
+            label={t('currency')}
+            options={CURRENCY_OPTIONS}
+          />
+        </FieldRow>
+      </Form>
+    </Card>
+  );
+}

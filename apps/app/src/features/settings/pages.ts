@@ -1,0 +1,31 @@
+import type { Language } from '@timesheet/core/languages';
+import Tablet from 'lucide-react-native/icons/tablet';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ScreenName } from '../../navigation/screens';
+import type { IconType } from '../../ui/Icon';
+
+interface SettingsPage {
+  screen: ScreenName;
+  icon: IconType;
+  hint: Record<Language, string>;
+}
+
+/** The screens that Settings leads to. */
+export const SETTINGS_PAGES: SettingsPage[] = [
+  {
+    screen: 'segments',
+    icon: Tags,
+    hint: {
+      en: 'How labour cost is split in reports',
+      fr: 'La ventilation du coût du travail dans les rapports',
+    },
+  },
+  {
+    screen: 'kiosks',
+    icon: Tablet,
+    hint: {
+      en: 'Shared tablets where staff punch with a PIN',
+      fr: 'Des tablettes partagées où l’on pointe avec un code',
+    },
+  },
+];

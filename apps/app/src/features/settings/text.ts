@@ -1,0 +1,56 @@
+import { defineText } from '../../i18n/define-text';
+
+export const useSettingsText = defineText('settings', {
+  en: {
+    title: 'Settings',
+    company: 'Company',
+    name: 'Company name',
+    timeZone: 'Time zone',
+    timeZoneHint: 'For new sites. Existing sites keep their own.',
+    weekStartsOn: 'First day of the week',
+    currency: 'Currency',
+    saved: 'Settings saved.',
+    options: 'Options',
+    agency: 'Agency mode',
+    agencyHint: 'Your clients can sign in, see the schedule at their sites and validate hours.',
+    directTitle: 'Switch agency mode off?',
+    directMessage: 'Client users are shut out until you switch it on again. Nothing is deleted.',
+    directConfirm: 'Switch off',
+    location: 'Record location at punches',
+    locationHint: 'Read only when someone clocks in or out. Coordinates are erased after 60 days.',
+    twoStep: 'Require two-step sign-in',
+    twoStepHint: 'Admins and payroll must use an authenticator app.',
+    myAccount: 'My account',
+    more: 'More settings',
+    audit: 'Audit trail',
+    auditHint: 'Who changed roles, rates, settings and locks',
+  },
+  fr: {
+    title: 'Paramètres',
+    company: 'Entreprise',
+    name: 'Nom de l’entreprise',
+    timeZone: 'Fuseau horaire',
+    timeZoneHint: 'Pour les nouveaux sites. Les sites existants gardent le leur.',
+    weekStartsOn: 'Début de semaine',
+    currency: 'Devise',
+    saved: 'Paramètres enregistrés.',
+    options: 'Options',
+    agency: 'Mode agence',
+    agencyHint:
+      'Vos clients peuvent se connecter, voir le planning de leurs sites et valider les heures.',
+    directTitle: 'Désactiver le mode agence ?',
+    directMessage:
+      'Les utilisateurs clients perdent l’accès jusqu’à sa réactivation. Rien n’est supprimé.',
+    directConfirm: 'Désactiver',
+    location: 'Relever la position au pointage',
+    locationHint:
+      'Uniquement à l’arrivée et au départ. Les coordonnées sont effacées après 60 jours.',
+    twoStep: 'Exiger la connexion en deux étapes',
+    twoStepHint:
+      'Les administrateurs et la paie doivent utiliser une application d’authentification.',
+    myAccount: 'Mon compte',
+    more: 'Autres paramètres',
+    audit: 'Journal d’audit',
+    auditHint: 'Qui a modifié les rôles, les taux, les paramètres et les verrouillages',
+  },
+});
