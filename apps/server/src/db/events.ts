@@ -1,8 +1,8 @@
 import type { Change } from '@timesheet/core/api/changes';
 import type { Instant } from '@timesheet/core/time/instants';
 import { sql, type RawBuilder } from 'kysely';
-import { jsonb } from './expressions';
-import { prepared, type Db } from './transaction';
+import { prepare } from './prepare';
+import type { Db } from './transaction';
 
 /** The ids say what the event is about, and so who may see it. */
 export interface NewEvent {
@@ -20,18 +20,21 @@ export function actorNameOf(column: string): RawBuilder<string | null> {
     (SELECT name FROM users WHERE id = ${id}), (SELECT name FROM kiosks WHERE id = ${id})) END`;
 }
 
+const insertEvents = prepare(
+  (db, { at, actorId, json }: { at: Instant; actorId?: string; json: string }) =>
+    db
+      .insertInto('events')
+      .columns(['at', 'actorId', 'change', 'userId', 'siteId', 'missionId', 'entryId'])
+      .expression(
+        sql`SELECT ${at}::timestamptz, ${actorId}::uuid, * FROM jsonb_to_recordset(${json}::jsonb)
+        AS (change jsonb, "userId" uuid, "siteId" uuid, "missionId" uuid, "entryId" uuid)`,
+      ),
+);
+
 export async function recordEvents(
   { db, now, actor }: { db: Db; now: Instant; actor?: { id: string } },
   events: NewEvent[],
 ): Promise<void> {
   if (events.length === 0) return;
-  await db
-    .insertInto('events')
-    .columns(['at', 'actorId', 'change', 'userId', 'siteId', 'missionId', 'entryId'])
-    .expression(
-      sql`SELECT ${now}::timestamptz, ${actor?.id ?? null}::uuid, * FROM jsonb_to_recordset(${jsonb(events)})
-        AS (change jsonb, "userId" uuid, "siteId" uuid, "missionId" uuid, "entryId" uuid)`,
-    )
-    .$call(prepared)
-    .execute();
+  await insertEvents(db, { at: now, actorId: actor?.id, json: JSON.stringify(events) });
 }

@@ -5,22 +5,25 @@
 import { datesIn, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
 import { unique } from '@timesheet/core/lists';
 import { sql } from 'kysely';
-import { prepared, type Db } from './transaction';
+import { prepare } from './prepare';
+import type { Db } from './transaction';
 
 const PRICES_KEY = sql`hashtextextended('prices ' || current_company(), 0)`;
 
 const inOrder = (keys: readonly string[]): string[] => unique(keys).sort();
 
-/** Makes this the only writer of these people's entries, and keeps rates from changing meanwhile. */
-export async function lockPeople(db: Db, userIds: readonly string[]): Promise<void> {
-  await db
-    .selectFrom(sql`unnest(${inOrder(userIds)}::uuid[])`.as('person'))
+const lockEach = prepare((db, { userIds }: { userIds: string[] }) =>
+  db
+    .selectFrom(sql`unnest(${userIds}::uuid[])`.as('person'))
     .select([
       sql`pg_advisory_xact_lock_shared(${PRICES_KEY})`.as('prices'),
       sql`pg_advisory_xact_lock(uuid_hash_extended(person, 0))`.as('entries'),
-    ])
-    .$call(prepared)
-    .execute();
+    ]),
+);
+
+/** Makes this the only writer of these people's entries, and keeps rates from changing meanwhile. */
+export async function lockPeople(db: Db, userIds: readonly string[]): Promise<void> {
+  await lockEach(db, { userIds: inOrder(userIds) });
 }
 
 /** Waits for the company's entry writers and holds off new ones, so that none uses an old rate. */
@@ -28,14 +31,16 @@ export async function lockPrices(db: Db): Promise<void> {
   await sql`SELECT pg_advisory_xact_lock(${PRICES_KEY})`.execute(db);
 }
 
+const holdEach = prepare((db, { dates }: { dates: LocalDate[] }) =>
+  db
+    .selectFrom(sql`unnest(${dates}::date[])`.as('day'))
+    .select(sql<LocalDate>`day`.as('date'))
+    .where(sql<boolean>`hold_date(day)`),
+);
+
 /** Keeps these dates from being locked meanwhile, and returns those that already are. */
 export async function holdDates(db: Db, dates: readonly LocalDate[]): Promise<Set<LocalDate>> {
-  const locked = await db
-    .selectFrom(sql`unnest(${inOrder(dates)}::date[])`.as('day'))
-    .select(sql<LocalDate>`day`.as('date'))
-    .where(sql<boolean>`hold_date(day)`)
-    .$call(prepared)
-    .execute();
+  const locked = await holdEach(db, { dates: inOrder(dates) });
   return new Set(locked.map(({ date }) => date));
 }
 

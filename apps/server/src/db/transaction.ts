@@ -1,11 +1,4 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  sql,
-  type Expression,
-  type PostgresPoolClient,
-} from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { DB } from './schema.generated';
@@ -15,21 +8,11 @@ export type Db = Kysely<DB>;
 
 const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 
-const PREPARED_MARK = '/* prepared */';
 const statementNames = new Map<string, string>();
 
-/**
- * `query.$call(prepared)` has each connection plan the query once. It is for hot queries of a fixed
- * text whose best plan does not depend on their values.
- */
-export function prepared<Query>(query: { modifyEnd(end: Expression<unknown>): Query }): Query {
-  return query.modifyEnd(sql.raw(PREPARED_MARK));
-}
-
-function statementName(text: string): string | undefined {
-  if (!text.endsWith(PREPARED_MARK)) return undefined;
+/** A connection keeps the plan of a statement that has a name. */
+export function nameStatement(text: string): void {
   if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
 }
 
 /** Kysely's own transactions would spend a round trip more: `begin` also sets the company. */
@@ -45,7 +28,7 @@ export async function transact<Result>(
     // By now the connection may be serving another company.
     if (ended) throw new Error('A query ran after its transaction had ended');
     return typeof text === 'string'
-      ? client.query({ text, values, name: statementName(text) })
+      ? client.query({ text, values, name: statementNames.get(text) })
       : client.query(text);
   };
   // A connection takes one query at a time, so those started together wait their turn.

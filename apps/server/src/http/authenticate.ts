@@ -3,7 +3,8 @@ import type { Route } from '@timesheet/core/api/route';
 import type { ActorRole } from '@timesheet/core/roles';
 import { minutesBetween, type Instant } from '@timesheet/core/time/instants';
 import { sql } from 'kysely';
-import { prepared, type Db } from '../db/transaction';
+import { prepare } from '../db/prepare';
+import type { Db } from '../db/transaction';
 import { COMPANY_COLUMNS, inTransaction, type Context, type Services } from './context';
 import type { Claims } from './tokens';
 
@@ -38,7 +39,6 @@ async function identifyKiosk(db: Db, { sub: id }: Claims, now: Instant): Promise
     .select(COMPANY_COLUMNS)
     .select(['kiosks.name as kioskName', 'kiosks.siteId', 'kiosks.revokedAt'])
     .where('kiosks.id', '=', id)
-    .$call(prepared)
     .executeTakeFirst();
   if (!row || isPastGrace(row.revokedAt, now)) throw new ApiError('unauthenticated');
 
@@ -47,8 +47,8 @@ async function identifyKiosk(db: Db, { sub: id }: Claims, now: Instant): Promise
   return { company, actor: { ...kiosk, siteIds: [siteId], active: true, revokedAt } };
 }
 
-async function identifyUser(db: Db, claims: Claims, now: Instant): Promise<Identity> {
-  const row = await db
+const selectSession = prepare((db, claims: Claims) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('companies', 'companies.id', 'sessions.companyId')
@@ -61,9 +61,11 @@ async function identifyUser(db: Db, claims: Claims, now: Instant): Promise<Ident
     ])
     .where('sessions.id', '=', claims.sid)
     .where('users.id', '=', claims.sub)
-    .where(clientAccessIsOn)
-    .$call(prepared)
-    .executeTakeFirst();
+    .where(clientAccessIsOn),
+);
+
+async function identifyUser(db: Db, claims: Claims, now: Instant): Promise<Identity> {
+  const [row] = await selectSession(db, claims);
   if (!row || isPastGrace(row.deactivatedAt, now)) {
     throw new ApiError('unauthenticated');
   }

@@ -1,8 +1,8 @@
 import { notFound } from '@timesheet/core/api/error';
 import { metresBetween, toPosition, type Position } from '@timesheet/core/sites/distance';
-import { addMinutes } from '@timesheet/core/time/instants';
 import { sql } from 'kysely';
-import { prepared, type Db } from '../../db/transaction';
+import { prepare } from '../../db/prepare';
+import type { Db } from '../../db/transaction';
 import type { EntryRow } from './entry-rows';
 
 export interface EntrySite {
@@ -10,13 +10,12 @@ export interface EntrySite {
   timeZone: string;
 }
 
-export async function findSite(db: Db, siteId: string): Promise<EntrySite> {
-  const site = await db
-    .selectFrom('sites')
-    .select(['lat', 'lng', 'timeZone'])
-    .where('id', '=', siteId)
-    .$call(prepared)
-    .executeTakeFirst();
+const selectSite = prepare((db, { id }: { id: string }) =>
+  db.selectFrom('sites').select(['lat', 'lng', 'timeZone']).where('id', '=', id),
+);
+
+export async function findSite(db: Db, id: string): Promise<EntrySite> {
+  const [site] = await selectSite(db, { id });
   return site
     ? { position: toPosition(site.lat, site.lng), timeZone: site.timeZone }
     : notFound('siteId');
@@ -46,7 +45,21 @@ export async function assertMissionAtSite(
   if (!(await mission.executeTakeFirst())) notFound('missionId');
 }
 
-const DAY_MIN = 24 * 60;
+const selectShift = prepare(
+  (db, { userId, siteId, shiftId, workDate, clockIn, clockOut }: EntryRow) =>
+    db
+      .selectFrom('shifts')
+      .select(['id', 'missionId', 'startAt as start', 'endAt as end', 'breakMin', 'plannedMin'])
+      .where('userId', '=', userId)
+      .where('siteId', '=', siteId)
+      .where(
+        sql<boolean>`status = 'published' AND work_date BETWEEN ${workDate}::date - 2 AND ${workDate}::date + 2
+        AND CASE WHEN ${shiftId}::uuid IS NULL
+          THEN end_at > ${clockIn} AND start_at < coalesce(${clockOut}, ${clockIn}::timestamptz)
+          ELSE id = ${shiftId} AND start_at - ${clockIn} BETWEEN '-24 hours' AND '24 hours' END`,
+      )
+      .orderBy('startAt'),
+);
 
 /**
  * The person's published shift at that site: the one named, if it still starts within a day of the
@@ -54,24 +67,10 @@ const DAY_MIN = 24 * 60;
  */
 export async function findShiftLink(
   db: Db,
-  { userId, siteId, clockIn, clockOut }: EntryRow,
+  entry: EntryRow,
   shiftId: string | null,
 ): Promise<Pick<EntryRow, 'shiftId' | 'missionId' | 'plan'> | null> {
-  const shift = await db
-    .selectFrom('shifts')
-    .select(['id', 'missionId', 'startAt as start', 'endAt as end', 'breakMin', 'plannedMin'])
-    .where('userId', '=', userId)
-    .where('siteId', '=', siteId)
-    .where('status', '=', 'published')
-    .where(
-      shiftId
-        ? sql<boolean>`id = ${shiftId}
-            AND start_at > ${addMinutes(clockIn, -DAY_MIN)} AND start_at < ${addMinutes(clockIn, DAY_MIN)}`
-        : sql<boolean>`end_at > ${clockIn} AND start_at < ${clockOut ?? clockIn}`,
-    )
-    .orderBy('startAt')
-    .$call(prepared)
-    .executeTakeFirst();
+  const [shift] = await selectShift(db, { ...entry, shiftId });
   if (!shift) return null;
   const { id, missionId, ...plan } = shift;
   return { shiftId: id, missionId, plan };

@@ -1,7 +1,7 @@
 import type { PunchUpload } from '@timesheet/core/api/entries';
 import { ApiError, notFound } from '@timesheet/core/api/error';
 import { hasRole, PLANNERS } from '@timesheet/core/roles';
-import { prepared, type Db } from '../../db/transaction';
+import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
 import type { EntryRow } from './entry-rows';
@@ -13,7 +13,6 @@ export async function findWorker(db: Db, userId: string): Promise<{ active: bool
     .select('active')
     .where('id', '=', userId)
     .where('role', '<>', 'client')
-    .$call(prepared)
     .executeTakeFirst();
   return worker ?? notFound('userId');
 }

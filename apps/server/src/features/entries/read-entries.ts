@@ -6,7 +6,8 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { actorNameOf } from '../../db/events';
 import { paginate } from '../../db/paginate';
 import type { DB } from '../../db/schema.generated';
-import { prepared, type Db } from '../../db/transaction';
+import { prepare } from '../../db/prepare';
+import type { Db } from '../../db/transaction';
 import type { Actor, Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
 import { entryIsLocked, greatestDistanceM, type EntryRow } from './entry-rows';
@@ -66,13 +67,16 @@ function present(actor: Actor, row: NamedRow): Entry {
   };
 }
 
-export async function getEntry({ db, actor }: Context, id: string): Promise<Entry> {
-  const row = await selectEntries(db)
-    .where('timeEntries.id', '=', id)
-    .where(entryScope(actor))
-    .$call(prepared)
-    .executeTakeFirst();
-  return present(actor, row ?? notFound());
+const selectOwn = prepare((db, { id, userId }: { id: string; userId: string }) =>
+  selectEntries(db).where('timeEntries.id', '=', id).where('timeEntries.userId', '=', userId),
+);
+
+export async function getEntry(ctx: Context, id: string): Promise<Entry> {
+  // The answer to nearly every punch.
+  const [own] = await selectOwn(ctx.db, { id, userId: ctx.actor.id });
+  if (own && hasRole(ctx.actor, STAFF)) return present(ctx.actor, own);
+  const [entry = notFound()] = await findEntries(ctx, sql`time_entries.id = ${id}`);
+  return entry;
 }
 
 /** Every entry that meets a condition, which the caller keeps narrow. */

@@ -12,7 +12,7 @@ import {
 import { dateIn } from '@timesheet/core/time/zones';
 import { recordEvents } from '../../db/events';
 import { holdDates, lockPeople } from '../../db/locks';
-import { prepared } from '../../db/transaction';
+import { prepare } from '../../db/prepare';
 import type { Context } from '../../http/context';
 import { blankEntry, entryEvent, isLocked, type EntryRow } from './entry-rows';
 import { findShiftLink, findSite, withDistances } from './place-and-plan';
@@ -124,6 +124,10 @@ async function mergeInto(ctx: Context, known: EntryRow, upload: Upload): Promise
   return closedAndLocked && hasConflict ? new ApiError('period_locked') : null;
 }
 
+const selectKnown = prepare((db, { id }: { id: string }) =>
+  db.selectFrom('timeEntries').selectAll().where('id', '=', id),
+);
+
 export async function recordPunch(
   ctx: Context,
   id: string,
@@ -137,12 +141,7 @@ export async function recordPunch(
   };
 
   await lockPeople(db, [userId]);
-  const known = await db
-    .selectFrom('timeEntries')
-    .selectAll()
-    .where('id', '=', id)
-    .$call(prepared)
-    .executeTakeFirst();
+  const [known] = await selectKnown(db, { id });
   const authority = await checkAuthority(ctx, { ...body, userId }, known);
   const upload = { ...body, ...authority, id, userId, punch };
   if (!known) {

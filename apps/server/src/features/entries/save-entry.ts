@@ -2,32 +2,54 @@ import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@timesheet/core/api/error';
 import { assessEntry } from '@timesheet/core/entries/assess';
 import { changeFlags } from '@timesheet/core/entries/flags';
-import { earliest, latest } from '@timesheet/core/time/instants';
-import { sql } from 'kysely';
-import { jsonb } from '../../db/expressions';
+import { only } from '@timesheet/core/lists';
+import { earliest, latest, type Span } from '@timesheet/core/time/instants';
+import { sql, type InsertObject } from 'kysely';
 import { holdDates } from '../../db/locks';
-import { prepared, type Db } from '../../db/transaction';
+import { prepare } from '../../db/prepare';
+import type { DB } from '../../db/schema.generated';
+import type { Db } from '../../db/transaction';
 import type { CompanyContext } from '../../http/context';
 import { billRateOn, hourlyCostOn } from '../rates/rate-on';
 import { priceEntry } from '../rates/reprice-entries';
 import { announceEntries, greatestDistanceM, isLocked, type EntryRow } from './entry-rows';
 
+interface Surroundings extends Span, Pick<EntryRow, 'id' | 'userId' | 'shiftId'> {
+  oldShiftId: string | null;
+}
+
+const selectNeighbours = prepare(
+  (db, { id, userId, start, end, shiftId, oldShiftId }: Surroundings) =>
+    db
+      .selectFrom('timeEntries')
+      .selectAll()
+      .where(
+        sql<boolean>`id <> ${id} AND (
+        (user_id = ${userId} AND clock_out IS NULL)
+        OR (user_id = ${userId} AND clock_out > ${start} AND clock_in < ${end})
+        OR (shift_id IN (${shiftId}, ${oldShiftId}) AND user_id = ${userId}))`,
+      ),
+);
+
 /** The person's other entries that are open, or share time or a shift with either state of this one. */
 function findNeighbours(db: Db, entry: EntryRow, before = entry): Promise<EntryRow[]> {
   const start = earliest(entry.clockIn, before.clockIn);
   const end = latest(entry.clockOut ?? start, before.clockOut ?? start);
-  return db
-    .selectFrom('timeEntries')
-    .selectAll()
-    .where(
-      sql<boolean>`id <> ${entry.id} AND (
-        (user_id = ${entry.userId} AND clock_out IS NULL)
-        OR (user_id = ${entry.userId} AND clock_out > ${start} AND clock_in < ${end})
-        OR (shift_id IN (${entry.shiftId}, ${before.shiftId}) AND user_id = ${entry.userId}))`,
-    )
-    .$call(prepared)
-    .execute();
+  const { id, userId, shiftId } = entry;
+  return selectNeighbours(db, { id, userId, start, end, shiftId, oldShiftId: before.shiftId });
 }
+
+const selectTerms = prepare((db, { kind, siteId, workDate, userId, missionId }: EntryRow) => {
+  const clientId = sql`CASE WHEN ${kind} = 'work' THEN sites.client_id END`;
+  return db
+    .selectFrom('sites')
+    .select([
+      'radiusM',
+      hourlyCostOn(workDate, userId).as('hourlyCost'),
+      billRateOn(workDate, { clientId, missionId, userId }).as('billRate'),
+    ])
+    .where('id', '=', siteId);
+});
 
 /** Fills in what follows from the entry's times: minutes, flags and money. */
 async function derive(
@@ -35,19 +57,7 @@ async function derive(
   entry: EntryRow,
   neighbours: EntryRow[],
 ): Promise<EntryRow> {
-  const { workDate, userId, missionId } = entry;
-  const clientId = entry.kind === 'work' ? sql.ref('sites.clientId') : null;
-  const { radiusM, ...rates } = await db
-    .selectFrom('sites')
-    .select([
-      'radiusM',
-      hourlyCostOn(workDate, userId).as('hourlyCost'),
-      billRateOn(workDate, { clientId, missionId, userId }).as('billRate'),
-    ])
-    .where('id', '=', entry.siteId)
-    .$call(prepared)
-    .executeTakeFirstOrThrow();
-
+  const { radiusM, ...rates } = only(await selectTerms(db, entry));
   const { flags, ...time } = assessEntry(
     {
       ...entry,
@@ -61,17 +71,23 @@ async function derive(
   return { ...entry, ...time, ...prices, flags: changeFlags(entry.flags, flags) };
 }
 
+type Stored = EntryRow & { breaksJson: string };
+
+/** Locking a period stamps carried entries without the person's lock, so the stamp is left out. */
+const columnsOf = ({ breaksJson, ...entry }: Stored): InsertObject<DB, 'timeEntries'> => ({
+  ...entry,
+  breaks: sql`${breaksJson}::jsonb`,
+  paidPeriodId: undefined,
+});
+const insert = prepare((db, entry: Stored) =>
+  db.insertInto('timeEntries').values(columnsOf(entry)),
+);
+const update = prepare((db, entry: Stored) =>
+  db.updateTable('timeEntries').set(columnsOf(entry)).where('id', '=', entry.id),
+);
+
 async function write(ctx: CompanyContext, entry: EntryRow, isNew = false): Promise<void> {
-  // Locking a period stamps carried entries without the person's lock, so the stamp is never written back.
-  const values = { ...entry, breaks: jsonb(entry.breaks), paidPeriodId: undefined };
-  await (isNew
-    ? ctx.db.insertInto('timeEntries').values(values).$call(prepared).execute()
-    : ctx.db
-        .updateTable('timeEntries')
-        .set(values)
-        .where('id', '=', entry.id)
-        .$call(prepared)
-        .execute());
+  await (isNew ? insert : update)(ctx.db, { ...entry, breaksJson: JSON.stringify(entry.breaks) });
   announceEntries(ctx, [entry]);
 }
 
