@@ -24,6 +24,7 @@ const COLUMN_TYPES: Record<string, string> = {
   'time_entries.note': 'Revised<string>',
   'time_entries.out_position': 'Position',
   'time_entries.plan': 'Plan',
+  'time_entries.proposal': 'Proposal',
   'users.labour_terms': 'PersonalTerms',
 };
 
@@ -37,6 +38,7 @@ const IMPORTS: Record<string, string> = {
   PersonalTerms: '@timesheet/core/labour/work',
   Plan: '@timesheet/core/entries/worked-time',
   Position: '@timesheet/core/sites/distance',
+  Proposal: '@timesheet/core/api/entry-events',
   Revised: '@timesheet/core/entries/punch',
   RuleSet: '@timesheet/core/labour/rule-set',
 };

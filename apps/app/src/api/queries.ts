@@ -89,19 +89,20 @@ export function useApiPages<R extends Route>(
   return { ...pages, loadMore };
 }
 
+export async function readAll<R extends Route>(call: CallApi, route: R, input?: RouteInput<R>, cursor?: string): Promise<ItemOf<R>[]> {
+  const { items, nextCursor } = await read<Page<ItemOf<R>>>(call, route, input, { cursor, limit: MAX_PAGE_SIZE });
+  return nextCursor ? items.concat(await readAll(call, route, input, nextCursor)) : items;
+}
+
 /** Every item of a list that the input bounds, such as a week's shifts. */
 export function useApiList<R extends Route>(
   route: R,
   ...[input, options]: ReadArgs<R>
 ): UseQueryResult<ItemOf<R>[]> {
   const call = useApiClient();
-  async function readFrom(cursor: string | null): Promise<ItemOf<R>[]> {
-    const page = await read<Page<ItemOf<R>>>(call, route, input, { cursor, limit: MAX_PAGE_SIZE });
-    return page.nextCursor ? page.items.concat(await readFrom(page.nextCursor)) : page.items;
-  }
   return useQuery({
     queryKey: queryKeyOf(route, input, 'list'),
-    queryFn: () => readFrom(null),
+    queryFn: () => readAll(call, route, input),
     ...settingsOf(options),
   });
 }

@@ -1,4 +1,5 @@
 import { ADMINS, OFFICE, PLANNERS, ROLES, STAFF } from '@timesheet/core/roles';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Users from 'lucide-react-native/icons/users';
@@ -10,6 +11,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import BookUser from 'lucide-react-native/icons/book-user';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useUnreadCount } from '../features/messages/use-unread';
+import { useWaitingCount } from '../features/attendance/use-waiting-count';
 import { screen, type ScreenDefinition } from './screen';
 
 /** Every screen, in the order of the menu. */
@@ -33,6 +35,13 @@ const registry = {
       tabTitle: { en: 'Hours', fr: 'Heures' },
     },
     load: async () => (await import('../features/hours/HoursScreen')).HoursScreen,
+  }),
+  attendance: screen({
+    path: 'attendance',
+    title: { en: 'Attendance', fr: 'Pointages' },
+    roles: [...OFFICE, 'client'],
+    menu: { group: 'main', icon: ClipboardCheck, tabFor: [...OFFICE, 'client'], useBadge: useWaitingCount },
+    load: async () => (await import('../features/attendance/AttendanceScreen')).AttendanceScreen,
   }),
   sites: screen({
     path: 'sites',

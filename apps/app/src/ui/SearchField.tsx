@@ -30,6 +30,8 @@ interface SearchFieldProps {
   label?: string;
   /** As wide as its parent. */
   wide?: boolean;
+  /** For a crowded toolbar. */
+  narrow?: boolean;
   autoFocus?: boolean;
 }
 
@@ -38,6 +40,7 @@ export function SearchField({
   onChange,
   label,
   wide,
+  narrow,
   autoFocus,
 }: SearchFieldProps): ReactNode {
   const t = useKitText();
@@ -56,7 +59,7 @@ export function SearchField({
     />
   );
   return (
-    <View style={wide ? styles.wide : styles.usual}>
+    <View style={[wide ? styles.wide : styles.usual, narrow && styles.narrow]}>
       <Input
         compact
         role="searchbox"
@@ -77,6 +80,7 @@ export function SearchField({
 }
 
 const useStyles = makeStyles(({ isPhone }) => ({
+  narrow: { width: isPhone ? '100%' : 140 },
   usual: { width: isPhone ? '100%' : 220 },
   wide: { width: '100%', flexShrink: 1 },
 }));

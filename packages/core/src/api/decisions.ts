@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { isProblem, type Problem } from '../problems/catalogue';
 import { PLANNERS, VALIDATORS } from '../roles';
 import { Entry } from './entries';
-import { ById, Id, Reason, Version } from './fields';
+import { ById, Id, InstantField, Minutes, Reason, Version } from './fields';
 import { defineRoute } from './route';
 
 export const MAX_DECISIONS = 1000;
@@ -34,9 +34,9 @@ export const decisionRoutes = {
   reject: defineRoute({
     ...onOneEntry,
     path: '/time-entries/:id/reject',
-    summary: 'Reject a submitted entry, with a reason',
+    summary: 'Reject a submitted entry, with a reason and perhaps the right times',
     roles: VALIDATORS,
-    body: v.object({ version: Version, reason: Reason }),
+    body: v.object({ version: Version, reason: Reason, proposal: v.optional(v.object({ clockIn: InstantField, clockOut: InstantField, breakMin: Minutes })) }),
   }),
   reopen: defineRoute({
     ...onOneEntry,

@@ -3,7 +3,7 @@ import { ENTRY_KINDS, ENTRY_STATUSES } from '../entries/assess';
 import { ENTRY_FLAGS } from '../entries/flags';
 import { BREAK_SOURCES } from '../entries/worked-time';
 import { PLANNERS, ROLES, STAFF } from '../roles';
-import { EntryEvent } from './entry-events';
+import { EntryEvent, Proposal } from './entry-events';
 import {
   ById,
   DateField,
@@ -54,6 +54,7 @@ export const Entry = v.object({
   flags: v.array(v.picklist(ENTRY_FLAGS)),
   version: v.number(),
   rejectReason: v.nullable(v.string()),
+  proposal: v.nullish(Proposal),
   validatedBy: v.nullable(v.string()),
   /** Who validated or rejected it. */
   deciderName: v.nullable(v.string()),
@@ -122,8 +123,8 @@ const ManualEntry = v.object({
 });
 export type ManualEntry = v.InferOutput<typeof ManualEntry>;
 
-/** `counted` is what totals count: submitted and validated. */
-const StatusFilter = v.picklist([...ENTRY_STATUSES, 'counted']);
+/** `counted` is what totals count: submitted and validated. `unsettled` is all but validated. */
+const StatusFilter = v.picklist([...ENTRY_STATUSES, 'counted', 'unsettled']);
 
 const EntryFilter = v.object({
   from: v.optional(DateField),

@@ -20,6 +20,10 @@ const EntrySnapshot = v.object({
 });
 export type EntrySnapshot = v.InferOutput<typeof EntrySnapshot>;
 
+/** The times that whoever rejected an entry would accept. */
+export const Proposal = v.object({ clockIn: v.string(), clockOut: v.string(), breakMin: v.number() });
+export type Proposal = v.InferOutput<typeof Proposal>;
+
 const reason = v.string();
 
 export const EntryChange = v.variant('type', [
@@ -35,7 +39,7 @@ export const EntryChange = v.variant('type', [
     reason,
   }),
   v.object({ type: v.literal('entry.validated') }),
-  v.object({ type: v.literal('entry.rejected'), reason }),
+  v.object({ type: v.literal('entry.rejected'), reason, proposal: v.optional(Proposal) }),
   v.object({ type: v.literal('entry.reopened'), reason: v.optional(reason) }),
   v.object({ type: v.literal('entry.carried') }),
 ]);

@@ -3,6 +3,7 @@ import { minutesBetween, type Instant } from '@timesheet/core/time/instants';
 import { defineText } from '../../i18n/define-text';
 import { useFormat } from '../../i18n/format';
 import type { Tone } from '../../ui/theme';
+import { useProposalText } from './use-proposal-text';
 
 const useText = defineText('entry-history', {
   en: {
@@ -77,6 +78,7 @@ const TONES: Partial<Record<EntryChange['type'], Tone>> = {
 export function useHistorySteps(ownerId: string, zone: string): (event: EntryEvent) => Step[] {
   const t = useText();
   const format = useFormat();
+  const proposalText = useProposalText();
 
   const timesOf = ({ clockIn, clockOut, breakMin, workedMin }: EntrySnapshot): string =>
     t('times', {
@@ -87,6 +89,7 @@ export function useHistorySteps(ownerId: string, zone: string): (event: EntryEve
 
   function changesOf(deed: Deed): Step['details'] {
     if (deed.type === 'entry.added') return [timesOf(deed.after)];
+    if (deed.type === 'entry.rejected') return [deed.proposal && proposalText(deed.proposal, zone)];
     if (deed.type !== 'entry.corrected') return [];
     const { before, after } = deed;
     return [

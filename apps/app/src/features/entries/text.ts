@@ -36,6 +36,10 @@ export const useEntriesText = defineText('entries', {
     closeTitle: 'Close entry',
     resubmitTitle: 'Fix and resubmit',
     resubmit: 'Resubmit',
+    proposed: 'Proposed: {{times}}, break {{break}}, {{hours}}',
+    accept: 'Accept these times',
+    acceptedReason: 'Accepted the proposed times',
+    accepted: 'Corrected and sent for validation',
   },
   fr: {
     open: 'En cours',
@@ -72,5 +76,9 @@ export const useEntriesText = defineText('entries', {
     closeTitle: 'Clôturer le pointage',
     resubmitTitle: 'Corriger et renvoyer',
     resubmit: 'Renvoyer',
+    proposed: 'Proposition : {{times}}, pause {{break}}, {{hours}}',
+    accept: 'Accepter ces horaires',
+    acceptedReason: 'Horaires proposés acceptés',
+    accepted: 'Corrigé et envoyé pour validation',
   },
 });

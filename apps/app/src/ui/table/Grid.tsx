@@ -68,6 +68,11 @@ function HeaderRow<Item>({ table }: { table: TableProps<Item> }): ReactNode {
   );
 }
 
+/** Keeps in sight a row that the keyboard has moved to. Only a browser's views can scroll themselves. */
+function reveal(row: View | null): void {
+  (row as Partial<Element> | null)?.scrollIntoView?.({ block: 'nearest' });
+}
+
 function BodyRow<Item>({
   table,
   line,
@@ -105,6 +110,7 @@ function BodyRow<Item>({
     <Touchable
       role="row"
       aria-current={isActive}
+      ref={isActive ? reveal : undefined}
       onPress={() => onRowPress(line.item)}
       style={style}
       hoverStyle={!isActive && styles.tinted}

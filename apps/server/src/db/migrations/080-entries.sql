@@ -41,6 +41,7 @@ CREATE TABLE time_entries (
   decided_by uuid,
   decided_at timestamptz,
   reject_reason text,
+  proposal jsonb,
   carried boolean NOT NULL,
   paid_period_id uuid,
   version integer NOT NULL,

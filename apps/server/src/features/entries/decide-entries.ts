@@ -49,6 +49,7 @@ async function apply(ctx: Context, entries: EntryRow[], decision: Decision): Pro
       decidedBy: status === 'submitted' ? null : ctx.actor.id,
       decidedAt: status === 'submitted' ? null : ctx.now,
       rejectReason: decision.type === 'entry.rejected' ? decision.reason : null,
+      proposal: (decision.type === 'entry.rejected' && decision.proposal) || null,
       version: sql`version + 1`,
     })
     .where(

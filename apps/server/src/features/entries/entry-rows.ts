@@ -44,6 +44,7 @@ export function blankEntry(
     decidedBy: null,
     decidedAt: null,
     rejectReason: null,
+    proposal: null,
     carried: false,
     paidPeriodId: null,
     version: 0,

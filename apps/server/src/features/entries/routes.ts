@@ -1,6 +1,7 @@
 import { decisionRoutes, type SeenEntry } from '@timesheet/core/api/decisions';
 import { entryRoutes, type Entry } from '@timesheet/core/api/entries';
 import { ApiError } from '@timesheet/core/api/error';
+import { assertTypedTimes } from '@timesheet/core/entries/typed-times';
 import { onePage } from '../../db/paginate';
 import type { Context } from '../../http/context';
 import { implement, type Feature } from '../../http/feature';
@@ -40,9 +41,11 @@ export const entries: Feature = {
     implement(decisionRoutes.validate, (ctx, { params, body }) =>
       decideOne(ctx, { ...params, ...body }, { type: 'entry.validated' }),
     ),
-    implement(decisionRoutes.reject, (ctx, { params, body }) =>
-      decideOne(ctx, { ...params, ...body }, { type: 'entry.rejected', reason: body.reason }),
-    ),
+    implement(decisionRoutes.reject, (ctx, { params, body }) => {
+      const { reason, proposal } = body;
+      if (proposal) assertTypedTimes(proposal.clockIn, proposal.clockOut, proposal.breakMin);
+      return decideOne(ctx, { ...params, ...body }, { type: 'entry.rejected', reason, proposal });
+    }),
     implement(decisionRoutes.reopen, (ctx, { params, body }) =>
       decideOne(ctx, { ...params, ...body }, { type: 'entry.reopened', reason: body.reason }),
     ),

@@ -130,6 +130,7 @@ export async function saveEntry(
     decidedBy: null,
     decidedAt: null,
     rejectReason: null,
+    proposal: null,
     version: draft.version + 1,
   };
   await write(ctx, entry, !before);

@@ -23,15 +23,19 @@ export function entryScope(actor: Actor): RawBuilder<boolean> {
   }
 }
 
+function hasStatus(status: EntryFilter['status']): RawBuilder<boolean> {
+  if (status === 'counted') return sql`time_entries.status IN ('submitted', 'validated')`;
+  if (status === 'unsettled') return sql`time_entries.status <> 'validated'`;
+  return equalsIfGiven('timeEntries.status', status);
+}
+
 export function entryFilter(filter: EntryFilter): RawBuilder<boolean> {
   const { from, to, status, flagged, flag, search } = filter;
   const conditions = [
     equalsIfGiven('timeEntries.userId', filter.userId),
     atPlace('timeEntries', filter),
     equalsIfGiven('timeEntries.missionId', filter.missionId),
-    status === 'counted'
-      ? sql`time_entries.status IN ('submitted', 'validated')`
-      : equalsIfGiven('timeEntries.status', status),
+    hasStatus(status),
     from && sql`time_entries.work_date >= ${from}`,
     to && sql`time_entries.work_date <= ${to}`,
     flagged !== undefined &&

@@ -1,0 +1,89 @@
+import { entryRoutes, type Entry } from '@timesheet/core/api/entries';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries';
+import { useFormat } from '../../i18n/format';
+import { Button, IconButton } from '../../ui/Button';
+import { DetailPanel } from '../../ui/DetailPanel';
+import { QueryState } from '../../ui/QueryState';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { useShortcuts } from '../../ui/use-shortcuts';
+import { useDecisionText } from './decision-text';
+import { EntryDetails } from './EntryDetails';
+import { useDecisions } from './use-decisions';
+import type { OpenEntry } from './use-open-entry';
+
+function PanelActions({ entry }: { entry: Entry }): ReactNode {
+  const t = useDecisionText();
+  const format = useFormat();
+  const { rightsOn, validate, reopen, ask, isBusy } = useDecisions();
+  const may = rightsOn(entry);
+  const busy = isBusy(entry);
+  const reject = (): void => ask('reject', entry);
+  useShortcuts(may.decide && !busy ? { v: () => validate(entry), r: reject } : {});
+
+  return (
+    <>
+      {may.decide && <Button variant="dangerOutline" label={t('reject')} onPress={reject} />}
+      {may.reopen && <Button grow label={t('reopen')} loading={busy} onPress={() => reopen(entry)} />}
+      {may.correct && (
+        <Button grow={!may.decide || undefined} label={t(entry.clockOut ? 'edit' : 'close')} onPress={() => ask('correct', entry)} />
+      )}
+      {may.decide && (
+        <Button
+          grow
+          variant="success"
+          icon={Check}
+          label={t('validateHours', { hours: format.hours(entry.workedMin) })}
+          loading={busy}
+          onPress={() => validate(entry)}
+        />
+      )}
+    </>
+  );
+}
+
+interface EntryPanelProps extends OpenEntry {
+  id: string;
+  /** How many entries the list has, loaded or not. */
+  total: number;
+}
+
+export function EntryPanel({ id, total, listed, position, previous, next, open }: EntryPanelProps): ReactNode {
+  const t = useDecisionText();
+  const { isPhone } = useTheme();
+  const { rightsOn, isAsking } = useDecisions();
+  const alone = useApiQuery(entryRoutes.get, { params: { id } }, { enabled: !listed });
+  const entry = listed ?? alone.data;
+  const close = (): void => open(undefined);
+  const goUp = previous && (() => open(previous));
+  const goDown = next && (() => open(next));
+  useShortcuts({ ArrowUp: goUp, k: goUp, ArrowDown: goDown, j: goDown, Escape: close });
+  // A phone shows one sheet at a time.
+  if (isPhone && isAsking) return null;
+
+  const may = entry && rightsOn(entry);
+  return (
+    <DetailPanel
+      title={listed ? t('position', { position, total: Math.max(total, position) }) : t('entry')}
+      onClose={close}
+      actions={
+        <>
+          <IconButton variant="ghost" icon={ChevronUp} label={t('previous')} disabled={!goUp} onPress={goUp} />
+          <IconButton variant="ghost" icon={ChevronDown} label={t('next')} disabled={!goDown} onPress={goDown} />
+        </>
+      }
+      footer={may && (may.decide || may.reopen || may.correct) && <PanelActions entry={entry} />}
+    >
+      <QueryState query={{ ...alone, data: entry }}>{(shown) => <EntryDetails key={id} entry={shown} />}</QueryState>
+      {!isPhone && may?.decide && (
+        <Text variant="caption" tone="muted">
+          {t('keys')}
+        </Text>
+      )}
+    </DetailPanel>
+  );
+}
