@@ -49,7 +49,10 @@ function rejectionOf({ people: { amira, paul } }: Demo, { end, workDate }: Shift
     async run() {
       const entry = only(await waitingFor(paul, { userId: amira.id, from: workDate }));
       const reason = 'You left at the end of the shift. Please correct your clock-out time.';
-      await paul.api(decisionRoutes.reject, { params: entry, body: { version: entry.version, reason } });
+      await paul.api(decisionRoutes.reject, {
+        params: entry,
+        body: { version: entry.version, reason },
+      });
     },
   };
 }

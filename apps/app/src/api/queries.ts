@@ -89,8 +89,16 @@ export function useApiPages<R extends Route>(
   return { ...pages, loadMore };
 }
 
-export async function readAll<R extends Route>(call: CallApi, route: R, input?: RouteInput<R>, cursor?: string): Promise<ItemOf<R>[]> {
-  const { items, nextCursor } = await read<Page<ItemOf<R>>>(call, route, input, { cursor, limit: MAX_PAGE_SIZE });
+export async function readAll<R extends Route>(
+  call: CallApi,
+  route: R,
+  input?: RouteInput<R>,
+  cursor?: string,
+): Promise<ItemOf<R>[]> {
+  const { items, nextCursor } = await read<Page<ItemOf<R>>>(call, route, input, {
+    cursor,
+    limit: MAX_PAGE_SIZE,
+  });
   return nextCursor ? items.concat(await readAll(call, route, input, nextCursor)) : items;
 }
 

@@ -40,7 +40,12 @@ const registry = {
     path: 'attendance',
     title: { en: 'Attendance', fr: 'Pointages' },
     roles: [...OFFICE, 'client'],
-    menu: { group: 'main', icon: ClipboardCheck, tabFor: [...OFFICE, 'client'], useBadge: useWaitingCount },
+    menu: {
+      group: 'main',
+      icon: ClipboardCheck,
+      tabFor: [...OFFICE, 'client'],
+      useBadge: useWaitingCount,
+    },
     load: async () => (await import('../features/attendance/AttendanceScreen')).AttendanceScreen,
   }),
   sites: screen({

@@ -36,7 +36,13 @@ export const decisionRoutes = {
     path: '/time-entries/:id/reject',
     summary: 'Reject a submitted entry, with a reason and perhaps the right times',
     roles: VALIDATORS,
-    body: v.object({ version: Version, reason: Reason, proposal: v.optional(v.object({ clockIn: InstantField, clockOut: InstantField, breakMin: Minutes })) }),
+    body: v.object({
+      version: Version,
+      reason: Reason,
+      proposal: v.optional(
+        v.object({ clockIn: InstantField, clockOut: InstantField, breakMin: Minutes }),
+      ),
+    }),
   }),
   reopen: defineRoute({
     ...onOneEntry,

@@ -21,7 +21,11 @@ const EntrySnapshot = v.object({
 export type EntrySnapshot = v.InferOutput<typeof EntrySnapshot>;
 
 /** The times that whoever rejected an entry would accept. */
-export const Proposal = v.object({ clockIn: v.string(), clockOut: v.string(), breakMin: v.number() });
+export const Proposal = v.object({
+  clockIn: v.string(),
+  clockOut: v.string(),
+  breakMin: v.number(),
+});
 export type Proposal = v.InferOutput<typeof Proposal>;
 
 const reason = v.string();

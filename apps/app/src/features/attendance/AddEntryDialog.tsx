@@ -44,7 +44,12 @@ export function AddEntryDialog({ onClose }: { onClose: () => void }): ReactNode 
   });
   const zone = useSiteZone(useWatch({ control: form.control, name: 'siteId' }));
 
-  function save({ date, clockIn, clockOut, ...rest }: v.InferOutput<typeof ManualForm>): Promise<unknown> {
+  function save({
+    date,
+    clockIn,
+    clockOut,
+    ...rest
+  }: v.InferOutput<typeof ManualForm>): Promise<unknown> {
     if (!zone) throw new NetworkError('unreachable');
     const { start, end } = spanAt(date, clockIn, clockOut, zone);
     return create.mutateAsync({ body: { ...rest, clockIn: start, clockOut: end } });
@@ -57,7 +62,12 @@ export function AddEntryDialog({ onClose }: { onClose: () => void }): ReactNode 
         <PlaceFields />
         <TimesFields zone={zone ?? company.timeZone} />
       </FormProvider>
-      <TextField control={form.control} name="reason" label={words('reason')} hint={words('reasonHint')} />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={words('reason')}
+        hint={words('reasonHint')}
+      />
     </FormDialog>
   );
 }

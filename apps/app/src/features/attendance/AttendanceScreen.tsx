@@ -76,7 +76,9 @@ export function AttendanceScreen(): ReactNode {
   const list = useEntryList(query);
   const opened = useOpenEntry(list.data);
 
-  const unsettled = useApiQuery(entryRoutes.summary, { query: { ...asked, status: 'unsettled' } }).data;
+  const unsettled = useApiQuery(entryRoutes.summary, {
+    query: { ...asked, status: 'unsettled' },
+  }).data;
   const isUnsettled = view === 'submitted' || view === 'rejected' || view === 'open';
   const others = useApiQuery(entryRoutes.summary, { query }, { enabled: !isUnsettled }).data;
   const shown = isUnsettled ? tally(unsettled, { status: view }) : tally(others);
@@ -85,12 +87,16 @@ export function AttendanceScreen(): ReactNode {
   const tabs: Choice<View>[] = TABS.map((status) => ({
     value: status,
     label: t(status),
-    count: (status === view ? shown : tally(unsettled, { status })).count || undefined,
+    count:
+      (!isPhone && (status === view ? shown : tally(unsettled, { status })).count) || undefined,
   }));
-  if (!TABS.some((status) => status === view)) tabs.push({ value: view, label: t(view), count: shown.count });
+  if (!TABS.some((status) => status === view))
+    tabs.push({ value: view, label: t(view), count: shown.count });
 
   const hours = format.hours(shown.workedMin);
-  const waiting = isPhone ? t('tally', { count: shown.count, flagged: shown.count - cleanCount }) : t('waiting', { hours });
+  const waiting = isPhone
+    ? t('tally', { count: shown.count, flagged: shown.count - cleanCount })
+    : t('waiting', { hours });
   const subtitle = view === 'submitted' ? waiting : t('group', { count: shown.count, hours });
   const offersBulk = view === 'submitted' && cleanCount > 0 && hasRole(user, VALIDATORS);
 
@@ -103,15 +109,35 @@ export function AttendanceScreen(): ReactNode {
         actions={
           <>
             {hasRole(user, PLANNERS) && (
-              <Button iconOnly={isPhone} icon={Plus} label={t('add')} onPress={() => setDialog('add')} />
+              <Button
+                iconOnly={isPhone}
+                icon={Plus}
+                label={t('add')}
+                onPress={() => setDialog('add')}
+              />
             )}
-            {isPhone && <IconButton icon={SlidersHorizontal} label={t('filters')} onPress={() => setDialog('filters')} />}
+            {isPhone && (
+              <IconButton
+                icon={SlidersHorizontal}
+                label={t('filters')}
+                onPress={() => setDialog('filters')}
+              />
+            )}
           </>
         }
-        primary={offersBulk && <ValidateCleanButton filter={asked} count={cleanCount} shown={list.data ?? []} />}
+        primary={
+          offersBulk && (
+            <ValidateCleanButton filter={asked} count={cleanCount} shown={list.data ?? []} />
+          )
+        }
         toolbar={
           <>
-            <Tabs label={t('status')} options={tabs} value={view} onChange={(status) => filter.change({ status })} />
+            <Tabs
+              label={t('status')}
+              options={tabs}
+              value={view}
+              onChange={(status) => filter.change({ status })}
+            />
             {!isPhone && <Spacer />}
             {!isPhone && <FilterControls filter={filter} />}
             <ActiveFilters filter={filter} sample={list.data?.[0]} />
@@ -134,7 +160,11 @@ export function AttendanceScreen(): ReactNode {
       </Screen>
       {dialog === 'add' && <AddEntryDialog onClose={closeDialog} />}
       {dialog === 'filters' && (
-        <Dialog title={t('filters')} onClose={closeDialog} footer={<Button variant="primary" label={t('done')} onPress={closeDialog} />}>
+        <Dialog
+          title={t('filters')}
+          onClose={closeDialog}
+          footer={<Button variant="primary" label={t('done')} onPress={closeDialog} />}
+        >
           <FilterControls filter={filter} />
         </Dialog>
       )}

@@ -10,8 +10,12 @@ import { makeStyles } from '../../ui/theme';
 import { useEntriesText } from '../entries/text';
 
 function placeIn(day: Span, span: Span): ViewStyle {
-  const percentOf = (ms: number): `${number}%` => `${(100 * Math.max(0, ms)) / Math.max(1, msBetween(day.start, day.end))}%`;
-  return { left: percentOf(msBetween(day.start, span.start)), width: percentOf(msBetween(span.start, span.end)) };
+  const percentOf = (ms: number): `${number}%` =>
+    `${(100 * Math.max(0, ms)) / Math.max(1, msBetween(day.start, day.end))}%`;
+  return {
+    left: percentOf(msBetween(day.start, span.start)),
+    width: percentOf(msBetween(span.start, span.end)),
+  };
 }
 
 /** What was planned above what was clocked, on one scale. */
@@ -21,7 +25,10 @@ export function DayTimeline({ entry }: { entry: Entry }): ReactNode {
   const format = useFormat();
   const { plan, clockIn, clockOut, timeZone } = entry;
   const clocked = { start: clockIn, end: clockOut ?? toInstant(Date.now()) };
-  const day = { start: earliest(clocked.start, (plan ?? clocked).start), end: latest(clocked.end, (plan ?? clocked).end) };
+  const day = {
+    start: earliest(clocked.start, (plan ?? clocked).start),
+    end: latest(clocked.end, (plan ?? clocked).end),
+  };
 
   return (
     <Stack gap="xs">

@@ -18,7 +18,13 @@ export function DecisionsProvider({ onDecided, children }: DecisionsProviderProp
   const calls = useDecisionCalls(onDecided);
   const Asked = asked && DIALOGS[asked.question];
   return (
-    <DecisionsContext value={{ ...calls, isAsking: asked !== null, ask: (question, entry) => setAsked({ question, entry }) }}>
+    <DecisionsContext
+      value={{
+        ...calls,
+        isAsking: asked !== null,
+        ask: (question, entry) => setAsked({ question, entry }),
+      }}
+    >
       {children}
       {Asked && <Asked entry={asked.entry} onClose={() => setAsked(null)} />}
     </DecisionsContext>

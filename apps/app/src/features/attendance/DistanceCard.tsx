@@ -49,10 +49,30 @@ export function DistanceCard({ entry }: { entry: Entry }): ReactNode {
       </Row>
       <Row padding="sm">
         <Svg aria-hidden width={CENTRE + FURTHEST + 8} height={2 * CENTRE}>
-          <Circle cx={CENTRE} cy={CENTRE} r={RADIUS} fill={color.surface.base} stroke={color.border.input} strokeDasharray="3 3" />
-          <Line x1={CENTRE} y1={CENTRE} x2={punchX} y2={CENTRE} stroke={color[tone].text} strokeWidth={1.5} />
+          <Circle
+            cx={CENTRE}
+            cy={CENTRE}
+            r={RADIUS}
+            fill={color.surface.base}
+            stroke={color.border.input}
+            strokeDasharray="3 3"
+          />
+          <Line
+            x1={CENTRE}
+            y1={CENTRE}
+            x2={punchX}
+            y2={CENTRE}
+            stroke={color[tone].text}
+            strokeWidth={1.5}
+          />
           <Circle cx={CENTRE} cy={CENTRE} r={3} fill={color.text.primary} />
-          <Circle cx={punchX} cy={CENTRE} r={5} fill={isOff ? color.warning.solid : color.success.solid} stroke={color[tone].text} />
+          <Circle
+            cx={punchX}
+            cy={CENTRE}
+            r={5}
+            fill={isOff ? color.warning.solid : color.success.solid}
+            stroke={color[tone].text}
+          />
         </Svg>
         <Stack gap="xxs" grow>
           {punches.map(({ punch, metres }) => (

@@ -39,7 +39,9 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
     return (
       <Row wrap justify={isPhone ? 'between' : 'end'} gap="xs">
         <Standing entry={entry} />
-        {entry.status === 'open' && may.correct && <Button label={t('close')} onPress={() => ask('correct', entry)} />}
+        {entry.status === 'open' && may.correct && (
+          <Button label={t('close')} onPress={() => ask('correct', entry)} />
+        )}
       </Row>
     );
   }

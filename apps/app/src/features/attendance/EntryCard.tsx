@@ -30,7 +30,7 @@ export function EntryCard({ entry, onOpen }: { entry: Entry; onOpen: () => void 
                 {entry.userName}
               </Text>
               <Text variant="caption" tone="muted" numberOfLines={1}>
-                {`${format.date(entry.workDate, 'day')} · ${entry.siteName}`}
+                {`${format.date(entry.workDate)} · ${entry.siteName}`}
               </Text>
             </Stack>
             {entry.clockOut !== null && (

@@ -119,7 +119,9 @@ export function EntryDetails({ entry }: { entry: Entry }): ReactNode {
     <>
       <Heading entry={entry} />
       {entry.clockOut !== null && <Figures entry={entry} />}
-      {(entry.status !== 'submitted' || entry.locked || entry.carried) && <Standing entry={entry} />}
+      {(entry.status !== 'submitted' || entry.locked || entry.carried) && (
+        <Standing entry={entry} />
+      )}
       <Section
         title={format.date(entry.workDate)}
         action={!!difference && t('vsPlan', { difference: format.signedMinutes(difference) })}
@@ -137,7 +139,18 @@ export function EntryDetails({ entry }: { entry: Entry }): ReactNode {
 }
 
 const useStyles = makeStyles(({ color, space }) => ({
-  figures: { flexDirection: 'row', borderWidth: 1, borderRadius: 12, borderColor: color.border.default },
-  figure: { flexGrow: 1, flexShrink: 1, gap: space.xxs, paddingHorizontal: space.md, paddingVertical: space.sm },
+  figures: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderRadius: 12,
+    borderColor: color.border.default,
+  },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: space.xxs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   ruled: { borderLeftWidth: 1, borderColor: color.border.subtle },
 }));

@@ -28,9 +28,15 @@ function PanelActions({ entry }: { entry: Entry }): ReactNode {
   return (
     <>
       {may.decide && <Button variant="dangerOutline" label={t('reject')} onPress={reject} />}
-      {may.reopen && <Button grow label={t('reopen')} loading={busy} onPress={() => reopen(entry)} />}
+      {may.reopen && (
+        <Button grow label={t('reopen')} loading={busy} onPress={() => reopen(entry)} />
+      )}
       {may.correct && (
-        <Button grow={!may.decide || undefined} label={t(entry.clockOut ? 'edit' : 'close')} onPress={() => ask('correct', entry)} />
+        <Button
+          grow={!may.decide || undefined}
+          label={t(entry.clockOut ? 'edit' : 'close')}
+          onPress={() => ask('correct', entry)}
+        />
       )}
       {may.decide && (
         <Button
@@ -52,7 +58,15 @@ interface EntryPanelProps extends OpenEntry {
   total: number;
 }
 
-export function EntryPanel({ id, total, listed, position, previous, next, open }: EntryPanelProps): ReactNode {
+export function EntryPanel({
+  id,
+  total,
+  listed,
+  position,
+  previous,
+  next,
+  open,
+}: EntryPanelProps): ReactNode {
   const t = useDecisionText();
   const { isPhone } = useTheme();
   const { rightsOn, isAsking } = useDecisions();
@@ -72,13 +86,27 @@ export function EntryPanel({ id, total, listed, position, previous, next, open }
       onClose={close}
       actions={
         <>
-          <IconButton variant="ghost" icon={ChevronUp} label={t('previous')} disabled={!goUp} onPress={goUp} />
-          <IconButton variant="ghost" icon={ChevronDown} label={t('next')} disabled={!goDown} onPress={goDown} />
+          <IconButton
+            variant="ghost"
+            icon={ChevronUp}
+            label={t('previous')}
+            disabled={!goUp}
+            onPress={goUp}
+          />
+          <IconButton
+            variant="ghost"
+            icon={ChevronDown}
+            label={t('next')}
+            disabled={!goDown}
+            onPress={goDown}
+          />
         </>
       }
       footer={may && (may.decide || may.reopen || may.correct) && <PanelActions entry={entry} />}
     >
-      <QueryState query={{ ...alone, data: entry }}>{(shown) => <EntryDetails key={id} entry={shown} />}</QueryState>
+      <QueryState query={{ ...alone, data: entry }}>
+        {(shown) => <EntryDetails key={id} entry={shown} />}
+      </QueryState>
       {!isPhone && may?.decide && (
         <Text variant="caption" tone="muted">
           {t('keys')}

@@ -17,7 +17,7 @@ import { tally } from './tally';
 import { useAttendanceText } from './text';
 
 /** Below this, the columns that the detail panel repeats give way to the buttons. */
-const ROOM_FOR_EVERY_COLUMN = 900;
+const ROOM_FOR_EVERY_COLUMN = 1040;
 
 function Who({ entry }: { entry: Entry }): ReactNode {
   return (
@@ -76,37 +76,55 @@ function useColumns(isRoomy: boolean): (Column<Entry> | false)[] {
     { title: t('person'), flex: 1.6, render: (entry) => <Who entry={entry} /> },
     isRoomy && {
       title: words('planned'),
-      width: 100,
+      width: 118,
       render: (entry) =>
-        quiet(entry.plan ? format.timeRange(entry.plan.start, entry.plan.end, entry.timeZone) : unplanned(entry)),
+        quiet(
+          entry.plan
+            ? format.timeRange(entry.plan.start, entry.plan.end, entry.timeZone)
+            : unplanned(entry),
+        ),
     },
     {
       title: words('clocked'),
-      width: 100,
-      render: ({ clockIn, clockOut, timeZone }) => firm(format.timeRange(clockIn, clockOut, timeZone)),
+      width: 120,
+      render: ({ clockIn, clockOut, timeZone }) =>
+        firm(format.timeRange(clockIn, clockOut, timeZone)),
     },
     isRoomy && {
       title: words('break'),
-      width: 62,
+      width: 68,
       align: 'right',
       render: ({ clockOut, breakMin }) => quiet(clockOut ? format.minutes(breakMin) : '–'),
     },
     {
       title: words('worked'),
-      width: 66,
+      width: 72,
       align: 'right',
       render: ({ clockOut, workedMin }) => firm(clockOut ? format.hours(workedMin) : '–'),
     },
-    { title: t('difference'), width: 78, align: 'right', render: (entry) => <Difference entry={entry} /> },
+    {
+      title: t('difference'),
+      width: 84,
+      align: 'right',
+      render: (entry) => <Difference entry={entry} />,
+    },
     {
       title: t('distance'),
-      width: 70,
+      width: 76,
       align: 'right',
       render: ({ distanceM, flags }) =>
-        flags.includes('off_site') ? firm(format.distance(distanceM), 'warning') : quiet(format.distance(distanceM)),
+        flags.includes('off_site')
+          ? firm(format.distance(distanceM), 'warning')
+          : quiet(format.distance(distanceM)),
     },
     { title: t('flags'), flex: 1.6, render: (entry) => <Remarks entry={entry} /> },
-    { title: t('actions'), hideTitle: true, width: 158, align: 'right', render: (entry) => <EntryActions entry={entry} /> },
+    {
+      title: t('actions'),
+      hideTitle: true,
+      width: 168,
+      align: 'right',
+      render: (entry) => <EntryActions entry={entry} />,
+    },
   ];
 }
 
@@ -119,7 +137,13 @@ interface EntryTableProps {
   onEndReached: () => void;
 }
 
-export function EntryTable({ entries, waiting, openId, onOpen, onEndReached }: EntryTableProps): ReactNode {
+export function EntryTable({
+  entries,
+  waiting,
+  openId,
+  onOpen,
+  onEndReached,
+}: EntryTableProps): ReactNode {
   const t = useAttendanceText();
   const format = useFormat();
   const { layout } = useTheme();
@@ -129,7 +153,10 @@ export function EntryTable({ entries, waiting, openId, onOpen, onEndReached }: E
     if (!waiting) return { title: format.date(workDate, 'long') };
     const flagged = flags.length > 0;
     const { count, workedMin } = tally(waiting, { status: 'submitted', flagged });
-    return { title: t(flagged ? 'flagged' : 'clean'), detail: t('group', { count, hours: format.hours(workedMin) }) };
+    return {
+      title: t(flagged ? 'flagged' : 'clean'),
+      detail: t('group', { count, hours: format.hours(workedMin) }),
+    };
   }
 
   return (

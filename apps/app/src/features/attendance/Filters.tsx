@@ -16,14 +16,20 @@ import { SiteFilter } from '../sites/SiteFilter';
 import { useAttendanceText } from './text';
 import type { AttendanceFilter, FilterName } from './use-attendance-filter';
 
-export function FilterControls({ filter: { query, change } }: { filter: AttendanceFilter }): ReactNode {
+export function FilterControls({
+  filter: { query, change },
+}: {
+  filter: AttendanceFilter;
+}): ReactNode {
   const t = useAttendanceText();
   const { weekStartsOn } = useSession().company;
   const today = useToday();
   return (
     <>
       <DateRangePicker
-        value={query.from ? { from: query.from, to: query.to ?? today } : weekOf(today, weekStartsOn)}
+        value={
+          query.from ? { from: query.from, to: query.to ?? today } : weekOf(today, weekStartsOn)
+        }
         label={query.from ? undefined : t('anyDate')}
         onChange={change}
         today={today}
@@ -47,7 +53,10 @@ interface ActiveFiltersProps {
 }
 
 /** The filters that no control in sight shows or can clear, such as those of a dashboard's link. */
-export function ActiveFilters({ filter: { asked, change }, sample }: ActiveFiltersProps): ReactNode {
+export function ActiveFilters({
+  filter: { asked, change },
+  sample,
+}: ActiveFiltersProps): ReactNode {
   const t = useAttendanceText();
   const flagText = useFlagText();
   const format = useFormat();

@@ -13,7 +13,10 @@ export function KeepDialog({ entry, onClose }: { entry: Entry; onClose: () => vo
   const t = useDecisionText();
   const words = useEntriesText();
   const dismiss = useApiMutation(decisionRoutes.dismissConflict);
-  const form = useSchemaForm(decisionRoutes.dismissConflict.body, { version: entry.version, reason: '' });
+  const form = useSchemaForm(decisionRoutes.dismissConflict.body, {
+    version: entry.version,
+    reason: '',
+  });
   return (
     <FormDialog
       title={t('keepTitle')}
@@ -23,7 +26,13 @@ export function KeepDialog({ entry, onClose }: { entry: Entry; onClose: () => vo
       onSubmit={(body) => dismiss.mutateAsync({ params: { id: entry.id }, body })}
       onClose={onClose}
     >
-      <TextField control={form.control} name="reason" label={words('reason')} hint={words('reasonHint')} autoFocus />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={words('reason')}
+        hint={words('reasonHint')}
+        autoFocus
+      />
     </FormDialog>
   );
 }

@@ -41,16 +41,28 @@ export function RejectDialog({ entry, onClose }: { entry: Entry; onClose: () => 
     if (!isOn) form.reset({ ...form.getValues(), ...asPunched }, { keepDefaultValues: true });
   }
 
-  function save({ reason, breakMin, ...typed }: v.InferOutput<typeof RejectionForm>): Promise<unknown> {
+  function save({
+    reason,
+    breakMin,
+    ...typed
+  }: v.InferOutput<typeof RejectionForm>): Promise<unknown> {
     const { clockIn, clockOut } = fromTypedTimes(typed, timeZone, entry);
-    const differs = clockIn !== entry.clockIn || clockOut !== entry.clockOut || breakMin !== entry.breakMin;
-    return reject(entry, { reason, proposal: differs && clockOut ? { clockIn, clockOut, breakMin } : undefined });
+    const differs =
+      clockIn !== entry.clockIn || clockOut !== entry.clockOut || breakMin !== entry.breakMin;
+    return reject(entry, {
+      reason,
+      proposal: differs && clockOut ? { clockIn, clockOut, breakMin } : undefined,
+    });
   }
 
   return (
     <FormDialog
       title={t('rejectTitle')}
-      subtitle={[entry.userName, format.date(entry.workDate), format.timeRange(entry.clockIn, entry.clockOut, timeZone)].join(' · ')}
+      subtitle={[
+        entry.userName,
+        format.date(entry.workDate),
+        format.timeRange(entry.clockIn, entry.clockOut, timeZone),
+      ].join(' · ')}
       form={form}
       submitLabel={t('reject')}
       submitVariant="danger"
@@ -70,7 +82,12 @@ export function RejectDialog({ entry, onClose }: { entry: Entry; onClose: () => 
           />
         ))}
       </Row>
-      <TextField control={form.control} name="reason" label={words('reason')} hint={t('rejectHint')} />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={words('reason')}
+        hint={t('rejectHint')}
+      />
       <Switch label={t('propose')} checked={proposes} onChange={propose} />
       {proposes && (
         <FormProvider {...form}>

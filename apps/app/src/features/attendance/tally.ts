@@ -10,7 +10,8 @@ export function tally(
 ): Tally {
   const total = { count: 0, workedMin: 0 };
   for (const group of summary?.groups ?? []) {
-    if (group.status !== (status ?? group.status) || group.flagged !== (flagged ?? group.flagged)) continue;
+    if (group.status !== (status ?? group.status) || group.flagged !== (flagged ?? group.flagged))
+      continue;
     total.count += group.count;
     total.workedMin += group.workedMin;
   }

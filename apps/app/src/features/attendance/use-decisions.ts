@@ -33,7 +33,9 @@ export function useDecisions(): Decisions {
 
 const keyOf = ({ id, version }: Entry): string => `${id} ${version}`;
 
-export function useDecisionCalls(onDecided?: (entry: Entry) => void): Omit<Decisions, 'ask' | 'isAsking'> {
+export function useDecisionCalls(
+  onDecided?: (entry: Entry) => void,
+): Omit<Decisions, 'ask' | 'isAsking'> {
   const t = useDecisionText();
   const format = useFormat();
   const { user } = useSession();
@@ -42,12 +44,19 @@ export function useDecisionCalls(onDecided?: (entry: Entry) => void): Omit<Decis
   const rejection = useApiMutation(decisionRoutes.reject);
   const reopening = useApiMutation(decisionRoutes.reopen);
 
-  function send(call: typeof validation.mutateAsync, entry: Entry, then: (next: Entry) => void): void {
+  function send(
+    call: typeof validation.mutateAsync,
+    entry: Entry,
+    then: (next: Entry) => void,
+  ): void {
     setBusy((keys) => [...keys, keyOf(entry)]);
-    call({ params: { id: entry.id }, body: { version: entry.version } }).then(then, (error: unknown) => {
-      setBusy((keys) => keys.filter((key) => key !== keyOf(entry)));
-      toastError(error);
-    });
+    call({ params: { id: entry.id }, body: { version: entry.version } }).then(
+      then,
+      (error: unknown) => {
+        setBusy((keys) => keys.filter((key) => key !== keyOf(entry)));
+        toastError(error);
+      },
+    );
   }
   const reopen = (entry: Entry): void =>
     send(reopening.mutateAsync, entry, () => toast(t('reopened', { count: 1 })));
@@ -61,17 +70,22 @@ export function useDecisionCalls(onDecided?: (entry: Entry) => void): Omit<Decis
   return {
     reopen,
     isBusy: (entry) => busy.includes(keyOf(entry)),
-    validate: (entry) => send(validation.mutateAsync, entry, (next) => announce('validatedOne', next)),
+    validate: (entry) =>
+      send(validation.mutateAsync, entry, (next) => announce('validatedOne', next)),
     reject: async ({ id, version }, why) =>
-      announce('rejectedOne', await rejection.mutateAsync({ params: { id }, body: { version, ...why } })),
+      announce(
+        'rejectedOne',
+        await rejection.mutateAsync({ params: { id }, body: { version, ...why } }),
+      ),
     rightsOn({ status, locked, userId, siteId, flags }) {
       const isTheirSite = user.siteIds?.includes(siteId) ?? true;
       const validates = isTheirSite && !locked && hasRole(user, VALIDATORS);
       const plans = isTheirSite && hasRole(user, PLANNERS);
       return {
-        decide: validates && status === 'submitted' && (userId !== user.id || user.role === 'admin'),
+        decide:
+          validates && status === 'submitted' && (userId !== user.id || user.role === 'admin'),
         reopen: validates && (status === 'validated' || status === 'rejected'),
-        correct: plans && !locked && status !== 'validated' || plans && status === 'open',
+        correct: (plans && !locked && status !== 'validated') || (plans && status === 'open'),
         keep: plans && flags.includes('conflict'),
       };
     },

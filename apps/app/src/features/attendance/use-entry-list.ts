@@ -13,8 +13,14 @@ interface EntryList {
 export function useEntryList(filter: EntryFilter): EntryList {
   const isSplit = filter.status === 'submitted' && filter.flagged === undefined;
   const query = { ...filter, order: 'desc' } as const;
-  const first = useApiPages(entryRoutes.list, { query: isSplit ? { ...query, flagged: true } : query });
-  const clean = useApiPages(entryRoutes.list, { query: { ...query, flagged: false } }, { enabled: isSplit });
+  const first = useApiPages(entryRoutes.list, {
+    query: isSplit ? { ...query, flagged: true } : query,
+  });
+  const clean = useApiPages(
+    entryRoutes.list,
+    { query: { ...query, flagged: false } },
+    { enabled: isSplit },
+  );
   const error = first.error ?? clean.error;
   const refetch = (): void => void Promise.all([first.refetch(), isSplit && clean.refetch()]);
   if (!isSplit || !first.data || first.hasNextPage) return { ...first, error, refetch };

@@ -27,7 +27,8 @@ export function useOpenEntry(entries: Entry[] = []): OpenEntry {
     previous: entries[index - 1],
     next: entries[index + 1],
     moveOn(decided) {
-      if (decided.id === id) open(entries.slice(index + 1).find(({ status }) => status === 'submitted'));
+      if (decided.id === id)
+        open(entries.slice(index + 1).find(({ status }) => status === 'submitted'));
     },
   };
 }

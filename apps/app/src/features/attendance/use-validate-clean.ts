@@ -1,5 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { decisionRoutes, MAX_DECISIONS, type BulkOutcome, type SeenEntry } from '@timesheet/core/api/decisions';
+import {
+  decisionRoutes,
+  MAX_DECISIONS,
+  type BulkOutcome,
+  type SeenEntry,
+} from '@timesheet/core/api/decisions';
 import { entryRoutes, type Entry, type EntryFilter } from '@timesheet/core/api/entries';
 import { requireNetwork } from '../../api/mutations';
 import { readAll } from '../../api/queries';
@@ -17,7 +22,10 @@ export interface CleanEntries {
   shown: Entry[];
 }
 
-async function inBatches(entries: SeenEntry[], send: (batch: SeenEntry[]) => Promise<BulkOutcome>): Promise<BulkOutcome> {
+async function inBatches(
+  entries: SeenEntry[],
+  send: (batch: SeenEntry[]) => Promise<BulkOutcome>,
+): Promise<BulkOutcome> {
   const outcome: BulkOutcome = { done: [], skipped: [] };
   for (let start = 0; start < entries.length; start += MAX_DECISIONS) {
     const batch = entries.slice(start, start + MAX_DECISIONS);
@@ -29,7 +37,10 @@ async function inBatches(entries: SeenEntry[], send: (batch: SeenEntry[]) => Pro
 }
 
 /** Validates every waiting entry without a flag, and offers to undo it. */
-export function useValidateClean(): { validate: (clean: CleanEntries) => void; isPending: boolean } {
+export function useValidateClean(): {
+  validate: (clean: CleanEntries) => void;
+  isPending: boolean;
+} {
   const t = useDecisionText();
   const errorText = useErrorText();
   const call = useApiClient();
@@ -45,7 +56,9 @@ export function useValidateClean(): { validate: (clean: CleanEntries) => void; i
     [
       t(deed, { count: done.length }),
       skipped[0] && t('skipped', { count: skipped.length, why: errorText(skipped[0].problem) }),
-    ].join(' ').trim();
+    ]
+      .join(' ')
+      .trim();
 
   const undo = useMutation({
     ...behaviour,
@@ -59,7 +72,9 @@ export function useValidateClean(): { validate: (clean: CleanEntries) => void; i
     if (seen.length >= count) return seen;
     const query = { ...filter, status: 'submitted', flagged: false } as const;
     const asSeen = new Map(seen.map((entry) => [entry.id, entry]));
-    return (await readAll(call, entryRoutes.list, { query })).map((entry) => asSeen.get(entry.id) ?? entry);
+    return (await readAll(call, entryRoutes.list, { query })).map(
+      (entry) => asSeen.get(entry.id) ?? entry,
+    );
   }
 
   const { mutate, isPending } = useMutation({
