@@ -10,9 +10,10 @@ import { SetupError } from './setup-error';
 
 /** The first step of every path that Metro serves. The API gets the rest. */
 const METRO_PATHS = new Set([
-  ...['', 'app', ...readdirSync(join(APP_ROOT, 'public')), 'map'],
-  ...['apps', 'packages', 'node_modules', 'assets', '_expo'],
-  ...['hot', 'message', 'status', 'symbolicate', 'inspector'],
+  '',
+  'app',
+  ...readdirSync(join(APP_ROOT, 'public')),
+  ...'map apps packages node_modules assets _expo hot message status symbolicate inspector'.split(' '),
 ]);
 
 /** One address for the API and the app, so that cookies and sockets behave as in production. */
