@@ -16,7 +16,9 @@ module.exports = {
     }),
     forbid('core-stands-alone', '^packages/', { path: '^(apps|deploy)/' }),
     forbid('core-does-no-io', '^packages/', { dependencyTypes: ['core'] }),
-    forbid('core-has-no-framework', '^packages/', { path: 'node_modules/(react|expo|fastify|pg|kysely)' }),
+    forbid('core-has-no-framework', '^packages/', {
+      path: 'node_modules/(react|expo|fastify|pg|kysely)',
+    }),
     forbid('apps-keep-apart', '^apps/([^/]+)/', { path: '^(apps|deploy)/', pathNot: '^apps/$1/' }),
     forbid('app-loads-routes-by-feature', '^apps/app/', { path: 'core/src/api/table' }),
     forbid('entry-points-hand-in-adapters', '^apps/app/src/(?!platform/)', {

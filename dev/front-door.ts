@@ -13,7 +13,9 @@ const METRO_PATHS = new Set([
   '',
   'app',
   ...readdirSync(join(APP_ROOT, 'public')),
-  ...'map apps packages node_modules assets _expo hot message status symbolicate inspector'.split(' '),
+  ...'map apps packages node_modules assets _expo hot message status symbolicate inspector'.split(
+    ' ',
+  ),
 ]);
 
 /** One address for the API and the app, so that cookies and sockets behave as in production. */

@@ -23,7 +23,12 @@ export function writePackage(folder: string): void {
     writeFileSync(join(folder, file), `${JSON.stringify(content, null, 2)}\n`);
   const { name, version, type, engines, overrides } = root;
   write('package.json', {
-    name, version, private: true, type, engines, overrides,
+    name,
+    version,
+    private: true,
+    type,
+    engines,
+    overrides,
     scripts: { start: 'node server.js' },
     dependencies: productionDependencies(),
   });
