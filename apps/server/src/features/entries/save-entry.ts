@@ -4,10 +4,9 @@ import { assessEntry } from '@timesheet/core/entries/assess';
 import { changeFlags } from '@timesheet/core/entries/flags';
 import { only } from '@timesheet/core/lists';
 import { earliest, latest, type Span } from '@timesheet/core/time/instants';
-import { sql, type InsertObject } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { holdDates } from '../../db/locks';
 import { prepare } from '../../db/prepare';
-import type { DB } from '../../db/schema.generated';
 import type { Db } from '../../db/transaction';
 import type { CompanyContext } from '../../http/context';
 import { billRateOn, hourlyCostOn } from '../rates/rate-on';
@@ -18,6 +17,7 @@ interface Surroundings extends Span, Pick<EntryRow, 'id' | 'userId' | 'shiftId'>
   oldShiftId: string | null;
 }
 
+// The subqueries hide null shift ids from PostgreSQL, which would plan again for each punch.
 const selectNeighbours = prepare(
   (db, { id, userId, start, end, shiftId, oldShiftId }: Surroundings) =>
     db
@@ -27,7 +27,7 @@ const selectNeighbours = prepare(
         sql<boolean>`id <> ${id} AND (
         (user_id = ${userId} AND clock_out IS NULL)
         OR (user_id = ${userId} AND clock_out > ${start} AND clock_in < ${end})
-        OR (shift_id IN (${shiftId}, ${oldShiftId}) AND user_id = ${userId}))`,
+        OR (shift_id IN ((SELECT ${shiftId}::uuid), (SELECT ${oldShiftId}::uuid)) AND user_id = ${userId}))`,
       ),
 );
 
@@ -72,9 +72,13 @@ async function derive(
 }
 
 type Stored = EntryRow & { breaksJson: string };
+type Columns = Omit<EntryRow, 'breaks' | 'paidPeriodId'> & {
+  breaks: RawBuilder<EntryRow['breaks']>;
+  paidPeriodId: undefined;
+};
 
 /** Locking a period stamps carried entries without the person's lock, so the stamp is left out. */
-const columnsOf = ({ breaksJson, ...entry }: Stored): InsertObject<DB, 'timeEntries'> => ({
+const columnsOf = ({ breaksJson, ...entry }: Stored): Columns => ({
   ...entry,
   breaks: sql`${breaksJson}::jsonb`,
   paidPeriodId: undefined,
