@@ -26,8 +26,6 @@ export function jsonb<Value>(value: Value): RawBuilder<Value> {
 const ROWS_PER_STATEMENT = 1000;
 
 /** Splits a bulk write, since a statement takes at most 65,535 parameters. */
-export function* inBatches<Row>(rows: readonly Row[]): Generator<Row[]> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    yield rows.slice(start, start + ROWS_PER_STATEMENT);
-  }
+export function* inBatches<Row>(rows: readonly Row[], size = ROWS_PER_STATEMENT): Generator<Row[]> {
+  for (let start = 0; start < rows.length; start += size) yield rows.slice(start, start + size);
 }

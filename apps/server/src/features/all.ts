@@ -12,8 +12,11 @@ import { entries } from './entries/routes';
 import { missions } from './missions/routes';
 import { notices } from './notices/routes';
 import { kiosks } from './kiosks/routes';
+import { labour } from './labour/routes';
 import { messages } from './messages/routes';
 import { people } from './people/routes';
+import { payExports } from './pay-exports/routes';
+import { payroll } from './payroll/routes';
 import { rates } from './rates/routes';
 import { security } from './security/routes';
 import { segments } from './segments/routes';
@@ -23,6 +26,7 @@ import { skills } from './skills/routes';
 import { staffing } from './staffing/routes';
 import { system } from './system/routes';
 import { weekSheet } from './week-sheet/routes';
+import { timesheets } from './timesheets/routes';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -39,8 +43,11 @@ export const FEATURES: Feature[] = [
   missions,
   notices,
   kiosks,
+  labour,
   messages,
   people,
+  payExports,
+  payroll,
   rates,
   security,
   segments,
@@ -50,4 +57,5 @@ export const FEATURES: Feature[] = [
   staffing,
   system,
   weekSheet,
+  timesheets,
 ];

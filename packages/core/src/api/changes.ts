@@ -2,7 +2,9 @@ import * as v from 'valibot';
 import { AccountChange } from './account-events';
 import { EntryChange } from './entry-events';
 import { PlanChange } from './plan-notices';
+import { PayrollChange } from './pay-periods';
 import { RateChange } from './rates';
+import { RulesChange } from './rule-sets';
 import { TaskChange } from './tasks';
 
 /** What an event can say. Each feature adds its own kinds. */
@@ -11,7 +13,9 @@ export const Change = v.variant('type', [
   AccountChange,
   EntryChange,
   PlanChange,
+  PayrollChange,
   RateChange,
+  RulesChange,
   TaskChange,
 ]);
 export type Change = v.InferOutput<typeof Change>;

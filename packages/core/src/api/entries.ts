@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ENTRY_KINDS, ENTRY_STATUSES } from '../entries/assess';
 import { ENTRY_FLAGS } from '../entries/flags';
 import { BREAK_SOURCES } from '../entries/worked-time';
+import { LabourWarning } from '../labour/warning';
 import { PLANNERS, ROLES, STAFF } from '../roles';
 import { EntryEvent, Proposal } from './entry-events';
 import {
@@ -72,6 +73,8 @@ export const Entry = v.object({
   // Absent for those who may not see money; null when the rate is missing.
   cost: v.nullish(v.string()),
   rebillAmount: v.nullish(v.string()),
+  /** Working-time limits that it breaks; for office roles, on request. */
+  warnings: v.optional(v.array(LabourWarning)),
 });
 export type Entry = v.InferOutput<typeof Entry>;
 
@@ -164,6 +167,7 @@ export const entryRoutes = {
       ...EntryFilter.entries,
       ...pageQuery,
       order: v.optional(v.picklist(['asc', 'desc']), 'asc'),
+      warnings: v.optional(QueryFlag),
     }),
     response: pageOf(Entry),
   }),

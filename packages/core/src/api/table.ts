@@ -16,15 +16,19 @@ import { planRoutes } from './plan';
 import { kioskRoutes } from './kiosks';
 import { messageRoutes } from './messages';
 import { peopleRoutes } from './people';
+import { securityRoutes } from './security';
+import { payExportRoutes } from './pay-exports';
+import { payPeriodRoutes } from './pay-periods';
 import { rateRoutes } from './rates';
 import type { Route } from './route';
-import { securityRoutes } from './security';
+import { ruleSetRoutes } from './rule-sets';
 import { segmentRoutes } from './segments';
 import { shiftRoutes } from './shifts';
 import { siteRoutes } from './sites';
 import { skillRoutes } from './skills';
 import { staffingRoutes } from './staffing';
 import { systemRoutes } from './system';
+import { timesheetRoutes } from './timesheets';
 import { taskRoutes } from './tasks';
 import { weekSheetRoutes } from './week-sheet';
 
@@ -51,12 +55,17 @@ export const ROUTES: Route[] = [
   peopleRoutes,
   rateRoutes,
   securityRoutes,
+  payExportRoutes,
+  payPeriodRoutes,
+  rateRoutes,
+  ruleSetRoutes,
   segmentRoutes,
   shiftRoutes,
   siteRoutes,
   skillRoutes,
   staffingRoutes,
   systemRoutes,
+  timesheetRoutes,
   taskRoutes,
   weekSheetRoutes,
 ].flatMap((routes) => Object.values<Route>(routes));

@@ -34,6 +34,12 @@ export function covers({ from, to }: DateRange, date: LocalDate): boolean {
   return from <= date && date <= to;
 }
 
+/** From the earliest of these dates to the latest; null for none. */
+export function spanning(dates: readonly LocalDate[]): DateRange | null {
+  const [from, ...later] = [...new Set(dates)].sort();
+  return from === undefined ? null : { from, to: later.at(-1) ?? from };
+}
+
 /** The range with this many more days at each end. */
 export function widen({ from, to }: DateRange, days: number): DateRange {
   return { from: addDays(from, -days), to: addDays(to, days) };

@@ -4,7 +4,15 @@ CREATE TABLE pay_periods (
   start_date date NOT NULL,
   end_date date NOT NULL,
   locked_at timestamptz,
+  locked_by uuid,
+  -- The order of locking, which need not be that of the dates.
+  lock_number integer,
+  rulebook jsonb,
+  totals jsonb,
+  exported_at timestamptz,
   PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, locked_by) REFERENCES users,
+  CONSTRAINT period_exported CHECK (exported_at IS NULL OR locked_at IS NOT NULL),
   CONSTRAINT end_before_start__end CHECK (end_date >= start_date),
   CONSTRAINT period_overlap
     EXCLUDE USING gist (company_id WITH =, daterange(start_date, end_date, '[]') WITH &&)

@@ -5,6 +5,7 @@ import { assertTypedTimes } from '@timesheet/core/entries/typed-times';
 import { onePage } from '../../db/paginate';
 import type { Context } from '../../http/context';
 import { implement, type Feature } from '../../http/feature';
+import { withWarnings } from '../labour/read-warnings';
 import { addEntry } from './add-entry';
 import { correctEntry } from './correct-entry';
 import { decideEntries, type Decision } from './decide-entries';
@@ -23,7 +24,10 @@ async function decideOne(ctx: Context, seen: SeenEntry, decision: Decision): Pro
 export const entries: Feature = {
   jobs: [erasePositions],
   handlers: [
-    implement(entryRoutes.list, (ctx, { query }) => listEntries(ctx, query)),
+    implement(entryRoutes.list, async (ctx, { query }) => {
+      const page = await listEntries(ctx, query);
+      return query.warnings ? { ...page, items: await withWarnings(ctx, page.items) } : page;
+    }),
     implement(entryRoutes.summary, (ctx, { query }) => summariseEntries(ctx, query)),
     implement(entryRoutes.get, (ctx, { params }) => getEntry(ctx, params.id)),
     implement(entryRoutes.history, async (ctx, { params }) =>

@@ -1,4 +1,3 @@
-import type { RuleSetName } from '@timesheet/core/labour/rule-set-names';
 import type { OwnRules, Rulebook } from '@timesheet/core/labour/rulebook';
 import { STATUTORY_RULES } from '@timesheet/core/labour/statutory-rules';
 import type { Terms } from '@timesheet/core/labour/work';
@@ -22,13 +21,14 @@ export async function loadRulebook({ db, company }: Books): Promise<Rulebook> {
   };
 }
 
+/** People with the same rules get the same object, so that their weeks are counted once. */
 export function termsIn({ companyRules, sets, weekStartsOn, currency }: Rulebook): TermsFor {
-  const tests = new Map<RuleSetName, Terms['isHoliday']>();
-  return (person) => {
-    const name = person.rules ?? companyRules;
-    const isHoliday = getOrAdd(tests, name, () => holidayTest(sets[name]));
-    return { ...person.labourTerms, rules: sets[name], weekStartsOn, currency, isHoliday };
-  };
+  const known = new Map<string, Terms>();
+  return ({ rules: ownSet, labourTerms }) =>
+    getOrAdd(known, `${ownSet ?? companyRules} ${JSON.stringify(labourTerms)}`, () => {
+      const rules = sets[ownSet ?? companyRules];
+      return { ...labourTerms, rules, weekStartsOn, currency, isHoliday: holidayTest(rules) };
+    });
 }
 
 /** Gives the rules that govern a person now. */

@@ -1,0 +1,132 @@
+import type { PayPeriod } from '@timesheet/core/api/pay-periods';
+import { byId, groupBy } from '@timesheet/core/lists';
+import type { PayFigures } from '@timesheet/core/payroll/pay-sheet';
+import { datesOf } from '@timesheet/core/payroll/periods';
+import { ROLES } from '@timesheet/core/roles';
+import { sql } from 'kysely';
+import { recordEvents } from '../../db/events';
+import { inBatches, isAnyOf } from '../../db/expressions';
+import { lockDates } from '../../db/locks';
+import type { Context } from '../../http/context';
+import { PEOPLE_PER_BATCH } from '../labour/read-work';
+import { carryEntries } from './carry-entries';
+import { draftSheets, selectPayees, startDraft, type Draft, type Payee } from './draft-sheets';
+import { freezeSheets } from './frozen-sheets';
+import { reportProgress } from './lock-progress';
+import { getPeriod, takePeriod } from './periods';
+import { hasLines, totalsOf } from './read-sheets';
+
+/** Stamps first: a stamped entry cannot change, even a carried one on a date that the lock does not hold. */
+async function pay(draft: Draft, people: Payee[]): Promise<PayFigures[]> {
+  const { db, period } = draft;
+  const payees = byId(people);
+  for (const [since, group] of groupBy(people, (person) => person.since)) {
+    await db
+      .updateTable('timeEntries')
+      .set({ paidPeriodId: period.id })
+      .where(
+        isAnyOf(
+          'userId',
+          group.map(({ id }) => id),
+        ),
+      )
+      .where(
+        sql<boolean>`work_date BETWEEN ${since} AND ${period.end} AND (carried OR work_date >= ${period.start})`,
+      )
+      .where('status', '=', 'validated')
+      .where('paidPeriodId', 'is', null)
+      .execute();
+  }
+
+  const sheets = (await draftSheets(draft, people)).filter(hasLines);
+  await freezeSheets(
+    db,
+    period.id,
+    sheets.map((sheet) => ({ ...sheet, labourTerms: payees.get(sheet.userId)?.labourTerms })),
+  );
+  return sheets.map(({ figures }) => figures);
+}
+
+async function announceLock(
+  ctx: Context,
+  { id, start, end }: PayPeriod,
+  type: 'period.locked' | 'period.unlocked',
+): Promise<PayPeriod> {
+  await recordEvents(ctx, [{ change: { type, start, end } }]);
+  const sites = await ctx.db.selectFrom('sites').select('id').execute();
+  ctx.announce('payPeriods');
+  ctx.announce('entries', { roles: ROLES, siteIds: sites.map((site) => site.id) });
+  return getPeriod(ctx.db, id);
+}
+
+/** Locking a locked period changes nothing, so a request whose answer was lost can be repeated. */
+export async function lockPeriod(
+  ctx: Context,
+  id: string,
+  { carry }: { carry: boolean },
+): Promise<PayPeriod> {
+  const { db } = ctx;
+  const period = await takePeriod(db, id);
+  if (period.locked) return period;
+  await reportProgress(db, id, 0);
+  await lockDates(db, datesOf(period));
+
+  const draft = await startDraft(ctx, period, 'stamped');
+  const people = await selectPayees(db, period).execute();
+  const figures: PayFigures[] = [];
+  let done = 0;
+  for (const batch of inBatches(people, PEOPLE_PER_BATCH)) {
+    figures.push(...(await pay(draft, batch)));
+    done += batch.length;
+    await reportProgress(db, id, (100 * done) / people.length);
+  }
+
+  await db
+    .updateTable('payPeriods')
+    .set({
+      lockedAt: ctx.now,
+      lockedBy: ctx.actor.id,
+      lockNumber: sql`(SELECT coalesce(max(lock_number), 0) + 1 FROM pay_periods)`,
+      rulebook: draft.reader.rulebook,
+      totals: totalsOf(figures, ctx.company.currency),
+    })
+    .where('id', '=', id)
+    .execute();
+  if (carry) await carryEntries(ctx, datesOf(period));
+  return announceLock(ctx, period, 'period.locked');
+}
+
+/** The database refuses this once the export has been downloaded. */
+export async function unlockPeriod(ctx: Context, id: string): Promise<PayPeriod> {
+  const { db } = ctx;
+  const period = await takePeriod(db, id);
+  if (!period.locked) return period;
+  await lockDates(db, datesOf(period));
+
+  await db
+    .updateTable('payPeriods')
+    .set({ lockedAt: null, lockedBy: null, lockNumber: null, rulebook: null, totals: null })
+    .where('id', '=', id)
+    .execute();
+  const sheets = await db
+    .deleteFrom('paySheets')
+    .where('periodId', '=', id)
+    .returning('firstDate')
+    .execute();
+  const since = sheets.reduce(
+    (first, { firstDate }) => (firstDate < first ? firstDate : first),
+    period.start,
+  );
+  const entries = db.updateTable('timeEntries').where('workDate', '<=', period.end);
+  await entries
+    .set({ paidPeriodId: null })
+    .where('workDate', '>=', since)
+    .where('paidPeriodId', '=', id)
+    .execute();
+  await entries
+    .set({ carried: false })
+    .where('workDate', '>=', period.start)
+    .where(sql<boolean>`carried AND paid_period_id IS NULL`)
+    .execute();
+  return announceLock(ctx, period, 'period.unlocked');
+}
