@@ -38,7 +38,7 @@ const PAINTS = {
 type ButtonSize = 'small' | 'control' | 'large';
 
 /** Lets a container size its buttons. In a phone's footer they are large and share the width. */
-export const ButtonSizeContext = createContext<ButtonSize | 'footer'>('control');
+export const ButtonSizeContext = createContext<ButtonSize | 'footer' | 'heading'>('control');
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -73,7 +73,7 @@ export function Button({
   const theme = useTheme();
   const styles = useStyles();
   const place = use(ButtonSizeContext);
-  const sizeName = size ?? (place === 'footer' ? 'large' : place);
+  const sizeName = size ?? (place === 'footer' ? 'large' : place === 'heading' ? 'small' : place);
   const grows = grow ?? (place === 'footer' && !iconOnly);
   const isOff = Boolean(disabled) || Boolean(disabledReason);
   const paint: Paint = PAINTS[variant](theme.color, theme.isPhone);
@@ -95,6 +95,7 @@ export function Button({
         styles.button,
         sizeName === 'small' && styles.small,
         iconOnly && styles.iconOnly,
+        place === 'heading' && paint.fill === undefined && styles.flushRight,
         edge !== undefined && theme.shadow.control,
         {
           minHeight: height,
@@ -152,6 +153,7 @@ const useStyles = makeStyles(({ space, radius, isPhone }) => ({
     borderWidth: 1,
   },
   small: { paddingHorizontal: isPhone ? space.md : space.sm, gap: isPhone ? 6 : space.xs },
+  flushRight: { marginRight: isPhone ? -space.md : -space.sm },
   iconOnly: { paddingHorizontal: 0 },
   grow: { flexGrow: 1, flexShrink: 1 },
   explained: isPhone

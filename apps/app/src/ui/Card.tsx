@@ -24,7 +24,7 @@ function Heading({ title, subtitle, action }: HeadingProps): ReactNode {
           {subtitle}
         </TextOrView>
       </Row>
-      <ButtonSizeContext value="small">
+      <ButtonSizeContext value="heading">
         <TextOrView variant="caption" tone="secondary">
           {action}
         </TextOrView>

@@ -50,8 +50,8 @@ export function Input({
         placeholderTextColor={theme.color.text.muted}
         {...rest}
         style={[
-          fieldBox(theme, invalid),
           styles.input,
+          invalid && styles.invalid,
           compact && styles.compact,
           rest.multiline && !compact && styles.multiline,
           rest.readOnly && styles.readOnly,
@@ -72,15 +72,25 @@ export function Input({
   );
 }
 
-const useStyles = makeStyles(({ color, type, space, size, fontFamily, isPhone }) => ({
-  frame: { justifyContent: 'center' },
-  input: { width: '100%', fontFamily, fontSize: type.body.fontSize, color: color.text.primary },
-  compact: { minHeight: size.control, borderColor: color.border.strong },
-  multiline: { minHeight: size.field * 2.2, paddingVertical: space.sm, textAlignVertical: 'top' },
-  readOnly: { backgroundColor: color.surface.sunken, color: color.text.secondary },
-  afterIcon: { paddingLeft: isPhone ? 40 : 32 },
-  beforeSuffix: { paddingRight: size.field + space.sm },
-  icon: { position: 'absolute', left: isPhone ? space.md : 10, pointerEvents: 'none' },
-  suffix: { position: 'absolute', right: space.xxs },
-  unit: { right: space.md, pointerEvents: 'none' },
-}));
+const useStyles = makeStyles((theme) => {
+  const { color, type, space, size, fontFamily, isPhone } = theme;
+  return {
+    frame: { justifyContent: 'center' },
+    input: {
+      ...fieldBox(theme),
+      width: '100%',
+      fontFamily,
+      fontSize: type.body.fontSize,
+      color: color.text.primary,
+    },
+    invalid: { borderColor: color.danger.solid },
+    compact: { minHeight: size.control, borderColor: color.border.strong },
+    multiline: { minHeight: size.field * 2.2, paddingVertical: space.sm, textAlignVertical: 'top' },
+    readOnly: { backgroundColor: color.surface.sunken, color: color.text.secondary },
+    afterIcon: { paddingLeft: isPhone ? 40 : 32 },
+    beforeSuffix: { paddingRight: size.field + space.sm },
+    icon: { position: 'absolute', left: isPhone ? space.md : 10, pointerEvents: 'none' },
+    suffix: { position: 'absolute', right: space.xxs },
+    unit: { right: space.md, pointerEvents: 'none' },
+  };
+});

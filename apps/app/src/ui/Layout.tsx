@@ -1,10 +1,34 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTheme, type Space } from './theme';
 
-const PLACES = { start: 'flex-start', center: 'center', end: 'flex-end' } as const;
-const ALIGN = { ...PLACES, stretch: 'stretch', baseline: 'baseline' } as const;
-const JUSTIFY = { ...PLACES, between: 'space-between' } as const;
+// Sheets, not inline styles: in a browser an inline `gap` would beat a caller's `rowGap`.
+const FLOW = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});
+const ALIGN = StyleSheet.create({
+  start: { alignItems: 'flex-start' },
+  center: { alignItems: 'center', alignContent: 'center' },
+  end: { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+const JUSTIFY = StyleSheet.create({
+  start: { justifyContent: 'flex-start' },
+  center: { justifyContent: 'center' },
+  end: { justifyContent: 'flex-end' },
+  between: { justifyContent: 'space-between' },
+});
+
+function inEverySpace(property: 'gap' | 'padding'): () => Record<string, ViewStyle> {
+  return makeStyles(({ space }) =>
+    Object.fromEntries(Object.entries(space).map(([name, size]) => [name, { [property]: size }])),
+  );
+}
+const useGaps = inEverySpace('gap');
+const usePaddings = inEverySpace('padding');
 
 interface BoxProps extends ViewProps {
   gap?: Space;
@@ -16,36 +40,30 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
-function Box({
-  direction,
-  gap = 'none',
+export function Stack({
+  gap = 'md',
   padding,
-  align = 'stretch',
-  justify = 'start',
+  align,
+  justify,
   wrap,
   grow,
   style,
   ...rest
-}: BoxProps & { direction: ViewStyle['flexDirection'] }): ReactNode {
-  const { space } = useTheme();
-  const layout: ViewStyle = {
-    flexDirection: direction,
-    gap: space[gap],
-    padding: padding && space[padding],
-    alignItems: ALIGN[align],
-    justifyContent: JUSTIFY[justify],
-    flexWrap: wrap ? 'wrap' : undefined,
-    flex: grow ? 1 : undefined,
-  };
+}: BoxProps): ReactNode {
+  const paddings = usePaddings();
+  const layout = [
+    useGaps()[gap],
+    padding && paddings[padding],
+    align && ALIGN[align],
+    justify && JUSTIFY[justify],
+    wrap && FLOW.wrap,
+    grow && FLOW.grow,
+  ];
   return <View {...rest} style={[layout, style]} />;
 }
 
-export function Row(props: BoxProps): ReactNode {
-  return <Box direction="row" gap="sm" align="center" {...props} />;
-}
-
-export function Stack(props: BoxProps): ReactNode {
-  return <Box direction="column" gap="md" {...props} />;
+export function Row({ gap = 'sm', align = 'center', style, ...rest }: BoxProps): ReactNode {
+  return <Stack {...rest} gap={gap} align={align} style={[FLOW.row, style]} />;
 }
 
 /** Pushes what follows it to the far end of a row. */

@@ -45,6 +45,7 @@ export function ProgressBar({
           style={{
             width: `${percentOf(part.value)}%`,
             flexShrink: 1,
+            borderRadius: theme.radius.bar,
             backgroundColor: part.color ?? theme.color[part.tone ?? 'brand'].solid,
           }}
         />

@@ -91,7 +91,7 @@ export function Segmented<Value extends string>(props: ChoicesProps<Value>): Rea
 }
 
 const useStyles = makeStyles(({ color, space, radius, size, layout, shadow, isPhone }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0, width: '100%' },
+  scroller: { flexGrow: 0, flexShrink: 0, width: '100%', borderRadius: radius.control },
   scrolled: { flexGrow: 1 },
   track: {
     flexDirection: 'row',
