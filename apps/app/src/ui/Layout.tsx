@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { useTheme, type Space } from './theme';
+import { makeStyles, useTheme, type Space } from './theme';
 
 // Sheets, not inline styles: in a browser an inline `gap` would beat a caller's `rowGap`.
 const FLOW = StyleSheet.create({
