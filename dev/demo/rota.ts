@@ -13,14 +13,18 @@ export interface Slot {
 
 export const PICKING: Slot = { mission: 'picking', start: '08:00', end: '15:30', breakMin: 30 };
 
+export const PACKING: Slot = { mission: 'packing', start: '06:00', end: '13:30', breakMin: 30 };
+export const BANQUET: Slot = { mission: 'banquet', start: '15:30', end: '23:00', breakMin: 30 };
+export const STANDS: Slot = { mission: 'stands', start: '09:00', end: '17:00', breakMin: 60 };
+
 const SLOTS: Record<string, Slot> = {
   P: PICKING,
   L: { mission: 'picking', start: '13:00', end: '20:30', breakMin: 30 },
   N: { mission: 'loading', start: '22:00', end: '06:00', breakMin: 60 },
-  K: { mission: 'packing', start: '06:00', end: '13:30', breakMin: 30 },
+  K: PACKING,
   R: { mission: 'rooms', start: '09:00', end: '15:30', breakMin: 30 },
-  B: { mission: 'banquet', start: '15:30', end: '23:00', breakMin: 30 },
-  S: { mission: 'stands', start: '09:00', end: '17:00', breakMin: 60 },
+  B: BANQUET,
+  S: STANDS,
 };
 
 /** A slot a day, from Monday. Someone is at work at every hour of the week. */

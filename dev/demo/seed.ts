@@ -9,6 +9,7 @@ import { ZONE } from './cast';
 import type { Deed, Demo } from './demo';
 import { seedEntries } from './entries';
 import { seedMessages } from './messages';
+import { seedPlanning } from './planning';
 import { seedShifts } from './shifts';
 
 const WEEKS_OF_HISTORY = 6;
@@ -19,6 +20,7 @@ const STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedShifts,
   seedEntries,
   seedMessages,
+  seedPlanning,
 ];
 
 /** Lives the agency's last weeks through the API, on a server of its own. Returns the company's id. */

@@ -9,7 +9,7 @@ import { ON_THE_ROTA, PICKING, slotOf, type Slot } from './rota';
 
 const REST_MIN = 11 * 60;
 
-function shiftOf(demo: Demo, person: PersonKey, date: LocalDate, slot: Slot): ShiftValues {
+export function shiftOf(demo: Demo, person: PersonKey, date: LocalDate, slot: Slot): ShiftValues {
   const mission = demo.missions[slot.mission];
   return {
     userId: demo.people[person].id,

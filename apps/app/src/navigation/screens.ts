@@ -1,5 +1,7 @@
 import { ADMINS, OFFICE, PLANNERS, ROLES, STAFF } from '@timesheet/core/roles';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Users from 'lucide-react-native/icons/users';
@@ -12,6 +14,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useUnreadCount } from '../features/messages/use-unread';
 import { useWaitingCount } from '../features/attendance/use-waiting-count';
+import { useUnreadNotices } from '../features/notices/use-unread-notices';
 import { screen, type ScreenDefinition } from './screen';
 
 /** Every screen, in the order of the menu. */
@@ -23,6 +26,13 @@ const registry = {
     roles: ROLES,
     menu: { group: 'main', icon: House, tabFor: ROLES },
     load: async () => (await import('../features/home/HomeScreen')).HomeScreen,
+  }),
+  schedule: screen({
+    path: 'schedule',
+    title: { en: 'Schedule', fr: 'Planning' },
+    roles: ROLES,
+    menu: { group: 'main', icon: CalendarDays, tabFor: ['admin', 'manager', 'employee', 'client'] },
+    load: async () => (await import('../features/schedule/ScheduleScreen')).ScheduleScreen,
   }),
   hours: screen({
     path: 'hours',
@@ -61,6 +71,13 @@ const registry = {
     roles: ROLES,
     menu: { group: 'main', icon: MessageSquare, tabFor: STAFF, useBadge: useUnreadCount },
     load: async () => (await import('../features/messages/MessagesScreen')).MessagesScreen,
+  }),
+  notices: screen({
+    path: 'notifications',
+    title: { en: 'Notifications', fr: 'Notifications' },
+    roles: STAFF,
+    menu: { group: 'main', icon: Bell, useBadge: useUnreadNotices },
+    load: async () => (await import('../features/notices/NoticesScreen')).NoticesScreen,
   }),
 
   // Finance: payroll, billing.
@@ -134,6 +151,36 @@ const registry = {
   }),
 
   // Outside the menu.
+  mySchedule: screen({
+    path: 'schedule/mine',
+    title: { en: 'My schedule', fr: 'Mon planning' },
+    roles: STAFF,
+    load: async () => (await import('../features/schedule/MyScheduleScreen')).MyScheduleScreen,
+  }),
+  teamSchedule: screen({
+    path: 'schedule/team',
+    title: { en: 'Team schedule', fr: 'Planning de l’équipe' },
+    roles: ['employee'],
+    load: async () => (await import('../features/board/ReadOnlyBoard')).ReadOnlyBoard,
+  }),
+  openShifts: screen({
+    path: 'schedule/open',
+    title: { en: 'Open shifts', fr: 'Créneaux à pourvoir' },
+    roles: STAFF,
+    load: async () => (await import('../features/schedule/OpenShiftsScreen')).OpenShiftsScreen,
+  }),
+  timeOff: screen({
+    path: 'schedule/time-off',
+    title: { en: 'Time off', fr: 'Congés et absences' },
+    roles: STAFF,
+    load: async () => (await import('../features/absences/TimeOffScreen')).TimeOffScreen,
+  }),
+  absences: screen({
+    path: 'schedule/absences',
+    title: { en: 'Absences and requests', fr: 'Absences et demandes' },
+    roles: PLANNERS,
+    load: async () => (await import('../features/absences/AbsencesScreen')).AbsencesScreen,
+  }),
   clock: screen({
     path: 'clock',
     title: { en: 'My clock', fr: 'Ma pointeuse' },

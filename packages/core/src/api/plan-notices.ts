@@ -39,3 +39,4 @@ export const PlanNotice = v.variant('kind', [
     ...dates,
   }),
 ]);
+export type PlanNotice = v.InferOutput<typeof PlanNotice>;

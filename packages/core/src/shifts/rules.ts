@@ -27,3 +27,7 @@ export function checkShiftTimes({ start, end, breakMin }: ShiftTimes): BrokenRul
 export function plannedMinutes({ start, end, breakMin }: ShiftTimes): number {
   return Math.round(minutesBetween(start, end)) - breakMin;
 }
+
+export function sumPlanned(shifts: readonly { plannedMin: number }[]): number {
+  return shifts.reduce((sum, { plannedMin }) => sum + plannedMin, 0);
+}

@@ -1,8 +1,7 @@
 import type { PairingCode } from '@timesheet/core/api/kiosks';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
-import { usePlatform } from '../../platform/platform';
-import { useSession } from '../../session/session';
+import { usePublicUrl } from '../../session/use-public-url';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Text } from '../../ui/Text';
@@ -37,8 +36,7 @@ export function PairingCodeDialog({
   onClose: () => void;
 }): ReactNode {
   const t = useKiosksText();
-  const { server } = usePlatform();
-  const address = `${(useSession().service.publicUrl ?? server.url).replace(/\/$/, '')}/app/kiosk`;
+  const address = `${usePublicUrl()}/app/kiosk`;
   const steps = t('codeSteps', { address, time: useFormat().time(issued.expiresAt) });
   return (
     <SecretDialog title={t('codeTitle')} steps={steps} secret={issued.code} onClose={onClose} />

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useDownload } from '../../api/use-download';
 import { useErrorText } from '../../i18n/error-text';
 import { useFormat } from '../../i18n/format';
-import { usePlatform } from '../../platform/platform';
 import { useSession } from '../../session/session';
+import { usePublicUrl } from '../../session/use-public-url';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Copyable } from '../../ui/Copyable';
@@ -17,15 +17,10 @@ import { QrCode } from '../../ui/QrCode';
 import { Text } from '../../ui/Text';
 import { useInviteText, usePeopleText } from './text';
 
-function useOrigin(): string {
-  const { server } = usePlatform();
-  return useSession().service.publicUrl ?? server.url;
-}
-
 function PrintButton({ invites, label }: { invites: Invite[]; label: string }): ReactNode {
   const errorText = useErrorText();
   const { download, isPending, error } = useDownload();
-  const body = { origin: useOrigin(), codes: invites.map(({ code }) => code) };
+  const body = { origin: usePublicUrl(), codes: invites.map(({ code }) => code) };
   return (
     <>
       <Button
@@ -51,7 +46,7 @@ export function InviteDialog({
   const { company, service } = useSession();
   const { user, code, expiresAt, mailed } = invite;
   const date = useFormat().date(dateIn(expiresAt, company.timeZone), 'long');
-  const link = codeLink(useOrigin(), 'invite', code);
+  const link = codeLink(usePublicUrl(), 'invite', code);
   const footer = (
     <>
       <PrintButton invites={[invite]} label={t('print')} />

@@ -1,5 +1,6 @@
 import { peopleRoutes, type Person } from '@timesheet/core/api/people';
 import { rateRoutes } from '@timesheet/core/api/rates';
+import { hasRole, PLANNERS } from '@timesheet/core/roles';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { useApiList, useApiQuery } from '../../api/queries';
@@ -12,8 +13,10 @@ import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { PersonAvailability } from '../absences/PersonAvailability';
 import { ContactActions } from '../messages/ContactActions';
 import { RatesCard } from '../rates/RatesCard';
+import { PersonSkills } from '../skills/PersonSkills';
 import { AccessCard } from './AccessCard';
 import { useRoleLine } from './PeopleTable';
 import { PersonDialog } from './PersonDialog';
@@ -94,6 +97,12 @@ export function PersonScreen(): ReactNode {
           <>
             <DetailsCard person={person} isAdmin={isAdmin} />
             {person.hourlyCost !== undefined && <CostCard person={person} isAdmin={isAdmin} />}
+            {hasRole(user, PLANNERS) && person.hourlyCost !== undefined && (
+              <>
+                <PersonSkills userId={person.id} />
+                <PersonAvailability userId={person.id} />
+              </>
+            )}
             {isAdmin && <AccessCard person={person} />}
           </>
         )}

@@ -4,6 +4,8 @@ import { MAX_PAGE_SIZE } from '@timesheet/core/api/paging';
 import type { Shift } from '@timesheet/core/api/shifts';
 import { createFormat, type Format } from '@timesheet/core/format';
 import { groupBy } from '@timesheet/core/lists';
+import { placeOf } from '@timesheet/core/shifts/place';
+import { sumPlanned } from '@timesheet/core/shifts/rules';
 import { datesIn, weekOf, type DateRange } from '@timesheet/core/time/dates';
 import type { Content } from 'pdfmake/interfaces';
 import { PDF_TYPE, pdfTable, renderPdf, type PdfColumn } from '../../files/pdf';
@@ -40,9 +42,9 @@ function weekTable(
   const nameOf = ([shift]: Shift[]): string => shift?.userName ?? '';
   // An open shift gets a row of its own, which leaves room to write a name on the paper.
   const rows = [...groupBy(shifts, ({ userId, id }) => userId ?? id).values()];
-  const describe = ({ start, end, timeZone, missionTitle, siteName }: Shift): Content => [
+  const describe = ({ start, end, timeZone, ...shift }: Shift): Content => [
     { text: format.timeRange(start, end, timeZone), bold: true },
-    { text: [missionTitle, siteName].filter(Boolean).join(' · '), style: 'muted', fontSize: 7.5 },
+    { text: placeOf(shift), style: 'muted', fontSize: 7.5 },
   ];
   const days = datesIn(week).map((date): PdfColumn<Shift[]> => ({
     title: format.date(date),
@@ -61,7 +63,7 @@ function weekTable(
         title: words.hours,
         width: '*',
         align: 'right',
-        cell: (row) => format.hours(row.reduce((sum, { plannedMin }) => sum + plannedMin, 0)),
+        cell: (row) => format.hours(sumPlanned(row)),
       },
     ],
     rows.sort((a, b) => nameOf(a).localeCompare(nameOf(b))),

@@ -1,10 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { calendarRoutes } from '@timesheet/core/api/calendar';
 import { toHttpRequest } from '@timesheet/core/api/request';
 import type { RouteOutput } from '@timesheet/core/api/route';
 import type { Context } from '../../http/context';
-
-export const hashKey = (key: string): string => createHash('sha256').update(key).digest('hex');
+import { hashCode, randomCode } from '../accounts/codes';
 
 export async function getFeed({
   db,
@@ -22,8 +20,8 @@ export async function createFeed(
   { db, actor }: Context,
   reminderMin: number | null,
 ): Promise<{ path: string }> {
-  const key = randomBytes(24).toString('base64url');
-  const feed = { tokenHash: hashKey(key), reminderMin };
+  const key = randomCode(8);
+  const feed = { tokenHash: hashCode(key), reminderMin };
   await db
     .insertInto('calendarFeeds')
     .values({ userId: actor.id, ...feed })

@@ -1,10 +1,11 @@
 import { notFound } from '@timesheet/core/api/error';
+import { placeOf } from '@timesheet/core/shifts/place';
 import { addDays } from '@timesheet/core/time/dates';
 import { ICalAlarmType, ICalCalendar } from 'ical-generator';
 import { withCompany, type Services } from '../../http/context';
 import type { Download } from '../../http/download';
+import { hashCode } from '../accounts/codes';
 import { selectShifts } from '../shifts/read-shifts';
-import { hashKey } from './feed-settings';
 
 const PAST_DAYS = 60;
 const REFRESH_SECONDS = 3600;
@@ -17,7 +18,7 @@ export async function writeFeed(services: Services, key: string): Promise<Downlo
         join.onRef('users.companyId', '=', 'feed.companyId').onRef('users.id', '=', 'feed.userId'),
       )
       .select(['feed.companyId', 'userId', 'reminderMin'])
-      .where('tokenHash', '=', hashKey(key))
+      .where('tokenHash', '=', hashCode(key))
       .where('users.active', '=', true)
       .executeTakeFirst(),
   );
@@ -36,7 +37,7 @@ export async function writeFeed(services: Services, key: string): Promise<Downlo
       stamp: new Date(now),
       start: new Date(shift.start),
       end: new Date(shift.end),
-      summary: [shift.missionTitle, shift.siteName].filter(Boolean).join(' · '),
+      summary: placeOf(shift),
       location: shift.siteAddress || null,
       description: shift.note === '' ? null : shift.note,
       alarms:

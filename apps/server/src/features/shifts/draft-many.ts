@@ -18,6 +18,7 @@ import { spanAt } from '@timesheet/core/time/zones';
 import { equalsIfGiven } from '../../db/expressions';
 import type { Context } from '../../http/context';
 import { readAbsencesOn } from '../absences/absence-days';
+import { getSite } from '../sites/read-sites';
 import { toError } from './check-edit';
 import { placedOn } from './plan-rows';
 import { readReferences } from './references';
@@ -92,6 +93,7 @@ export async function copyWeek(
   ctx: Context,
   { from, to, siteId, preview }: CopyWeek,
 ): Promise<Outcome> {
+  if (siteId) await getSite(ctx, siteId);
   if (!preview) await lockPlan(ctx.db);
   const readWeek = async (week: DateRange): Promise<PlanShift[]> =>
     (await readOwnPlan(ctx, placedOn(week))).filter(

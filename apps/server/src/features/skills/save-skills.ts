@@ -1,4 +1,6 @@
+import { notFound } from '@timesheet/core/api/error';
 import type { HeldSkill, Skill } from '@timesheet/core/api/skills';
+import type { DeleteResult } from 'kysely';
 import { takeTurn } from '../../db/locks';
 import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
@@ -23,10 +25,10 @@ async function findOrAdd(db: Db, name: string): Promise<Skill> {
 async function release(
   db: Db,
   skillId: string,
-  removal: { execute: () => Promise<unknown> },
+  removal: { executeTakeFirst: () => Promise<DeleteResult> },
 ): Promise<void> {
   await takeTurn(db, 'skills');
-  await removal.execute();
+  if ((await removal.executeTakeFirst()).numDeletedRows === 0n) notFound('skillId');
   const uses = db
     .selectFrom('personSkills')
     .select('skillId')

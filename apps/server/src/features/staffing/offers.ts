@@ -76,8 +76,18 @@ export async function withdrawFromOffer(ctx: Context, shiftId: string): Promise<
 }
 
 /** Ends the offer, provided that its taker is still the one whom the manager saw. */
-async function closeOffer(ctx: Context, shiftId: string, takerId: string): Promise<PlanShift> {
+async function closeOffer(
+  ctx: Context,
+  shiftId: string,
+  takerId: string,
+): Promise<{ shift: PlanShift; takerName: string }> {
   const shift = await takeShift(ctx, shiftId);
+  const taker =
+    (await ctx.db
+      .selectFrom('users')
+      .select('name')
+      .where('id', '=', takerId)
+      .executeTakeFirst()) ?? notFound('takerId');
   const closed = await ctx.db
     .deleteFrom('shiftOffers')
     .where(({ and }) => and({ shiftId, takerId }))
@@ -85,7 +95,7 @@ async function closeOffer(ctx: Context, shiftId: string, takerId: string): Promi
     .executeTakeFirst();
   if (!closed) throw new ApiError('stale_version');
   announceOffer(ctx, shift);
-  return shift;
+  return { shift, takerName: taker.name };
 }
 
 export async function approveHandover(
@@ -93,7 +103,7 @@ export async function approveHandover(
   shiftId: string,
   takerId: string,
 ): Promise<void> {
-  const shift = await closeOffer(ctx, shiftId, takerId);
+  const { shift } = await closeOffer(ctx, shiftId, takerId);
   if (shift.state !== 'published') throw new ApiError('shift_has_change');
   if (shift.start <= ctx.now) throw new ApiError('shift_started');
   await saveOne(ctx, editOf(shift, { ...shift, userId: takerId }), true);
@@ -104,16 +114,12 @@ export async function declineHandover(
   shiftId: string,
   takerId: string,
 ): Promise<void> {
-  await closeOffer(ctx, shiftId, takerId);
+  const { takerName } = await closeOffer(ctx, shiftId, takerId);
   const shift = await readSavedShift(ctx.db, shiftId);
-  const taker = await ctx.db
-    .selectFrom('users')
-    .select('name')
-    .where('id', '=', takerId)
-    .executeTakeFirstOrThrow();
+
   const content = {
     kind: 'handover_declined',
-    userName: taker.name,
+    userName: takerName,
     shift: toLine(shift),
   } as const;
   await notify(

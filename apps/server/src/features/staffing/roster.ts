@@ -46,7 +46,7 @@ export async function asJobs<Shift extends Placed>(
   }));
 }
 
-/** Staff by name, with what planning must know of them around some dates, at every site. */
+/** Employees, then office staff, with what planning must know of them around some dates. */
 export async function readRoster(
   ctx: Context,
   range: DateRange,
@@ -60,6 +60,7 @@ export async function readRoster(
     .select(staffScope(actor, 'users.id').as('inScope'))
     .where('role', '<>', 'client')
     .where(({ and }) => and(whom))
+    .orderBy(sql`role <> 'employee'`)
     .orderBy('sortName')
     .orderBy('id')
     .execute();

@@ -1,0 +1,130 @@
+import type { LocalDate } from '@timesheet/core/time/dates';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { Row, Spacer, Stack } from '../../ui/Layout';
+import { PeriodStepper } from '../../ui/PeriodStepper';
+import { SearchField } from '../../ui/SearchField';
+import { Select } from '../../ui/Select';
+import { Segmented } from '../../ui/Tabs';
+import { useTheme } from '../../ui/theme';
+import { WeekStrip } from '../schedule/WeekStrip';
+import { SiteFilter } from '../sites/SiteFilter';
+import { useBoardText } from './text';
+import type { Tile } from './tiles';
+import { GROUPINGS, NARROWINGS, UNITS, type BoardView } from './use-board-view';
+
+interface ToolbarProps {
+  view: BoardView;
+  editable: boolean;
+}
+
+function Filters({ view, editable }: ToolbarProps): ReactNode {
+  const t = useBoardText();
+  const { isPhone } = useTheme();
+  return (
+    <>
+      <SiteFilter value={view.siteId} onChange={(siteId) => view.change({ siteId })} />
+      {editable && (
+        <Select
+          label={t('show')}
+          icon={ListFilter}
+          options={NARROWINGS.map((value) => ({ value, label: t(`only_${value}`) }))}
+          value={view.only}
+          onChange={(value) => view.change({ only: value ?? undefined })}
+        />
+      )}
+      <View style={!isPhone && { flexGrow: 1, flexBasis: 130, maxWidth: 220 }}>
+        <SearchField
+          wide
+          label={t('search')}
+          value={view.search ?? ''}
+          onChange={(search) => view.change({ search: search || undefined })}
+        />
+      </View>
+      {!isPhone && <Spacer />}
+      <Segmented
+        label={t('group')}
+        options={GROUPINGS.map((value) => ({ value, label: t(value) }))}
+        value={view.by}
+        onChange={(by) => view.change({ by })}
+      />
+      <Segmented
+        label={t('period')}
+        options={UNITS.map((value) => ({ value, label: t(value) }))}
+        value={view.unit}
+        onChange={(unit) => view.change({ unit })}
+      />
+    </>
+  );
+}
+
+export function BoardToolbar({ view, editable }: ToolbarProps): ReactNode {
+  const t = useBoardText();
+  return (
+    <>
+      <PeriodStepper
+        unit={view.unit}
+        value={view.shown}
+        onChange={({ from }) => view.change({ date: from })}
+      />
+      <Button label={t('today')} onPress={() => view.change({ date: undefined })} />
+      <Filters view={view} editable={editable} />
+    </>
+  );
+}
+
+/** The toolbar on a phone, behind one button. */
+export function FilterSheet(props: ToolbarProps): ReactNode {
+  const t = useBoardText();
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <IconButton
+        icon={ListFilter}
+        label={t('filters')}
+        variant={props.view.isFiltered ? 'inverse' : 'secondary'}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Dialog
+          title={t('filters')}
+          onClose={close}
+          footer={<Button label={t('done')} variant="primary" onPress={close} />}
+        >
+          <Filters {...props} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function PhoneDates({ view, tiles }: { view: BoardView; tiles: Tile[] }): ReactNode {
+  const t = useBoardText();
+  const { gutter, space } = useTheme();
+  const choose = (date?: LocalDate): void => view.change({ date });
+  return (
+    <Stack gap="sm" style={{ paddingHorizontal: gutter, paddingBottom: space.sm }}>
+      {view.unit === 'day' && (
+        <WeekStrip
+          week={view.loaded}
+          chosen={view.date}
+          shifts={tiles.map(({ shift }) => shift)}
+          onChoose={choose}
+        />
+      )}
+      <Row justify="between">
+        <Button label={t('today')} onPress={() => choose()} />
+        <PeriodStepper
+          arrowsOnly
+          unit={view.unit === 'month' ? 'month' : 'week'}
+          value={view.loaded}
+          onChange={({ from }) => choose(from)}
+        />
+      </Row>
+    </Stack>
+  );
+}

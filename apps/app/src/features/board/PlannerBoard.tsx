@@ -1,0 +1,95 @@
+import { boardRoutes } from '@timesheet/core/api/board';
+import { isUnpublished } from '@timesheet/core/shifts/edits';
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import Send from 'lucide-react-native/icons/send';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Layout';
+import { useTheme } from '../../ui/theme';
+import { Attention } from './Attention';
+import { BoardDialog } from './BoardDialog';
+import { BoardMenu } from './BoardMenu';
+import { BoardScreen } from './BoardScreen';
+import { useBoardText } from './text';
+import { useBoardActions, type OpenDialog } from './use-board-actions';
+import { useBoardModel } from './use-board-model';
+import { useBoardView, type BoardView } from './use-board-view';
+import { usePlanWriter } from './use-plan-writer';
+import { withEdits } from './with-edits';
+
+function useBoard(view: BoardView): ReturnType<typeof useApiQuery<typeof boardRoutes.get>> {
+  // Filtering needs the server only in a company that has more people than one board holds.
+  const [isLarge, setLarge] = useState(false);
+  const narrowing = isLarge ? { siteId: view.siteId, search: view.search } : {};
+  const query = useApiQuery(
+    boardRoutes.get,
+    { query: { ...view.loaded, ...narrowing } },
+    { persist: false },
+  );
+  if (query.data?.truncated && !isLarge) setLarge(true);
+  return query;
+}
+
+export function PlannerBoard(): ReactNode {
+  const t = useBoardText();
+  const { isPhone } = useTheme();
+  const view = useBoardView();
+  const query = useBoard(view);
+  const writer = usePlanWriter();
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const actions = useBoardActions(writer, setDialog);
+  const board = useMemo(
+    () => query.data && withEdits(query.data, writer.unconfirmed),
+    [query.data, writer.unconfirmed],
+  );
+  const model = useBoardModel(board, view, true);
+
+  const unpublished = (model?.filtered ?? []).map(({ shift }) => shift).filter(isUnpublished);
+  const hasChanges = unpublished.length > 0;
+  const add = (
+    <Button
+      label={t('addShift')}
+      icon={Plus}
+      iconOnly={isPhone && hasChanges}
+      variant={hasChanges ? 'secondary' : 'primary'}
+      onPress={() => setDialog({ kind: 'add', place: { date: view.date } })}
+    />
+  );
+  const primary = (
+    <Row>
+      {add}
+      {hasChanges && (
+        <Button
+          label={t('publish', { count: unpublished.length })}
+          icon={Send}
+          variant="primary"
+          loading={actions.isPublishing}
+          onPress={() => actions.publish(unpublished)}
+        />
+      )}
+    </Row>
+  );
+  const buttons = (
+    <>
+      {model && !isPhone && <Attention model={model} actions={actions} />}
+      <BoardMenu view={view} board={board} actions={actions} canUndo={writer.canUndo} />
+      {!isPhone && (
+        <Button label={t('copyWeek')} icon={Copy} onPress={() => setDialog({ kind: 'copyWeek' })} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <BoardScreen
+        {...{ view, query, model, actions, buttons }}
+        primary={board?.sites.length !== 0 && primary}
+      />
+      {dialog && model && (
+        <BoardDialog {...{ dialog, model, writer, actions }} onClose={() => setDialog(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import type { Board, BoardPerson, BoardSite } from '@timesheet/core/api/board';
+import type { PlanShift } from '@timesheet/core/api/plan';
+import type { Concern } from '@timesheet/core/api/staffing';
+import { byId, getOrAdd } from '@timesheet/core/lists';
+import { priceMinutes, sumMoney, type Money } from '@timesheet/core/money/amounts';
+import { hourlyCostOf } from '@timesheet/core/shifts/costs';
+import { isInPlan, isUnpublished } from '@timesheet/core/shifts/edits';
+import { sumPlanned } from '@timesheet/core/shifts/rules';
+import { fold } from '../../ui/OptionList';
+import type { BoardView } from './use-board-view';
+
+/** A shift with everything that the board says about it. */
+export interface Tile {
+  shift: PlanShift;
+  person: BoardPerson | undefined;
+  site: BoardSite;
+  missionTitle: string | null;
+  concerns: Concern[];
+  /** Null for an open shift, or a person with no rate. */
+  cost: Money | null;
+  premium: Money | undefined;
+}
+
+export function tilesOf(board: Board, currency: string): Tile[] {
+  const [people, sites, missions] = [byId(board.people), byId(board.sites), byId(board.missions)];
+  // Most of a week's shifts share their length and rate with many others.
+  const prices = new Map<string, Money>();
+  const price = (minutes: number, rate: Money): Money =>
+    getOrAdd(prices, `${minutes} ${rate}`, () => priceMinutes(minutes, rate, currency));
+
+  return board.shifts.flatMap((shift) => {
+    const site = sites.get(shift.siteId);
+    if (!site) return [];
+    const person = people.get(shift.userId ?? '');
+    const rate = hourlyCostOf(person, shift.workDate);
+    return {
+      shift,
+      person,
+      site,
+      missionTitle: missions.get(shift.missionId ?? '')?.title ?? null,
+      concerns: board.concerns[shift.id] ?? [],
+      cost: rate && price(shift.plannedMin, rate),
+      premium: board.premiums[shift.id],
+    };
+  });
+}
+
+const NARROWING_TESTS: Record<BoardView['only'], (tile: Tile) => boolean> = {
+  all: () => true,
+  planned: () => true,
+  open: ({ shift }) => shift.userId === null,
+  unpublished: ({ shift }) => isUnpublished(shift),
+  concerns: ({ concerns }) => concerns.length > 0,
+  unseen: ({ person }) => person?.unseen === true,
+};
+
+export function searchTest(search = ''): (words: string) => boolean {
+  const wanted = fold(search.trim());
+  return (words) => wanted === '' || fold(words).includes(wanted);
+}
+
+export function filterTiles(tiles: Tile[], view: BoardView): Tile[] {
+  const isSought = searchTest(view.search);
+  return tiles.filter(
+    (tile) =>
+      (!view.siteId || tile.site.id === view.siteId) &&
+      NARROWING_TESTS[view.only](tile) &&
+      isSought([tile.person?.name, tile.missionTitle, tile.site.name].join(' ')),
+  );
+}
+
+export interface Totals {
+  /** Of assigned shifts. */
+  minutes: number;
+  people: number;
+  shifts: number;
+  open: number;
+  openMinutes: number;
+  cost: Money;
+  premium: Money;
+  /** Assigned shifts that the cost leaves out for want of a rate. */
+  unpriced: number;
+}
+
+export function totalsOf(tiles: Tile[], currency: string): Totals {
+  const planned = tiles.filter(({ shift }) => isInPlan(shift));
+  const assigned = planned.filter(({ shift }) => shift.userId !== null);
+  const minutesOf = (some: Tile[]): number => sumPlanned(some.map(({ shift }) => shift));
+  return {
+    minutes: minutesOf(assigned),
+    people: new Set(assigned.map(({ shift }) => shift.userId)).size,
+    shifts: planned.length,
+    open: planned.length - assigned.length,
+    openMinutes: minutesOf(planned) - minutesOf(assigned),
+    cost: sumMoney(
+      assigned.flatMap(({ cost }) => cost ?? []),
+      currency,
+    ),
+    premium: sumMoney(
+      assigned.flatMap(({ premium }) => premium ?? []),
+      currency,
+    ),
+    unpriced: assigned.filter(({ cost }) => cost === null).length,
+  };
+}

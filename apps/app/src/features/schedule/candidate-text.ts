@@ -1,0 +1,36 @@
+import { defineText } from '../../i18n/define-text';
+
+export const useCandidateText = defineText('candidates', {
+  en: {
+    title: 'Who can take this?',
+    search: 'Search by name',
+    assign: 'Assign',
+    assignNamed: 'Assign {{name}}',
+    assigned: '{{name}} now has this shift',
+    fit: 'Free, available and qualified',
+    unfit: 'Free, but with a warning',
+    left: '{{hours}} left in contract',
+    over: 'Would be {{hours}} over contract',
+    known_zero: 'New to this site',
+    known_one: '{{count}} recent shift here',
+    known_other: '{{count}} recent shifts here',
+    nobody: 'Nobody else is free at this time',
+    noMatch: 'Nobody of that name is free at this time',
+  },
+  fr: {
+    title: 'Qui peut le prendre ?',
+    search: 'Rechercher un nom',
+    assign: 'Attribuer',
+    assignNamed: 'Attribuer à {{name}}',
+    assigned: 'Ce créneau est attribué à {{name}}',
+    fit: 'Libres, disponibles et qualifiés',
+    unfit: 'Libres, mais avec une alerte',
+    left: 'Reste {{hours}} au contrat',
+    over: 'Dépasserait son contrat de {{hours}}',
+    known_zero: 'Ne connaît pas ce site',
+    known_one: '{{count}} créneau récent ici',
+    known_other: '{{count}} créneaux récents ici',
+    nobody: 'Personne d’autre n’est libre à ce moment-là',
+    noMatch: 'Personne de ce nom n’est libre à ce moment-là',
+  },
+});
