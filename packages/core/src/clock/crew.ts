@@ -3,12 +3,13 @@ import { groupBy } from '../lists';
 import type { Instant } from '../time/instants';
 import type { ClockAction, PunchType } from './actions';
 import { clockStateOf, placeAt, type ClockState, type LocalEntry, type Place } from './local-entry';
-import { nearestShift } from './shifts';
+import { isDue, nearestShift } from './shifts';
 
 /** One person as a team leader or a kiosk sees them. */
 export type Standing<Person extends ClockPerson = ClockPerson> = ClockState & {
   person: Person;
   shift: ClockShift | null;
+  isDue: boolean;
   /** Where a clock-in would put them. */
   place: Place;
 };
@@ -26,14 +27,16 @@ export function standingsAt<Person extends ClockPerson>(
       ...clockStateOf(entriesOf.get(person.id) ?? [], now),
       person,
       shift,
+      isDue: shift !== null && isDue(shift, now),
       place: placeAt(site, shift),
     };
   });
 }
 
-/** At work here, or planned here today and not at work elsewhere. */
-export function isExpected({ entry, shift, place }: Standing): boolean {
-  return entry?.kind === 'work' ? entry.siteId === place.siteId : shift !== null;
+/** At work here, or due here now and not at work elsewhere. */
+export function isExpected(standing: Standing): boolean {
+  const { entry, place } = standing;
+  return entry?.kind === 'work' ? entry.siteId === place.siteId : standing.isDue;
 }
 
 /** Someone on the road who is clocked in at a site has arrived there. */

@@ -25,6 +25,11 @@ function remoteness({ start, end }: ClockShift, now: Instant): number {
   return Math.max(0, msBetween(now, start), msBetween(end, now) + handover);
 }
 
+/** Whether it is time for the person to be there, or nearly. */
+export function isDue(shift: ClockShift, now: Instant): boolean {
+  return now < shift.start ? minutesBetween(now, shift.start) <= EARLY_MIN : remoteness(shift, now) === 0;
+}
+
 /** The shift that a punch made now belongs to. */
 export function nearestShift<S extends ClockShift>(shifts: readonly S[], now: Instant): S | null {
   const ranked = todaysShifts(shifts, now).sort((a, b) => remoteness(a, now) - remoteness(b, now));

@@ -37,11 +37,14 @@ type PunchButton = Pick<BigButtonProps, 'label' | 'icon' | 'variant' | 'alone'> 
   type: PunchType;
 };
 
+export function usePunchFace(): (type: PunchType) => Pick<BigButtonProps, 'label' | 'icon'> {
+  const t = useClockText();
+  return (type) => ({ label: t(FACES[type].word), icon: FACES[type].icon });
+}
+
 /** The punches that make sense next, the same on a phone, for a crew and at a kiosk. */
 export function usePunchButtons(status: ClockState['status']): PunchButton[] {
-  const t = useClockText();
-  return OFFERS[status].map(([type, variant], _index, all) => {
-    const { word, icon } = FACES[type];
-    return { type, variant, icon, label: t(word), alone: all.length === 1 };
-  });
+  const faceOf = usePunchFace();
+  const alone = OFFERS[status].length === 1;
+  return OFFERS[status].map(([type, variant]) => ({ ...faceOf(type), type, variant, alone }));
 }

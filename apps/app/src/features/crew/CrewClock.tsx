@@ -3,6 +3,7 @@ import type { PunchType } from '@timesheet/core/clock/actions';
 import { actionFor, concernedBy, crewStatus, type Standing } from '@timesheet/core/clock/crew';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '../../api/use-api';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
@@ -13,7 +14,7 @@ import { BigButton } from '../clock/BigButton';
 import { PunchError } from '../clock/ClockButtons';
 import { OfflineNote } from '../clock/ClockNote';
 import { EndTimeDialog } from '../clock/EndTimeDialog';
-import { usePunchButtons } from '../clock/use-punch-buttons';
+import { usePunchButtons, usePunchFace } from '../clock/use-punch-buttons';
 import { PersonPicker } from '../people/PersonPicker';
 import { SyncBadge } from '../sync/SyncBadge';
 import { CrewRow } from './CrewRow';
@@ -49,7 +50,16 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
       onSetEnd={() => setClosing(one)}
     />
   );
-  const buttons = usePunchButtons(crewStatus(ticked)).map(({ type, ...face }, place) => {
+  const offers = usePunchButtons(crewStatus(ticked));
+  const faceOf = usePunchFace();
+  // At a handover one crew leaves as another arrives, and the smaller needs its button too.
+  const forTheRest = (['clock_in', 'end_break', 'clock_out'] as const).map((type) => {
+    const people = concernedBy(type, ticked);
+    const { label, icon } = faceOf(type);
+    if (people.length === 0 || offers.some((offer) => offer.type === type)) return null;
+    return <Button key={type} grow={false} size="control" icon={icon} label={`${label} · ${t('people', { count: people.length })}`} disabled={puncher.isGuarded} onPress={() => void punch(type, people)} />;
+  });
+  const buttons = offers.map(({ type, ...face }, place) => {
     const people = concernedBy(type, ticked);
     return (
       <BigButton
@@ -72,6 +82,7 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
           {t('nobody')}
         </Text>
       )}
+      {forTheRest}
       <Row gap="md" align="stretch">
         {buttons}
       </Row>
@@ -82,7 +93,7 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
     <Screen
       narrow
       title={t('title')}
-      subtitle={roster.site.name}
+      subtitle={toolbar ? undefined : roster.site.name}
       actions={<SyncBadge />}
       toolbar={toolbar}
       footer={footer}

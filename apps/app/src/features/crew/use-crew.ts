@@ -40,7 +40,7 @@ export function useCrew(roster: Roster, readAtMs: number): Crew {
   const all = standingsAt({ ...roster, people }, entries, now);
 
   const isFree = ({ entry }: Standing): boolean => entry?.kind !== 'work';
-  const hasNoPlan = !all.some((one) => one.person.id !== user.id && isExpected(one));
+  const hasNoPlan = !all.some((one) => one.person.id !== user.id && (one.shift || isExpected(one)));
   const usualIds = new Set(
     [user, ...added, ...(hasNoPlan ? roster.people : [])].map(({ id }) => id),
   );

@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { CompanyContext, Context } from '../../http/context';
 import { selectShifts } from '../shifts/read-shifts';
+import { siteScope } from '../sites/scope';
 
 export function clockWindow({ now, company }: CompanyContext): DateRange {
   const today = dateIn(now, company.timeZone);
@@ -41,7 +42,7 @@ export async function readPlan(ctx: Context): Promise<ClockPlan> {
   const sites = await db
     .selectFrom('sites')
     .select(['id', 'name', 'address', 'lat', 'lng', 'radiusM', 'timeZone', leader.as('leader')])
-    .where(sql<boolean>`(active OR ${isPlanned})`)
+    .where(sql<boolean>`((active AND ${siteScope(actor, 'sites.id')}) OR ${isPlanned})`)
     .orderBy(sql`(${isPlanned} OR ${wasWorked})`, 'desc')
     .orderBy('sortName')
     .limit(SITES_ON_DEVICE)

@@ -54,7 +54,8 @@ function present(actor: Actor, row: NamedRow): Entry {
     hasRole(actor, STAFF) ? (value ?? null) : undefined;
   return {
     ...row,
-    note: row.note?.value || null,
+    note: (actor.role !== 'kiosk' && row.note?.value) || null,
+    rejectReason: actor.role === 'kiosk' ? null : row.rejectReason,
     distanceM: greatestDistanceM(row),
     validatedBy: row.status === 'validated' ? row.decidedBy : null,
     paid: row.paidPeriodId !== null,
