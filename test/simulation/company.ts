@@ -14,9 +14,12 @@ export async function createCompany(stage: Stage, network: Network) {
   const sites = [firm.site, await firm.addSite({ name: 'Yard' })];
   const leader = await firm.addPerson('manager', { id: dice.uuid() });
   const workers = [];
-  while (workers.length < WORKERS) workers.push(await firm.addPerson('employee', { id: dice.uuid() }));
+  while (workers.length < WORKERS)
+    workers.push(await firm.addPerson('employee', { id: dice.uuid() }));
 
-  const { code } = await firm.admin.api(kioskRoutes.create, { body: { siteId: firm.site.id, name: 'Gate' } });
+  const { code } = await firm.admin.api(kioskRoutes.create, {
+    body: { siteId: firm.site.id, name: 'Gate' },
+  });
   const kiosk = await server.api(kioskRoutes.pair, { body: { code } });
 
   const own = (worker, tabCount: number): DeviceSettings => ({
@@ -38,7 +41,13 @@ export async function createCompany(stage: Stage, network: Network) {
         ...(await call(clockRoutes.entries)).items,
       ],
     },
-    { use: 'kiosk', owner: kiosk, people: workers, tabCount: 1, readEntries: async (call) => (await call(kioskRoutes.state)).entries },
+    {
+      use: 'kiosk',
+      owner: kiosk,
+      people: workers,
+      tabCount: 1,
+      readEntries: async (call) => (await call(kioskRoutes.state)).entries,
+    },
   ];
 
   return {

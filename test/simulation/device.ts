@@ -69,7 +69,8 @@ export function createDevice({ server, count }: Stage, network: Network, setting
     const call = createApiClient({
       serverUrl: '',
       token: () => state.token,
-      fetch: (url, init) => (state.isOnline ? network.fetch(url, init) : Promise.reject(new TypeError('Offline'))),
+      fetch: (url, init) =>
+        state.isOnline ? network.fetch(url, init) : Promise.reject(new TypeError('Offline')),
     });
     const outbox = createOutbox({
       actorId: settings.owner.id,

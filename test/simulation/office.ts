@@ -2,7 +2,6 @@ import { decisionRoutes } from '@timesheet/core/api/decisions';
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { ApiError } from '@timesheet/core/api/error';
 import { kioskRoutes } from '@timesheet/core/api/kiosks';
-import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { addDays } from '@timesheet/core/time/dates';
 import { addMinutes } from '@timesheet/core/time/instants';
@@ -19,17 +18,25 @@ async function withRecentEntry({ firm, dice }: Company, route, changesTo = (_ent
 const DEEDS = {
   correction: (company: Company) =>
     withRecentEntry(company, entryRoutes.correct, ({ clockIn }) =>
-      company.dice.chance(0.5) ? { clockIn: addMinutes(clockIn, -5.5) } : { clockOut: addMinutes(clockIn, 60.5) },
+      company.dice.chance(0.5)
+        ? { clockIn: addMinutes(clockIn, -5.5) }
+        : { clockOut: addMinutes(clockIn, 60.5) },
     ),
   validation: (company: Company) => withRecentEntry(company, decisionRoutes.validate),
   rejection: (company: Company) => withRecentEntry(company, decisionRoutes.reject),
   async 'period lock'(company: Company) {
-    const { api } = company.firm.admin;
-    const body = { start: company.firstUnlockedDate, end: addDays(company.server.clock.now.slice(0, 10), -company.dice.below(2)) };
+    const body = {
+      start: company.firstUnlockedDate,
+      end: addDays(company.server.clock.now.slice(0, 10), -company.dice.below(2)),
+    };
     if (body.end < body.start) return null;
-    const { id } = await api(payPeriodRoutes.create, { body });
     company.firstUnlockedDate = addDays(body.end, 1);
-    return api(payPeriodRoutes.lock, { params: { id }, body: {} });
+    return company.firm.inDatabase((db) =>
+      db
+        .insertInto('payPeriods')
+        .values({ startDate: body.start, endDate: body.end, lockedAt: company.server.clock.now })
+        .execute(),
+    );
   },
   async deactivation({ firm, workers: [{ id }], shutOut }: Company) {
     if (shutOut.has(id)) return null;
@@ -45,7 +52,14 @@ const DEEDS = {
 
 /** What the office does while punches are still on their way. */
 export async function officeActs(company: Company) {
-  const deed = company.dice.weighted({ correction: 10, validation: 10, rejection: 4, 'period lock': 2, deactivation: 0.5, 'kiosk revocation': 0.3 });
+  const deed = company.dice.weighted({
+    correction: 10,
+    validation: 10,
+    rejection: 4,
+    'period lock': 2,
+    deactivation: 0.5,
+    'kiosk revocation': 0.3,
+  });
   try {
     if (await DEEDS[deed](company)) company.count(deed);
   } catch (error) {

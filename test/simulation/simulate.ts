@@ -15,7 +15,13 @@ import { createDice, type Dice } from './dice';
 import { someonePunches, tap } from './field';
 import { createNetwork } from './network';
 import { officeActs } from './office';
-import { ensure, entriesOnServer, verifyMerges, verifyNobodyPaidTwice, verifyNothingLost } from './verify';
+import {
+  ensure,
+  entriesOnServer,
+  verifyMerges,
+  verifyNobodyPaidTwice,
+  verifyNothingLost,
+} from './verify';
 
 export interface Stage {
   server: TestServer;
@@ -45,7 +51,18 @@ async function somethingHappens(company: Company) {
   await appsReact();
   const tab = dice.pick(device.tabs);
 
-  const happening = dice.weighted({ network: 130, retry: 25, punch: 20, refresh: 8, signal: 6, office: 3, mishap: 2, kill: 1, token: 1.5, clock: 1 });
+  const happening = dice.weighted({
+    network: 130,
+    retry: 25,
+    punch: 20,
+    refresh: 8,
+    signal: 6,
+    office: 3,
+    mishap: 2,
+    kill: 1,
+    token: 1.5,
+    clock: 1,
+  });
   switch (happening) {
     case 'network':
       return network.advance();
@@ -91,7 +108,8 @@ async function waitUntilQuiet({ network, devices }: Company) {
     await appsReact();
     ensure(turn < 100_000, 'The devices never stop sending', turn);
     if (!network.isIdle()) await network.advance();
-    else if (devices.some((device) => device.hasTimers())) devices.forEach((device) => device.fireTimers());
+    else if (devices.some((device) => device.hasTimers()))
+      devices.forEach((device) => device.fireTimers());
     else return;
   }
 }
@@ -119,14 +137,21 @@ async function verifyEveryoneCanClock(company: Company) {
       const { status, entry } = shown();
       ensure(taps < 10, 'A worker cannot clock out', entry);
       passTime(company, 1000);
-      const action = status === 'forgotten' ? { type: 'close', entryId: entry.id, clockOut: addMinutes(entry.clockIn, 480) } : { type: 'clock_out' };
+      const action =
+        status === 'forgotten'
+          ? { type: 'close', entryId: entry.id, clockOut: addMinutes(entry.clockIn, 480) }
+          : { type: 'clock_out' };
       await tap(company, device, tab, [{ person, action }]);
     }
     passTime(company, 1000);
-    await tap(company, device, tab, [{ person, action: { type: 'clock_in', place: placeAt(company.sites[0], null) } }]);
+    await tap(company, device, tab, [
+      { person, action: { type: 'clock_in', place: placeAt(company.sites[0], null) } },
+    ]);
     await waitUntilQuiet(company);
 
-    const open = (await entriesOnServer(company)).find(({ userId, status }) => userId === person.id && status === 'open');
+    const open = (await entriesOnServer(company)).find(
+      ({ userId, status }) => userId === person.id && status === 'open',
+    );
     ensure(open?.clockIn === device.now(), 'A worker cannot clock in', { open, shown: shown() });
   }
 }
@@ -161,11 +186,18 @@ interface Run {
 /** Returns how often each thing happened, or throws at the first broken promise. */
 export async function simulate(server: TestServer, { seed, punches, onProgress }: Run) {
   const tally: Record<string, number> = { 'punches shown as saved': 0 };
-  const count = (happening: string, times = 1) => void (tally[happening] = (tally[happening] ?? 0) + times);
+  const count = (happening: string, times = 1) =>
+    void (tally[happening] = (tally[happening] ?? 0) + times);
   // Each company has the next seed, so a failure deep in a long run can be replayed alone.
   for (let next = seed; tally['punches shown as saved'] < punches; next++) {
-    await liveOneCompany({ server, count, dice: createDice(String(next)) }, PUNCHES_PER_COMPANY).catch((cause) => {
-      throw new Error(`${cause.message}\nReplay it with --seed ${next} --punches ${PUNCHES_PER_COMPANY}`, { cause });
+    await liveOneCompany(
+      { server, count, dice: createDice(String(next)) },
+      PUNCHES_PER_COMPANY,
+    ).catch((cause) => {
+      throw new Error(
+        `${cause.message}\nReplay it with --seed ${next} --punches ${PUNCHES_PER_COMPANY}`,
+        { cause },
+      );
     });
     onProgress?.(tally['punches shown as saved']);
   }

@@ -5,8 +5,6 @@ import { groupBy } from '@timesheet/core/lists';
 import type { Company } from './company';
 import { punchesIn } from './field';
 
-
-
 export function ensure(holds: unknown, promise: string, evidence: unknown): void {
   if (!holds) throw new Error(`${promise}: ${JSON.stringify(evidence)}`);
 }
@@ -17,11 +15,17 @@ export async function entriesOnServer({ firm }: Company) {
 
 async function readHistory({ firm }: Company) {
   const events = await firm.inDatabase((db) =>
-    db.selectFrom('events').select(['entryId', 'change']).where('entryId', 'is not', null).execute(),
+    db
+      .selectFrom('events')
+      .select(['entryId', 'change'])
+      .where('entryId', 'is not', null)
+      .execute(),
   );
   const ofType = (type: string) => events.filter(({ change }) => change.type === type);
   const punchesOf = (type: string): string[] =>
-    ofType(type).flatMap(({ entryId, change }) => change.facts.filter(({ at }) => at).map((fact) => `${entryId} ${fact.type} ${fact.at}`));
+    ofType(type).flatMap(({ entryId, change }) =>
+      change.facts.filter(({ at }) => at).map((fact) => `${entryId} ${fact.type} ${fact.at}`),
+    );
   return {
     received: punchesOf('entry.punched'),
     conflicts: new Set(punchesOf('entry.conflict')),
@@ -42,7 +46,11 @@ async function heldWithReason({ devices, shutOut }: Company) {
         entry_already_open: record.payload.clockOut === null,
         punched_after_revocation: shutOut.has(owner.id),
       };
-      ensure(cannotSignIn || reasons[record.refusal?.problem], 'A record is stuck on its device', record);
+      ensure(
+        cannotSignIn || reasons[record.refusal?.problem],
+        'A record is stuck on its device',
+        record,
+      );
       for (const one of punchesIn(record.payload)) held.add(one);
     }
   }
@@ -57,11 +65,13 @@ export async function verifyNothingLost(company: Company) {
   for (const one of company.promised) {
     ensure(receipts.has(one) || held.has(one), 'A punch that was shown as saved is lost', one);
   }
-  for (const [one, copies] of receipts) ensure(copies.length === 1, 'A punch is on the server twice', one);
+  for (const [one, copies] of receipts)
+    ensure(copies.length === 1, 'A punch is on the server twice', one);
 
   const counted = new Set((await entriesOnServer(company)).flatMap(punchesIn));
   for (const one of received) {
-    const isAccountedFor = counted.has(one) || conflicts.has(one) || correctedIds.has(one.split(' ')[0]);
+    const isAccountedFor =
+      counted.has(one) || conflicts.has(one) || correctedIds.has(one.split(' ')[0]);
     ensure(isAccountedFor, 'A punch arrived, and neither counts nor is shown as a conflict', one);
   }
   return { onServer: [...company.promised].filter((one) => receipts.has(one)).length, received };
@@ -70,26 +80,44 @@ export async function verifyNothingLost(company: Company) {
 /** Where the office has not stepped in, an entry holds its earliest times and every break. */
 export async function verifyMerges(company: Company, received: string[]) {
   const touched = await company.firm.inDatabase((db) =>
-    db.selectFrom('events').select('entryId').where('type', 'not in', ['entry.punched', 'entry.conflict']).execute(),
+    db
+      .selectFrom('events')
+      .select('entryId')
+      .where('type', 'not in', ['entry.punched', 'entry.conflict'])
+      .execute(),
   );
   const touchedIds = new Set(touched.map(({ entryId }) => entryId));
   const byEntry = groupBy(received.toSorted(), (one) => one.split(' ')[0]);
   for (const entry of await entriesOnServer(company)) {
     if (entry.locked || touchedIds.has(entry.id)) continue;
-    const times = (type: string) => byEntry.get(entry.id).filter((one) => one.includes(type)).map((one) => one.split(' ')[2]);
+    const times = (type: string) =>
+      byEntry
+        .get(entry.id)
+        .filter((one) => one.includes(type))
+        .map((one) => one.split(' ')[2]);
     const expected = [times('clock_in')[0], times('clock_out')[0], ...times('break_start')];
     const stored = [entry.clockIn, entry.clockOut, ...entry.breaks.map(({ start }) => start)];
-    ensure(stored.join() === expected.join(), 'An entry is not the merge of its punches', { stored, expected });
+    ensure(stored.join() === expected.join(), 'An entry is not the merge of its punches', {
+      stored,
+      expected,
+    });
   }
 }
 
 export async function verifyNobodyPaidTwice(company: Company) {
   const entries = await entriesOnServer(company);
-  await company.firm.admin.api(decisionRoutes.validateMany, { body: { entries: entries.map(({ id, version }) => ({ id, version })) } });
-  const validated = (await entriesOnServer(company)).filter(({ status, workedMin }) => status === 'validated' && workedMin > 0);
+  await company.firm.admin.api(decisionRoutes.validateMany, {
+    body: { entries: entries.map(({ id, version }) => ({ id, version })) },
+  });
+  const validated = (await entriesOnServer(company)).filter(
+    ({ status, workedMin }) => status === 'validated' && workedMin > 0,
+  );
   for (const own of groupBy(validated, ({ userId }) => userId).values()) {
     for (const [place, entry] of own.slice(1).entries()) {
-      ensure(own[place].clockOut <= entry.clockIn, 'Someone is paid twice for the same time', [own[place], entry]);
+      ensure(own[place].clockOut <= entry.clockIn, 'Someone is paid twice for the same time', [
+        own[place],
+        entry,
+      ]);
     }
   }
 }

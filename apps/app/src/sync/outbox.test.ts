@@ -12,7 +12,11 @@ afterEach(() => void vi.useRealTimers());
 const DAY_MS = 86_400_000;
 const offline = new NetworkError('unreachable');
 const wait = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
-const statesOf = (outbox) => outbox.records().map(({ id, state }) => `${id} ${state}`).sort();
+const statesOf = (outbox) =>
+  outbox
+    .records()
+    .map(({ id, state }) => `${id} ${state}`)
+    .sort();
 
 function createDevice() {
   const handle = openSqliteHandle();
@@ -44,23 +48,25 @@ function createDevice() {
   return { handle, send, open, sentIds: () => send.mock.calls.map(([{ id }]) => id) };
 }
 
-test.each([offline, new ApiError('rate_limited'), new ApiError('internal'), new ApiError('unavailable')])(
-  'it backs off to a minute and never gives up on "$message"',
-  async (failure) => {
-    const { send, open } = createDevice();
-    const triedAt = [];
-    send.mockImplementation(() => (triedAt.push(Date.now()), Promise.reject(failure)));
-    const outbox = await open();
-    await outbox.write('a1');
-    await wait(3_600_000);
+test.each([
+  offline,
+  new ApiError('rate_limited'),
+  new ApiError('internal'),
+  new ApiError('unavailable'),
+])('it backs off to a minute and never gives up on "$message"', async (failure) => {
+  const { send, open } = createDevice();
+  const triedAt = [];
+  send.mockImplementation(() => (triedAt.push(Date.now()), Promise.reject(failure)));
+  const outbox = await open();
+  await outbox.write('a1');
+  await wait(3_600_000);
 
-    const gaps = triedAt.slice(1, 9).map((time, place) => (time - triedAt[place]) / 1000);
-    expect(gaps).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
-    send.mockResolvedValue('at last');
-    await wait(60_000);
-    expect(outbox.records()).toMatchObject([{ state: 'sent', answer: 'at last' }]);
-  },
-);
+  const gaps = triedAt.slice(1, 9).map((time, place) => (time - triedAt[place]) / 1000);
+  expect(gaps).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
+  send.mockResolvedValue('at last');
+  await wait(60_000);
+  expect(outbox.records()).toMatchObject([{ state: 'sent', answer: 'at last' }]);
+});
 
 test('a lane goes in the order saved, also after a restart, and a stuck lane holds up no other', async () => {
   const { send, open, sentIds } = createDevice();
@@ -69,7 +75,9 @@ test('a lane goes in the order saved, also after a restart, and a stuck lane hol
   for (const id of ['a9', 'b1', 'a1', 'b2', 'a5', 'a9']) await before.write(id);
   before.stop();
 
-  send.mockClear().mockImplementation(async ({ id }) => (id === 'b1' ? Promise.reject(offline) : 'ok'));
+  send
+    .mockClear()
+    .mockImplementation(async ({ id }) => (id === 'b1' ? Promise.reject(offline) : 'ok'));
   const after = await open();
   await wait();
 

@@ -7,7 +7,13 @@ const timeZone = 'Europe/Paris';
 const at = (day, time) => instantAt(`2026-07-${day}`, time, timeZone);
 function shift(day, start, end, userId = 'amira') {
   const workDate = `2026-07-${day}`;
-  return { id: `${day} ${start}`, userId, workDate, timeZone, ...spanAt(workDate, start, end, timeZone) };
+  return {
+    id: `${day} ${start}`,
+    userId,
+    workDate,
+    timeZone,
+    ...spanAt(workDate, start, end, timeZone),
+  };
 }
 
 test.each([
@@ -18,7 +24,12 @@ test.each([
   ['a midnight shift just before midnight', at(15, '23:50'), '16 00:00'],
   ['no shift on a free day', at(15, '12:00'), undefined],
 ])('a punch is linked to %s', (_case, now, id) => {
-  const shifts = [shift(13, '18:00', '07:00'), shift(14, '14:00', '20:00'), shift(14, '20:00', '22:00'), shift(16, '00:00', '06:00')];
+  const shifts = [
+    shift(13, '18:00', '07:00'),
+    shift(14, '14:00', '20:00'),
+    shift(14, '20:00', '22:00'),
+    shift(16, '00:00', '06:00'),
+  ];
   expect(nearestShift(shifts, now)?.id).toBe(id);
 });
 
@@ -28,9 +39,24 @@ test('someone who leaves a site early is heading for the next shift, not the one
 });
 
 test('a morning crew holds neither tonight’s shift nor someone at work on another site', () => {
-  const shifts = [shift(14, '08:00', '16:00', 'day'), shift(14, '22:00', '06:00', 'night'), shift(14, '08:00', '16:00', 'away')];
+  const shifts = [
+    shift(14, '08:00', '16:00', 'day'),
+    shift(14, '22:00', '06:00', 'night'),
+    shift(14, '08:00', '16:00', 'away'),
+  ];
   const people = ['day', 'night', 'away', 'unplanned', 'off'].map((id) => ({ id, name: id }));
-  const open = (userId, siteId) => ({ userId, siteId, kind: 'work', clockIn: at(14, '07:00'), clockOut: null, breaks: [] });
-  const standings = standingsAt({ site: { id: 'here' }, shifts, people }, [open('away', 'there'), open('unplanned', 'here')], at(14, '07:45'));
+  const open = (userId, siteId) => ({
+    userId,
+    siteId,
+    kind: 'work',
+    clockIn: at(14, '07:00'),
+    clockOut: null,
+    breaks: [],
+  });
+  const standings = standingsAt(
+    { site: { id: 'here' }, shifts, people },
+    [open('away', 'there'), open('unplanned', 'here')],
+    at(14, '07:45'),
+  );
   expect(standings.filter(isExpected).map(({ person }) => person.id)).toEqual(['day', 'unplanned']);
 });

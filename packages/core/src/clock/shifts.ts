@@ -27,7 +27,9 @@ function remoteness({ start, end }: ClockShift, now: Instant): number {
 
 /** Whether it is time for the person to be there, or nearly. */
 export function isDue(shift: ClockShift, now: Instant): boolean {
-  return now < shift.start ? minutesBetween(now, shift.start) <= EARLY_MIN : remoteness(shift, now) === 0;
+  return now < shift.start
+    ? minutesBetween(now, shift.start) <= EARLY_MIN
+    : remoteness(shift, now) === 0;
 }
 
 /** The shift that a punch made now belongs to. */

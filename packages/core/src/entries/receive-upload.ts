@@ -52,7 +52,8 @@ function timesOf({ clockIn, breaks, clockOut }: Punch): TimeFact[] {
     if (end) facts.push({ type: 'break_end', at: end });
   }
   if (clockOut) facts.push({ type: 'clock_out', at: clockOut });
-  return facts;
+  // One tap can end two breaks, which two devices had each begun.
+  return [...new Map(facts.map((fact) => [keyOf(fact), fact])).values()];
 }
 
 function statementsOf({ confirmedBreakMin, note }: Punch): PunchFact[] {

@@ -57,7 +57,17 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
     const people = concernedBy(type, ticked);
     const { label, icon } = faceOf(type);
     if (people.length === 0 || offers.some((offer) => offer.type === type)) return null;
-    return <Button key={type} grow={false} size="control" icon={icon} label={`${label} · ${t('people', { count: people.length })}`} disabled={puncher.isGuarded} onPress={() => void punch(type, people)} />;
+    return (
+      <Button
+        key={type}
+        grow={false}
+        size="control"
+        icon={icon}
+        label={`${label} · ${t('people', { count: people.length })}`}
+        disabled={puncher.isGuarded}
+        onPress={() => void punch(type, people)}
+      />
+    );
   });
   const buttons = offers.map(({ type, ...face }, place) => {
     const people = concernedBy(type, ticked);

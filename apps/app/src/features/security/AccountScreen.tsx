@@ -3,6 +3,7 @@ import { useErrorText } from '../../i18n/error-text';
 import { useSession } from '../../session/session';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
+import { OwnPinCard } from '../kiosks/OwnPinCard';
 import { DevicesCard } from './DevicesCard';
 import { ProfileCard } from './ProfileCard';
 import { useSecurityText } from './text';
@@ -11,7 +12,7 @@ import { TwoStepCard } from './TwoStepCard';
 export function AccountScreen(): ReactNode {
   const t = useSecurityText();
   const errorText = useErrorText();
-  const { mustSetUpTwoStep } = useSession().user;
+  const { mustSetUpTwoStep, role } = useSession().user;
   return (
     <Screen narrow title={t('title')}>
       {mustSetUpTwoStep ? (
@@ -20,6 +21,7 @@ export function AccountScreen(): ReactNode {
         <ProfileCard />
       )}
       <TwoStepCard />
+      {!mustSetUpTwoStep && role !== 'client' && <OwnPinCard />}
       {!mustSetUpTwoStep && <DevicesCard />}
     </Screen>
   );

@@ -34,7 +34,10 @@ test('the clock’s entries are the caller’s alone, and hold an open one of an
   const manager = await firm.addPerson('manager');
   await firm.punch(await firm.addPerson('employee'), DAY);
   await firm.punch(manager, { clockIn: '2026-05-04T09:00:00Z', clockOut: '2026-05-04T17:00:00Z' });
-  const own = [await firm.punch(manager, { clockIn: '2026-06-01T09:00:00Z' }), await firm.punch(manager, DAY)];
+  const own = [
+    await firm.punch(manager, { clockIn: '2026-06-01T09:00:00Z' }),
+    await firm.punch(manager, DAY),
+  ];
   expect(idsOf((await manager.api(clockRoutes.entries)).items)).toEqual(idsOf(own));
 });
 
@@ -45,7 +48,11 @@ test('an entry records who punched, and its worker can close what the leader ope
   expect(idsOf(crew.people)).toContain(worker.id);
   expect(idsOf(crew.entries)).toContain(id);
 
-  expect(await firm.punch(worker, { id, ...DAY })).toMatchObject({ userId: worker.id, punchedByName: leader.name, workedMin: 480 });
+  expect(await firm.punch(worker, { id, ...DAY })).toMatchObject({
+    userId: worker.id,
+    punchedByName: leader.name,
+    workedMin: 480,
+  });
   const history = await worker.api(entryRoutes.history, { params: { id } });
   expect(history.items.map(({ actorName }) => actorName)).toEqual([leader.name, worker.name]);
 });
@@ -54,7 +61,8 @@ test('only a team leader punches for others, for staff alone, and at their own s
   const worker = await firm.addPerson('employee');
   const stranger = (await createFirm(server)).admin;
   const atYard = await firm.punch(worker, { siteId: yard.id, clockIn: DAY.clockIn });
-  const problemWith = (by, more = {}) => problemOf(firm.punch(by, { ...DAY, userId: worker.id, ...more }));
+  const problemWith = (by, more = {}) =>
+    problemOf(firm.punch(by, { ...DAY, userId: worker.id, ...more }));
 
   expect(await problemWith(await firm.addPerson('employee'))).toBe('forbidden');
   expect(await problemWith(await firm.addPerson('payroll'))).toBe('forbidden');
@@ -76,17 +84,30 @@ test('a worker who punched beside their leader is flagged twice and paid once', 
 
 test('a leader’s punch for someone deactivated meanwhile arrives, flagged', async () => {
   const worker = await firm.addPerson('employee', { deactivatedAt: at('18:00') });
-  expect((await firm.punch(leader, { userId: worker.id, ...DAY })).flags).toContain('after_deactivation');
+  expect((await firm.punch(leader, { userId: worker.id, ...DAY })).flags).toContain(
+    'after_deactivation',
+  );
 });
 
 test('travel is paid, and its site’s client neither sees it nor is billed for it', async () => {
-  const client = await firm.admin.api(clientRoutes.create, { body: { name: 'Norda', billRate: '40' } });
+  const client = await firm.admin.api(clientRoutes.create, {
+    body: { name: 'Norda', billRate: '40' },
+  });
   const site = await firm.addSite({ name: 'Zone Norda', clientId: client.id });
   const supervisor = await firm.addPerson('client', { clientId: client.id });
   const worker = await firm.addPerson('employee');
   await firm.admin.api(peopleRoutes.update, { params: worker, body: { hourlyCost: '20' } });
-  const work = await firm.punch(worker, { siteId: site.id, clockIn: at('08:00'), clockOut: at('11:00') });
-  const travel = await firm.punch(worker, { siteId: site.id, kind: 'travel', clockIn: at('11:00'), clockOut: at('11:30') });
+  const work = await firm.punch(worker, {
+    siteId: site.id,
+    clockIn: at('08:00'),
+    clockOut: at('11:00'),
+  });
+  const travel = await firm.punch(worker, {
+    siteId: site.id,
+    kind: 'travel',
+    clockIn: at('11:00'),
+    clockOut: at('11:30'),
+  });
 
   const validated = await firm.validate(travel);
   expect(validated).toMatchObject({ kind: 'travel', workedMin: 30, cost: '10.00', flags: [] });
@@ -97,9 +118,20 @@ test('travel is paid, and its site’s client neither sees it nor is billed for 
 
 test('a claimed entry and a typed end are flagged as such', async () => {
   const worker = await firm.addPerson('employee');
-  const claimed = await firm.punch(worker, { ...DAY, typed: 'entry', note: 'Flat battery', inLat: null });
-  expect(claimed).toMatchObject({ status: 'submitted', flags: ['unplanned', 'claimed'], note: 'Flat battery' });
+  const claimed = await firm.punch(worker, {
+    ...DAY,
+    typed: 'entry',
+    note: 'Flat battery',
+    inLat: null,
+  });
+  expect(claimed).toMatchObject({
+    status: 'submitted',
+    flags: ['unplanned', 'claimed'],
+    note: 'Flat battery',
+  });
 
   const { id, clockIn } = await firm.punch(worker, { clockIn: at('18:00') });
-  expect((await firm.punch(worker, { id, clockIn, clockOut: at('19:00'), typed: 'clock_out' })).flags).toContain('typed_end');
+  expect(
+    (await firm.punch(worker, { id, clockIn, clockOut: at('19:00'), typed: 'clock_out' })).flags,
+  ).toContain('typed_end');
 });

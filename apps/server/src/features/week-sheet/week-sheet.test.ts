@@ -12,10 +12,17 @@ async function setUp() {
   const firm = await createFirm(server);
   const manager = await firm.addPerson('manager', { siteIds: [firm.site.id] });
   const worker = await firm.addPerson('employee');
-  const plan = (day, more = {}, person = worker) => planShift(firm, person, `2027-01-${day} 09:00 17:00`, { breakMin: 60, ...more });
-  const read = async () => (await manager.api(weekSheetRoutes.read, { query: { from: '2027-01-11' } })).items;
+  const plan = (day, more = {}, person = worker) =>
+    planShift(firm, person, `2027-01-${day} 09:00 17:00`, { breakMin: 60, ...more });
+  const read = async () =>
+    (await manager.api(weekSheetRoutes.read, { query: { from: '2027-01-11' } })).items;
   const fill = (shifts, validate = false) => {
-    const entries = shifts.map((shift) => ({ ...shift, clockIn: shift.start, clockOut: shift.end, reason: 'No phone' }));
+    const entries = shifts.map((shift) => ({
+      ...shift,
+      clockIn: shift.start,
+      clockOut: shift.end,
+      reason: 'No phone',
+    }));
     return manager.api(weekSheetRoutes.fill, { body: { entries, validate } });
   };
   const entries = async () => (await worker.api(entryRoutes.list, { query: {} })).items;
@@ -31,7 +38,13 @@ test('the sheet offers the published shifts at a manager’s sites that ended wi
   await plan(14, { status: 'planned' });
   await plan(15);
 
-  expect(await read()).toMatchObject([{ id: worker.id, unfilled: [{ id: monday.id }], recorded: [{ workDate: '2027-01-12', workedMin: 120 }] }]);
+  expect(await read()).toMatchObject([
+    {
+      id: worker.id,
+      unfilled: [{ id: monday.id }],
+      recorded: [{ workDate: '2027-01-12', workedMin: 120 }],
+    },
+  ]);
 });
 
 test('a filled sheet gives entries on their shifts, validated except for the manager’s own', async () => {
@@ -39,7 +52,11 @@ test('a filled sheet gives entries on their shifts, validated except for the man
   const shifts = [await plan(11), await plan(12), await plan(11, {}, manager)];
 
   expect(await fill(shifts, true)).toEqual({ added: 3, validated: 2 });
-  expect(await entries()).toMatchObject(shifts.slice(0, 2).map(({ id }) => ({ shiftId: id, workedMin: 420, status: 'validated', flags: ['manual'] })));
+  expect(await entries()).toMatchObject(
+    shifts
+      .slice(0, 2)
+      .map(({ id }) => ({ shiftId: id, workedMin: 420, status: 'validated', flags: ['manual'] })),
+  );
   expect(await read()).toEqual([]);
 });
 

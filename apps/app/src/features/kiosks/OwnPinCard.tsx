@@ -2,6 +2,7 @@ import { kioskRoutes, PIN_LENGTH } from '@timesheet/core/api/kiosks';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
+import { Card } from '../../ui/Card';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
@@ -35,17 +36,19 @@ function OwnPinDialog({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-export function OwnPinRow(): ReactNode {
+export function OwnPinCard(): ReactNode {
   const t = useKiosksText();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <ListRow
-        icon={Tablet}
-        title={t('ownPin')}
-        subtitle={t('ownPinHint')}
-        onPress={() => setOpen(true)}
-      />
+      <Card flush>
+        <ListRow
+          icon={Tablet}
+          title={t('ownPin')}
+          subtitle={t('ownPinHint')}
+          onPress={() => setOpen(true)}
+        />
+      </Card>{' '}
       {isOpen && <OwnPinDialog onClose={() => setOpen(false)} />}
     </>
   );
