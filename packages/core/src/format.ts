@@ -36,6 +36,8 @@ export interface Format {
   number: (value: number, decimals?: number) => string;
   /** 0.42 is "42%". */
   percent: (ratio: number) => string;
+  /** 0.078 is "+7.8%". */
+  signedPercent: (ratio: number) => string;
   /** 420 is "7.00 h". */
   hours: (minutes: number) => string;
   /** "45 min" */
@@ -46,6 +48,8 @@ export interface Format {
   duration: (minutes: number) => string;
   /** A missing amount is a dash, never a zero. */
   money: (amount: Money | null | undefined) => string;
+  /** "€13,009", for a headline. */
+  wholeMoney: (amount: Money | number | null) => string;
   /** "€12K", for a chart's axis. */
   compactMoney: (amount: Money | number) => string;
   /** "€18.125/h" */
@@ -91,6 +95,12 @@ export function createFormat(language: Language, region: Region, deviceZone: str
   const amounts = numbers(inCurrency);
   const compactAmounts = numbers({ ...inCurrency, notation: 'compact' });
   const rates = numbers({ ...inCurrency, maximumFractionDigits: 4 });
+  const wholeAmounts = numbers({
+    ...inCurrency,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
+  const finePercents = numbers({ style: 'percent', minimumFractionDigits: 1 });
   const percents = numbers({ style: 'percent' });
   const decimals = cached((digits: number) =>
     numbers({ minimumFractionDigits: digits, maximumFractionDigits: digits }),
@@ -125,6 +135,8 @@ export function createFormat(language: Language, region: Region, deviceZone: str
     time,
     zoneLabel,
     percent: (ratio) => percents.format(ratio),
+    signedPercent: (ratio) =>
+      `${ratio < 0 ? MINUS : ratio > 0 ? '+' : ''}${finePercents.format(Math.abs(ratio))}`,
     hours: (value) => withUnit(number(value / 60, 2), 'h'),
     signedMinutes: (value) => `${value > 0 ? '+' : ''}${minutes(value)}`,
     duration: (value) => {
@@ -133,6 +145,7 @@ export function createFormat(language: Language, region: Region, deviceZone: str
       return `${sign}${Math.floor(size / 60)}:${String(size % 60).padStart(2, '0')}`;
     },
     money: (amount) => (amount == null ? MISSING : amounts.format(Number(amount))),
+    wholeMoney: (amount) => (amount === null ? MISSING : wholeAmounts.format(Number(amount))),
     compactMoney: (amount) => compactAmounts.format(Number(amount)),
     rate: (amount) => (amount == null ? MISSING : `${rates.format(Number(amount))}/h`),
     distance: (metres) => {

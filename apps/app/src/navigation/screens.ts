@@ -9,6 +9,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Building from 'lucide-react-native/icons/building';
 import House from 'lucide-react-native/icons/house';
+import ChartNoAxesCombined from 'lucide-react-native/icons/chart-no-axes-combined';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import BookUser from 'lucide-react-native/icons/book-user';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -78,6 +79,19 @@ const registry = {
     roles: STAFF,
     menu: { group: 'main', icon: Bell, useBadge: useUnreadNotices },
     load: async () => (await import('../features/notices/NoticesScreen')).NoticesScreen,
+  }),
+  dashboard: screen({
+    path: 'dashboard',
+    title: { en: 'Dashboard', fr: 'Tableau de bord' },
+    roles: OFFICE,
+    menu: { group: 'main', icon: ChartNoAxesCombined },
+    load: async () => (await import('../features/dashboard/DashboardScreen')).DashboardScreen,
+  }),
+  activity: screen({
+    path: 'dashboard/activity',
+    title: { en: 'Activity', fr: 'Activité' },
+    roles: OFFICE,
+    load: async () => (await import('../features/activity/ActivityScreen')).ActivityScreen,
   }),
 
   // Finance: payroll, billing.

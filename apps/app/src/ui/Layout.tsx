@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme, type Space } from './theme';
 
@@ -64,6 +64,26 @@ export function Stack({
 
 export function Row({ gap = 'sm', align = 'center', style, ...rest }: BoxProps): ReactNode {
   return <Stack {...rest} gap={gap} align={align} style={[FLOW.row, style]} />;
+}
+
+const MIN_COLUMN_WIDTH = 280;
+
+/** Side by side in these proportions on a desktop, one under the other on a phone. */
+export function Columns({
+  shares,
+  children,
+}: {
+  shares: number[];
+  children: ReactNode;
+}): ReactNode {
+  if (useTheme().isPhone) return <Stack>{children}</Stack>;
+  return (
+    <Row wrap gap="md" align="stretch">
+      {Children.map(children, (child, index) => (
+        <View style={{ flex: shares[index], minWidth: MIN_COLUMN_WIDTH }}>{child}</View>
+      ))}
+    </Row>
+  );
 }
 
 /** Pushes what follows it to the far end of a row. */

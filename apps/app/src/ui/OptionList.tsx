@@ -23,11 +23,18 @@ export interface Option<Value = string> {
   color?: string;
 }
 
+/** A record's present choice, if it has one, for a select's `known`. */
+export function knownOption(value?: string | null, label?: string | null): Option[] {
+  return value && label ? [{ value, label }] : [];
+}
+
 export interface OptionSource<Value = string> {
   options: readonly Option<Value>[];
   /** Given when the server searches. Without it the options are searched here. */
   onSearch?: (search: string) => void;
   onEndReached?: () => void;
+  /** Whether there is anything to choose from at all, whatever is being searched. */
+  hasAny?: boolean;
   loading?: boolean;
   loadError?: unknown;
 }

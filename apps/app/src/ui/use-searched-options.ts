@@ -22,6 +22,7 @@ export function useSearchedOptions<R extends Route>(
   const pages = useApiPages<Route>(route, input, { keepPrevious: true, persist: search === '' });
   return {
     options: (pages.data ?? []).map(toOption),
+    hasAny: search !== '' || pages.isPlaceholderData || Boolean(pages.data?.length),
     onSearch: setTyped,
     onEndReached: pages.loadMore,
     loading: pages.isPending || pages.isPlaceholderData || typed !== search,

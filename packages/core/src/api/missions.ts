@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { OFFICE, PLANNERS, STAFF } from '../roles';
-import { ById, Id, Minutes, Name, QueryFlag, requiredText, text } from './fields';
+import { ById, Id, Minutes, Name, placeFilter, QueryFlag, requiredText, text } from './fields';
 import { namedListQuery, pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 import { Task } from './tasks';
@@ -66,7 +66,7 @@ export type MissionChanges = v.InferOutput<typeof MissionChanges>;
 
 const MissionQuery = v.object({
   ...namedListQuery,
-  siteId: v.optional(Id),
+  ...placeFilter,
   /** Adds up hours and tasks, which a picker has no use for. */
   progress: v.optional(QueryFlag),
 });

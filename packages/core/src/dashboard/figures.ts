@@ -34,8 +34,15 @@ export interface CostPoint {
   projected: Money;
 }
 
-/** The running totals at the end of each date of the range. */
-export function cumulativeCost(days: Dashboard['days'], range: DateRange): CostPoint[] {
+/**
+ * The running totals at the end of each date of the range. Today's forecast leaves out the shifts
+ * that are not over, as actual cost does, or every morning would look like a saving.
+ */
+export function cumulativeCost(
+  days: Dashboard['days'],
+  range: DateRange,
+  today: LocalDate,
+): CostPoint[] {
   const byDate = new Map(days.map((day) => [day.date, day]));
   let [actual, forecast, remaining] = [Big(0), Big(0), Big(0)];
   return datesIn(range).map((date) => {
@@ -46,7 +53,7 @@ export function cumulativeCost(days: Dashboard['days'], range: DateRange): CostP
     return {
       date,
       actual: actual.toFixed(),
-      forecast: forecast.toFixed(),
+      forecast: (date > today ? forecast : forecast.minus(remaining)).toFixed(),
       projected: actual.plus(remaining).toFixed(),
     };
   });

@@ -3,7 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { onDemand } from '../../navigation/screen';
 import { useSession } from '../../session/session';
 
-const OfficeHome = onDemand(async () => (await import('../../navigation/MoreScreen')).MoreScreen);
+const OfficeHome = onDemand(async () => (await import('./OfficeHome')).OfficeHome);
 
 const EmployeeHome = onDemand(async () => (await import('../clock/EmployeeHome')).EmployeeHome);
 

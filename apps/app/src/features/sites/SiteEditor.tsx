@@ -9,7 +9,7 @@ import { FormDialog } from '../../ui/form/FormDialog';
 import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import type { Option } from '../../ui/OptionList';
+import { knownOption } from '../../ui/OptionList';
 import { useClientOptions } from '../clients/use-client-options';
 import { useSegmentOptions } from '../segments/use-segment-options';
 import { PlaceFields } from './PlaceFields';
@@ -23,9 +23,6 @@ interface SiteEditorProps {
   onSaved?: (site: Site) => void;
   onClose: () => void;
 }
-
-const named = (value?: string | null, label?: string | null): Option[] =>
-  value && label ? [{ value, label }] : [];
 
 export function SiteEditor({ site = {}, onSaved, onClose }: SiteEditorProps): ReactNode {
   const t = useSitesText();
@@ -78,7 +75,7 @@ export function SiteEditor({ site = {}, onSaved, onClose }: SiteEditorProps): Re
           name="clientId"
           label={t('client')}
           noneLabel={t('noClient')}
-          known={named(site.clientId, site.clientName)}
+          known={knownOption(site.clientId, site.clientName)}
         />
         <SelectField
           {...useSegmentOptions()}
@@ -86,7 +83,7 @@ export function SiteEditor({ site = {}, onSaved, onClose }: SiteEditorProps): Re
           name="segmentId"
           label={t('segment')}
           noneLabel={t('noSegment')}
-          known={named(site.segmentId, site.segmentName)}
+          known={knownOption(site.segmentId, site.segmentName)}
         />
         <SelectField
           {...useTimeZoneOptions(site.timeZone ?? company.timeZone)}

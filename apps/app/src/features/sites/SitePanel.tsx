@@ -3,18 +3,23 @@ import { toPosition } from '@timesheet/core/sites/distance';
 import { printPosition } from '@timesheet/core/sites/parse-position';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartNoAxesCombined from 'lucide-react-native/icons/chart-no-axes-combined';
 import Copy from 'lucide-react-native/icons/copy';
+import Activity from 'lucide-react-native/icons/activity';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { useFormat } from '../../i18n/format';
+import { useGo } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { DetailPanel } from '../../ui/DetailPanel';
 import { Stack } from '../../ui/Layout';
-import { Fact } from '../../ui/ListRow';
+import { Fact, ListRow } from '../../ui/ListRow';
 import { Menu } from '../../ui/Menu';
 import { toast, toastError } from '../../ui/toast';
 import { useSitesText } from './text';
@@ -62,8 +67,10 @@ function AdminButtons({ site, onEdit }: Omit<SitePanelProps, 'onClose'>): ReactN
 export function SitePanel({ site, onEdit, onClose }: SitePanelProps): ReactNode {
   const t = useSitesText();
   const format = useFormat();
+  const go = useGo();
   const isAdmin = useSession().user.role === 'admin';
   const position = toPosition(site.lat, site.lng);
+  const here = { siteId: site.id };
   return (
     <DetailPanel
       title={site.name}
@@ -80,6 +87,15 @@ export function SitePanel({ site, onEdit, onClose }: SitePanelProps): ReactNode 
         {site.segmentName ? <Fact label={t('segment')}>{site.segmentName}</Fact> : null}
         <Fact label={t('timeZone')}>{site.timeZone.replaceAll('_', ' ')}</Fact>
       </Stack>
+      <Card flush>
+        <ListRow icon={CalendarDays} title={t('schedule')} onPress={() => go('schedule', here)} />
+        <ListRow
+          icon={ChartNoAxesCombined}
+          title={t('dashboard')}
+          onPress={() => go('dashboard', here)}
+        />
+        <ListRow icon={Activity} title={t('activity')} onPress={() => go('activity', here)} />
+      </Card>
     </DetailPanel>
   );
 }

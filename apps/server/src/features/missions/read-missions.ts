@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { equalsIfGiven, matches } from '../../db/expressions';
 import { byName, paginate } from '../../db/paginate';
 import type { Context } from '../../http/context';
+import { atPlace } from '../sites/place-filter';
 import { readTasks } from './read-tasks';
 import { missionScope } from './scope';
 
@@ -45,7 +46,7 @@ export function listMissions(
     .$if(inOffice && query.progress === true, (qb) => qb.select(progressOfMission.as('progress')))
     .where(missionScope(actor))
     .where(equalsIfGiven('missions.id', query.id))
-    .where(equalsIfGiven('missions.siteId', query.siteId))
+    .where(atPlace('missions', query))
     .where(equalsIfGiven('missions.active', query.active))
     .where(matches('missions.sortName', query.search));
   return paginate(missions, byName('missions'), query);

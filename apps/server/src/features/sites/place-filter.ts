@@ -5,13 +5,13 @@ import { equalsIfGiven } from '../../db/expressions';
 const idOrNone = (id: string): RawBuilder<unknown> => (id === 'none' ? sql`IS NULL` : sql`= ${id}`);
 
 /**
- * Narrows entries, shifts or events. Their client is their site's, and their segment is their
- * mission's, else their site's.
+ * Narrows entries, shifts, events or missions. Their client is their site's, and their segment is
+ * their mission's, else their site's.
  */
 export function atPlace(table: string, filter: PlaceFilter): RawBuilder<boolean> {
   const { siteId, clientId, segmentId } = filter;
   const site = sql.ref(`${table}.siteId`);
-  const mission = sql.ref(`${table}.missionId`);
+  const mission = sql.ref(table === 'missions' ? 'missions.id' : `${table}.missionId`);
   const conditions = [
     equalsIfGiven(`${table}.siteId`, siteId),
     clientId && sql`${site} IN (SELECT id FROM sites WHERE client_id ${idOrNone(clientId)})`,

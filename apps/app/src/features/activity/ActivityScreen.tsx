@@ -1,0 +1,187 @@
+import { ACTIVITY_KINDS, activityRoutes, type Activity } from '@timesheet/core/api/activity';
+import { isLocalDate, weekOf } from '@timesheet/core/time/dates';
+import { dateIn } from '@timesheet/core/time/zones';
+import ActivityIcon from 'lucide-react-native/icons/activity';
+import type { ReactNode } from 'react';
+import { useApiPages } from '../../api/queries';
+import { useFormat } from '../../i18n/format';
+import { useParams, useSetParams, type Params } from '../../navigation/hooks';
+import { useSession } from '../../session/session';
+import { useToday } from '../../session/use-today';
+import { Button } from '../../ui/Button';
+import { DataTable } from '../../ui/DataTable';
+import { DateRangePicker } from '../../ui/DateRangePicker';
+import { EmptyState } from '../../ui/EmptyState';
+import { Filters } from '../../ui/Filters';
+import { Row } from '../../ui/Layout';
+import { ListRow } from '../../ui/ListRow';
+import { knownOption } from '../../ui/OptionList';
+import { QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { Select } from '../../ui/Select';
+import { Tabs } from '../../ui/Tabs';
+import { Text } from '../../ui/Text';
+import { useMissionOptions } from '../missions/use-mission-options';
+import { usePersonOptions } from '../people/use-person-options';
+import { SiteFilter } from '../sites/SiteFilter';
+import { EventMark, Sentence, useOpenEvent } from './EventParts';
+import { useActivityText } from './text';
+import { useDescribe } from './use-describe';
+
+const FILTERS = ['siteId', 'clientId', 'segmentId', 'missionId', 'userId', 'from', 'to'] as const;
+type Name = (typeof FILTERS)[number] | 'kind';
+
+function EventTable({
+  events,
+  isAudit,
+  onEndReached,
+}: {
+  events: Activity[];
+  isAudit: boolean;
+  onEndReached: () => void;
+}): ReactNode {
+  const t = useActivityText();
+  const format = useFormat();
+  const describe = useDescribe();
+  const openEvent = useOpenEvent();
+  const { timeZone } = useSession().company;
+  const open = isAudit ? undefined : openEvent;
+  const placeOf = ({ siteName, missionTitle }: Activity): string[] =>
+    [siteName ?? [], missionTitle ?? []].flat();
+  const muted = (parts: string[]): ReactNode => <Text tone="muted">{parts.join(' · ')}</Text>;
+  const sentence = (event: Activity): ReactNode => (
+    <Row>
+      <EventMark change={event.change} />
+      <Sentence {...describe(event)} />
+    </Row>
+  );
+  return (
+    <DataTable
+      label={t('title')}
+      rows={events}
+      keyOf={({ id }) => String(id)}
+      groupOf={({ at }) => ({ title: format.date(dateIn(at, timeZone), 'long') })}
+      onRowPress={open}
+      onEndReached={onEndReached}
+      columns={[
+        { title: t('when'), width: 104, render: ({ at }) => muted([format.time(at)]) },
+        { title: t('what'), flex: 3, render: sentence },
+        { title: t('details'), flex: 3, render: (event) => muted(describe(event).details) },
+        !isAudit && { title: t('where'), flex: 2, render: (event) => muted(placeOf(event)) },
+      ]}
+      renderRow={(event) => {
+        const { details, ...words } = describe(event);
+        return (
+          <ListRow
+            leading={<EventMark change={event.change} />}
+            title={<Sentence {...words} />}
+            subtitle={[...details, ...placeOf(event)].join(' · ')}
+            trailing={
+              <Text variant="caption" tone="muted" tabular>
+                {format.time(event.at)}
+              </Text>
+            }
+            onPress={open && (() => open(event))}
+          />
+        );
+      }}
+    />
+  );
+}
+
+function ActivityFilters({
+  params,
+  latest,
+}: {
+  params: Params<Name>;
+  latest: Activity | undefined;
+}): ReactNode {
+  const t = useActivityText();
+  const set = useSetParams<Name>();
+  const today = useToday();
+  const { weekStartsOn } = useSession().company;
+  const { from = '', to = '' } = params;
+  const range = isLocalDate(from) && isLocalDate(to) ? { from, to } : null;
+  const count = FILTERS.filter((name) => name !== 'to' && params[name]).length;
+  return (
+    <Filters count={count}>
+      {count > 0 && (
+        <Button
+          variant="link"
+          label={t('clear')}
+          onPress={() => set(Object.fromEntries(FILTERS.map((name) => [name, undefined])))}
+        />
+      )}
+      <DateRangePicker
+        label={range ? undefined : t('anyDate')}
+        value={range ?? weekOf(today, weekStartsOn)}
+        onChange={set}
+        today={today}
+        weekStartsOn={weekStartsOn}
+      />
+      <SiteFilter
+        value={params.siteId}
+        onChange={(siteId) => set({ siteId, missionId: undefined })}
+      />
+      <Select
+        {...useMissionOptions(params.siteId)}
+        label={t('mission')}
+        noneLabel={t('everyMission')}
+        known={knownOption(latest?.missionId, latest?.missionTitle)}
+        value={params.missionId}
+        onChange={(id) => set({ missionId: id ?? undefined })}
+      />
+      <Select
+        {...usePersonOptions({ staff: true })}
+        label={t('person')}
+        noneLabel={t('everyone')}
+        known={knownOption(latest?.userId, latest?.userName)}
+        value={params.userId}
+        onChange={(id) => set({ userId: id ?? undefined })}
+      />
+    </Filters>
+  );
+}
+
+export function ActivityScreen(): ReactNode {
+  const t = useActivityText();
+  const params = useParams<Name>();
+  const set = useSetParams<Name>();
+  const seesAudit = useSession().user.role !== 'manager';
+  const kind = ACTIVITY_KINDS.find((value) => value === params.kind);
+  const events = useApiPages(activityRoutes.list, { query: { ...params, kind } });
+  const kinds = (['all', ...ACTIVITY_KINDS] as const).filter(
+    (value) => seesAudit || value !== 'admin',
+  );
+  const isFiltered = FILTERS.some((name) => params[name]);
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={<ActivityFilters params={params} latest={events.data?.[0]} />}
+      toolbar={
+        <Tabs
+          label={t('title')}
+          options={kinds.map((value) => ({ value, label: t(value) }))}
+          value={kind ?? 'all'}
+          onChange={(value) => set({ kind: value === 'all' ? undefined : value })}
+        />
+      }
+    >
+      <QueryState
+        query={events}
+        empty={
+          <EmptyState
+            icon={ActivityIcon}
+            title={t(isFiltered ? 'noResult' : 'empty')}
+            message={t('emptyMessage')}
+          />
+        }
+      >
+        {(items) => (
+          <EventTable events={items} isAudit={kind === 'admin'} onEndReached={events.loadMore} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
