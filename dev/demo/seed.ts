@@ -10,6 +10,7 @@ import type { Deed, Demo } from './demo';
 import { seedEntries } from './entries';
 import { seedMessages } from './messages';
 import { seedPlanning } from './planning';
+import { seedPayroll } from './payroll';
 import { seedShifts } from './shifts';
 
 const WEEKS_OF_HISTORY = 6;
@@ -21,6 +22,8 @@ const STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedEntries,
   seedMessages,
   seedPlanning,
+  // Last, since it locks the past weeks.
+  seedPayroll,
 ];
 
 /** Lives the agency's last weeks through the API, on a server of its own. Returns the company's id. */

@@ -8,7 +8,6 @@ import { addDays } from '@timesheet/core/time/dates';
 import { spanAt } from '@timesheet/core/time/zones';
 import { parse } from 'csv-parse/sync';
 import { createFirm, type Member } from './firm';
-import type { TestServer } from './server';
 
 type Known = { id: string };
 
@@ -16,7 +15,7 @@ export const on = ({ id }: Known) => ({ params: { id } });
 export const textOf = ({ bytes }: DownloadedFile) => Buffer.from(bytes).toString();
 
 /** A firm with a payroll clerk. `columns` sets the company's `rules` or `timeZone`. */
-export async function createPayrollFirm(server: TestServer, columns = {}) {
+export async function createPayrollFirm(server: Parameters<typeof createFirm>[0], columns = {}) {
   const firm = await createFirm(server, columns);
   const clerk = await firm.addPerson('payroll');
 

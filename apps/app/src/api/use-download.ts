@@ -11,7 +11,10 @@ interface Download {
 }
 
 /** Fetches a file with the caller's rights and hands it to the device. */
-export function useDownload({ onSaved }: { onSaved?: () => void } = {}): Download {
+export function useDownload({
+  onSaved,
+  onError,
+}: { onSaved?: () => void; onError?: (error: Error) => void } = {}): Download {
   const call = useApi();
   const { files } = usePlatform();
   const { mutate, isPending, error } = useMutation({
@@ -21,6 +24,7 @@ export function useDownload({ onSaved }: { onSaved?: () => void } = {}): Downloa
       await files.save((await fetchFile()) as DownloadedFile);
     },
     onSuccess: onSaved,
+    onError,
   });
   return { download: (route, ...args) => mutate(() => call(route, ...args)), isPending, error };
 }

@@ -1,9 +1,10 @@
-import { ADMINS, OFFICE, PLANNERS, ROLES, STAFF } from '@timesheet/core/roles';
+import { ADMINS, OFFICE, PAYROLL, PLANNERS, ROLES, STAFF } from '@timesheet/core/roles';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Wallet from 'lucide-react-native/icons/wallet';
 import Users from 'lucide-react-native/icons/users';
 import Settings from 'lucide-react-native/icons/settings';
 import CircleUser from 'lucide-react-native/icons/circle-user';
@@ -95,6 +96,13 @@ const registry = {
   }),
 
   // Finance: payroll, billing.
+  payroll: screen({
+    path: 'payroll/:id?',
+    title: { en: 'Payroll', fr: 'Paie' },
+    roles: PAYROLL,
+    menu: { group: 'finance', icon: Wallet, tabFor: ['payroll'] },
+    load: async () => (await import('../features/payroll/PayrollScreen')).PayrollScreen,
+  }),
 
   // Company: people, clients, settings.
   people: screen({
@@ -133,6 +141,12 @@ const registry = {
     roles: ADMINS,
     menu: { group: 'company', icon: Settings },
     load: async () => (await import('../features/settings/SettingsScreen')).SettingsScreen,
+  }),
+  rules: screen({
+    path: 'settings/rules',
+    title: { en: 'Working-time rules', fr: 'Règles du temps de travail' },
+    roles: ADMINS,
+    load: async () => (await import('../features/labour/RulesScreen')).RulesScreen,
   }),
   segments: screen({
     path: 'settings/segments',
@@ -200,6 +214,12 @@ const registry = {
     title: { en: 'My clock', fr: 'Ma pointeuse' },
     roles: STAFF,
     load: async () => (await import('../features/clock/EmployeeHome')).EmployeeHome,
+  }),
+  timesheets: screen({
+    path: 'hours/timesheets',
+    title: { en: 'My timesheets', fr: 'Mes relevés d’heures' },
+    roles: STAFF,
+    load: async () => (await import('../features/timesheets/TimesheetsScreen')).TimesheetsScreen,
   }),
   crew: screen({
     path: 'crew',

@@ -8,7 +8,7 @@ import { defineRoute } from './route';
 export const PRESET_NAMES = ['silae', 'datev-lodas', 'adp-workforce-now', 'gusto'] as const;
 export type PresetName = (typeof PRESET_NAMES)[number];
 
-const PayCode = v.pipe(text(30), v.regex(/^[\w%./+ -]*$/, 'bad_pay_code'));
+const PayCode = v.optional(v.pipe(text(30), v.regex(/^[\w%./+ -]*$/, 'bad_pay_code')), '');
 
 const PresetSettings = v.object({
   /** The company's code for each pay category. */

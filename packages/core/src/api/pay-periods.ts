@@ -16,6 +16,14 @@ const MAX_CORRECTION_MIN = 1000 * 60;
 const PeriodTotals = v.object({ ...PayFigures.entries, people: v.number() });
 export type PeriodTotals = v.InferOutput<typeof PeriodTotals>;
 
+/** With the company's rule set: as frozen, once the period is locked. */
+const PeriodReview = v.object({
+  totals: PeriodTotals,
+  ruleSet: v.picklist(RULE_SET_NAMES),
+  rules: RuleSetFields,
+});
+export type PeriodReview = v.InferOutput<typeof PeriodReview>;
+
 const PayPeriod = v.object({
   id: v.string(),
   start: v.string(),
@@ -66,6 +74,7 @@ const Finding = v.object({
   userId: v.string(),
   name: v.string(),
   date: v.nullable(v.string()),
+  siteId: v.nullable(v.string()),
   siteName: v.nullable(v.string()),
   minutes: v.nullable(v.number()),
   status: v.nullable(v.picklist(ENTRY_STATUSES)),
@@ -216,11 +225,7 @@ export const payPeriodRoutes = {
     ...figures,
     path: '/pay-periods/:id/totals',
     summary: 'Add a period up; until it is locked, submitted entries count too',
-    response: v.object({
-      totals: PeriodTotals,
-      ruleSet: v.picklist(RULE_SET_NAMES),
-      rules: RuleSetFields,
-    }),
+    response: PeriodReview,
   }),
   people: defineRoute({
     ...figures,

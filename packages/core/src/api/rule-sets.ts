@@ -28,9 +28,15 @@ const Region = v.pipe(v.string(), v.regex(/^[A-Z]{2}(-\w{1,20})?$/, 'bad_region'
 function rising<Tier extends { afterMin: number }>(
   tier: v.GenericSchema<Tier>,
 ): v.GenericSchema<Tier[]> {
-  const rises = (tiers: Tier[]): boolean =>
-    tiers.every(({ afterMin }, index) => afterMin > (tiers[index - 1]?.afterMin ?? -1));
-  return v.pipe(v.array(tier), v.maxLength(MAX_TIERS), v.check(rises, 'tiers_not_rising'));
+  return v.pipe(
+    v.array(tier),
+    v.maxLength(MAX_TIERS),
+    v.check(
+      (tiers) =>
+        tiers.every(({ afterMin }, index) => afterMin > (tiers[index - 1]?.afterMin ?? -1)),
+      'tiers_not_rising',
+    ),
+  );
 }
 
 const Overtime = rising(v.object({ afterMin: Threshold, percent: whole(1, 400, 'bad_percent') }));

@@ -4,7 +4,13 @@ import type { RuleSet } from './rule-set';
 export type OvertimeCategory = `ot${number}`;
 
 /** These describe minutes that the regular and overtime categories already count. */
-const OVERLAPPING_CATEGORIES = ['night', 'sunday', 'holiday', 'travel', 'paidBreak'] as const;
+export const OVERLAPPING_CATEGORIES = [
+  'night',
+  'sunday',
+  'holiday',
+  'travel',
+  'paidBreak',
+] as const;
 
 export const ABSENCE_CATEGORIES = ['paidLeave', 'sickLeave', 'unpaidLeave'] as const;
 export type AbsenceCategory = (typeof ABSENCE_CATEGORIES)[number];

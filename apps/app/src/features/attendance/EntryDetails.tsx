@@ -18,6 +18,7 @@ import { EntryStatusChip } from '../entries/EntryStatusChip';
 import { useFlagText } from '../entries/flag-text';
 import { ProposedTimes } from '../entries/ProposedTimes';
 import { useEntriesText } from '../entries/text';
+import { LabourWarnings } from '../labour/LabourWarnings';
 import { DayTimeline } from './DayTimeline';
 import { useDecisionText } from './decision-text';
 import { differenceOf } from './difference';
@@ -130,6 +131,7 @@ export function EntryDetails({ entry }: { entry: Entry }): ReactNode {
         <EntryArithmetic entry={entry} />
       </Section>
       <FlagReasons entry={entry} />
+      <LabourWarnings warnings={entry.warnings} />
       <DistanceCard entry={entry} />
       <Section title={t('history')}>
         <EntryHistory entry={entry} />

@@ -12,7 +12,7 @@ interface EntryList {
 /** Newest first, except that among entries to validate the flagged ones come before the others. */
 export function useEntryList(filter: EntryFilter): EntryList {
   const isSplit = filter.status === 'submitted' && filter.flagged === undefined;
-  const query = { ...filter, order: 'desc' } as const;
+  const query = { ...filter, order: 'desc', warnings: true } as const;
   const first = useApiPages(entryRoutes.list, {
     query: isSplit ? { ...query, flagged: true } : query,
   });

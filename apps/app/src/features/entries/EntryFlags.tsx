@@ -12,6 +12,7 @@ import { useFormat } from '../../i18n/format';
 import { Chip } from '../../ui/Chip';
 import type { IconType } from '../../ui/Icon';
 import { Row } from '../../ui/Layout';
+import { LabourWarnings } from '../labour/LabourWarnings';
 import { useFlagText } from './flag-text';
 
 const ICONS: Partial<Record<EntryFlag, IconType>> = {
@@ -26,7 +27,7 @@ const ICONS: Partial<Record<EntryFlag, IconType>> = {
   edited: Pencil,
 };
 
-type Flagged = Pick<Entry, 'flags' | 'distanceM' | 'clockIn' | 'plan'>;
+type Flagged = Pick<Entry, 'flags' | 'distanceM' | 'clockIn' | 'plan' | 'warnings'>;
 
 export function FlagChip({ flag, entry }: { flag: EntryFlag; entry: Flagged }): ReactNode {
   const t = useFlagText();
@@ -47,12 +48,13 @@ export function FlagChip({ flag, entry }: { flag: EntryFlag; entry: Flagged }): 
 }
 
 export function EntryFlags({ entry }: { entry: Flagged }): ReactNode {
-  if (entry.flags.length === 0) return null;
+  if (entry.flags.length === 0 && !entry.warnings?.length) return null;
   return (
     <Row wrap gap="xs" style={{ flexShrink: 1 }}>
       {entry.flags.map((flag) => (
         <FlagChip key={flag} flag={flag} entry={entry} />
       ))}
+      <LabourWarnings compact warnings={entry.warnings} />
     </Row>
   );
 }

@@ -4,11 +4,12 @@ import { shiftRoutes } from '@timesheet/core/api/shifts';
 import type { ClockAction } from '@timesheet/core/clock/actions';
 import { covers, isLocalDate, weekOf, widen } from '@timesheet/core/time/dates';
 import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useApiList, useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
-import { useParams, useSetParams } from '../../navigation/hooks';
+import { useGo, useParams, useSetParams } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
 import { Button } from '../../ui/Button';
@@ -34,6 +35,7 @@ export function HoursScreen(): ReactNode {
   const { user, company } = useSession();
   const today = useToday();
   const now = useNow();
+  const go = useGo();
   const params = useParams<'date' | 'entry'>();
   const setParams = useSetParams<'date' | 'entry'>();
   const [isClaiming, setClaiming] = useState(false);
@@ -128,6 +130,7 @@ export function HoursScreen(): ReactNode {
         )}
       </QueryState>
       {plan && <Button icon={Plus} label={t('claim')} onPress={() => setClaiming(true)} />}
+      <Button icon={FileText} label={t('timesheets')} onPress={() => go('timesheets')} />
       {plan && isClaiming && (
         <ClaimDialog
           plan={{ ...plan, shifts }}

@@ -3,6 +3,7 @@ import { defineText } from '../../i18n/define-text';
 export const useHoursText = defineText('hours', {
   en: {
     title: 'My hours',
+    timesheets: 'My timesheets (PDF)',
     thisWeek: 'This week',
     ofPlanned: 'of {{hours}} planned',
     validated: 'Validated',
@@ -30,6 +31,7 @@ export const useHoursText = defineText('hours', {
   },
   fr: {
     title: 'Mes heures',
+    timesheets: 'Mes relevés d’heures (PDF)',
     thisWeek: 'Cette semaine',
     ofPlanned: 'sur {{hours}} prévues',
     validated: 'Validées',

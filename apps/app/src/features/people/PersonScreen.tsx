@@ -14,6 +14,7 @@ import { Fact } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { PersonAvailability } from '../absences/PersonAvailability';
+import { PersonRulesCard } from '../labour/PersonRulesCard';
 import { ContactActions } from '../messages/ContactActions';
 import { RatesCard } from '../rates/RatesCard';
 import { PersonSkills } from '../skills/PersonSkills';
@@ -102,6 +103,9 @@ export function PersonScreen(): ReactNode {
                 <PersonSkills userId={person.id} />
                 <PersonAvailability userId={person.id} />
               </>
+            )}
+            {user.role !== 'manager' && person.role !== 'client' && (
+              <PersonRulesCard userId={person.id} />
             )}
             {isAdmin && <AccessCard person={person} />}
           </>

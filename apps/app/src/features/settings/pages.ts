@@ -1,5 +1,6 @@
 import type { Language } from '@timesheet/core/languages';
 import Tablet from 'lucide-react-native/icons/tablet';
+import Scale from 'lucide-react-native/icons/scale';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ScreenName } from '../../navigation/screens';
 import type { IconType } from '../../ui/Icon';
@@ -12,6 +13,14 @@ interface SettingsPage {
 
 /** The screens that Settings leads to. */
 export const SETTINGS_PAGES: SettingsPage[] = [
+  {
+    screen: 'rules',
+    icon: Scale,
+    hint: {
+      en: 'Overtime, nights, public holidays, breaks and rest',
+      fr: 'Heures supplémentaires, nuit, jours fériés, pauses et repos',
+    },
+  },
   {
     screen: 'segments',
     icon: Tags,

@@ -13,7 +13,7 @@ import type { Context } from '../../http/context';
 
 const EXAMPLES = 3;
 
-type Found = Omit<Finding, 'name' | 'siteName'> & { siteId: string | null };
+type Found = Omit<Finding, 'name' | 'siteName'>;
 
 const entries = (condition: RawBuilder<unknown>): RawBuilder<Found> => sql`(
   SELECT id, user_id, work_date AS date, site_id, worked_min AS minutes, status, carried

@@ -1,0 +1,145 @@
+import { ApiError } from '@timesheet/core/api/error';
+import {
+  payExportRoutes,
+  PRESET_NAMES,
+  type Identifier,
+  type PresetName,
+  type PresetSettings,
+} from '@timesheet/core/api/pay-exports';
+import type { PayPeriod } from '@timesheet/core/api/pay-periods';
+import { categoriesIn, inPayOrder } from '@timesheet/core/labour/categories';
+import type { RuleSetName } from '@timesheet/core/labour/rule-set-names';
+import { categoryLabel } from '@timesheet/core/labour/words';
+import { PRESETS } from '@timesheet/core/payroll/presets';
+import { IDENTIFIER_LABELS } from '@timesheet/core/payroll/words';
+import { useState, type ReactNode } from 'react';
+import { useApiMutation } from '../../api/mutations';
+import { useApiQuery } from '../../api/queries';
+import { useLanguage } from '../../i18n/language';
+import { usePlatform } from '../../platform/platform';
+import { useSession } from '../../session/session';
+import { Section } from '../../ui/Card';
+import { Dialog } from '../../ui/Dialog';
+import { Field, FieldRow } from '../../ui/form/Field';
+import { Form } from '../../ui/form/Form';
+import { TextField } from '../../ui/form/TextField';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { QueryState } from '../../ui/QueryState';
+import { Select } from '../../ui/Select';
+import { Text } from '../../ui/Text';
+import { GapList, type Gaps } from './GapList';
+import { useExportText } from './text';
+
+const USUAL_PRESETS: Partial<Record<RuleSetName, PresetName>> = {
+  germany: 'datev-lodas',
+  'us-federal': 'adp-workforce-now',
+  'us-california': 'adp-workforce-now',
+};
+
+interface DialogProps {
+  period: PayPeriod;
+  onClose: () => void;
+}
+
+function gapsIn(error: unknown): Gaps | null {
+  return error instanceof ApiError && error.problem === 'export_incomplete'
+    ? (error.details as unknown as Gaps)
+    : null;
+}
+
+function PresetForm({
+  period,
+  preset,
+  saved,
+  onClose,
+}: DialogProps & { preset: PresetName; saved: PresetSettings }): ReactNode {
+  const t = useExportText();
+  const language = useLanguage();
+  const { files } = usePlatform();
+  const save = useApiMutation(payExportRoutes.saveSettings);
+  const write = useApiMutation(payExportRoutes.payrollFile);
+  const gaps = gapsIn(write.error);
+
+  const { columns, payCode } = PRESETS[preset];
+  const identifiers = Object.keys(PRESETS[preset].identifiers) as Identifier[];
+  // Adjustments can cancel out in the totals and still need a code.
+  const named = gaps?.gaps.flatMap((gap) => (gap.kind === 'code' ? gap.category : [])) ?? [];
+  const used = inPayOrder([...categoriesIn(period.totals?.minutes ?? {}), ...named]).filter(
+    (category) => !columns.includes(category),
+  );
+  const form = useSchemaForm(payExportRoutes.saveSettings.body, saved);
+
+  async function download(body: PresetSettings): Promise<void> {
+    await save.mutateAsync({ params: { preset }, body });
+    try {
+      await files.save(await write.mutateAsync({ params: { id: period.id, preset } }));
+      onClose();
+    } catch (error) {
+      if (!gapsIn(error)) throw error;
+    }
+  }
+
+  const code = { control: form.control, autoCapitalize: 'characters', autoCorrect: false } as const;
+  return (
+    <Form form={form} onSubmit={download} submitLabel={t('download')}>
+      {identifiers.map((identifier) => (
+        <TextField
+          key={identifier}
+          {...code}
+          name={`identifiers.${identifier}`}
+          label={IDENTIFIER_LABELS[identifier][language]}
+        />
+      ))}
+      {!payCode && <Text tone="secondary">{t('gustoHint')}</Text>}
+      {payCode && used.length > 0 && (
+        <Section title={t('codes')} subtitle={t('codesHint')}>
+          <FieldRow>
+            {used.map((category) => (
+              <TextField
+                key={category}
+                {...code}
+                name={`codes.${category}`}
+                label={categoryLabel(category, language)}
+              />
+            ))}
+          </FieldRow>
+        </Section>
+      )}
+      {gaps && <GapList {...gaps} />}
+    </Form>
+  );
+}
+
+export function PayrollFileDialog({ period, onClose }: DialogProps): ReactNode {
+  const t = useExportText();
+  const [preset, setPreset] = useState(USUAL_PRESETS[useSession().company.rules] ?? 'silae');
+  const settings = useApiQuery(
+    payExportRoutes.settings,
+    { params: { preset } },
+    { persist: false },
+  );
+  return (
+    <Dialog title={t('softwareTitle')} onClose={onClose}>
+      <Field label={t('program')}>
+        <Select
+          look="field"
+          label={t('program')}
+          options={PRESET_NAMES.map((value) => ({ value, label: PRESETS[value].label }))}
+          value={preset}
+          onChange={(chosen) => setPreset(chosen ?? preset)}
+        />
+      </Field>
+      <QueryState query={settings}>
+        {(saved) => (
+          <PresetForm
+            key={preset}
+            period={period}
+            preset={preset}
+            saved={saved}
+            onClose={onClose}
+          />
+        )}
+      </QueryState>
+    </Dialog>
+  );
+}

@@ -1,0 +1,105 @@
+import { payPeriodRoutes, type PayPeriod } from '@timesheet/core/api/pay-periods';
+import { timesheetRoutes } from '@timesheet/core/api/timesheets';
+import { categoriesIn, inPayOrder, paidMinutes } from '@timesheet/core/labour/categories';
+import { categoryLabel, RULE_SET_LABELS } from '@timesheet/core/labour/words';
+import type { PaySheet } from '@timesheet/core/payroll/pay-sheet';
+import { datesOf } from '@timesheet/core/payroll/periods';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries';
+import { useDownload } from '../../api/use-download';
+import { useFormat } from '../../i18n/format';
+import { useLanguage } from '../../i18n/language';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Card';
+import { DetailPanel } from '../../ui/DetailPanel';
+import { Divider, Stack } from '../../ui/Layout';
+import { Fact } from '../../ui/ListRow';
+import { QueryState } from '../../ui/QueryState';
+import { toastError } from '../../ui/toast';
+import { AdjustmentDialog } from './AdjustmentDialog';
+import { SheetLine } from './SheetLine';
+import { usePayrollText } from './text';
+
+function Figures({ sheet: { figures, rules } }: { sheet: PaySheet }): ReactNode {
+  const t = usePayrollText();
+  const format = useFormat();
+  const language = useLanguage();
+  const { minutes, cost, leaveCost, premiumCost, missingRate } = figures;
+  const money = (amount: string): string => (missingRate ? t('noRate') : format.money(amount));
+  return (
+    <Stack gap="sm">
+      <Fact label={t('lockRules')}>{RULE_SET_LABELS[rules][language]}</Fact>
+      {inPayOrder(categoriesIn(minutes)).map((category) => (
+        <Fact key={category} label={categoryLabel(category, language)}>
+          {format.hours(minutes[category] ?? 0)}
+        </Fact>
+      ))}
+      <Divider />
+      <Fact label={t('paidHours')}>{format.hours(paidMinutes(minutes))}</Fact>
+      <Fact label={t('baseCost')}>{money(cost)}</Fact>
+      {!!minutes.paidLeave && <Fact label={t('leaveCost')}>{money(leaveCost)}</Fact>}
+      <Fact label={t('premiumCost')}>{money(premiumCost)}</Fact>
+    </Stack>
+  );
+}
+
+interface SheetPanelProps {
+  period: PayPeriod;
+  userId: string;
+  onClose: () => void;
+}
+
+export function SheetPanel({ period, userId, onClose }: SheetPanelProps): ReactNode {
+  const t = usePayrollText();
+  const [isAdjusting, setAdjusting] = useState(false);
+  const params = { id: period.id, userId };
+  const query = useApiQuery(payPeriodRoutes.sheet, { params });
+  const warnings = useApiQuery(timesheetRoutes.get, { params: { userId }, query: datesOf(period) })
+    .data?.warnings;
+  const { download, isPending } = useDownload({ onError: toastError });
+
+  return (
+    <DetailPanel
+      title={query.data?.name ?? t('person')}
+      onClose={onClose}
+      footer={
+        <>
+          {!period.locked && <Button grow label={t('adjust')} onPress={() => setAdjusting(true)} />}
+          <Button
+            grow
+            icon={period.locked ? FileText : undefined}
+            label={t('pdf')}
+            loading={isPending}
+            onPress={() => download(timesheetRoutes.periodPdf, { params })}
+          />
+        </>
+      }
+    >
+      <QueryState query={query}>
+        {(sheet) => (
+          <>
+            <Figures sheet={sheet} />
+            <Section title={t('lines')}>
+              {sheet.lines.map((line) => (
+                <SheetLine
+                  key={line.entry?.id ?? line.correction?.id ?? line.date}
+                  period={period}
+                  line={line}
+                  warnings={warnings?.filter(({ workId }) => workId === line.entry?.id)}
+                />
+              ))}
+            </Section>
+            {isAdjusting && (
+              <AdjustmentDialog
+                period={period}
+                person={sheet}
+                onClose={() => setAdjusting(false)}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </DetailPanel>
+  );
+}
