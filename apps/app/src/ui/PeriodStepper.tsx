@@ -18,6 +18,8 @@ interface PeriodStepperProps {
   onChange: (range: DateRange) => void;
   /** Two arrows alone, where the screen's subtitle already names the period. */
   arrowsOnly?: boolean;
+  /** After the period's name, such as its week number. */
+  note?: string;
 }
 
 function stepped({ from, to }: DateRange, unit: Unit, direction: 1 | -1): DateRange {
@@ -31,6 +33,7 @@ export function PeriodStepper({
   value,
   onChange,
   arrowsOnly,
+  note,
 }: PeriodStepperProps): ReactNode {
   const styles = useStyles();
   const format = useFormat();
@@ -53,6 +56,7 @@ export function PeriodStepper({
         <View style={styles.name}>
           <Text aria-live="polite" weight="500" align="center" numberOfLines={1}>
             {name}
+            {note ? <Text tone="muted" weight="400">{`\u2002${note}`}</Text> : null}
           </Text>
         </View>
       )}

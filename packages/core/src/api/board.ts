@@ -15,6 +15,8 @@ const BoardPerson = v.object({
   id: v.string(),
   name: v.string(),
   contractMin: v.nullable(v.number()),
+  /** An admin, a manager or a payroll clerk. */
+  isOffice: v.boolean(),
   limits: v.array(DayLimit),
   /** They have not yet looked at what was published for these dates. */
   unseen: v.boolean(),

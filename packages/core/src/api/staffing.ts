@@ -9,7 +9,7 @@ import { Shift } from './shifts';
 
 /** A reason against giving someone a shift. A planner is warned of it; for a claim it is a no. */
 export const Concern = v.variant('kind', [
-  v.object({ kind: v.picklist(['busy', 'absent', 'leave_requested']) }),
+  v.object({ kind: v.picklist(['deactivated', 'busy', 'absent', 'leave_requested']) }),
   v.object({ kind: v.literal('unavailable'), limit: DayLimit }),
   v.object({ kind: v.literal('skill'), name: v.string(), expiredOn: v.nullable(v.string()) }),
   v.object({ kind: v.literal('working_time'), warning: LabourWarning }),
@@ -19,6 +19,8 @@ export type Concern = v.InferOutput<typeof Concern>;
 const Candidate = v.object({
   id: v.string(),
   name: v.string(),
+  /** An admin, a manager or a payroll clerk. */
+  isOffice: v.boolean(),
   concerns: v.array(Concern),
   /** The contract's minutes still unplanned that week. Null with no contract. */
   leftMin: v.nullable(v.number()),

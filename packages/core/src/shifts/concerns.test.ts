@@ -5,6 +5,7 @@ import { spanAt } from '../time/zones';
 import { concernsOfTaking, fitConcerns, mayClaim, type Profile } from './concerns';
 
 const free: Profile = {
+  active: true,
   limits: [],
   skills: [],
   absences: [],

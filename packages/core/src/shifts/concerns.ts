@@ -6,7 +6,7 @@ import { checkWorkingTime } from '../labour/check-working-time';
 import type { LabourWarning } from '../labour/warning';
 import type { Terms, Work } from '../labour/work';
 import { addDays, covers, weekdayOf, type LocalDate } from '../time/dates';
-import { addMinutes, overlaps } from '../time/instants';
+import { addMinutes, overlaps, type Instant } from '../time/instants';
 import { dateIn, spanAt } from '../time/zones';
 
 /** A shift to be worked, as the working-time rules see it, and the skills that it takes. */
@@ -17,12 +17,13 @@ export interface Job extends Work {
 
 /** What decides whether a person can take a job. */
 export interface Profile {
+  active: boolean;
   limits: DayLimit[];
   skills: HeldSkill[];
   absences: Required<BoardAbsence>[];
   /** Their plan at every site, for whole weeks and two days either side. */
   jobs: Job[];
-  /** What they were planned before that, for limits on the average week. */
+  /** What they worked before that, for limits on the average week. */
   earlierWeeks: { date: LocalDate; minutes: number }[];
   terms: Terms;
 }
@@ -65,6 +66,7 @@ function skillConcerns({ skills }: Profile, { requires, workDate }: Job): Concer
 
 /** Whether the person is free, available and qualified. */
 export function fitConcerns(profile: Profile, job: Job): Concern[] {
+  if (!profile.active) return [{ kind: 'deactivated' }];
   const clashes = profile.jobs.some((other) => other.id !== job.id && overlaps(other, job));
   return [
     ...(clashes ? [{ kind: 'busy' } as const] : []),
@@ -102,14 +104,17 @@ export function mayClaim(profile: Profile, job: Job): boolean {
   );
 }
 
-/** The concerns about each job that the person already has, by its id. */
-export function concernsOfPlan(profile: Profile): Map<string, Concern[]> {
+/**
+ * The concerns about each job that the person already has, by its id. Skills and availability are
+ * known as of today, so they say nothing of a job that is over.
+ */
+export function concernsOfPlan(profile: Profile, now: Instant): Map<string, Concern[]> {
   const warnings = checkWorkingTime(profile.jobs, profile.terms, profile.earlierWeeks);
   return new Map(
     profile.jobs.map((job) => [
       job.id,
       [
-        ...fitConcerns(profile, job),
+        ...(job.end > now ? fitConcerns(profile, job) : absenceConcerns(profile, job)),
         ...warnings.filter(({ workId }) => workId === job.id).map(toConcern),
       ],
     ]),

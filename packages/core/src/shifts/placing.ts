@@ -1,6 +1,6 @@
 import type { ShiftValues } from '../api/plan';
 import { addDays, datesIn, daysBetween, weekdayOf, type LocalDate } from '../time/dates';
-import type { Span } from '../time/instants';
+import { addMinutes, type Span } from '../time/instants';
 import { spanAt, wallClock, type LocalTime } from '../time/zones';
 import { valuesOf } from './edits';
 
@@ -69,5 +69,14 @@ export function followChange(
     userId: follow('userId'),
     breakMin: follow('breakMin'),
     note: follow('note'),
+  };
+}
+
+/** The same shift, this many minutes later. */
+export function slideShift(shift: ShiftValues, minutes: number): ShiftValues {
+  return {
+    ...valuesOf(shift),
+    start: addMinutes(shift.start, minutes),
+    end: addMinutes(shift.end, minutes),
   };
 }

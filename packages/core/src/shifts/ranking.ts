@@ -24,11 +24,16 @@ export function contractLeft(
   return used.reduce((left, minutes) => left - minutes, person.contractMin);
 }
 
-function ranksOf({ concerns, leftMin, siteShifts, cost }: Candidate, plannedMin: number): number[] {
-  const contractRank = leftMin === null ? 1 : leftMin >= plannedMin ? 0 : 2;
+function ranksOf(
+  { concerns, isOffice, leftMin, siteShifts, cost }: Candidate,
+  plannedMin: number,
+): number[] {
+  const contractRank = leftMin === null ? 1 : leftMin >= plannedMin ? 0 : 1 + plannedMin - leftMin;
   return [
     Number(concerns.some(({ kind }) => kind === 'absent')),
     concerns.length,
+    // Office staff are a last resort, unless they do work shifts here.
+    Number(isOffice && siteShifts === 0),
     contractRank,
     Number(siteShifts < REGULAR_FROM) + Number(siteShifts === 0),
     Number(cost ?? Number.MAX_SAFE_INTEGER),

@@ -77,7 +77,7 @@ export function BoardScreen({
       toolbar={isPhone ? undefined : <BoardToolbar view={view} editable={!!actions} />}
       scroll={false}
     >
-      {isPhone && <PhoneDates view={view} tiles={model?.filtered ?? []} />}
+      {isPhone && <PhoneDates view={view} editable={!!actions} model={model} />}
       <QueryState query={{ data: model, error, isPaused, refetch }}>
         {(ready) =>
           actions && ready.board.sites.length === 0 ? (

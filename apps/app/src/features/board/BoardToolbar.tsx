@@ -1,7 +1,16 @@
-import type { LocalDate } from '@timesheet/core/time/dates';
+import {
+  addDays,
+  covers,
+  isoWeekOf,
+  type DateRange,
+  type LocalDate,
+} from '@timesheet/core/time/dates';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import { useToday } from '../../session/use-today';
 import { Button, IconButton } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Row, Spacer, Stack } from '../../ui/Layout';
@@ -9,11 +18,13 @@ import { PeriodStepper } from '../../ui/PeriodStepper';
 import { SearchField } from '../../ui/SearchField';
 import { Select } from '../../ui/Select';
 import { Segmented } from '../../ui/Tabs';
+import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { WeekStrip } from '../schedule/WeekStrip';
 import { SiteFilter } from '../sites/SiteFilter';
 import { useBoardText } from './text';
 import type { Tile } from './tiles';
+import type { BoardModel } from './use-board-model';
 import { GROUPINGS, NARROWINGS, UNITS, type BoardView } from './use-board-view';
 
 interface ToolbarProps {
@@ -66,6 +77,9 @@ export function BoardToolbar({ view, editable }: ToolbarProps): ReactNode {
   return (
     <>
       <PeriodStepper
+        note={
+          view.unit === 'week' ? t('weekNumber', isoWeekOf(addDays(view.shown.from, 3))) : undefined
+        }
         unit={view.unit}
         value={view.shown}
         onChange={({ from }) => view.change({ date: from })}
@@ -102,27 +116,48 @@ export function FilterSheet(props: ToolbarProps): ReactNode {
   );
 }
 
-export function PhoneDates({ view, tiles }: { view: BoardView; tiles: Tile[] }): ReactNode {
+export function PhoneDates({
+  view,
+  editable,
+  model,
+}: ToolbarProps & { model?: BoardModel }): ReactNode {
   const t = useBoardText();
+  const format = useFormat();
+  const today = useToday();
   const { gutter, space } = useTheme();
-  const choose = (date?: LocalDate): void => view.change({ date });
+  const totals = model?.totals;
+  const step = (range: DateRange): void =>
+    view.change({ date: covers(range, today) ? undefined : range.from });
   return (
-    <Stack gap="sm" style={{ paddingHorizontal: gutter, paddingBottom: space.sm }}>
+    <Stack gap="sm" style={{ paddingHorizontal: gutter, paddingBottom: editable ? 0 : space.sm }}>
       {view.unit === 'day' && (
         <WeekStrip
           week={view.loaded}
           chosen={view.date}
-          shifts={tiles.map(({ shift }) => shift)}
-          onChoose={choose}
+          shifts={model?.filtered.map(({ shift }) => shift) ?? []}
+          onChoose={(date) => view.change({ date })}
         />
       )}
-      <Row justify="between">
-        <Button label={t('today')} onPress={() => choose()} />
+      <Row>
+        <Text grow variant="label" tone="secondary" tabular>
+          {totals && `${t('shifts', { count: totals.shifts })} · ${format.hours(totals.minutes)}`}
+          {totals &&
+            editable &&
+            `\n${totals.unpriced > 0 ? t('noRate', { count: totals.unpriced }) : format.money(totals.cost)}`}
+          {totals && Number(totals.premium) > 0 && ` + ${format.money(totals.premium)}`}
+        </Text>
+        {!covers(view.loaded, today) && (
+          <IconButton
+            icon={CalendarCheck}
+            label={t('today')}
+            onPress={() => view.change({ date: undefined })}
+          />
+        )}
         <PeriodStepper
           arrowsOnly
           unit={view.unit === 'month' ? 'month' : 'week'}
           value={view.loaded}
-          onChange={({ from }) => choose(from)}
+          onChange={step}
         />
       </Row>
     </Stack>

@@ -1,4 +1,5 @@
-import { boardRoutes } from '@timesheet/core/api/board';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { boardRoutes, type Board } from '@timesheet/core/api/board';
 import { isUnpublished } from '@timesheet/core/shifts/edits';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
@@ -19,15 +20,11 @@ import { useBoardView, type BoardView } from './use-board-view';
 import { usePlanWriter } from './use-plan-writer';
 import { withEdits } from './with-edits';
 
-function useBoard(view: BoardView): ReturnType<typeof useApiQuery<typeof boardRoutes.get>> {
+function useBoard(view: BoardView): UseQueryResult<Board> {
   // Filtering needs the server only in a company that has more people than one board holds.
   const [isLarge, setLarge] = useState(false);
   const narrowing = isLarge ? { siteId: view.siteId, search: view.search } : {};
-  const query = useApiQuery(
-    boardRoutes.get,
-    { query: { ...view.loaded, ...narrowing } },
-    { persist: false },
-  );
+  const query = useApiQuery(boardRoutes.get, { query: { ...view.loaded, ...narrowing } });
   if (query.data?.truncated && !isLarge) setLarge(true);
   return query;
 }

@@ -25,7 +25,9 @@ function toBoard(shifts: Shift[]): Board {
     })),
     people: distinct(
       shifts.flatMap(({ userId: id, userName: name }) =>
-        id && name ? { id, name, contractMin: null, limits: [], unseen: false } : [],
+        id && name
+          ? { id, name, contractMin: null, isOffice: false, limits: [], unseen: false }
+          : [],
       ),
     ),
     sites: distinct(
@@ -54,11 +56,9 @@ export function ReadOnlyBoard(): ReactNode {
   const { isPhone } = useTheme();
   const view = useBoardView();
   const rota = useRota(view);
-  const query = useApiList(
-    shiftRoutes.list,
-    { query: { ...view.loaded, siteId: view.siteId, status: 'published' } },
-    { persist: false },
-  );
+  const query = useApiList(shiftRoutes.list, {
+    query: { ...view.loaded, siteId: view.siteId, status: 'published' },
+  });
   const board = useMemo(() => query.data && toBoard(query.data), [query.data]);
   const model = useBoardModel(board, view, false);
   const print = (

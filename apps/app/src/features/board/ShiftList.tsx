@@ -76,7 +76,7 @@ function Notes({ model, actions }: Required<BoardBodyProps>): ReactNode {
   const { gutter, space } = useTheme();
   const { from, to } = model.view.shown;
   return (
-    <View>
+    <View style={{ flex: 1 }}>
       <ScrollView
         horizontal
         tabIndex={0}
@@ -109,7 +109,7 @@ export function ShiftList({ model, actions }: BoardBodyProps): ReactNode {
   const format = useFormat();
   const { gutter, space } = useTheme();
   const [keys, setKeys] = useState<Set<string> | null>(null);
-  const { view, drawn, totals } = model;
+  const { view, drawn } = model;
   const bySite = view.by === 'sites';
   const tiles = bySite ? model.rows.flatMap((row) => row.tiles) : drawn;
   const chosen = drawn.flatMap(({ shift }) => (keys?.has(shift.id) ? shift : []));
@@ -126,62 +126,64 @@ export function ShiftList({ model, actions }: BoardBodyProps): ReactNode {
     action();
     setKeys(null);
   };
-  const summary = [t('shifts', { count: totals.shifts }), format.hours(totals.minutes)];
-  if (actions && totals.unpriced === 0) summary.push(format.money(totals.cost));
 
   return (
     <>
-      {actions && <Notes model={model} actions={actions} />}
+      {actions && (
+        <Row
+          gap={keys ? 'sm' : 'none'}
+          style={{
+            paddingLeft: keys ? gutter : 0,
+            paddingRight: gutter,
+            paddingVertical: space.xs,
+          }}
+        >
+          {keys ? (
+            <>
+              <Button
+                grow
+                label={t('moveOrCopy')}
+                disabled={chosen.length === 0}
+                onPress={finish(() => actions.open({ kind: 'move', shifts: chosen }))}
+              />
+              <IconButton
+                icon={Trash2}
+                label={t('delete')}
+                disabled={chosen.length === 0}
+                onPress={finish(() => actions.remove(chosen))}
+              />
+            </>
+          ) : (
+            <Notes model={model} actions={actions} />
+          )}
+          {(keys !== null || tiles.length > 0) && (
+            <IconButton
+              variant="ghost"
+              icon={keys ? X : ListChecks}
+              label={t(keys ? 'done' : 'select')}
+              onPress={() => setKeys(keys ? null : new Set())}
+            />
+          )}
+        </Row>
+      )}
       {tiles.length === 0 ? (
         <NoShifts model={model} actions={actions} />
       ) : (
-        <>
-          <Row style={{ paddingHorizontal: gutter, paddingBottom: space.xs }}>
-            {actions && keys ? (
-              <>
-                <Button
-                  grow
-                  label={t('moveOrCopy')}
-                  disabled={chosen.length === 0}
-                  onPress={finish(() => actions.open({ kind: 'move', shifts: chosen }))}
-                />
-                <IconButton
-                  icon={Trash2}
-                  label={t('delete')}
-                  disabled={chosen.length === 0}
-                  onPress={finish(() => actions.remove(chosen))}
-                />
-              </>
-            ) : (
-              <Text grow variant="label" tone="secondary" tabular>
-                {summary.join(' · ')}
-              </Text>
-            )}
-            {actions && (
-              <IconButton
-                variant="ghost"
-                icon={keys ? X : ListChecks}
-                label={t(keys ? 'done' : 'select')}
-                onPress={() => setKeys(keys ? null : new Set())}
-              />
-            )}
-          </Row>
-          <DataTable
-            label={t('title')}
-            columns={[{ title: t('title'), render: renderRow }]}
-            rows={tiles}
-            keyOf={({ shift }) => shift.id}
-            renderRow={renderRow}
-            groupOf={
-              bySite || view.unit !== 'day'
-                ? ({ shift, site }) => ({
-                    title: bySite ? site.name : format.date(shift.workDate, 'long'),
-                  })
-                : undefined
-            }
-            selection={keys ? { keys, onChange: setKeys, labelOf } : undefined}
-          />
-        </>
+        <DataTable
+          label={t('title')}
+          columns={[{ title: t('title'), render: renderRow }]}
+          rows={tiles}
+          keyOf={({ shift }) => shift.id}
+          renderRow={renderRow}
+          groupOf={
+            bySite || view.unit !== 'day'
+              ? ({ shift, site }) => ({
+                  title: bySite ? site.name : format.date(shift.workDate, 'long'),
+                })
+              : undefined
+          }
+          selection={keys ? { keys, onChange: setKeys, labelOf } : undefined}
+        />
       )}
     </>
   );

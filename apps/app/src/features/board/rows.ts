@@ -70,6 +70,8 @@ export function rowsOf({ board, view, all, drawn, editable }: RowSource): BoardR
   }
 
   if (view.by === 'sites') {
+    const orderOf = ({ shift, person }: Tile): string => `${shift.start} ${person?.name ?? ''}`;
+    for (const own of tiles.values()) own.sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
     return board.sites
       .filter(({ id }) => !view.siteId || id === view.siteId)
       .flatMap((site) => row(site.id, { site, place: { siteId: site.id } }));

@@ -64,7 +64,7 @@ export function useBoardActions(
   const [isPublishing, setPublishing] = useState(false);
 
   const undo = (): void => {
-    if (writer.canUndo) writer.undo().then(() => toast(t('undone')), toastError);
+    writer.undo().then((isUndone) => toast(t(isUndone ? 'undone' : 'nothingToUndo')), toastError);
   };
   const report = ({ count }: Outcome, message = t('drafted', { count })): void => {
     if (count > 0) toast(message, { label: t('undo'), onPress: undo });

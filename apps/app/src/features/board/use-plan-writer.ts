@@ -18,7 +18,8 @@ export interface PlanWriter {
   /** Runs an action that tells staff, after which nothing can be undone. */
   publish: <Result>(action: (call: CallApi) => Promise<Result>) => Promise<Result>;
   canUndo: boolean;
-  undo: () => Promise<void>;
+  /** False when there was nothing to undo. */
+  undo: () => Promise<boolean>;
 }
 
 /** Sends a planner's writes one after another, since each counts on the versions that the last one made. */
@@ -56,7 +57,7 @@ export function usePlanWriter(): PlanWriter {
 
   return {
     unconfirmed,
-    canUndo: canUndo || unconfirmed.length > 0,
+    canUndo,
     bulk: (action) => enqueue(() => keepUndo(action(call))),
     draft(edits) {
       const hide = show(edits);
@@ -71,17 +72,24 @@ export function usePlanWriter(): PlanWriter {
         undos.current = [];
         return result;
       }),
-    undo: () =>
-      enqueue(async () => {
-        const stack = undos.current;
+    undo() {
+      let hide: (() => void) | undefined;
+      async function undoLast(): Promise<boolean> {
+        const edits = undos.current.at(-1);
+        if (!edits) return false;
+        hide = show(edits);
         try {
-          await call(planRoutes.edit, { body: { edits: stack.at(-1) ?? [] } });
-          undos.current = afterUndo(stack);
+          await call(planRoutes.edit, { body: { edits } });
+          undos.current = afterUndo(undos.current);
+          return true;
         } catch (error) {
+          hide();
           // An undo that the server refuses will never apply, and would block the older ones.
-          if (error instanceof ApiError && error.status < 500) stack.pop();
+          if (error instanceof ApiError && error.status < 500) undos.current.pop();
           throw error;
         }
-      }),
+      }
+      return enqueue(undoLast, () => hide?.());
+    },
   };
 }

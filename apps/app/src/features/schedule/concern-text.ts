@@ -6,6 +6,8 @@ import { useWarningText } from '../labour/warning-text';
 
 const useText = defineText('concerns', {
   en: {
+    deactivated: 'Deactivated',
+    deactivated_why: 'They can no longer sign in or clock. Give this shift to someone else.',
     busy: 'Already working',
     busy_why: 'They have another shift at this time.',
     absent: 'Away',
@@ -21,6 +23,9 @@ const useText = defineText('concerns', {
     expired_why: 'This mission requires {{name}}, and theirs is valid only until {{date}}.',
   },
   fr: {
+    deactivated: 'Compte désactivé',
+    deactivated_why:
+      'Cette personne ne peut plus pointer. Attribuez ce créneau à quelqu’un d’autre.',
     busy: 'Déjà en poste',
     busy_why: 'Cette personne a un autre créneau au même moment.',
     absent: 'Absence',

@@ -91,7 +91,7 @@ export async function readBoard(ctx: Context, query: BoardQuery): Promise<Board>
 
   return {
     ...(await readPlaces(ctx, shifts)),
-    ...reviewPlan(members, new Set(shifts.map(({ id }) => id))),
+    ...reviewPlan(members, new Set(shifts.map(({ id }) => id)), ctx.now),
     shifts,
     people: members.map((member) => ({
       ...member,

@@ -3,16 +3,17 @@ import { countPay } from '@timesheet/core/labour/count-pay';
 import { countedDates } from '@timesheet/core/shifts/absences';
 import { concernsOfPlan } from '@timesheet/core/shifts/concerns';
 import { hourlyCostOf } from '@timesheet/core/shifts/costs';
+import type { Instant } from '@timesheet/core/time/instants';
 import type { Member } from '../staffing/roster';
 
 type Review = Pick<Board, 'concerns' | 'premiums'>;
 
 /** Runs each person's whole plan through the rules, and reports on the shifts that are shown. */
-export function reviewPlan(members: Member[], shownIds: Set<string>): Review {
+export function reviewPlan(members: Member[], shownIds: Set<string>, now: Instant): Review {
   const review: Review = { concerns: {}, premiums: {} };
   for (const member of members) {
     if (!member.jobs.some(({ id }) => shownIds.has(id))) continue;
-    for (const [id, concerns] of concernsOfPlan(member)) {
+    for (const [id, concerns] of concernsOfPlan(member, now)) {
       if (shownIds.has(id) && concerns.length > 0) review.concerns[id] = concerns;
     }
 

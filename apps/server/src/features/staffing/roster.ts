@@ -3,12 +3,13 @@ import type { DatedValues, PlanShift } from '@timesheet/core/api/plan';
 import { byId, groupBy, unique } from '@timesheet/core/lists';
 import type { Job, Profile } from '@timesheet/core/shifts/concerns';
 import { isInPlan } from '@timesheet/core/shifts/edits';
-import { addDays, covers, weekOf, widen, type DateRange } from '@timesheet/core/time/dates';
+import { covers, weekOf, widen, type DateRange } from '@timesheet/core/time/dates';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { Context } from '../../http/context';
 import { readAbsencesOn } from '../absences/absence-days';
 import { staffScope } from '../absences/scope';
+import { readEarlierWeeks } from '../labour/read-warnings';
 import { loadTerms } from '../labour/rulebook';
 import { placedOn, readPlan } from '../shifts/plan-rows';
 import { readHeldSkills, readRequiredSkills } from '../skills/read-skills';
@@ -56,11 +57,14 @@ export async function readRoster(
   const users = await db
     .selectFrom('users')
     .leftJoin('availabilities', 'userId', 'users.id')
-    .select(['id', 'name', 'contractMin', 'rules', 'labourTerms', 'limits'])
-    .select(staffScope(actor, 'users.id').as('inScope'))
+    .select(['id', 'name', 'active', 'contractMin', 'rules', 'labourTerms', 'limits'])
+    .select([
+      staffScope(actor, 'users.id').as('inScope'),
+      sql<boolean>`role <> 'employee'`.as('isOffice'),
+    ])
     .where('role', '<>', 'client')
     .where(({ and }) => and(whom))
-    .orderBy(sql`role <> 'employee'`)
+    .orderBy('isOffice')
     .orderBy('sortName')
     .orderBy('id')
     .execute();
@@ -105,35 +109,15 @@ export async function readRoster(
 
 /** Adds the months of history that a limit on the average week needs: read it for few people. */
 export async function withEarlierWeeks<Person extends Member>(
-  { db, company }: Context,
+  ctx: Context,
   range: DateRange,
   people: Person[],
 ): Promise<Person[]> {
-  const averaged = people.filter(({ terms }) => terms.rules.maxAverageWeeklyMin !== null);
-  if (averaged.length === 0) return people;
-  const weekStart = weekOf(range.from, company.weekStartsOn).from;
-  const since = addDays(
-    weekStart,
-    -7 * Math.max(...averaged.map(({ terms }) => terms.rules.averageWeeks)),
+  const weeksOf = await readEarlierWeeks(
+    ctx,
+    people.map(({ id }) => id),
+    weeksAround(range, ctx.company.weekStartsOn).from,
+    people.map(({ terms }) => terms),
   );
-  const weeks = await db
-    .selectFrom('shifts')
-    .select(({ fn }) => [
-      'userId',
-      fn.min('workDate').as('date'),
-      fn.sum<number>('plannedMin').as('minutes'),
-    ])
-    .where(
-      isAnyOf(
-        'userId',
-        averaged.map(({ id }) => id),
-      ),
-    )
-    .where('status', '<>', 'cancelled')
-    .where('workDate', '>=', since)
-    .where('workDate', '<', weeksAround(range, company.weekStartsOn).from)
-    .groupBy(['userId', sql`(work_date - ${since}::date) / 7`])
-    .execute();
-  const byPerson = groupBy(weeks, ({ userId }) => userId);
-  return people.map((person) => ({ ...person, earlierWeeks: byPerson.get(person.id) ?? [] }));
+  return people.map((person) => ({ ...person, earlierWeeks: weeksOf(person.id) }));
 }

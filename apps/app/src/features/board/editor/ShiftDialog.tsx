@@ -19,7 +19,6 @@ import {
 } from './shift-form';
 import { ShiftFields } from './ShiftFields';
 import { ShiftMenu } from './ShiftMenu';
-import { ShiftOutlook } from './ShiftOutlook';
 import { useEditorText } from './text';
 
 export function ShiftDialog(props: BoardDialogProps & ShiftSource): ReactNode {
@@ -75,7 +74,6 @@ export function ShiftDialog(props: BoardDialogProps & ShiftSource): ReactNode {
       )}
     >
       <ShiftFields form={form} source={props} model={model} />
-      <ShiftOutlook form={form} source={props} model={model} />
     </FormDialog>
   );
 }

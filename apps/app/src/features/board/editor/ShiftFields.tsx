@@ -20,6 +20,7 @@ import { CandidatePicker } from '../../schedule/CandidatePicker';
 import { WeekdaysField } from '../../schedule/WeekdaysField';
 import { useSiteOptions } from '../../sites/use-site-options';
 import { ShiftFormSchema, toShiftValues, useShiftEntry, type ShiftPartProps } from './shift-form';
+import { ShiftOutlook } from './ShiftOutlook';
 import { describeTemplate } from './TemplateDialog';
 import { useEditorText } from './text';
 
@@ -76,23 +77,40 @@ function PersonField({ form, source, model }: ShiftPartProps): ReactNode {
 function PeopleFields({ form, model }: ShiftPartProps): ReactNode {
   const t = useEditorText();
   const known = model.board.people.map(({ id, name }) => ({ value: id, label: name }));
+  const crew = model.rows.flatMap(({ person, tiles }) =>
+    person && (tiles.length > 0 || !(person.isOffice || model.view.siteId)) ? person.id : [],
+  );
   return (
-    <FieldRow>
-      <MultiSelectField
-        {...usePersonOptions()}
-        control={form.control}
-        name="userIds"
-        label={t('people')}
-        known={known}
-      />
-      <NumberField
-        control={form.control}
-        name="openPlaces"
-        label={t('openPlaces')}
-        inputMode="numeric"
-        placeholder="0"
-      />
-    </FieldRow>
+    <Stack gap="xs">
+      <FieldRow>
+        <MultiSelectField
+          {...usePersonOptions()}
+          control={form.control}
+          name="userIds"
+          label={t('people')}
+          known={known}
+        />
+        <NumberField
+          control={form.control}
+          name="openPlaces"
+          label={t('openPlaces')}
+          inputMode="numeric"
+          placeholder="0"
+        />
+      </FieldRow>
+      {crew.length > 1 && (
+        <Row>
+          <Button
+            variant="link"
+            size="small"
+            label={t(model.view.siteId ? 'siteCrew' : 'allShown', { count: crew.length })}
+            onPress={() =>
+              form.setValue('userIds', crew, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        </Row>
+      )}
+    </Stack>
   );
 }
 
@@ -169,18 +187,23 @@ export function ShiftFields(props: ShiftPartProps): ReactNode {
         {many && <DateField control={control} name="until" label={t('until')} />}
       </FieldRow>
       {many && <WeekdaysField control={control} name="weekdays" label={t('weekdays')} />}
-      <FieldRow>
-        <TimeField control={control} name="startTime" label={t('start')} />
-        <TimeField control={control} name="endTime" label={t('end')} />
-        <NumberField
-          control={control}
-          name="breakMin"
-          label={t('break')}
-          suffix="min"
-          inputMode="numeric"
-        />
-      </FieldRow>
-      <TextField control={control} name="note" label={t('note')} />
+      <Row align="start">
+        <Stack grow>
+          <TimeField control={control} name="startTime" label={t('start')} />
+        </Stack>
+        <Stack grow>
+          <TimeField control={control} name="endTime" label={t('end')} />
+        </Stack>
+        <Stack grow>
+          <NumberField
+            control={control}
+            name="breakMin"
+            label={t('break')}
+            suffix="min"
+            inputMode="numeric"
+          />
+        </Stack>
+      </Row>
       {source.edited?.shift.seriesId && isInPlan(source.edited.shift) ? (
         <SelectField
           control={control}
@@ -192,6 +215,8 @@ export function ShiftFields(props: ShiftPartProps): ReactNode {
           }))}
         />
       ) : null}
+      <ShiftOutlook {...props} />
+      <TextField control={control} name="note" label={t('note')} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ShiftValues } from '@timesheet/core/api/plan';
-import { addMinutes } from '@timesheet/core/time/instants';
+import { slideShift } from '@timesheet/core/shifts/placing';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ScrollView, type LayoutRectangle } from 'react-native';
@@ -26,12 +26,7 @@ interface ConcernPopoverProps {
 function afterFullRest({ shift, concerns }: Tile): ShiftValues | undefined {
   for (const concern of concerns) {
     if (concern.kind !== 'working_time' || concern.warning.code !== 'daily_rest') continue;
-    const lackMin = concern.warning.limitMin - concern.warning.actualMin;
-    return {
-      ...shift,
-      start: addMinutes(shift.start, lackMin),
-      end: addMinutes(shift.end, lackMin),
-    };
+    return slideShift(shift, concern.warning.limitMin - concern.warning.actualMin);
   }
   return undefined;
 }

@@ -1,5 +1,5 @@
 import type { PlanShift } from '@timesheet/core/api/plan';
-import { moveShift } from '@timesheet/core/shifts/placing';
+import { moveShift, slideShift } from '@timesheet/core/shifts/placing';
 import { daysBetween, type LocalDate } from '@timesheet/core/time/dates';
 import type { Placement } from '../use-board-actions';
 import type { BoardModel } from '../use-board-model';
@@ -25,14 +25,13 @@ export function pickUp({ spots }: GridLayout, ids: string[], heldBy?: string): A
 /** Nothing is put down if any of it would fall off the board. */
 export function putDown(
   armful: Armful,
-  rowIndex: number,
-  date: LocalDate,
+  { rowIndex, date, minutes = 0 }: { rowIndex: number; date: LocalDate; minutes?: number },
   model: BoardModel,
 ): Placement[] {
   const placements = armful.flatMap(({ shift, rows, days }) => {
     const row = model.rows[rowIndex + rows];
     const move = { ...row?.place, days: daysBetween(shift.workDate, date) + days };
-    return row ? { shift, values: moveShift(shift, move, model.zoneOf) } : [];
+    return row ? { shift, values: slideShift(moveShift(shift, move, model.zoneOf), minutes) } : [];
   });
   return placements.length === armful.length ? placements : [];
 }

@@ -15,7 +15,7 @@
   user-select: none;
 }
 .board[data-unit='month'] {
-  --narrowest: 46px;
+  --narrowest: 31px;
 }
 .board,
 .board * {
@@ -259,7 +259,8 @@
   align-items: center;
   gap: 0;
   padding-inline: 0;
-  font-size: 11px;
+  font-size: 10px;
+  letter-spacing: -0.3px;
 }
 .board[data-unit='month'] .board-head > * {
   justify-content: center;

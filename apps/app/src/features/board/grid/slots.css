@@ -122,10 +122,11 @@
 }
 
 .board[data-unit='month'] .board-chip {
-  inset: 4px 2px;
+  inset: 4px 0;
   padding: 0;
   overflow: visible;
-  font-size: 11px;
+  font-size: 10px;
+  letter-spacing: -0.5px;
   line-height: 14px;
 }
 .board[data-unit='month'] .board-chip-top b {

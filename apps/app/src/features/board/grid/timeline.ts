@@ -9,6 +9,9 @@ export interface HourSpan {
   last: number;
 }
 
+/** Shifts slide along it by this much at a time. */
+export const SNAP_MIN = 15;
+
 const USUAL: HourSpan = { first: 6, last: 20 };
 
 export function hoursOf(span: Span, zone: string): HourSpan {

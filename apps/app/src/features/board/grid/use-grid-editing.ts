@@ -5,6 +5,7 @@ import { createSignal, useSignal } from '../../../ui/signal';
 import type { BoardBodyProps } from '../props';
 import { pickUp, putDown, type Armful } from './carry';
 import { idsBetween, tileAt, type GridLayout, type Spot } from './layout';
+import { SNAP_MIN } from './timeline';
 
 /** Outside the grid, so that shifts can be pasted into another week. */
 const clipboard = createSignal<{ armful: Armful; as: 'move' | 'copy'; userId: string } | null>(
@@ -28,7 +29,8 @@ export interface GridEditing {
   open: (spot: Spot) => void;
   copy: (as: 'move' | 'copy') => void;
   paste: () => void;
-  nudge: (rows: number, days: number) => void;
+  /** A step sideways is a day, or on the timeline a quarter of an hour. */
+  nudge: (rows: number, steps: number) => void;
 }
 
 /** The cursor, the selection and the clipboard, which the mouse and the keyboard share. */
@@ -99,20 +101,22 @@ export function useGridEditing(
     paste() {
       const [line, date] = [layout.lines[cursor.line], layout.dates[cursor.column]];
       if (!copied || !line || !date) return;
-      const placements = putDown(copied.armful, line.rowIndex, date, model);
+      const placements = putDown(copied.armful, { rowIndex: line.rowIndex, date }, model);
       actions?.place(placements, copied.as);
       if (copied.as === 'move' && placements.length > 0) clipboard.set(null);
     },
-    nudge(rows, days) {
-      const [shift] = targets;
-      const from = shift && layout.spots.get(shift.id);
+    nudge(rows, steps) {
+      const [days, minutes] = model.view.unit === 'day' ? [0, steps * SNAP_MIN] : [steps, 0];
+      const [shiftId = ''] = targetIds;
+      const from = layout.spots.get(shiftId);
       const date = from && layout.dates[from.column + days];
       if (!date) return;
+      const armful = pickUp(layout, targetIds, shiftId);
       actions?.place(
-        putDown(pickUp(layout, targetIds, shift.id), from.rowIndex + rows, date, model),
+        putDown(armful, { rowIndex: from.rowIndex + rows, date, minutes }, model),
         'move',
       );
-      setResting({ ...cursor, shiftId: shift.id });
+      setResting({ ...cursor, shiftId });
     },
   };
 }

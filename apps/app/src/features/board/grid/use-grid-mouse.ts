@@ -1,12 +1,9 @@
-import { addMinutes } from '@timesheet/core/time/instants';
 import { useRef, type DOMAttributes, type DragEvent, type MouseEvent } from 'react';
 import type { BoardBodyProps } from '../props';
 import { pickUp, putDown, type Armful } from './carry';
 import { tileAt, type GridLayout, type Spot } from './layout';
-import type { HourSpan } from './timeline';
+import { SNAP_MIN, type HourSpan } from './timeline';
 import type { GridEditing } from './use-grid-editing';
-
-const SNAP_MIN = 15;
 
 function cellOf({ target }: MouseEvent): (Spot & { element: HTMLElement }) | null {
   const element = target instanceof Element ? target.closest<HTMLElement>('[data-column]') : null;
@@ -84,19 +81,10 @@ export function useGridMouse(
       event.currentTarget.focus({ preventScroll: true });
 
       const share = (event.clientX - drag.fromX) / cell.element.clientWidth;
-      const slideMin = timeline
+      const minutes = timeline
         ? Math.trunc((share * (timeline.last - timeline.first) * 60) / SNAP_MIN) * SNAP_MIN
         : 0;
-      const placements = putDown(drag.armful, line.rowIndex, date, model).map(
-        ({ shift, values }) => ({
-          shift,
-          values: {
-            ...values,
-            start: addMinutes(values.start, slideMin),
-            end: addMinutes(values.end, slideMin),
-          },
-        }),
-      );
+      const placements = putDown(drag.armful, { rowIndex: line.rowIndex, date, minutes }, model);
       actions?.place(placements, effectOf(event));
     },
   };
