@@ -2,6 +2,7 @@ import { decisionRoutes } from '@timesheet/core/api/decisions';
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { ApiError } from '@timesheet/core/api/error';
 import { kioskRoutes } from '@timesheet/core/api/kiosks';
+import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { addDays } from '@timesheet/core/time/dates';
 import { addMinutes } from '@timesheet/core/time/instants';
@@ -25,18 +26,15 @@ const DEEDS = {
   validation: (company: Company) => withRecentEntry(company, decisionRoutes.validate),
   rejection: (company: Company) => withRecentEntry(company, decisionRoutes.reject),
   async 'period lock'(company: Company) {
+    const { api } = company.firm.admin;
     const body = {
       start: company.firstUnlockedDate,
       end: addDays(company.server.clock.now.slice(0, 10), -company.dice.below(2)),
     };
     if (body.end < body.start) return null;
+    const { id } = await api(payPeriodRoutes.create, { body });
     company.firstUnlockedDate = addDays(body.end, 1);
-    return company.firm.inDatabase((db) =>
-      db
-        .insertInto('payPeriods')
-        .values({ startDate: body.start, endDate: body.end, lockedAt: company.server.clock.now })
-        .execute(),
-    );
+    return api(payPeriodRoutes.lock, { params: { id }, body: {} });
   },
   async deactivation({ firm, workers: [{ id }], shutOut }: Company) {
     if (shutOut.has(id)) return null;
@@ -57,8 +55,8 @@ export async function officeActs(company: Company) {
     validation: 10,
     rejection: 4,
     'period lock': 2,
-    deactivation: 0.5,
-    'kiosk revocation': 0.3,
+    deactivation: 1.5,
+    'kiosk revocation': 0.6,
   });
   try {
     if (await DEEDS[deed](company)) company.count(deed);

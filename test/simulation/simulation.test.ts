@@ -89,7 +89,7 @@ test('a seed gives the same run every time', async () => {
 test.each([
   ['the merge lets the last upload’s clock-out win', 'not the merge of its punches'],
   ['the merge keeps only the last upload’s breaks', 'not the merge of its punches'],
-  ['the outbox takes an old revision’s answer for the newest', 'shown as saved is lost'],
+  ['the outbox takes an old revision’s answer for the newest', /is lost|is stuck/],
   ['the outbox shows a punch as saved when the disk is full', 'shown as saved is lost'],
   ['the outbox takes a web page for an answer', 'shown as saved is lost'],
 ])(

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { STAFF } from '../roles';
 import { Done, QueryFlag } from './fields';
+import { HoursNotice } from './hours-notices';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from './paging';
 import { PlanNotice } from './plan-notices';
 import { defineRoute } from './route';
@@ -8,6 +9,7 @@ import { defineRoute } from './route';
 /** What a notice can say. Each feature adds its own kinds, and the app words them. */
 // prettier-ignore
 const NoticeContent = v.variant('kind', [
+  HoursNotice,
   PlanNotice,
 ]);
 export type NoticeContent = v.InferOutput<typeof NoticeContent>;

@@ -16,6 +16,7 @@ import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Tabs, type Choice } from '../../ui/Tabs';
 import { useTheme } from '../../ui/theme';
+import { WeekSheetButton } from '../week-sheet/WeekSheetButton';
 import { AddEntryDialog } from './AddEntryDialog';
 import { DecisionsProvider } from './DecisionsProvider';
 import { EntryPanel } from './EntryPanel';
@@ -108,6 +109,7 @@ export function AttendanceScreen(): ReactNode {
         scroll={false}
         actions={
           <>
+            {hasRole(user, PLANNERS) && <WeekSheetButton siteId={asked.siteId} />}
             {hasRole(user, PLANNERS) && (
               <Button
                 iconOnly={isPhone}

@@ -10,6 +10,7 @@ import { Row, Stack } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { makeStyles, useTheme } from '../../ui/theme';
+import { ChangeBanner } from '../hours/ChangeBanner';
 import { RejectedBanner } from '../hours/RejectedBanner';
 import { ThisWeek } from '../hours/WeekTotals';
 import { SyncBadge } from '../sync/SyncBadge';
@@ -71,6 +72,7 @@ export function EmployeeHome(): ReactNode {
       <Row wrap align="start" gap={isPhone ? 'md' : 'xl'} style={styles.columns}>
         <Stack style={styles.main}>
           <LooseEnds clock={clock} />
+          <ChangeBanner />
           <RejectedBanner entries={clock.entries} />
           {isPhone && <ClockOutSummary clock={clock} />}
           {running ? (

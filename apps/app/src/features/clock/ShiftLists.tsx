@@ -71,7 +71,7 @@ export function ComingShifts({ clock }: { clock: Clock }): ReactNode {
           leading={<ShiftDot shift={shift} />}
           title={`${dayOf(shift)} · ${format.timeRange(shift.start, shift.end, shift.timeZone)}`}
           subtitle={whatAndWhere(shift)}
-          onPress={() => go('hours', { date: shift.workDate })}
+          onPress={() => go('mySchedule', { date: shift.workDate })}
         />
       ))}
     </Card>

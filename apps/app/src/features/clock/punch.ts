@@ -17,6 +17,20 @@ interface Device {
   newId: () => string;
 }
 
+/** A clock-in that was refused because of an entry can go once that entry's end has been sent. */
+async function resendBlockedBy(
+  outbox: Outbox,
+  changed: ReadonlyMap<unknown, LocalEntry>,
+): Promise<void> {
+  const blocked = outbox
+    .records()
+    .filter(({ refusal }) => changed.get(refusal?.details.entryId)?.clockOut);
+  if (blocked.length === 0) return;
+  await outbox.flush();
+  // One that fails here stays as it was, and is sent when it is closed.
+  await Promise.allSettled(blocked.map(outbox.retry));
+}
+
 /**
  * Saves the punches of one moment, for one person or a whole crew, all or nothing. They are decided
  * inside the store's transaction, against what every tab has saved. Returns the changed entries.
@@ -40,5 +54,6 @@ export async function punch(
     }
     return [...changed].map(([id, payload]) => ({ id, payload }));
   });
+  void resendBlockedBy(outbox, changed);
   return [...changed.values()];
 }

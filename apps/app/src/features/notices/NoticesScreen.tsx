@@ -18,6 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { toastError } from '../../ui/toast';
+import { isHoursNotice, useHoursNoticeWording } from '../hours/hours-notices';
 import { usePlanNoticeWording } from './plan-notices';
 import { useUnreadNotices } from './use-unread-notices';
 
@@ -44,7 +45,10 @@ function NoticeRow({ notice, onRead }: { notice: Notice; onRead: () => void }): 
   const t = useText();
   const format = useFormat();
   const go = useGo();
-  const wording = usePlanNoticeWording()(notice.content);
+  const { content } = notice;
+  const wordHours = useHoursNoticeWording();
+  const wordPlan = usePlanNoticeWording();
+  const wording = isHoursNotice(content) ? wordHours(content) : wordPlan(content);
   const details = (
     <Stack gap="xs">
       <Text variant="caption" tone="secondary">

@@ -11,6 +11,7 @@ import { blankEntry, entryEvent, snapshotOf, type EntryRow } from './entry-rows'
 import { assertMissionAtSite, findShiftLink, findSite } from './place-and-plan';
 import { findWorker } from './punch-authority';
 import { saveEntry } from './save-entry';
+import { tellWorker } from './tell-worker';
 
 /** A manager's entry for hours that were not punched. The database refuses one on a locked date. */
 export async function addEntry(ctx: Context, typed: ManualEntry): Promise<string> {
@@ -45,5 +46,6 @@ export async function addEntry(ctx: Context, typed: ManualEntry): Promise<string
   await recordEvents(ctx, [
     entryEvent(entry, { type: 'entry.added', after: snapshotOf(entry), reason }),
   ]);
+  await tellWorker(ctx, entry, { kind: 'hours_added', reason });
   return entry.id;
 }

@@ -12,6 +12,7 @@ import { entryEvent, snapshotOf, type EntryRow } from './entry-rows';
 import { assertMissionAtSite, findShiftLink, findSite, withDistances } from './place-and-plan';
 import { saveEntry } from './save-entry';
 import { obstacleTo, takeEntries } from './take-entries';
+import { tellWorker } from './tell-worker';
 
 function correctableStatuses(actor: Actor, entry: EntryRow): EntryRow['status'][] {
   if (hasRole(actor, PLANNERS) && hasSite(actor, entry.siteId))
@@ -88,4 +89,5 @@ export async function correctEntry(
       reason: correction.reason,
     }),
   ]);
+  await tellWorker(ctx, after, { kind: 'hours_corrected', before, reason: correction.reason });
 }

@@ -11,6 +11,7 @@ import { hasSite } from '../sites/scope';
 import { announceEntries, entryEvent, type EntryRow } from './entry-rows';
 import { reassessNeighbours } from './save-entry';
 import { obstacleTo, takeEntries } from './take-entries';
+import { tellWorker } from './tell-worker';
 
 const TRANSITIONS = {
   'entry.validated': { from: ['submitted'], to: 'validated' },
@@ -66,6 +67,9 @@ async function apply(ctx: Context, entries: EntryRow[], decision: Decision): Pro
   announceEntries(ctx, entries);
   for (const entry of entries) {
     if (status === 'rejected' || entry.status === 'rejected') await reassessNeighbours(ctx, entry);
+    if (decision.type === 'entry.rejected') {
+      await tellWorker(ctx, entry, { kind: 'hours_rejected', reason: decision.reason });
+    }
   }
 }
 

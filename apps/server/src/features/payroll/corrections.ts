@@ -6,6 +6,7 @@ import { recordEvents } from '../../db/events';
 import { isAnyOf } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
+import { notify } from '../notices/notify';
 import { hourlyCostOn } from '../rates/rate-on';
 import { takeOpenPeriod } from './periods';
 
@@ -38,11 +39,13 @@ function assertNotOwn({ actor }: Context, { userId }: { userId: string }): void 
 async function trace(
   ctx: Context,
   { start, end }: PayPeriod,
-  { userId, minutes, reason }: Pick<NewCorrection, 'userId' | 'minutes' | 'reason'>,
+  { userId, date, minutes, reason }: Pick<NewCorrection, 'userId' | 'date' | 'minutes' | 'reason'>,
 ): Promise<void> {
   await recordEvents(ctx, [
     { userId, change: { type: 'period.corrected', start, end, minutes, reason } },
   ]);
+  const news = { byName: ctx.actor.name, workDate: date, minutes, reason };
+  await notify(ctx, [{ userId, content: { kind: 'hours_adjusted', ...news } }]);
   ctx.announce('payPeriods');
 }
 
