@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './public/icons/maskable-512.png', backgroundColor: BRAND },
+    // Without it Android may hold a reminder back by several minutes.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',

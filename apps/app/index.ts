@@ -9,6 +9,7 @@ import { connectivity } from './src/platform/native/connectivity';
 import { files } from './src/platform/native/files';
 import { haptics } from './src/platform/native/haptics';
 import { location } from './src/platform/native/location';
+import { notifications } from './src/platform/native/notifications';
 import { server, tokens } from './src/platform/native/server';
 import { openStore } from './src/platform/native/store';
 import type { Platform } from './src/platform/platform';
@@ -20,6 +21,7 @@ const platform: Platform = {
   haptics,
   location,
   newId: randomUUID,
+  notifications,
   server,
   store: openStore(),
   tokens,

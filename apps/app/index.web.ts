@@ -9,6 +9,7 @@ import { files } from './src/platform/web/files';
 import { haptics } from './src/platform/web/haptics';
 import { location } from './src/platform/web/location';
 import { newId } from './src/platform/web/new-id';
+import { notifications } from './src/platform/web/notifications';
 import { keepInstalledAndUpdated } from './src/platform/web/self-update';
 import { server, tokens } from './src/platform/web/server';
 import { openStore } from './src/platform/web/store';
@@ -20,6 +21,7 @@ const platform: Platform = {
   haptics,
   location,
   newId,
+  notifications,
   server,
   store: openStore(),
   tokens,

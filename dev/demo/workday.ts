@@ -28,7 +28,9 @@ function ticksOf(demo: Demo, shift: Shift): Deed[] {
   const { api } = withId(demo.people, shift.userId);
   return withId(demo.missions, shift.missionId)
     .tasks.filter(({ repeats, label }, index) =>
-      repeats ? vary(shift.start + shift.userName + label, 0, 9) > 0 : index < ONCE_ONLY_TASKS_DONE,
+      repeats
+        ? vary(`${shift.workDate} ${shift.userName} ${label}`, 0, 14) > 0
+        : index < ONCE_ONLY_TASKS_DONE,
     )
     .map(({ id }, index) => {
       const at = addMinutes(shift.start, 35 + index * 150 + vary(`${shift.userName}`, 0, 20));

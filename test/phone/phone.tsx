@@ -42,6 +42,12 @@ export function createPhone({
     haptics: { signal() {} },
     location: { locate: async () => null },
     newId: randomUUID,
+    notifications: {
+      permission: async () => 'denied',
+      askPermission: async () => {},
+      replace: async () => {},
+      onOpen: () => () => {},
+    },
     server: {
       url: serverUrl,
       fetch: (url, init) =>

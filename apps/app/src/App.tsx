@@ -17,6 +17,9 @@ interface Started {
 async function start(platform: Platform): Promise<Started> {
   followDevice(platform.connectivity);
   const sessions = createSessionStore(platform);
+  sessions.subscribe(() => {
+    if (!sessions.state().session) platform.notifications.replace([]).catch(console.warn);
+  });
   const [preferences] = await Promise.all([
     recall<Preferences>(platform.store.kv, PREFERENCES_KEY),
     sessions.restore(),

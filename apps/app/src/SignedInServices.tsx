@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useMessageAlerts } from './features/messages/use-unread';
+import { Reminders } from './features/reminders/Reminders';
 import { useLiveUpdates } from './live/use-live-updates';
 import { useLanguageUpload } from './preferences/use-language-upload';
 import { useBeforeSignOut, useSession } from './session/session';
@@ -19,7 +20,7 @@ export function SignedInServices({ children }: { children: ReactNode }): ReactNo
   return (
     <OutboxProvider actorId={useSession().user.id}>
       <BackgroundWork />
-      {children}
+      <Reminders>{children}</Reminders>
     </OutboxProvider>
   );
 }

@@ -2,6 +2,7 @@ import { ADMINS, OFFICE, PAYROLL, PLANNERS, ROLES, STAFF } from '@timesheet/core
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -59,6 +60,19 @@ const registry = {
       useBadge: useWaitingCount,
     },
     load: async () => (await import('../features/attendance/AttendanceScreen')).AttendanceScreen,
+  }),
+  missions: screen({
+    path: 'missions',
+    title: { en: 'Missions', fr: 'Missions' },
+    roles: OFFICE,
+    menu: { group: 'main', icon: Briefcase, when: ({ user }) => user.role !== 'payroll' },
+    load: async () => (await import('../features/missions/MissionsScreen')).MissionsScreen,
+  }),
+  mission: screen({
+    path: 'missions/:id',
+    title: { en: 'Mission', fr: 'Mission' },
+    roles: STAFF,
+    load: async () => (await import('../features/missions/MissionScreen')).MissionScreen,
   }),
   sites: screen({
     path: 'sites',

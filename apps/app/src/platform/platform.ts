@@ -4,6 +4,7 @@ import type { Device } from './device';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Locator } from './location';
+import type { Notifications } from './notifications';
 import type { ServerLink, TokenVault } from './server';
 import type { DeviceStore } from './store';
 
@@ -15,6 +16,7 @@ export interface Platform {
   haptics: Haptics;
   location: Locator;
   newId: () => string;
+  notifications: Notifications;
   server: ServerLink;
   store: DeviceStore;
   tokens: TokenVault;

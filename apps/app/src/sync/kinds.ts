@@ -1,5 +1,6 @@
 import { punchKind } from '../features/clock/punch-kind';
 import { messageKind } from '../features/messages/message-kind';
+import { tickKind } from '../features/tasks/tick-kind';
 import type { RecordKind } from './record';
 
 /** Loaded at start-up, so that a record is sent without its screen: keep these files light. */
@@ -7,4 +8,5 @@ import type { RecordKind } from './record';
 export const RECORD_KINDS: readonly RecordKind[] = [
   messageKind,
   punchKind,
+  tickKind,
 ];

@@ -19,17 +19,17 @@ export interface ToggleProps {
 }
 
 /** The box alone, for a row that is itself the control. */
-export function CheckMark({ checked }: Pick<ToggleProps, 'checked'>): ReactNode {
+export function CheckMark({
+  checked,
+  tone = 'brand',
+}: Pick<ToggleProps, 'checked'> & { tone?: 'brand' | 'success' }): ReactNode {
   const { color, isPhone } = useTheme();
   const styles = useStyles();
+  const { solid, onSolid } = color[tone];
   return (
-    <View style={[styles.box, checked && styles.on]}>
+    <View style={[styles.box, checked && { backgroundColor: solid, borderColor: solid }]}>
       {checked && (
-        <Icon
-          icon={checked === 'mixed' ? Minus : Check}
-          size={isPhone ? 20 : 12}
-          color={color.brand.onSolid}
-        />
+        <Icon icon={checked === 'mixed' ? Minus : Check} size={isPhone ? 20 : 12} color={onSolid} />
       )}
     </View>
   );
@@ -105,7 +105,6 @@ const useStyles = makeStyles(({ color, space, radius, size, isPhone }) => {
       borderColor: color.border.input,
       backgroundColor: color.surface.base,
     },
-    on: { backgroundColor: color.brand.solid, borderColor: color.brand.solid },
     rail: {
       width: side * 2,
       padding: space.xxs,

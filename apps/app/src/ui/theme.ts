@@ -1,3 +1,4 @@
+import { hueNumberOf } from '@timesheet/core/missions/hue-number';
 import { createContext, use } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { DENSITIES, type Density } from './density';
@@ -55,7 +56,5 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 /** The same mission, or site, has the same hue on every screen and device. */
 export function hueOf(theme: Theme, id: string): Hue {
   const hues = Object.values(theme.color.mission);
-  let hash = 0;
-  for (const character of id) hash = (hash * 31 + character.charCodeAt(0)) % 65_521;
-  return hues[hash % hues.length] ?? theme.color.mission.blue;
+  return hues[hueNumberOf(id) % hues.length] ?? theme.color.mission.blue;
 }

@@ -6,6 +6,7 @@ import { defineRoute } from './route';
 import { Task } from './tasks';
 
 export const MAX_TASKS = 200;
+export const MAX_TASK_LENGTH = 300;
 
 const MissionProgress = v.object({
   /** Of submitted and validated entries. */
@@ -43,9 +44,9 @@ const MissionDetail = v.object({
 export type MissionDetail = v.InferOutput<typeof MissionDetail>;
 
 /** A task with no id is new. */
-const TaskDraft = v.object({
+export const TaskDraft = v.object({
   id: v.optional(Id),
-  label: requiredText(300),
+  label: requiredText(MAX_TASK_LENGTH),
   repeats: v.optional(v.boolean(), false),
 });
 export type TaskDraft = v.InferOutput<typeof TaskDraft>;

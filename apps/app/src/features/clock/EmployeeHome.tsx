@@ -13,7 +13,9 @@ import { makeStyles, useTheme } from '../../ui/theme';
 import { ChangeBanner } from '../hours/ChangeBanner';
 import { RejectedBanner } from '../hours/RejectedBanner';
 import { ThisWeek } from '../hours/WeekTotals';
+import { ReminderOffer } from '../reminders/ReminderOffer';
 import { SyncBadge } from '../sync/SyncBadge';
+import { ShiftTasks } from '../tasks/ShiftTasks';
 import { ClockButtons, PunchError } from './ClockButtons';
 import { LocationNote, OfflineNote } from './ClockNote';
 import { ClockOutSummary } from './ClockOutSummary';
@@ -82,9 +84,11 @@ export function EmployeeHome(): ReactNode {
           )}
           {!isPhone && controls}
           {!isPhone && <ClockOutSummary clock={clock} />}
+          <ShiftTasks shiftId={running?.shiftId} />
           <Travel clock={clock} />
           <TodaysShifts clock={clock} except={running ? null : suggested} />
           {isPhone && <ComingShifts clock={clock} />}
+          <ReminderOffer dismissible />
           {mayWorkElsewhere && (
             <Button variant="link" label={t('elsewhere')} onPress={() => clock.start(null)} />
           )}

@@ -1,27 +1,19 @@
 import type { ClockSite } from '@timesheet/core/api/clock';
 import type { Shift } from '@timesheet/core/api/shifts';
 import { minutesBetween, type Instant } from '@timesheet/core/time/instants';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Navigation from 'lucide-react-native/icons/navigation';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
 import { useFormat } from '../../i18n/format';
-import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { hueOf, useTheme } from '../../ui/theme';
-import { toastError } from '../../ui/toast';
 import { ContactActions } from '../messages/ContactActions';
+import { SiteRow } from '../sites/SiteRow';
+import { TasksRow, useShiftChecklist } from '../tasks/ShiftTasks';
 import { useClockText } from './text';
-
-const DIRECTIONS_URL = Platform.select({
-  ios: 'https://maps.apple.com/?daddr=',
-  default: 'https://www.google.com/maps/dir/?api=1&destination=',
-});
 
 function Countdown({
   shift,
@@ -58,9 +50,7 @@ export function ShiftCard({ shift, site, now }: ShiftCardProps): ReactNode {
   const t = useClockText();
   const format = useFormat();
   const hue = hueOf(useTheme(), shift.missionId ?? shift.siteId);
-  const destination = site?.lat == null ? shift.siteAddress : `${site.lat},${site.lng}`;
-  const openDirections = (): void =>
-    void Linking.openURL(DIRECTIONS_URL + encodeURIComponent(destination)).catch(toastError);
+  const checklist = useShiftChecklist(shift.id);
   const facts = [
     t('planned', { hours: format.hours(shift.plannedMin) }),
     shift.breakMin > 0 && t('breakOf', { minutes: format.minutes(shift.breakMin) }),
@@ -82,16 +72,8 @@ export function ShiftCard({ shift, site, now }: ShiftCardProps): ReactNode {
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </Stack>
-      <ListRow
-        icon={MapPin}
-        title={shift.siteName}
-        subtitle={shift.siteAddress || undefined}
-        actions={
-          destination !== '' && (
-            <IconButton icon={Navigation} label={t('directions')} onPress={openDirections} />
-          )
-        }
-      />
+      <SiteRow place={{ ...site, ...shift }} />
+      {checklist && <TasksRow checklist={checklist} />}
       {shift.note ? <ListRow icon={StickyNote} title={<Text>{shift.note}</Text>} /> : null}
       {site?.leader && (
         <ListRow

@@ -1,7 +1,7 @@
 import type { Page } from '@timesheet/core/api/paging';
 import type { Checklist, Task } from '@timesheet/core/api/tasks';
 import { groupBy, unique } from '@timesheet/core/lists';
-import { tickKey } from '@timesheet/core/missions/ticks';
+import { boxOf, tickKey } from '@timesheet/core/missions/ticks';
 import { addDays } from '@timesheet/core/time/dates';
 import { dateIn } from '@timesheet/core/time/zones';
 import { isAnyOf } from '../../db/expressions';
@@ -42,7 +42,7 @@ export async function readTasks(
   return (missionId, shiftId) =>
     (byMission.get(missionId) ?? []).map((task) => ({
       ...task,
-      ...(byKey.get(tickKey(task.id, task.repeats ? shiftId : null)) ?? untouched),
+      ...(byKey.get(boxOf(task, shiftId)) ?? untouched),
     }));
 }
 

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, notFound } from '@timesheet/core/api/error';
 import type { MissionChanges, NewMission, TaskDraft } from '@timesheet/core/api/missions';
+import { withHueNumber } from '@timesheet/core/missions/hue-number';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import { takeTurn } from '../../db/locks';
 import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
+import { getSite } from '../sites/read-sites';
 import { hasSite } from '../sites/scope';
 import { announceMission } from './announce-mission';
 import { findMission } from './read-missions';
@@ -65,7 +67,11 @@ export async function createMission(
   { tasks, ...columns }: NewMission,
 ): Promise<string> {
   if (!hasSite(ctx.actor, columns.siteId)) notFound('siteId');
-  const id = randomUUID();
+  const { count } = await ctx.db
+    .selectFrom('missions')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  const id = withHueNumber(randomUUID(), count);
   await ctx.db
     .insertInto('missions')
     .values({ ...columns, id })
@@ -84,7 +90,7 @@ export async function updateMission(
   const mission = await findMission(ctx, id);
   const { siteId = mission.siteId } = columns;
   if (siteId !== mission.siteId) {
-    if (!hasSite(ctx.actor, siteId)) notFound('siteId');
+    await getSite(ctx, siteId);
     await assertUnused(ctx.db, id);
     ctx.announce('missions', { siteIds: [siteId] });
   }

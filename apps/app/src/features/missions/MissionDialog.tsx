@@ -1,0 +1,77 @@
+import { missionRoutes, type MissionDetail } from '@timesheet/core/api/missions';
+import type { ReactNode } from 'react';
+import { useApiMutation } from '../../api/mutations';
+import { FieldRow } from '../../ui/form/Field';
+import { FormDialog } from '../../ui/form/FormDialog';
+import { SelectField } from '../../ui/form/SelectField';
+import { NumberField, TextField } from '../../ui/form/TextField';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { knownOption } from '../../ui/OptionList';
+import { useSegmentOptions } from '../segments/use-segment-options';
+import { useSiteOptions } from '../sites/use-site-options';
+import { MissionForm, TaskFields } from './TaskFields';
+import { useMissionsText } from './text';
+
+const BLANK = { title: '', siteId: '', segmentId: null, instructions: '', tasks: [] };
+
+interface MissionDialogProps {
+  /** Left out for a new one. */
+  mission?: MissionDetail;
+  onClose: () => void;
+}
+
+export function MissionDialog({ mission, onClose }: MissionDialogProps): ReactNode {
+  const t = useMissionsText();
+  const create = useApiMutation(missionRoutes.create);
+  const update = useApiMutation(missionRoutes.update);
+  const sites = useSiteOptions();
+  const segments = useSegmentOptions();
+  const form = useSchemaForm(MissionForm, mission ?? BLANK);
+  const { control } = form;
+  return (
+    <FormDialog
+      title={t(mission ? 'editTitle' : 'add')}
+      form={form}
+      onSubmit={(body) =>
+        mission
+          ? update.mutateAsync({ params: { id: mission.id }, body })
+          : create.mutateAsync({ body })
+      }
+      onClose={onClose}
+    >
+      <TextField control={control} name="title" label={t('title')} autoFocus={!mission} />
+      <SelectField
+        {...sites}
+        control={control}
+        name="siteId"
+        label={t('site')}
+        known={knownOption(mission?.siteId, mission?.siteName)}
+      />
+      <FieldRow>
+        <SelectField
+          {...segments}
+          control={control}
+          name="segmentId"
+          label={t('segment')}
+          noneLabel={t('siteSegment')}
+          known={knownOption(mission?.segmentId, mission?.segmentName)}
+        />
+        <NumberField
+          control={control}
+          name="plannedMin"
+          label={t('plannedHours')}
+          scale={60}
+          suffix="h"
+        />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="instructions"
+        label={t('instructions')}
+        hint={t('instructionsHint')}
+        multiline
+      />
+      <TaskFields control={control} />
+    </FormDialog>
+  );
+}
