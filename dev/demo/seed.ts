@@ -9,6 +9,7 @@ import { ZONE } from './cast';
 import type { Deed, Demo } from './demo';
 import { seedEntries } from './entries';
 import { seedMessages } from './messages';
+import { seedNewcomers } from './newcomers';
 import { seedPlanning } from './planning';
 import { seedPayroll } from './payroll';
 import { seedShifts } from './shifts';
@@ -21,6 +22,7 @@ const STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedShifts,
   seedEntries,
   seedMessages,
+  seedNewcomers,
   seedPlanning,
   // Last, since it locks the past weeks.
   seedPayroll,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { accountRoutes, type SignedIn } from '@timesheet/core/api/accounts';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { securityRoutes } from '@timesheet/core/api/security';
 import { hashNewPassword } from '@timesheet/server/features/accounts/passwords';
 import { URI } from 'otpauth';
-import { vi } from 'vitest';
 import { localApi } from '../../dev/local-api';
 import type { Firm, Member } from './firm';
 import type { TestServer } from './server';
@@ -61,14 +61,15 @@ export function realAccounts(server: TestServer) {
     );
 
   /** Waits for the mail, and takes it out of the mailbox. */
-  const takeMail = (to: string, subject: RegExp) =>
-    vi.waitFor(() => {
-      const { messages } = server.mailbox;
-      const index = messages.findIndex((mail) => mail.to === to && subject.test(mail.subject));
-      if (index < 0) throw new Error(`No mail to ${to} about ${subject}`);
-      const [mail] = messages.splice(index, 1);
-      return { ...mail, code: /code=([\w-]+)/.exec(mail.text)?.[1] };
-    }, 20_000);
+  async function takeMail(to: string, subject: RegExp) {
+    const { messages } = server.mailbox;
+    const position = () => messages.findIndex((mail) => mail.to === to && subject.test(mail.subject));
+    const patience = { signal: AbortSignal.timeout(20_000) };
+    while (position() < 0) await setTimeout(20, null, patience);
+    const [mail] = messages.splice(position(), 1);
+    const [link, code] = /http\S+code=([\w-]+)/.exec(mail.text) ?? [];
+    return { ...mail, link, code };
+  }
 
   return {
     enter,

@@ -12,24 +12,6 @@
     <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <style>
-      html,
-      body,
-      #root {
-        height: 100%;
-      }
-      html {
-        color-scheme: light dark;
-        background: light-dark(#f2f3f6, #0c0f16);
-        -webkit-font-smoothing: antialiased;
-      }
-      body {
-        overflow: hidden;
-      }
-      #root {
-        display: flex;
-      }
-    </style>
   </head>
   <body>
     <noscript>Timesheet Planning needs JavaScript.</noscript>

@@ -9,6 +9,7 @@ import type { Services } from './http/context';
 import { sendError } from './http/errors';
 import { mount } from './http/mount';
 import { loggerOptions, logRequests } from './http/request-log';
+import { securityHeaders } from './http/security-headers';
 import { createTokens } from './http/tokens';
 import { serveWebApp } from './http/web-app';
 import { sendMail } from './jobs/mail';
@@ -47,7 +48,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     (_request, bytes, done) => done(null, bytes),
   );
   await app.register(fastifyCookie);
-  await app.register(fastifyHelmet, { contentSecurityPolicy: false });
+  await app.register(fastifyHelmet, securityHeaders(settings));
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     threshold: 4096,

@@ -74,6 +74,9 @@ export const test = base.extend<TestFixtures, { server: WebServer }>({
       const device = await browser.newContext({ baseURL: server.url, ...options });
       devices.push(device);
       device.on('weberror', (crash) => crashes.push(crash.error()));
+      device.on('console', (line) => {
+        if (line.text().includes('Content Security Policy')) crashes.push(new Error(line.text()));
+      });
       await device.clock.setSystemTime(server.clock.now);
       // Filling the worker's cache for every device would take longer than most tests do.
       if (options.serviceWorkers !== 'allow') {

@@ -86,6 +86,11 @@ export function Columns({
   );
 }
 
+/** A card's buttons: side by side on a desktop, stacked at full width on a phone. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return useTheme().isPhone ? <Stack gap="sm">{children}</Stack> : <Row wrap>{children}</Row>;
+}
+
 /** Pushes what follows it to the far end of a row. */
 export function Spacer(): ReactNode {
   return <View style={{ flexGrow: 1 }} />;

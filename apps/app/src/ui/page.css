@@ -15,3 +15,23 @@
 ):focus-visible {
   outline-offset: -2px;
 }
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+html {
+  color-scheme: light dark;
+  background: light-dark(#f2f3f6, #0c0f16);
+  -webkit-font-smoothing: antialiased;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { defineText } from '../i18n/define-text';
 import { EmptyState } from './EmptyState';
 import type { IconType } from './Icon';
-import { Spacer } from './Layout';
+import { Row, Spacer } from './Layout';
 import { SearchField } from './SearchField';
 import { Tabs } from './Tabs';
 import { useTheme } from './theme';
@@ -37,8 +37,10 @@ export function useListFilter(): ListFilter {
       <>
         <Tabs label={t('status')} options={options} value={tab} onChange={setTab} />
         {!isPhone && <Spacer />}
-        {filters}
-        <SearchField value={search} onChange={setSearch} />
+        <Row style={isPhone && { width: '100%' }}>
+          {filters}
+          <SearchField wide={isPhone} value={search} onChange={setSearch} />
+        </Row>
       </>
     ),
     renderEmpty: (first) =>

@@ -7,7 +7,7 @@ import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { confirm } from '../../ui/confirm';
-import { Row } from '../../ui/Layout';
+import { ButtonRow } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
 import { toast, toastError } from '../../ui/toast';
 import { AccessChip } from './AccessChip';
@@ -90,12 +90,12 @@ export function AccessCard({ person }: { person: Person }): ReactNode {
   return (
     <Card title={t('access')} action={<AccessChip person={person} />}>
       {person.twoStepEnabled && <Fact label={t('twoStep')}>{t('on')}</Fact>}
-      <Row wrap>
+      <ButtonRow>
         {isOther && !resetsByMail && <InviteButton {...person} />}
         {isOther && hasJoined && <RescueButton person={person} action="signOut" />}
         {isOther && person.twoStepEnabled && <RescueButton person={person} action="resetTwoStep" />}
         <ActiveButton {...person} />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { useFormat } from '../../i18n/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
+import { ButtonRow, Stack } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { PasswordProofDialog } from './ProofDialog';
@@ -45,18 +46,7 @@ export function DevicesCard(): ReactNode {
   const hasOthers = devices.data?.some(({ current }) => !current);
   return (
     <>
-      <Card
-        flush
-        title={t('devices')}
-        action={
-          hasOthers && (
-            <Button
-              label={t('signOutOthers')}
-              onPress={() => setLeaving({ title: t('signOutOthers') })}
-            />
-          )
-        }
-      >
+      <Card flush title={t('devices')}>
         <QueryState query={devices}>
           {(all) =>
             all.map((device) => (
@@ -70,6 +60,13 @@ export function DevicesCard(): ReactNode {
         </QueryState>
         {devices.hasNextPage && (
           <Button variant="link" label={t('showMore')} onPress={devices.loadMore} />
+        )}
+        {hasOthers && (
+          <Stack padding="lg">
+            <ButtonRow>
+              <Button label={t('signOutOthers')} onPress={() => setLeaving({ title: t('signOutOthers') })} />
+            </ButtonRow>
+          </Stack>
         )}
       </Card>
       {leaving && (

@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { PasswordField, TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Row, Stack } from '../../ui/Layout';
+import { ButtonRow, Row, Stack } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
@@ -84,10 +84,10 @@ export function ProfileCard(): ReactNode {
       </Row>
       <Fact label={t('signInWith')}>{user.email ?? user.signInName}</Fact>
       <Fact label={t('phone')}>{user.phone ?? t('noPhone')}</Fact>
-      <Row wrap>
+      <ButtonRow>
         <Button label={t('changePhone')} onPress={() => setOpen('phone')} />
         <Button label={t('changePassword')} onPress={() => setOpen('password')} />
-      </Row>
+      </ButtonRow>
       {open === 'phone' && <PhoneDialog onClose={close} />}
       {open === 'password' && <PasswordDialog onClose={close} />}
     </Card>

@@ -9,7 +9,7 @@ import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
-import { Row } from '../../ui/Layout';
+import { ButtonRow } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { FullProofDialog, PasswordProofDialog } from './ProofDialog';
 import { useSecurityText } from './text';
@@ -74,7 +74,7 @@ export function TwoStepCard(): ReactNode {
       }
     >
       <Text tone="secondary">{t('twoStepHint')}</Text>
-      <Row wrap>
+      <ButtonRow>
         {actions.map((each) => (
           <Button
             key={each}
@@ -83,7 +83,7 @@ export function TwoStepCard(): ReactNode {
             onPress={() => setAction(each)}
           />
         ))}
-      </Row>
+      </ButtonRow>
       {currentDialog()}
     </Card>
   );

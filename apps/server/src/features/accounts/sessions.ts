@@ -70,6 +70,7 @@ export async function startSession(
     .executeTakeFirstOrThrow();
   const token = await signToken(ctx, user, session.id);
   setSessionCookie(reply, token, services.settings);
+  ctx.announce('account', { userIds: [userId] });
   request.log.info({ companyId: company.id, userId, ip: request.ip }, 'signed in');
   return { token, user, company, service: describeService(services) };
 }
