@@ -1,5 +1,5 @@
 import { peopleRoutes } from '@timesheet/core/api/people';
-import { ADMIN, OFFICE, STAFF, type Cases } from '../case';
+import { ADMIN, OFFICE, type Cases } from '../case';
 
 const cases: Cases = async ({ api, employee, client, site }) => {
   const { user: newcomer, code } = await api(peopleRoutes.invite, {
@@ -9,8 +9,9 @@ const cases: Cases = async ({ api, employee, client, site }) => {
   const params = { id: employee.id };
 
   return {
-    'GET /users': { roles: STAFF },
-    'GET /users/:id': { roles: STAFF, input: { params }, sharedWith: ['manager', 'employee'] },
+    'GET /users': { roles: OFFICE },
+    // A manager may plan anyone, but the person's cost stays hidden.
+    'GET /users/:id': { roles: OFFICE, input: { params }, sharedWith: ['manager'] },
     'GET /users/:id/rates': { roles: OFFICE, input: { params } },
     'POST /users': { roles: ADMIN, input: { body } },
     'PATCH /users/:id': { roles: ADMIN, input: { params: { id: newcomer.id }, body } },

@@ -20,6 +20,9 @@ test('check 1: signing up a company lands its admin on Home, with every list emp
   const visit = (name) => mainMenu(page).getByRole('link', { name }).click();
   for (const [name, emptyWords] of [
     ['Sites', 'No sites yet – add one'],
+    ['Schedule', 'Every shift takes place at a site'],
+    ['Messages', 'No messages yet'],
+    ['Payroll', 'No pay periods yet'],
     ['Clients', 'No clients yet'],
   ]) {
     await visit(name);

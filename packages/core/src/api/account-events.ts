@@ -1,5 +1,13 @@
 import * as v from 'valibot';
 import { ROLES } from '../roles';
+import { CompanyChanges } from './company';
+
+const SettingChange = v.object({
+  type: v.literal('company.changed'),
+  setting: v.keyof(CompanyChanges),
+  value: v.union([v.string(), v.number(), v.boolean()]),
+});
+export type SettingChange = v.InferOutput<typeof SettingChange>;
 
 /** History is never rewritten, so none of these holds a name or an address. */
 export const AccountChange = v.variant('type', [
@@ -26,10 +34,6 @@ export const AccountChange = v.variant('type', [
       'account.recovery_codes_renewed',
     ]),
   }),
-  v.object({
-    type: v.literal('company.changed'),
-    setting: v.string(),
-    value: v.union([v.string(), v.number(), v.boolean()]),
-  }),
+  SettingChange,
 ]);
 export type AccountChange = v.InferOutput<typeof AccountChange>;

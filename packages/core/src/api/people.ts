@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
-import { ADMINS, ROLES, STAFF } from '../roles';
+import { ADMINS, OFFICE, ROLES } from '../roles';
 import { OneTimeCode } from './accounts';
 import {
   ById,
@@ -28,21 +28,19 @@ export const Person = v.object({
   name: v.string(),
   role: v.picklist(ROLES),
   active: v.boolean(),
-  // An employee gets these for themselves and for the office only.
-  email: v.nullish(v.string()),
-  phone: v.nullish(v.string()),
-  // The rest is for the office.
+  email: v.nullable(v.string()),
+  phone: v.nullable(v.string()),
   /** What someone with no e-mail address signs in with. The server makes it up. */
-  signInName: v.nullish(v.string()),
-  clientId: v.nullish(v.string()),
-  clientName: v.nullish(v.string()),
-  /** Narrows a manager or a client user. Null is every site. */
-  siteIds: v.nullish(v.array(v.string())),
-  payrollNumber: v.nullish(v.string()),
+  signInName: v.nullable(v.string()),
+  clientId: v.nullable(v.string()),
+  clientName: v.nullable(v.string()),
+  payrollNumber: v.nullable(v.string()),
   /** Minutes a week. */
-  contractMin: v.nullish(v.number()),
-  language: v.optional(v.picklist(LANGUAGES)),
-  inviteState: v.optional(v.picklist(INVITE_STATES)),
+  contractMin: v.nullable(v.number()),
+  language: v.picklist(LANGUAGES),
+  inviteState: v.picklist(INVITE_STATES),
+  /** Narrows a manager or a client user; null is every site. A narrowed manager gets only their own. */
+  siteIds: v.nullish(v.array(v.string())),
   /** For admins. */
   twoStepEnabled: v.optional(v.boolean()),
   /** Today's; null while it is missing. A narrowed manager gets it for people at their sites. */
@@ -108,8 +106,8 @@ export const peopleRoutes = {
   list: defineRoute({
     method: 'GET',
     path: '/users',
-    summary: 'List people by name; an employee gets the directory of active staff',
-    roles: STAFF,
+    summary: 'List people by name',
+    roles: OFFICE,
     topics: ['people', 'rates'],
     query: PeopleQuery,
     response: pageOf(Person),
@@ -118,7 +116,7 @@ export const peopleRoutes = {
     method: 'GET',
     path: '/users/:id',
     summary: 'Read one person',
-    roles: STAFF,
+    roles: OFFICE,
     topics: ['people', 'rates'],
     params: ById,
     response: Person,

@@ -2,6 +2,7 @@ import type { Activity } from '@timesheet/core/api/activity';
 import type { EntryChange, EntrySnapshot } from '@timesheet/core/api/entry-events';
 import { useFormat } from '../../i18n/format';
 import { useNavigationText } from '../../navigation/text';
+import { useSettingChange } from '../settings/use-setting-change';
 import { useDeedText } from './deed-text';
 import { useActivityText } from './text';
 
@@ -20,6 +21,7 @@ export function useDescribe(): (event: Activity) => Description {
   const deedOf = useDeedText();
   const roleName = useNavigationText();
   const format = useFormat();
+  const wordSetting = useSettingChange();
 
   return ({ change, actorId, actorName, userId, userName, timeZone, workDate }) => {
     const zone = timeZone ?? undefined;
@@ -78,7 +80,7 @@ export function useDescribe(): (event: Activity) => Description {
           `${roleName(change.from)} → ${roleName(change.to)}`,
         );
       case 'company.changed':
-        return say(actor, deedOf(change.type), `${change.setting} → ${change.value}`);
+        return say(actor, deedOf(change.type), wordSetting(change));
       default:
         return say(
           actor,

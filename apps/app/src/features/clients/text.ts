@@ -48,7 +48,7 @@ export const useClientsText = defineText('clients', {
     siteCount_other: '{{count}} sites',
     noSites: 'Aucun pour le moment. Choisissez ce client en ajoutant ou en modifiant un site.',
     users: 'Utilisateurs clients',
-    inviteUser: 'Inviter un utilisateur',
+    inviteUser: 'Inviter',
     noUsers:
       'Invitez une personne de ce client à consulter le planning de ses sites et à valider les heures.',
   },

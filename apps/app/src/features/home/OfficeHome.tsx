@@ -15,6 +15,7 @@ import { ActivityCard } from '../activity/ActivityCard';
 import { ClockCard } from '../clock/ClockCard';
 import { KeyFigures } from '../dashboard/KeyFigures';
 import { RightNowCard, useRightNow } from '../dashboard/RightNowCard';
+import { SetUpChecklist } from '../set-up/SetUpChecklist';
 import { BacklogCard } from './BacklogCard';
 import { useOfficeHomeText } from './office-text';
 
@@ -52,6 +53,7 @@ export function OfficeHome(): ReactNode {
       title={t('hello', { name: user.name.split(' ')[0] ?? '' })}
       subtitle={format.date(today, 'long')}
     >
+      {user.role === 'admin' && <SetUpChecklist />}
       {isPhone ? <ClockCard /> : figures}
       <Columns shares={[1, 1]}>
         <Stack>

@@ -17,5 +17,5 @@ export function AccessChip({ person }: { person: Person }): ReactNode {
   const t = usePeopleText();
   const state = person.active ? person.inviteState : 'inactive';
   if (state === 'joined') return <Text tone="muted">{t(state)}</Text>;
-  return state && <Chip tone={TONES[state]} label={t(state)} />;
+  return <Chip tone={TONES[state]} label={t(state)} />;
 }

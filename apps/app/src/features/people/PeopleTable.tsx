@@ -33,8 +33,12 @@ export function PersonRow({
     <ListRow
       leading={<Avatar name={person.name} />}
       title={person.name}
-      subtitle={subtitle}
-      trailing={person.inviteState !== 'joined' && <AccessChip person={person} />}
+      subtitle={
+        <Row wrap>
+          <Text variant="caption" tone="muted">{subtitle}</Text>
+          {person.inviteState !== 'joined' && <AccessChip person={person} />}
+        </Row>
+      }
       onPress={() => go('person', { id: person.id })}
     />
   );

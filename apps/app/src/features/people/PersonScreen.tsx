@@ -10,6 +10,7 @@ import { useParams } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Columns, Stack } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
@@ -21,6 +22,7 @@ import { PersonSkills } from '../skills/PersonSkills';
 import { AccessCard } from './AccessCard';
 import { useRoleLine } from './PeopleTable';
 import { PersonDialog } from './PersonDialog';
+import { RecordsCard } from './RecordsCard';
 import { usePeopleText } from './text';
 
 interface CardProps {
@@ -88,27 +90,29 @@ export function PersonScreen(): ReactNode {
   const { data } = query;
   return (
     <Screen
-      narrow
       title={data?.name ?? t('title')}
       subtitle={data?.active === false ? t('inactive') : undefined}
       actions={data?.active && data.id !== user.id && <ContactActions {...data} />}
     >
       <QueryState query={query}>
         {(person) => (
-          <>
-            <DetailsCard person={person} isAdmin={isAdmin} />
-            {person.hourlyCost !== undefined && <CostCard person={person} isAdmin={isAdmin} />}
-            {hasRole(user, PLANNERS) && person.hourlyCost !== undefined && (
-              <>
-                <PersonSkills userId={person.id} />
-                <PersonAvailability userId={person.id} />
-              </>
-            )}
-            {user.role !== 'manager' && person.role !== 'client' && (
-              <PersonRulesCard userId={person.id} />
-            )}
-            {isAdmin && <AccessCard person={person} />}
-          </>
+          <Columns shares={[1, 1]}>
+            <Stack>
+              <DetailsCard person={person} isAdmin={isAdmin} />
+              {person.role !== 'client' && <RecordsCard person={person} />}
+              {isAdmin && <AccessCard person={person} />}
+            </Stack>
+            <Stack>
+              {person.hourlyCost !== undefined && <CostCard person={person} isAdmin={isAdmin} />}
+              {hasRole(user, PLANNERS) && person.hourlyCost !== undefined && (
+                <>
+                  <PersonSkills userId={person.id} />
+                  <PersonAvailability userId={person.id} />
+                </>
+              )}
+              {user.role !== 'manager' && person.role !== 'client' && <PersonRulesCard userId={person.id} />}
+            </Stack>
+          </Columns>
         )}
       </QueryState>
     </Screen>

@@ -13,6 +13,7 @@ import { FormDialog } from '../../ui/form/FormDialog';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { QrCode } from '../../ui/QrCode';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { toastError } from '../../ui/toast';
 import { SecondFactorField } from '../accounts/SecretFields';
 import { useSecurityText } from './text';
@@ -30,7 +31,7 @@ export function ScanDialog({ secret, uri, ...dialog }: ScanDialogProps): ReactNo
       <Text tone="secondary">{t('scan')}</Text>
       <QrCode value={uri} label={t('qr')} />
       <Copyable label={t('key')} value={secret} />
-      <SecondFactorField control={form.control} name="secondFactor" hint={t('sixDigits')} />
+      <SecondFactorField control={form.control} name="secondFactor" hint={t('sixDigits')} autoFocus={!useTheme().isPhone} />
     </FormDialog>
   );
 }

@@ -1,12 +1,9 @@
 import { CompanyChanges, companyRoutes } from '@timesheet/core/api/company';
 import { CURRENCIES } from '@timesheet/core/money/currencies';
-import { datesIn, weekdayOf, weekOf } from '@timesheet/core/time/dates';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useApiMutation } from '../../api/mutations';
-import { useFormat } from '../../i18n/format';
 import { useSession } from '../../session/session';
-import { useToday } from '../../session/use-today';
 import { Card } from '../../ui/Card';
 import { FieldRow } from '../../ui/form/Field';
 import { Form } from '../../ui/form/Form';
@@ -16,20 +13,18 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { toast } from '../../ui/toast';
 import { useTimeZoneOptions } from '../sites/use-time-zone-options';
 import { useSettingsText } from './text';
+import { useWeekdayName } from './use-setting-change';
 
 const Basics = v.pick(CompanyChanges, ['name', 'timeZone', 'weekStartsOn', 'currency']);
 const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function CompanyCard(): ReactNode {
   const t = useSettingsText();
-  const format = useFormat();
+  const weekdayName = useWeekdayName();
   const { company } = useSession();
   const form = useSchemaForm(Basics, company);
   const update = useApiMutation(companyRoutes.update, { onSuccess: () => toast(t('saved')) });
-  const weekdays = datesIn(weekOf(useToday(), 1)).map((date) => ({
-    value: weekdayOf(date),
-    label: format.date(date, 'weekdayLong'),
-  }));
+  const weekdays = [1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: weekdayName(value) }));
   const { control } = form;
   return (
     <Card title={t('company')}>

@@ -44,19 +44,19 @@ export function OptionsCard(): ReactNode {
   return (
     <Card title={t('options')}>
       <Switch
-        label={t('agency')}
+        label={t('mode')}
         hint={t('agencyHint')}
         checked={shown.mode === 'agency'}
         onChange={(isOn) => void setAgencyMode(isOn)}
       />
       <Switch
-        label={t('location')}
+        label={t('locationEnabled')}
         hint={t('locationHint')}
         checked={shown.locationEnabled}
         onChange={(locationEnabled) => change({ locationEnabled })}
       />
       <Switch
-        label={t('twoStep')}
+        label={t('twoStepRequired')}
         hint={t('twoStepHint')}
         checked={shown.twoStepRequired}
         onChange={setTwoStep}

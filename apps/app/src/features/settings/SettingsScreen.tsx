@@ -1,3 +1,4 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n/language';
 import { useGo } from '../../navigation/hooks';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => go(screen)}
           />
         ))}
+        <ListRow icon={ScrollText} title={t('audit')} subtitle={t('auditHint')} onPress={() => go('activity', { kind: 'admin' })} />
       </Card>
     </Screen>
   );

@@ -1,12 +1,15 @@
-import type { Company, CompanyChanges } from '@timesheet/core/api/company';
+import { CompanyChanges, type Company } from '@timesheet/core/api/company';
 import { ApiError } from '@timesheet/core/api/error';
 import { PAYROLL } from '@timesheet/core/roles';
 import { sql } from 'kysely';
+import * as v from 'valibot';
 import { recordEvents } from '../../db/events';
 import { lockPrices } from '../../db/locks';
 import { COMPANY_COLUMNS, type Context } from '../../http/context';
 import { getAccount } from '../accounts/sessions';
 import { repriceEntries } from '../rates/reprice-entries';
+
+const SETTINGS = v.keyof(CompanyChanges).options;
 
 /** Nothing is converted: this is for putting a wrong first choice right. */
 async function changeCurrency(ctx: Context, currency: string): Promise<void> {
@@ -34,9 +37,10 @@ async function requireTwoStep(ctx: Context): Promise<void> {
 
 export async function updateCompany(ctx: Context, changes: CompanyChanges): Promise<Company> {
   const { db, company } = ctx;
-  const changed = Object.entries(changes).filter(
-    ([setting, value]) => value !== company[setting as keyof CompanyChanges],
-  );
+  const changed = SETTINGS.flatMap((setting) => {
+    const value = changes[setting] ?? company[setting];
+    return value === company[setting] ? [] : { setting, value };
+  });
   if (changed.length === 0) return company;
   if (changes.currency && changes.currency !== company.currency)
     await changeCurrency(ctx, changes.currency);
@@ -44,7 +48,7 @@ export async function updateCompany(ctx: Context, changes: CompanyChanges): Prom
 
   await recordEvents(
     ctx,
-    changed.map(([setting, value]) => ({ change: { type: 'company.changed', setting, value } })),
+    changed.map((change) => ({ change: { type: 'company.changed', ...change } })),
   );
   ctx.announce('company');
   return db

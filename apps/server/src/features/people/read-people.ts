@@ -1,7 +1,6 @@
 import { notFound } from '@timesheet/core/api/error';
 import type { Page } from '@timesheet/core/api/paging';
 import type { Headcount, InviteState, PeopleQuery, Person } from '@timesheet/core/api/people';
-import { hasRole, OFFICE } from '@timesheet/core/roles';
 import type { Instant } from '@timesheet/core/time/instants';
 import { dateIn } from '@timesheet/core/time/zones';
 import { sql, type RawBuilder } from 'kysely';
@@ -23,16 +22,12 @@ const inviteStateAt = (now: Instant): RawBuilder<InviteState> => sql`CASE
 
 /** A manager may plan anyone, so sees all the staff, but only their own clients' users. */
 function visibleTo(actor: Actor): RawBuilder<boolean> {
-  return hasRole(actor, OFFICE)
-    ? sql`(${isStaff} OR ${clientScope(actor, 'users.clientId')})`
-    : sql`(${isStaff} AND users.active)`;
+  return sql`(${isStaff} OR ${clientScope(actor, 'users.clientId')})`;
 }
 
-/** Every word, in any order. A search must not probe a field that the searcher cannot read. */
-function matchesSearch(actor: Actor, search = ''): RawBuilder<boolean> {
-  const searched = hasRole(actor, OFFICE)
-    ? sql`concat_ws(' ', users.sort_name, users.email, users.sign_in_name, lower(users.payroll_number))`
-    : sql`users.sort_name`;
+/** Every word, in any order. */
+function matchesSearch(search = ''): RawBuilder<boolean> {
+  const searched = sql`concat_ws(' ', users.sort_name, users.email, users.sign_in_name, lower(users.payroll_number))`;
   const hasWords = (search.match(/\S+/g) ?? []).map(
     (word) => sql`strpos(${searched}, fold(${word})) > 0`,
   );
@@ -40,11 +35,7 @@ function matchesSearch(actor: Actor, search = ''): RawBuilder<boolean> {
 }
 
 function shownTo(actor: Actor, { inScope, ...person }: Person & { inScope: boolean }): Person {
-  const { id, name, role, active, email, phone } = person;
-  if (!hasRole(actor, OFFICE)) {
-    const isContact = id === actor.id || hasRole(person, OFFICE);
-    return { id, name, role, active, ...(isContact && { email, phone }) };
-  }
+  const { id, role } = person;
   return {
     ...person,
     hourlyCost: inScope && role !== 'client' ? person.hourlyCost : undefined,
@@ -80,13 +71,13 @@ export async function listPeople(
       twoStepEnabled.as('twoStepEnabled'),
     ])
     .where(visibleTo(actor))
-    .where(matchesSearch(actor, query.search))
+    .where(matchesSearch(query.search))
     .where(equalsIfGiven('id', query.id))
     .where(equalsIfGiven('role', query.role))
     .where(equalsIfGiven('active', query.active))
     .where(equalsIfGiven('clientId', query.clientId))
     .$if(query.staff !== undefined, (some) => some.where(isStaff, '=', query.staff === true))
-    .$if(query.inviteState !== undefined && hasRole(actor, OFFICE), (some) =>
+    .$if(query.inviteState !== undefined, (some) =>
       some.where(sql<boolean>`${inviteState} = ${query.inviteState}`),
     );
   const { items, nextCursor } = await paginate(people, byName('users'), query);
