@@ -63,7 +63,8 @@ export function realAccounts(server: TestServer) {
   /** Waits for the mail, and takes it out of the mailbox. */
   async function takeMail(to: string, subject: RegExp) {
     const { messages } = server.mailbox;
-    const position = () => messages.findIndex((mail) => mail.to === to && subject.test(mail.subject));
+    const position = () =>
+      messages.findIndex((mail) => mail.to === to && subject.test(mail.subject));
     const patience = { signal: AbortSignal.timeout(20_000) };
     while (position() < 0) await setTimeout(20, null, patience);
     const [mail] = messages.splice(position(), 1);

@@ -1,6 +1,6 @@
 import type { Language } from './languages';
 import type { Money } from './money/amounts';
-import { daysBetween, type DateRange, type LocalDate } from './time/dates';
+import { addDays, daysBetween, type DateRange, type LocalDate } from './time/dates';
 import type { Instant } from './time/instants';
 import { wallClock } from './time/zones';
 
@@ -57,6 +57,8 @@ export interface Format {
   /** "500 m", "1.2 km" */
   distance: (metres: number | null | undefined) => string;
   date: (date: LocalDate, style?: DateStyle) => string;
+  /** 1 is "Monday". */
+  weekday: (weekday: number) => string;
   /** "11 – 17 Jan" */
   range: (range: DateRange, style?: 'short' | 'year') => string;
   /** "09:00", or "09:00 GMT+4" when the device's clock shows another time. */
@@ -69,6 +71,7 @@ export interface Format {
   zoneLabel: (instant: Instant, zone?: string) => string | null;
 }
 
+const ANY_SUNDAY = '2024-01-07';
 const MISSING = '–';
 const MINUS = '−';
 const withUnit = (figure: string, unit: string): string => `${figure}\u00a0${unit}`;
@@ -132,6 +135,7 @@ export function createFormat(language: Language, region: Region, deviceZone: str
     number,
     minutes,
     date,
+    weekday: (weekday) => date(addDays(ANY_SUNDAY, weekday), 'weekdayLong'),
     time,
     zoneLabel,
     percent: (ratio) => percents.format(ratio),

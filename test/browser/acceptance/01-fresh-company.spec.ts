@@ -2,7 +2,10 @@ import { newAddress, PASSWORD, realAccounts } from '../../support/accounts';
 import { field, mainMenu, press } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
-test('check 1: signing up a company lands its admin on Home, with every list empty', async ({ server, open }) => {
+test('check 1: signing up a company lands its admin on Home, with every list empty', async ({
+  server,
+  open,
+}) => {
   const email = newAddress();
   const page = await open(null, '/', { timezoneId: 'Europe/London' });
   await press(page, 'Create a company');
@@ -21,6 +24,8 @@ test('check 1: signing up a company lands its admin on Home, with every list emp
   for (const [name, emptyWords] of [
     ['Sites', 'No sites yet – add one'],
     ['Schedule', 'Every shift takes place at a site'],
+    ['Attendance', 'Nothing to validate'],
+    ['Missions', 'No missions yet'],
     ['Messages', 'No messages yet'],
     ['Payroll', 'No pay periods yet'],
     ['Clients', 'No clients yet'],

@@ -3,7 +3,11 @@ import { newAddress, PASSWORD, realAccounts } from '../../support/accounts';
 import { choose, field, mainMenu, press } from '../support/accounts';
 import { expect, PHONE, test } from '../support/fixtures';
 
-test('an admin invites a manager for one site, raises their cost from a date, and deactivates them', async ({ server, firm, open }) => {
+test('an admin invites a manager for one site, raises their cost from a date, and deactivates them', async ({
+  server,
+  firm,
+  open,
+}) => {
   const email = newAddress();
   const page = await open(firm.admin, '/app/people');
   await press(page, 'Add a person');
@@ -58,7 +62,10 @@ test('inviting the first client user offers agency mode', async ({ server, open 
   expect((await admin.api(accountRoutes.session)).company.mode).toBe('agency');
 });
 
-test('an admin changes the company’s settings and keeps its cost segments', async ({ firm, open }) => {
+test('an admin changes the company’s settings and keeps its cost segments', async ({
+  firm,
+  open,
+}) => {
   const page = await open(firm.admin, '/app/settings');
   await field(page, 'Company name').fill('Harbour Cleaning');
   await choose(page, 'First day of the week', 'Sunday');
@@ -70,7 +77,13 @@ test('an admin changes the company’s settings and keeps its cost segments', as
   await page.getByRole('switch', { name: 'Record location at punches' }).click();
   await expect
     .poll(async () => (await firm.admin.api(accountRoutes.session)).company)
-    .toMatchObject({ name: 'Harbour Cleaning', weekStartsOn: 7, currency: 'GBP', timeZone: 'Europe/London', locationEnabled: false });
+    .toMatchObject({
+      name: 'Harbour Cleaning',
+      weekStartsOn: 7,
+      currency: 'GBP',
+      timeZone: 'Europe/London',
+      locationEnabled: false,
+    });
 
   await page.getByRole('button', { name: /^Cost segments/ }).click();
   await press(page, 'Add a segment');

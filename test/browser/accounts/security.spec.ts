@@ -8,14 +8,19 @@ async function setUpTwoStep(page, clock) {
   await field(page, 'Current password').fill(PASSWORD);
   await press(page, 'Continue');
   const secret = await page.getByText(/^[A-Z2-7]{32}$/).innerText();
-  await field(page, 'Verification code').fill(new TOTP({ secret }).generate({ timestamp: Date.parse(clock.now) }));
+  await field(page, 'Verification code').fill(
+    new TOTP({ secret }).generate({ timestamp: Date.parse(clock.now) }),
+  );
   await press(page, 'Turn on');
   const recoveryCodes = (await page.getByText(/(\w{4}-){5}\w{4}/).innerText()).split('\n');
   await press(page, 'I have saved them');
   return recoveryCodes;
 }
 
-test('an admin turns on two-step sign-in, uses a recovery code, and signs a lost device out', async ({ server, open }) => {
+test('an admin turns on two-step sign-in, uses a recovery code, and signs a lost device out', async ({
+  server,
+  open,
+}) => {
   const admin = await realAccounts(server).signUp();
   const desktop = await open(admin, '/app/account');
   const recoveryCodes = await setUpTwoStep(desktop, server.clock);
@@ -36,7 +41,10 @@ test('an admin turns on two-step sign-in, uses a recovery code, and signs a lost
   await expect(phone.getByText('You were signed out')).toBeVisible();
 });
 
-test('once a company requires two-step sign-in, payroll can only set it up', async ({ server, open }) => {
+test('once a company requires two-step sign-in, payroll can only set it up', async ({
+  server,
+  open,
+}) => {
   const { signUp, join } = realAccounts(server);
   const admin = await signUp();
   const clerk = await open(await join(admin, { role: 'payroll' }), '/app/people');
@@ -55,10 +63,17 @@ test('once a company requires two-step sign-in, payroll can only set it up', asy
   await expect(clerk.getByRole('row', { name: /Ada Moss/ })).toBeVisible();
 });
 
-test('markup that got into a page could run no script and apply no style', async ({ server, page }) => {
+test('markup that got into a page could run no script and apply no style', async ({
+  server,
+  page,
+}) => {
   await page.goto(`${server.url}/app`);
   await expect(field(page, 'Password')).toBeVisible();
-  await expect(page.addScriptTag({ content: 'window.injected = true' })).rejects.toThrow(/Content Security Policy/);
-  await expect(page.addStyleTag({ content: 'input { display: none }' })).rejects.toThrow(/Content Security Policy/);
+  await expect(page.addScriptTag({ content: 'window.injected = true' })).rejects.toThrow(
+    /Content Security Policy/,
+  );
+  await expect(page.addStyleTag({ content: 'input { display: none }' })).rejects.toThrow(
+    /Content Security Policy/,
+  );
   expect(await page.evaluate('window.injected')).toBeUndefined();
 });

@@ -2,10 +2,14 @@ import { newAddress, realAccounts } from '../../support/accounts';
 import { choose, field, mainMenu, press, signIn } from '../support/accounts';
 import { expect, PHONE, test } from '../support/fixtures';
 
-test('a temp with two agencies is told what is wrong, chooses a company, and signs out', async ({ server, open }) => {
+test('a temp with two agencies is told what is wrong, chooses a company, and signs out', async ({
+  server,
+  open,
+}) => {
   const { signUp, join } = realAccounts(server);
   const email = newAddress();
-  for (const companyName of ['North Staffing', 'South Staffing']) await join(await signUp({ companyName }), { email });
+  for (const companyName of ['North Staffing', 'South Staffing'])
+    await join(await signUp({ companyName }), { email });
   const page = await open(null, '/app/account');
 
   await signIn(page, email, 'not the password');
@@ -18,7 +22,9 @@ test('a temp with two agencies is told what is wrong, chooses a company, and sig
   await signIn(page, email);
   await choose(page, 'Which company?', 'South Staffing');
   await press(page, 'Sign in');
-  await expect(page.getByRole('group', { name: 'Profile' })).toContainText('Employee · South Staffing');
+  await expect(page.getByRole('group', { name: 'Profile' })).toContainText(
+    'Employee · South Staffing',
+  );
   expect(await page.evaluate('document.cookie')).toBe('');
 
   await press(page, 'Ben Okoro, Account menu');

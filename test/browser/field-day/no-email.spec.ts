@@ -1,16 +1,17 @@
-import { readFile } from 'node:fs/promises';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { PASSWORD } from '../../support/accounts';
 import { pdfText } from '../../support/pdf';
 import { field, mainMenu, press, signIn } from '../support/accounts';
+import { downloadFrom } from '../support/download';
 import { expect, PHONE, test } from '../support/fixtures';
 
-async function printedText(page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Download to print')]);
-  return pdfText({ bytes: await readFile(await download.path()) });
-}
+const printedText = async (page) =>
+  pdfText(await downloadFrom(page.getByRole('button', { name: 'Download to print' })));
 
-test('someone with no e-mail joins from a printed invite, and gets a new one for a forgotten password', async ({ firm, open }) => {
+test('someone with no e-mail joins from a printed invite, and gets a new one for a forgotten password', async ({
+  firm,
+  open,
+}) => {
   const office = await open(firm.admin, '/app/people?add=1');
   await field(office, 'Name').fill('Boubacar Sow');
   await press(office, 'Invite');
@@ -35,7 +36,11 @@ test('someone with no e-mail joins from a printed invite, and gets a new one for
   await office.getByRole('row', { name: /Boubacar Sow.*Joined/ }).click();
   await press(office, 'New invite');
   await press(office, 'Invite');
-  const newPhone = await open(null, await office.getByText(/\/app\/invite\?code=/).innerText(), PHONE);
+  const newPhone = await open(
+    null,
+    await office.getByText(/\/app\/invite\?code=/).innerText(),
+    PHONE,
+  );
   await field(newPhone, 'New password').fill('walnut ferry lantern');
   await press(newPhone, 'Join');
 
@@ -44,12 +49,20 @@ test('someone with no e-mail joins from a printed invite, and gets a new one for
   await expect(mainMenu(phone)).toBeVisible();
 });
 
-test('"Invite all" gives a sheet for each person with no e-mail, in their language', async ({ firm, open }) => {
-  for (const [name, language] of [['Daria Kowalczyk', 'en'], ['Inès Carvalho', 'fr']]) {
+test('"Invite all" gives a sheet for each person with no e-mail, in their language', async ({
+  firm,
+  open,
+}) => {
+  for (const [name, language] of [
+    ['Daria Kowalczyk', 'en'],
+    ['Inès Carvalho', 'fr'],
+  ]) {
     await firm.admin.api(peopleRoutes.create, { body: { name, language, role: 'employee' } });
   }
   const office = await open(firm.admin, '/app/people');
   await press(office, 'Invite all (2)');
   await press(office, 'Invite');
-  expect(await printedText(office)).toMatch(/Daria Kowalczyk.*Choose a password.*Inès Carvalho.*Choisissez un mot de passe/s);
+  expect(await printedText(office)).toMatch(
+    /Daria Kowalczyk.*Choose a password.*Inès Carvalho.*Choisissez un mot de passe/s,
+  );
 });

@@ -4,7 +4,8 @@ import { PASSWORD } from '../../support/accounts';
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 /** The last, since a dialog's button often has the name of the one that opened it. */
-export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
+export const press = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).last().click();
 
 export async function choose(page: Page, label: string, option: string | RegExp) {
   await page.getByRole('combobox', { name: label }).last().click();

@@ -35,7 +35,9 @@ export function PersonRow({
       title={person.name}
       subtitle={
         <Row wrap>
-          <Text variant="caption" tone="muted">{subtitle}</Text>
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
           {person.inviteState !== 'joined' && <AccessChip person={person} />}
         </Row>
       }

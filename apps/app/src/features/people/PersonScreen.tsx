@@ -110,7 +110,9 @@ export function PersonScreen(): ReactNode {
                   <PersonAvailability userId={person.id} />
                 </>
               )}
-              {user.role !== 'manager' && person.role !== 'client' && <PersonRulesCard userId={person.id} />}
+              {user.role !== 'manager' && person.role !== 'client' && (
+                <PersonRulesCard userId={person.id} />
+              )}
             </Stack>
           </Columns>
         )}

@@ -13,8 +13,16 @@ export function RecordsCard({ person: { id: userId, name } }: { person: Person }
   const go = useGo();
   return (
     <Card flush>
-      <ListRow icon={CalendarDays} title={t('shifts')} onPress={() => go('schedule', { search: name })} />
-      <ListRow icon={ClipboardCheck} title={t('hours')} onPress={() => go('attendance', { userId, status: 'all' })} />
+      <ListRow
+        icon={CalendarDays}
+        title={t('shifts')}
+        onPress={() => go('schedule', { search: name })}
+      />
+      <ListRow
+        icon={ClipboardCheck}
+        title={t('hours')}
+        onPress={() => go('attendance', { userId, status: 'all' })}
+      />
       <ListRow icon={List} title={t('activity')} onPress={() => go('activity', { userId })} />
     </Card>
   );

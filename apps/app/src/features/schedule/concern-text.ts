@@ -1,5 +1,4 @@
 import type { Concern } from '@timesheet/core/api/staffing';
-import { addDays } from '@timesheet/core/time/dates';
 import { defineText } from '../../i18n/define-text';
 import { useFormat } from '../../i18n/format';
 import { useWarningText } from '../labour/warning-text';
@@ -42,8 +41,6 @@ const useText = defineText('concerns', {
   },
 });
 
-const ANY_SUNDAY = '2024-01-07';
-
 /** Words a concern: `label` fits a chip, and `sentence` explains it. */
 export function useConcernText(): (concern: Concern) => { label: string; sentence: string } {
   const t = useText();
@@ -55,7 +52,7 @@ export function useConcernText(): (concern: Concern) => { label: string; sentenc
         return describeWarning(concern.warning);
       case 'unavailable': {
         const { hours } = concern.limit;
-        const weekday = format.date(addDays(ANY_SUNDAY, concern.limit.weekday), 'weekdayLong');
+        const weekday = format.weekday(concern.limit.weekday);
         return {
           label: t('unavailable'),
           sentence: t(hours ? 'onlyHours' : 'dayOff', { weekday, ...hours }),

@@ -64,7 +64,10 @@ export function DevicesCard(): ReactNode {
         {hasOthers && (
           <Stack padding="lg">
             <ButtonRow>
-              <Button label={t('signOutOthers')} onPress={() => setLeaving({ title: t('signOutOthers') })} />
+              <Button
+                label={t('signOutOthers')}
+                onPress={() => setLeaving({ title: t('signOutOthers') })}
+              />
             </ButtonRow>
           </Stack>
         )}

@@ -31,7 +31,12 @@ export function ScanDialog({ secret, uri, ...dialog }: ScanDialogProps): ReactNo
       <Text tone="secondary">{t('scan')}</Text>
       <QrCode value={uri} label={t('qr')} />
       <Copyable label={t('key')} value={secret} />
-      <SecondFactorField control={form.control} name="secondFactor" hint={t('sixDigits')} autoFocus={!useTheme().isPhone} />
+      <SecondFactorField
+        control={form.control}
+        name="secondFactor"
+        hint={t('sixDigits')}
+        autoFocus={!useTheme().isPhone}
+      />
     </FormDialog>
   );
 }

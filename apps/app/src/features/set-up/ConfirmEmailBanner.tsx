@@ -11,7 +11,10 @@ import { useSetUpText } from './text';
 export function ConfirmEmailBanner(): ReactNode {
   const t = useSetUpText();
   const { user, company, service } = useSession();
-  const resend = useApiMutation(accountRoutes.resendConfirmation, { onSuccess: () => toast(t('resent')), onError: toastError });
+  const resend = useApiMutation(accountRoutes.resendConfirmation, {
+    onSuccess: () => toast(t('resent')),
+    onError: toastError,
+  });
   if (company.emailConfirmed || !service.mailEnabled || !user.email) return null;
   return (
     <Banner
@@ -19,7 +22,9 @@ export function ConfirmEmailBanner(): ReactNode {
       icon={Mail}
       title={t('confirm')}
       message={t('confirmHint', { email: user.email })}
-      action={<Button label={t('resend')} loading={resend.isPending} onPress={() => resend.mutate({})} />}
+      action={
+        <Button label={t('resend')} loading={resend.isPending} onPress={() => resend.mutate({})} />
+      }
     />
   );
 }

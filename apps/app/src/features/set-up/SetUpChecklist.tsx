@@ -27,14 +27,24 @@ function Steps({ progress }: { progress: SetUpProgress }): ReactNode {
   const t = useSetUpText();
   const go = useGo();
   const { timeZone, currency, rules } = useSession().company;
-  const guessed = { zone: timeZone.replaceAll('_', ' '), currency, rules: RULE_SET_LABELS[rules][useLanguage()] };
+  const guessed = {
+    zone: timeZone.replaceAll('_', ' '),
+    currency,
+    rules: RULE_SET_LABELS[rules][useLanguage()],
+  };
   const done = STEPS.filter(({ key }) => progress[key]).length;
   return (
     <Card flush title={t('title')} action={t('progress', { done, total: STEPS.length })}>
       {STEPS.map(({ key, screen, params }) => (
         <ListRow
           key={key}
-          leading={<Icon size={20} icon={progress[key] ? CircleCheck : Circle} tone={progress[key] ? 'success' : 'muted'} />}
+          leading={
+            <Icon
+              size={20}
+              icon={progress[key] ? CircleCheck : Circle}
+              tone={progress[key] ? 'success' : 'muted'}
+            />
+          }
           title={t(key)}
           subtitle={!progress[key] && t(`${key}Hint`)}
           trailing={progress[key] && <Chip tone="success" label={t('done')} />}

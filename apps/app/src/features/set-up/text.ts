@@ -35,7 +35,8 @@ export const useSetUpText = defineText('set-up', {
     settings: 'Vérifier vos paramètres',
     settingsHint: '{{zone}} · {{currency}} · règles du temps de travail : {{rules}}',
     confirm: 'Confirmez votre adresse e-mail',
-    confirmHint: 'Ouvrez le lien envoyé à {{email}}. D’ici là, seules 20 invitations par jour partent par e-mail.',
+    confirmHint:
+      'Ouvrez le lien envoyé à {{email}}. D’ici là, seules 20 invitations par jour partent par e-mail.',
     resend: 'Renvoyer le lien',
     resent: 'Un nouveau lien est en route.',
   },

@@ -3,6 +3,7 @@ import { CURRENCIES } from '@timesheet/core/money/currencies';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useApiMutation } from '../../api/mutations';
+import { useFormat } from '../../i18n/format';
 import { useSession } from '../../session/session';
 import { Card } from '../../ui/Card';
 import { FieldRow } from '../../ui/form/Field';
@@ -13,18 +14,17 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { toast } from '../../ui/toast';
 import { useTimeZoneOptions } from '../sites/use-time-zone-options';
 import { useSettingsText } from './text';
-import { useWeekdayName } from './use-setting-change';
 
 const Basics = v.pick(CompanyChanges, ['name', 'timeZone', 'weekStartsOn', 'currency']);
 const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function CompanyCard(): ReactNode {
   const t = useSettingsText();
-  const weekdayName = useWeekdayName();
+  const format = useFormat();
   const { company } = useSession();
   const form = useSchemaForm(Basics, company);
   const update = useApiMutation(companyRoutes.update, { onSuccess: () => toast(t('saved')) });
-  const weekdays = [1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: weekdayName(value) }));
+  const weekdays = [1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: format.weekday(value) }));
   const { control } = form;
   return (
     <Card title={t('company')}>

@@ -29,7 +29,12 @@ export function SettingsScreen(): ReactNode {
             onPress={() => go(screen)}
           />
         ))}
-        <ListRow icon={ScrollText} title={t('audit')} subtitle={t('auditHint')} onPress={() => go('activity', { kind: 'admin' })} />
+        <ListRow
+          icon={ScrollText}
+          title={t('audit')}
+          subtitle={t('auditHint')}
+          onPress={() => go('activity', { kind: 'admin' })}
+        />
       </Card>
     </Screen>
   );
