@@ -16,9 +16,12 @@ export async function enqueue<Payload>(
   job: Job<Payload>,
   payloads: Payload[],
 ): Promise<void> {
+  const specs = payloads.map((payload) => ({ identifier: job.name, payload }));
   await sql`
-    SELECT count(graphile_worker.add_job(${job.name}, payload))
-    FROM json_array_elements(${JSON.stringify(payloads)}::json) AS payload`.execute(db);
+    SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+      SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)))`.execute(
+    db,
+  );
 }
 
 /** One transaction per company. A company that fails does not hold up the others. */

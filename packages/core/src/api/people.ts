@@ -93,7 +93,8 @@ export type Invites = v.InferOutput<typeof Invites>;
 const Headcount = v.object({ active: v.number(), notInvited: v.number(), awaited: v.number() });
 export type Headcount = v.InferOutput<typeof Headcount>;
 
-export const MAX_SHEETS_PER_FILE = 200;
+/** Drawing them holds the server's process, for about a second at this size. */
+export const MAX_SHEETS_PER_FILE = 100;
 
 const InviteSheets = v.object({
   codes: v.pipe(v.array(OneTimeCode), v.nonEmpty(), v.maxLength(MAX_SHEETS_PER_FILE)),
