@@ -1,4 +1,4 @@
-import { createCrew, planShift } from '../../support/planning';
+import { addMission, createCrew, noticesOf, planShift } from '../../support/planning';
 import { expect, PHONE, test } from '../support/fixtures';
 import { button, cellOf, NEXT_WEEK, rowOf } from './board';
 
@@ -96,4 +96,43 @@ test('next week shows offline although it was never opened', async ({ server, op
   await phone.context().setOffline(true);
   await button(phone, 'Next week').click();
   await expect(phone.getByRole('button', { name: /09:00–18:00/ })).toBeVisible();
+});
+
+test('a person with no punch is replaced from the dashboard in 3 clicks', async ({
+  server,
+  open,
+}) => {
+  const { firm, manager, ana, ben } = await createCrew(server);
+  await planShift(firm, ana, '2027-01-14 19:00 23:00');
+  const page = await open(manager, '/app/dashboard');
+
+  await page.getByRole('button', { name: /Ana.*No punch received/ }).click();
+  await page.getByRole('menuitem', { name: 'Find a replacement' }).click();
+  await button(page, 'Assign Ben').click();
+
+  await expect(page.getByText('Ben now has this shift')).toBeVisible();
+  expect(await noticesOf(ben)).toMatchObject([{ kind: 'schedule_changed', added: 1 }]);
+});
+
+test('a mission’s required skill warns until the person has it', async ({ server, open }) => {
+  const { firm, manager, ana } = await createCrew(server);
+  const mission = await addMission(firm);
+  await planShift(firm, ana, '2027-01-18 09:00 17:00', { missionId: mission.id });
+  const board = await open(manager, NEXT_WEEK);
+
+  const page = await open(manager, `/app/missions/${mission.id}`);
+  await button(page, 'Add a skill').click();
+  await page.getByRole('textbox', { name: 'Skill' }).fill('Forklift');
+  await button(page, 'Save').click();
+  await expect(
+    board.getByRole('button', { name: /requires Forklift, which they do not have/ }),
+  ).toBeVisible();
+
+  await page.goto(`/app/people/${ana.id}`);
+  await button(page, 'Add a skill').click();
+  await button(page, 'Forklift').click();
+  await page.getByLabel('Valid until').fill('2027-01-18');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Expires soon')).toBeVisible();
+  await expect(button(board, '1 warning')).toBeHidden();
 });

@@ -37,7 +37,7 @@ export function dated(values: ShiftValues, zone: string): DatedValues {
 }
 
 export function datedValuesOf(shift: DatedValues): DatedValues {
-  return { ...valuesOf(shift), workDate: shift.workDate, plannedMin: shift.plannedMin };
+  return { workDate: shift.workDate, plannedMin: shift.plannedMin, ...valuesOf(shift) };
 }
 
 export function isInPlan({ state }: PlanShift): boolean {

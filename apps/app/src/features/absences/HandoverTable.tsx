@@ -68,8 +68,8 @@ export function HandoverTable({ handovers }: { handovers: Handover[] }): ReactNo
       keyOf={({ shift }) => shift.id}
       columns={[
         { title: t('person'), render: people },
-        { title: t('dates'), render: when },
-        { title: t('note'), render: (handover) => <TakerOutlook handover={handover} /> },
+        { title: t('shift'), render: when },
+        { title: t('taker'), render: (handover) => <TakerOutlook handover={handover} /> },
         {
           title: t('actions'),
           hideTitle: true,

@@ -5,6 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useGo } from '../../navigation/hooks';
 import { Chip } from '../../ui/Chip';
 import { confirm } from '../../ui/confirm';
@@ -16,6 +17,10 @@ import type { BoardActions } from './use-board-actions';
 import type { BoardModel } from './use-board-model';
 import type { BoardView } from './use-board-view';
 
+/** What the window must hold beside the chips, and about what each needs with its words. */
+const HEADER_WIDTH = 1060;
+const CHIP_WIDTH = 120;
+
 /** What awaits the planner. Each chip leads to it. */
 export function Attention({
   model,
@@ -26,7 +31,8 @@ export function Attention({
 }): ReactNode {
   const t = useBoardText();
   const go = useGo();
-  const { size, radius } = useTheme();
+  const { size, radius, isPhone } = useTheme();
+  const { width } = useWindowDimensions();
   const { leave, handovers } = useWaitingRequests();
   const { board, view, filtered } = model;
   const toggle = (narrowing: BoardView['only']): void =>
@@ -68,21 +74,22 @@ export function Attention({
       onPress: () => void publishAll(),
     },
   ] as const;
+  const due = chips.filter(({ count }) => count > 0);
+  const isTight = !isPhone && width < HEADER_WIDTH + due.length * CHIP_WIDTH;
 
   return (
     <>
       {board.truncated && <Chip icon={Users} tone="warning" label={t('truncated')} />}
-      {chips
-        .filter(({ count }) => count > 0)
-        .map(({ key, count, look, onPress }) => (
-          <Touchable
-            key={key}
-            onPress={onPress}
-            style={{ minHeight: size.control, justifyContent: 'center', borderRadius: radius.chip }}
-          >
-            <Chip {...look} label={t(key, { count })} />
-          </Touchable>
-        ))}
+      {due.map(({ key, count, look, onPress }) => (
+        <Touchable
+          key={key}
+          aria-label={t(key, { count })}
+          onPress={onPress}
+          style={{ minHeight: size.control, justifyContent: 'center', borderRadius: radius.chip }}
+        >
+          <Chip {...look} label={isTight ? String(count) : t(key, { count })} />
+        </Touchable>
+      ))}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
-import { BoardToolbar, FilterSheet, PhoneDates } from './BoardToolbar';
+import { BoardFilters, BoardToolbar, PhoneDates } from './BoardToolbar';
 import { BoardGrid } from './grid/BoardGrid';
 import { ShiftList } from './ShiftList';
 import { useBoardText } from './text';
@@ -61,7 +61,7 @@ export function BoardScreen({
     t('shifts', { count: model.totals.shifts }),
     ...(model.totals.open > 0 ? [t('openCount', { count: model.totals.open })] : []),
   ];
-  const filters = isPhone && <FilterSheet view={view} editable={!!actions} />;
+  const filters = isPhone && <BoardFilters view={view} editable={!!actions} />;
 
   return (
     <Screen

@@ -7,12 +7,12 @@ import {
 } from '@timesheet/core/time/dates';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { useToday } from '../../session/use-today';
 import { Button, IconButton } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
+import { Filters } from '../../ui/Filters';
 import { Row, Spacer, Stack } from '../../ui/Layout';
 import { PeriodStepper } from '../../ui/PeriodStepper';
 import { SearchField } from '../../ui/SearchField';
@@ -32,11 +32,11 @@ interface ToolbarProps {
   editable: boolean;
 }
 
-function Filters({ view, editable }: ToolbarProps): ReactNode {
+export function BoardFilters({ view, editable }: ToolbarProps): ReactNode {
   const t = useBoardText();
   const { isPhone } = useTheme();
   return (
-    <>
+    <Filters count={view.filterCount}>
       <SiteFilter value={view.siteId} onChange={(siteId) => view.change({ siteId })} />
       {editable && (
         <Select
@@ -68,7 +68,7 @@ function Filters({ view, editable }: ToolbarProps): ReactNode {
         value={view.unit}
         onChange={(unit) => view.change({ unit })}
       />
-    </>
+    </Filters>
   );
 }
 
@@ -85,33 +85,7 @@ export function BoardToolbar({ view, editable }: ToolbarProps): ReactNode {
         onChange={({ from }) => view.change({ date: from })}
       />
       <Button label={t('today')} onPress={() => view.change({ date: undefined })} />
-      <Filters view={view} editable={editable} />
-    </>
-  );
-}
-
-/** The toolbar on a phone, behind one button. */
-export function FilterSheet(props: ToolbarProps): ReactNode {
-  const t = useBoardText();
-  const [isOpen, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
-  return (
-    <>
-      <IconButton
-        icon={ListFilter}
-        label={t('filters')}
-        variant={props.view.isFiltered ? 'inverse' : 'secondary'}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <Dialog
-          title={t('filters')}
-          onClose={close}
-          footer={<Button label={t('done')} variant="primary" onPress={close} />}
-        >
-          <Filters {...props} />
-        </Dialog>
-      )}
+      <BoardFilters view={view} editable={editable} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useBoardText } from './text';
 
 export function NoShifts({ model: { view }, actions }: BoardBodyProps): ReactNode {
   const t = useBoardText();
-  if (!view.isFiltered) {
+  if (view.filterCount === 0) {
     const copy = actions && (
       <Button label={t('copyWeek')} onPress={() => actions.open({ kind: 'copyWeek' })} />
     );

@@ -118,10 +118,10 @@ export const useBoardText = defineText('board', {
     shifts_one: '{{count}} créneau',
     shifts_other: '{{count}} créneaux',
     openCount: '{{count}} à pourvoir',
-    addShift: 'Ajouter un créneau',
+    addShift: 'Ajouter',
     copyWeek: 'Copier une semaine',
-    publish_one: 'Publier {{count}} modification',
-    publish_other: 'Publier {{count}} modifications',
+    publish_one: 'Publier {{count}} modif.',
+    publish_other: 'Publier {{count}} modifs',
     publishAll: 'Publier pour tous les jours et sites ({{count}})',
     elsewhereChanges: '{{count}} à publier ailleurs',
     publishAllMessage:

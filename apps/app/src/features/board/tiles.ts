@@ -21,12 +21,17 @@ export interface Tile {
   premium: Money | undefined;
 }
 
+const NO_CONCERNS: Concern[] = [];
+
+/** A board's prices outlive its edits, which move shifts about far more than they change them. */
+const pricesByPeople = new WeakMap<BoardPerson[], Map<string, Money>>();
+
 export function tilesOf(board: Board, currency: string): Tile[] {
   const [people, sites, missions] = [byId(board.people), byId(board.sites), byId(board.missions)];
-  // Most of a week's shifts share their length and rate with many others.
-  const prices = new Map<string, Money>();
+  const prices = pricesByPeople.get(board.people) ?? new Map<string, Money>();
+  pricesByPeople.set(board.people, prices);
   const price = (minutes: number, rate: Money): Money =>
-    getOrAdd(prices, `${minutes} ${rate}`, () => priceMinutes(minutes, rate, currency));
+    getOrAdd(prices, `${minutes} ${rate} ${currency}`, () => priceMinutes(minutes, rate, currency));
 
   return board.shifts.flatMap((shift) => {
     const site = sites.get(shift.siteId);
@@ -38,7 +43,7 @@ export function tilesOf(board: Board, currency: string): Tile[] {
       person,
       site,
       missionTitle: missions.get(shift.missionId ?? '')?.title ?? null,
-      concerns: board.concerns[shift.id] ?? [],
+      concerns: board.concerns[shift.id] ?? NO_CONCERNS,
       cost: rate && price(shift.plannedMin, rate),
       premium: board.premiums[shift.id],
     };
@@ -65,7 +70,7 @@ export function filterTiles(tiles: Tile[], view: BoardView): Tile[] {
     (tile) =>
       (!view.siteId || tile.site.id === view.siteId) &&
       NARROWING_TESTS[view.only](tile) &&
-      isSought([tile.person?.name, tile.missionTitle, tile.site.name].join(' ')),
+      isSought(`${tile.person?.name ?? ''} ${tile.missionTitle ?? ''} ${tile.site.name}`),
   );
 }
 

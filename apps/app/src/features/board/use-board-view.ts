@@ -28,7 +28,7 @@ export interface BoardView extends Choices {
   shown: DateRange;
   /** The dates that are read: a day comes with its week, since contracts and budgets are weekly. */
   loaded: DateRange;
-  isFiltered: boolean;
+  filterCount: number;
   change: (choices: Partial<Choices>) => void;
 }
 
@@ -44,7 +44,9 @@ export function useBoardView(): BoardView {
     const { date = today, unit = isPhone ? 'day' : 'week', ...choices } = v.parse(Choices, params);
     const loaded = unit === 'month' ? monthOf(date) : weekOf(date, weekStartsOn);
     const shown = unit === 'day' ? { from: date, to: date } : loaded;
-    const isFiltered = choices.only !== 'all' || !!choices.siteId || !!choices.search;
-    return { ...choices, date, unit, loaded, shown, isFiltered, change };
+    const filterCount = [choices.only !== 'all', choices.siteId, choices.search].filter(
+      Boolean,
+    ).length;
+    return { ...choices, date, unit, loaded, shown, filterCount, change };
   }, [params, today, isPhone, weekStartsOn, change]);
 }

@@ -6,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { useFormat } from '../../i18n/format';
+import { useGo } from '../../navigation/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -24,6 +25,7 @@ export function MyShiftDialog({
 }): ReactNode {
   const t = useScheduleText();
   const format = useFormat();
+  const go = useGo();
   const [openedAt] = useState(() => toInstant(Date.now()));
   const { offer, missionId, missionTitle } = shift;
   const toggleOffer = useApiMutation(offer ? staffingRoutes.withdraw : staffingRoutes.offer, {
@@ -55,7 +57,17 @@ export function MyShiftDialog({
           subtitle={`${t('planned', { hours: format.hours(shift.plannedMin) })} · ${pause}`}
         />
         <ListRow icon={MapPin} title={shift.siteName} subtitle={shift.siteAddress || undefined} />
-        {missionId ? <ListRow icon={ListChecks} title={missionTitle} /> : null}
+        {missionId ? (
+          <ListRow
+            icon={ListChecks}
+            title={missionTitle}
+            subtitle={t('mission')}
+            onPress={() => {
+              onClose();
+              go('mission', { id: missionId, shift: shift.id });
+            }}
+          />
+        ) : null}
       </Card>
       {shift.colleagues.length > 0 && (
         <Card flush title={t('colleagues')}>

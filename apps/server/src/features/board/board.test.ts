@@ -1,7 +1,9 @@
 import { boardRoutes } from '@timesheet/core/api/board';
+import { clientRoutes } from '@timesheet/core/api/clients';
 import { planRoutes } from '@timesheet/core/api/plan';
 import { skillRoutes } from '@timesheet/core/api/skills';
 import { expect, it } from 'vitest';
+import { pdfText } from '../../../../../test/support/pdf';
 import {
   addAbsence,
   addMission,
@@ -116,4 +118,26 @@ it('holds 1,000 people, those with shifts first, and finds the others by search'
   expect((await boardOf(manager, { search: 'zack' })).people.map(({ id }) => id)).toContain(
     idle.id,
   );
+});
+
+it('prints for a client its own published shifts, in the time of their site', async () => {
+  const { firm, ana, ben } = await createCrew(server);
+  const acme = await firm.admin.api(clientRoutes.create, {
+    body: { name: 'Acme', billRate: '30' },
+  });
+  const { id: siteId } = await firm.addSite({
+    name: 'Marina',
+    timeZone: 'Asia/Dubai',
+    clientId: acme.id,
+  });
+  await planShift(firm, ana, '2027-01-18 05:00 09:00', { siteId });
+  await planShift(firm, ana, '2027-01-19 09:00 12:00');
+  await planShift(firm, ben, '2027-01-18 05:00 09:00', { siteId, status: 'planned' });
+  const client = await firm.addPerson('client', { clientId: acme.id });
+
+  const printed = await pdfText(
+    await client.api(boardRoutes.rota, { query: { from: '2027-01-18', to: '2027-01-24' } }),
+  );
+  expect(printed).toMatch(/Ana.*09:00–13:00.*Marina.*4\.00/s);
+  expect(printed).not.toMatch(/Ben|Depot/);
 });

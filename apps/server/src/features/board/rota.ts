@@ -8,6 +8,7 @@ import { placeOf } from '@timesheet/core/shifts/place';
 import { sumPlanned } from '@timesheet/core/shifts/rules';
 import { datesIn, weekOf, type DateRange } from '@timesheet/core/time/dates';
 import type { Content } from 'pdfmake/interfaces';
+import { spend } from '../../db/throttle';
 import { PDF_TYPE, pdfTable, renderPdf, type PdfColumn } from '../../files/pdf';
 import type { Context } from '../../http/context';
 import type { Download } from '../../http/download';
@@ -32,6 +33,8 @@ const WORDS = {
 };
 
 const DAY_WIDTH = 80;
+/** Laying out a PDF holds up the whole process, for about a millisecond a shift. */
+const SHIFTS_PRINTED_PER_HOUR = 30_000;
 
 function weekTable(
   week: DateRange,
@@ -81,6 +84,9 @@ export async function printRota(ctx: Context, { from, to, siteId }: BoardQuery):
     limit: MAX_PAGE_SIZE,
   });
   if (nextCursor) throw new ApiError('rota_too_large');
+
+  const allowance = { key: `rota ${actor.id}`, max: SHIFTS_PRINTED_PER_HOUR, windowMin: 60 };
+  if (!(await spend(ctx, allowance, items.length))) throw new ApiError('rate_limited');
 
   const words = WORDS[actor.language];
   const format = createFormat(actor.language, company, site?.timeZone ?? company.timeZone);

@@ -33,12 +33,12 @@ export async function readPlan(db: Db, ...conditions: Expression<SqlBool>[]): Pr
     .orderBy('id')
     .execute();
   return rows.map((row) => ({
-    ...datedValuesOf(row.pendingValues ?? row),
     id: row.id,
     version: row.version,
     seriesId: row.seriesId,
     state: row.pending ?? (row.status === 'planned' ? 'draft' : row.status),
     was: row.pendingValues && datedValuesOf(row),
+    ...datedValuesOf(row.pendingValues ?? row),
   }));
 }
 

@@ -112,7 +112,7 @@ export function BoardGrid(props: BoardBodyProps): ReactNode {
           {...props}
           {...{ layout, timeline, editing, cursorId }}
           lineHeight={LINE_HEIGHT}
-          onExplain={(tile, anchor) => setExplained({ tile, anchor })}
+          onExplain={setExplained}
         />
         <GridFoot {...props} layout={layout} />
       </div>

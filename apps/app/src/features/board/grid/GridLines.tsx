@@ -54,7 +54,12 @@ const Line = memo(function Line({
             data-shaded={(!timeline && weekday > 5) || undefined}
           >
             {slot?.kind === 'shift' && (
-              <ShiftChip tile={slot.tile} view={model.view} {...{ actions, timeline, onExplain }} />
+              <ShiftChip
+                {...slot.tile}
+                {...{ timeline, onExplain }}
+                by={model.view.by}
+                open={actions?.open}
+              />
             )}
             {slot?.kind === 'busy' && <BusyChip {...slot} timeline={timeline} />}
             {slot?.kind === 'absence' && slot.isFirst && <AbsenceBar {...slot} />}

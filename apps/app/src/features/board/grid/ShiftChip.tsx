@@ -3,7 +3,7 @@ import { wallTimes } from '@timesheet/core/shifts/placing';
 import Moon from 'lucide-react-native/icons/moon';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { MouseEvent, ReactNode } from 'react';
+import { memo, type MouseEvent, type ReactNode } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import { useFormat } from '../../../i18n/format';
 import type { IconType } from '../../../ui/Icon';
@@ -17,12 +17,12 @@ import type { BoardActions } from '../use-board-actions';
 import type { BoardView } from '../use-board-view';
 import { hoursOf, positionOn, type HourSpan } from './timeline';
 
-export interface ShiftChipProps {
-  tile: Tile;
-  view: BoardView;
-  actions?: BoardActions;
+export interface ShiftChipProps extends Tile {
+  by: BoardView['by'];
   timeline: HourSpan | null;
-  onExplain: (tile: Tile, anchor: LayoutRectangle) => void;
+  /** Left out for those who only read. */
+  open?: BoardActions['open'];
+  onExplain: (warned: { tile: Tile; anchor: LayoutRectangle }) => void;
 }
 
 interface MarkProps {
@@ -53,7 +53,14 @@ function Mark({ icon: Glyph, label, isWarning, onPress }: MarkProps): ReactNode 
   );
 }
 
-export function ShiftChip({ tile, view, actions, timeline, onExplain }: ShiftChipProps): ReactNode {
+/** Takes its tile field by field, so that an edit redraws only the shifts that it changed. */
+export const ShiftChip = memo(function ShiftChip({
+  by,
+  timeline,
+  open,
+  onExplain,
+  ...tile
+}: ShiftChipProps): ReactNode {
   const t = useBoardText();
   const candidateText = useCandidateText();
   const format = useFormat();
@@ -84,7 +91,7 @@ export function ShiftChip({ tile, view, actions, timeline, onExplain }: ShiftChi
     <div
       className="board-chip"
       data-state={shift.state}
-      draggable={!!actions}
+      draggable={!!open}
       title={summary.filter(Boolean).join(' · ')}
       style={style}
     >
@@ -106,19 +113,19 @@ export function ShiftChip({ tile, view, actions, timeline, onExplain }: ShiftChi
             isWarning
             icon={TriangleAlert}
             label={concerns.map((concern) => describe(concern).sentence).join(' ')}
-            onPress={(anchor) => onExplain(tile, anchor)}
+            onPress={(anchor) => onExplain({ tile, anchor })}
           />
         )}
-        {actions && !shift.userId && (
+        {open && !shift.userId && (
           <Mark
             icon={UserPlus}
             label={candidateText('title')}
-            onPress={() => actions.open({ kind: 'candidates', tile })}
+            onPress={() => open({ kind: 'candidates', tile })}
           />
         )}
       </div>
-      <div className="board-clip board-wide">{view.by === 'sites' ? name : place}</div>
+      <div className="board-clip board-wide">{by === 'sites' ? name : place}</div>
       {state && <span className="board-spoken">{state}</span>}
     </div>
   );
-}
+});

@@ -8,6 +8,8 @@
   min-height: 0;
   overflow: auto;
   isolation: isolate;
+  will-change: scroll-position;
+  background: var(--base);
   scroll-padding: var(--head) 0 104px var(--side);
   color: var(--ink);
   font-size: 12px;
@@ -47,12 +49,23 @@
   border-right: 1px solid var(--hairline);
 }
 .board [role='row'] > :first-child {
-  position: sticky;
+  position: var(--side-position, relative);
   left: 0;
   z-index: 2;
+  background: inherit;
   padding-inline: 20px 12px;
   border-color: var(--rule);
-  background: inherit;
+}
+/* A sticky cell on every line slows scrolling, so it sticks only where the days may not all fit. */
+@media (width < 1300px) {
+  .board {
+    --side-position: sticky;
+  }
+}
+@media (width < 1440px) {
+  .board[data-unit='month'] {
+    --side-position: sticky;
+  }
 }
 .board [role='row'] > :last-child {
   border-color: transparent;
@@ -109,6 +122,7 @@
 .board-line {
   position: absolute;
   height: var(--line);
+  contain: strict;
 }
 .board-line[data-last] {
   border-bottom: 1px solid var(--hairline);

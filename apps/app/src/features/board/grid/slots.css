@@ -137,11 +137,14 @@
 }
 .board[data-unit='month'] .board-mark {
   position: absolute;
-  top: -5px;
+  top: -4px;
   right: -3px;
   width: 16px;
   height: 14px;
 }
 .board[data-unit='month'] .board-mark:not([data-warning]) {
   display: none;
+}
+.board[data-unit='month'] .board-absence {
+  padding: 0 3px;
 }
