@@ -9,6 +9,7 @@ import { clock } from './clock/routes';
 import { company } from './company/routes';
 import { dashboard } from './dashboard/routes';
 import { entries } from './entries/routes';
+import { imports } from './imports/routes';
 import { missions } from './missions/routes';
 import { notices } from './notices/routes';
 import { kiosks } from './kiosks/routes';
@@ -40,6 +41,7 @@ export const FEATURES: Feature[] = [
   company,
   dashboard,
   entries,
+  imports,
   missions,
   notices,
   kiosks,

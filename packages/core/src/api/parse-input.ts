@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { isProblem, type Problem } from '../problems/catalogue';
 import { ApiError } from './error';
 
-function problemOf(issue: v.GenericIssue): Problem {
+export function problemOf(issue: v.GenericIssue): Problem {
   if (issue.input === undefined) return 'required';
   return isProblem(issue.message) ? issue.message : 'invalid';
 }

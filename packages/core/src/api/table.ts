@@ -10,6 +10,7 @@ import { companyRoutes } from './company';
 import { dashboardRoutes } from './dashboard';
 import { decisionRoutes } from './decisions';
 import { entryRoutes } from './entries';
+import { exportRoutes, importRoutes } from './imports';
 import { missionRoutes } from './missions';
 import { noticeRoutes } from './notices';
 import { planRoutes } from './plan';
@@ -47,6 +48,8 @@ export const ROUTES: Route[] = [
   dashboardRoutes,
   decisionRoutes,
   entryRoutes,
+  exportRoutes,
+  importRoutes,
   missionRoutes,
   noticeRoutes,
   planRoutes,
