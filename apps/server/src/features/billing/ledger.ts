@@ -1,0 +1,89 @@
+import type { Billable, BilledCharge } from '@timesheet/core/billing/charges';
+import { hasOvertime, type Surcharges } from '@timesheet/core/billing/surcharges';
+import { byId, groupBy, unique } from '@timesheet/core/lists';
+import { addDays, daysBetween } from '@timesheet/core/time/dates';
+import { earliest, latest } from '@timesheet/core/time/instants';
+import { sql } from 'kysely';
+import { isAnyOf, jsonb } from '../../db/expressions';
+import type { Db } from '../../db/transaction';
+import type { Unbilled } from './unbilled-entries';
+
+/** An entry can change the overtime of the rest of its week, and of the next if it runs past midnight. */
+const REACH_DAYS = 8;
+
+export interface ValidatedEntry extends Billable {
+  validatorId: string | null;
+  validatorName: string | null;
+  isBilled: boolean;
+}
+
+interface Ledger {
+  entryIds: Set<string>;
+  validated: ValidatedEntry[];
+  billed: BilledCharge[];
+}
+
+async function readValidated(db: Db, clientId: string, spans: { userId: string; first: string; last: string }[]): Promise<ValidatedEntry[]> {
+  const { rows } = await sql<ValidatedEntry>`
+    SELECT entry.id, user_id, site_id, mission_id, work_date, clock_in AS start, clock_out AS end,
+      sites.time_zone, worked_min, break_min, breaks, bill_rate, decided_by AS validator_id,
+      (SELECT name FROM users WHERE id = decided_by) AS validator_name,
+      billed.entry_id IS NOT NULL AS is_billed
+    FROM jsonb_to_recordset(${jsonb(spans)}) AS span ("userId" uuid, first date, last date)
+    JOIN time_entries AS entry ON user_id = span."userId" AND work_date BETWEEN first AND last
+    JOIN sites ON sites.id = site_id
+    LEFT JOIN (SELECT entry_id FROM billed_entries WHERE client_id = ${clientId}) AS billed ON entry_id = entry.id
+    WHERE sites.client_id = ${clientId} AND status = 'validated' AND kind = 'work'`.execute(db);
+  return rows;
+}
+
+async function readBilled(db: Db, statements: { id: string; surcharges: Surcharges }[], entryIds: string[]): Promise<BilledCharge[]> {
+  const charges = await db
+    .selectFrom('statementCharges as charge')
+    .innerJoin('statementLines as line', (join) =>
+      join.onRef('line.statementId', '=', 'charge.statementId').onRef('line.position', '=', 'charge.position'),
+    )
+    .select(['charge.statementId', 'entryId', 'workDate', 'billRate', 'charge.minutes'])
+    .select(['userId', 'siteId', 'missionId', 'kind', 'percent'])
+    .where(isAnyOf('entryId', entryIds))
+    .execute();
+  const byStatement = groupBy(charges, ({ statementId }) => statementId);
+  return statements.flatMap(({ id, surcharges }) => (byStatement.get(id) ?? []).map((charge) => ({ ...charge, surcharges })));
+}
+
+/** What is validated and what is billed around a client's unbilled entries. */
+export async function readLedger(db: Db, client: { id: string; surcharges: Surcharges }, unbilled: Unbilled[]): Promise<Ledger> {
+  if (unbilled.length === 0) return { entryIds: new Set(), validated: [], billed: [] };
+  const statements = await db
+    .selectFrom('statements')
+    .select(['id', 'surcharges'])
+    .where('clientId', '=', client.id)
+    .where('voidedAt', 'is', null)
+    .orderBy('number')
+    .execute();
+  const reach = [client, ...statements].some(({ surcharges }) => hasOvertime(surcharges)) ? REACH_DAYS : 0;
+
+  const people = byId(
+    [...groupBy(unbilled, ({ userId }) => userId)].map(([id, entries]) => ({
+      id,
+      dates: unique(entries.flatMap(({ workDate, billedDate }) => [workDate, billedDate ?? workDate])),
+    })),
+  );
+  const spans = [...people.values()].map(({ id, dates }) => ({
+    userId: id,
+    first: addDays(dates.reduce(earliest), -reach),
+    last: addDays(dates.reduce(latest), reach),
+  }));
+  const validated = await readValidated(db, client.id, spans);
+  const follows = ({ userId, workDate }: Billable): boolean =>
+    !!people.get(userId)?.dates.some((date) => date <= workDate && daysBetween(date, workDate) < reach);
+  const affected = validated.filter((entry) => entry.isBilled && follows(entry)).map(({ id }) => id);
+  const changed = unbilled.filter(({ billedDate }) => billedDate).map(({ entryId }) => entryId);
+
+  return {
+    entryIds: new Set([...unbilled.map(({ entryId }) => entryId), ...affected]),
+    validated,
+    billed: await readBilled(db, statements, [...changed, ...affected]),
+  };
+}
+
