@@ -13,6 +13,7 @@ import {
 /** Columns whose type PostgreSQL cannot tell. A `CHECK (column IN (...))` needs no line here. */
 const COLUMN_TYPES: Record<string, string> = {
   'availabilities.limits': 'DayLimit[]',
+  'billing_terms.surcharges': 'Surcharges',
   'events.change': 'Change',
   'notices.content': 'NoticeContent',
   'shifts.pending_values': 'DatedValues',
@@ -26,6 +27,7 @@ const COLUMN_TYPES: Record<string, string> = {
   'pay_sheets.validators': 'Record<string, string>',
   'payroll_software.settings': 'PresetSettings',
   'rule_sets.rules': 'RuleSet',
+  'statements.surcharges': 'Surcharges',
   'time_entries.breaks': 'Break[]',
   'time_entries.confirmed_break_min': 'Revised<number>',
   'time_entries.flags': 'EntryFlag[]',
@@ -56,6 +58,7 @@ const IMPORTS: Record<string, string> = {
   Revised: '@timesheet/core/entries/punch',
   Rulebook: '@timesheet/core/labour/rulebook',
   RuleSet: '@timesheet/core/labour/rule-set',
+  Surcharges: '@timesheet/core/billing/surcharges',
   RuleSetName: '@timesheet/core/labour/rule-set-names',
 };
 

@@ -1,6 +1,8 @@
 import type { Feature } from '../http/feature';
 import { absences } from './absences/routes';
 import { accounts } from './accounts/routes';
+import { approvals } from './approvals/routes';
+import { billing } from './billing/routes';
 import { board } from './board/routes';
 import { calendar } from './calendar/routes';
 import { activity } from './activity/routes';
@@ -33,6 +35,8 @@ import { timesheets } from './timesheets/routes';
 export const FEATURES: Feature[] = [
   absences,
   accounts,
+  approvals,
+  billing,
   board,
   calendar,
   activity,

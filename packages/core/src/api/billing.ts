@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { ADMINS, OFFICE } from '../roles';
 import { overRange } from './dashboard';
 import { ById, DateField, Done, Id, RateField, TimeField } from './fields';
-import { pageOf, pageQuery } from './paging';
+import { pageOf } from './paging';
 import { defineRoute } from './route';
 import { Overtime, Percent } from './rule-sets';
 import { OrderReference } from './statements';

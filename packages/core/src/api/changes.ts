@@ -5,6 +5,7 @@ import { PlanChange } from './plan-notices';
 import { PayrollChange } from './pay-periods';
 import { RateChange } from './rates';
 import { RulesChange } from './rule-sets';
+import { StatementChange } from './statements';
 import { TaskChange } from './tasks';
 
 /** What an event can say. Each feature adds its own kinds. */
@@ -16,6 +17,7 @@ export const Change = v.variant('type', [
   PayrollChange,
   RateChange,
   RulesChange,
+  StatementChange,
   TaskChange,
 ]);
 export type Change = v.InferOutput<typeof Change>;

@@ -7,7 +7,7 @@ import { defineRoute } from './route';
 
 export const MAX_REPORT_DAYS = 3660;
 
-function overRange<Input, Query extends DateRange>(
+export function overRange<Input, Query extends DateRange>(
   query: v.GenericSchema<Input, Query>,
 ): v.GenericSchema<Input, Query> {
   return v.pipe(

@@ -21,7 +21,7 @@ function whole(min: number, max: number, problem: string): v.GenericSchema<numbe
 const Threshold = whole(0, WEEK_MIN, 'bad_duration');
 const Length = whole(1, WEEK_MIN, 'bad_duration');
 const Limit = v.nullable(Length);
-const Percent = whole(0, 400, 'bad_percent');
+export const Percent = whole(0, 400, 'bad_percent');
 const Dates = v.pipe(v.array(DateField), v.maxLength(1000));
 const Region = v.pipe(v.string(), v.regex(/^[A-Z]{2}(-\w{1,20})?$/, 'bad_region'));
 
@@ -39,7 +39,7 @@ function rising<Tier extends { afterMin: number }>(
   );
 }
 
-const Overtime = rising(v.object({ afterMin: Threshold, percent: whole(1, 400, 'bad_percent') }));
+export const Overtime = rising(v.object({ afterMin: Threshold, percent: whole(1, 400, 'bad_percent') }));
 
 export const RuleSetFields: v.GenericSchema<RuleSet> = v.object({
   dayStartsAt: TimeField,

@@ -1,6 +1,8 @@
 import { absenceRoutes } from './absences';
 import { accountRoutes } from './accounts';
+import { approvalRoutes } from './approvals';
 import { availabilityRoutes } from './availability';
+import { billingRoutes } from './billing';
 import { boardRoutes } from './board';
 import { calendarRoutes } from './calendar';
 import { activityRoutes } from './activity';
@@ -28,6 +30,7 @@ import { shiftRoutes } from './shifts';
 import { siteRoutes } from './sites';
 import { skillRoutes } from './skills';
 import { staffingRoutes } from './staffing';
+import { statementRoutes } from './statements';
 import { systemRoutes } from './system';
 import { timesheetRoutes } from './timesheets';
 import { taskRoutes } from './tasks';
@@ -38,7 +41,9 @@ import { weekSheetRoutes } from './week-sheet';
 export const ROUTES: Route[] = [
   absenceRoutes,
   accountRoutes,
+  approvalRoutes,
   availabilityRoutes,
+  billingRoutes,
   boardRoutes,
   calendarRoutes,
   activityRoutes,
@@ -67,6 +72,7 @@ export const ROUTES: Route[] = [
   siteRoutes,
   skillRoutes,
   staffingRoutes,
+  statementRoutes,
   systemRoutes,
   timesheetRoutes,
   taskRoutes,

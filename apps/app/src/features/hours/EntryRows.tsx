@@ -11,6 +11,7 @@ import type { ShownEntry } from '../clock/shown-entries';
 import { useClockText } from '../clock/text';
 import { CorrectionDialog } from '../entries/CorrectionDialog';
 import { EntryFlags } from '../entries/EntryFlags';
+import { ProposedTimes } from '../entries/ProposedTimes';
 import { useHoursText } from './text';
 
 interface EntryRowProps {
@@ -63,6 +64,7 @@ export function Rejection({ entry: { server } }: { entry: ShownEntry }): ReactNo
         <Text weight="600">{t('said', { name: server.deciderName ?? '' })}</Text>
         {t('quoted', { words: server.rejectReason ?? '' })}
       </Text>
+      <ProposedTimes entry={server} />
       {!server.locked && (
         <Button
           variant="primary"

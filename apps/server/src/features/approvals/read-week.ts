@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { isAnyOf, matches } from '../../db/expressions';
 import { byName, paginate } from '../../db/paginate';
 import type { Context } from '../../http/context';
-import { readEntries } from '../entries/read-entries';
+import { findEntries } from '../entries/read-entries';
 import { entryFilter, entryScope } from '../entries/scope';
 import { shiftScope } from '../shifts/scope';
 import { shiftIsUnpunched } from '../shifts/unpunched';
@@ -32,7 +32,7 @@ export async function readWeek(ctx: Context, query: WeekQuery): Promise<Page<Per
   const { items, nextCursor } = await paginate(people, byName('users'), query);
   const ids = items.map(({ id }) => id);
 
-  const entries = await readEntries(ctx, sql`${clocked} AND ${isAnyOf('timeEntries.userId', ids)}`);
+  const entries = await findEntries(ctx, sql`${clocked} AND ${isAnyOf('timeEntries.userId', ids)}`);
   const shifts = await db
     .selectFrom('shifts')
     .select(['userId', 'workDate', 'plannedMin'])

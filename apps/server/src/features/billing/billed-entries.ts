@@ -1,6 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { inBatches, isAnyOf, jsonb } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
+import { REACH_DAYS } from './ledger';
 import type { Unbilled } from './unbilled-entries';
 
 /** No entry ever has this version, so the next statement looks at the entry again. */
@@ -38,11 +39,18 @@ export async function markBilled(db: Db, statement: Issued, settled: Unbilled[])
   await addCharges(db, statement, 1);
 }
 
+export async function lookAgainAt(db: Db, clientId: string, which: Expression<boolean>): Promise<void> {
+  await db.updateTable('billedEntries').set({ version: LOOK_AGAIN }).where('clientId', '=', clientId).where(which).execute();
+}
+
 /** Takes a void statement's charges back. Returns the entries that are now on no statement. */
 export async function unmarkBilled(db: Db, statement: Issued): Promise<string[]> {
   const entryIds = await addCharges(db, statement, -1);
   const isConcerned = sql<boolean>`client_id = ${statement.clientId} AND ${isAnyOf('entryId', entryIds)}`;
-  await db.updateTable('billedEntries').set({ version: LOOK_AGAIN }).where(isConcerned).execute();
+  const mayRestOnThem = sql`work_date IN (
+    SELECT work_date + generate_series(0, ${REACH_DAYS}::integer)
+    FROM (SELECT DISTINCT work_date FROM statement_charges WHERE statement_id = ${statement.id}) AS days)`;
+  await lookAgainAt(db, statement.clientId, sql`(${isConcerned} OR ${mayRestOnThem})`);
   const freed = await db
     .deleteFrom('billedEntries')
     .where(isConcerned)

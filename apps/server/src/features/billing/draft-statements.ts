@@ -18,6 +18,7 @@ export interface FullDraft extends Draft {
   lines: Line[];
   validated: ValidatedEntry[];
   unbilled: Unbilled[];
+  provisionalIds: string[];
 }
 
 async function countWaiting(db: Db, { from, to }: DateRange): Promise<Map<string, number>> {
@@ -46,7 +47,7 @@ export async function* draftStatements(ctx: Context, range: DateRange, clientIds
   for (const client of clients) {
     const surcharges = client.surcharges ?? NO_SURCHARGES;
     const unbilled = unbilledByClient.get(client.id) ?? [];
-    const ledger = await readLedger(db, { id: client.id, surcharges }, unbilled);
+    const ledger = await readLedger(ctx, { id: client.id, surcharges }, unbilled);
     const { charges, unpricedMin } = outstandingCharges({ ...ledger, surcharges, calendar });
     const lines = linesOf(charges, range, company.currency);
     yield {
@@ -61,6 +62,7 @@ export async function* draftStatements(ctx: Context, range: DateRange, clientIds
       surcharges,
       lines,
       validated: ledger.validated,
+      provisionalIds: ledger.provisionalIds,
       unbilled,
     };
   }

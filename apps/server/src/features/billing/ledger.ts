@@ -1,15 +1,16 @@
 import type { Billable, BilledCharge } from '@timesheet/core/billing/charges';
 import { hasOvertime, type Surcharges } from '@timesheet/core/billing/surcharges';
 import { byId, groupBy, unique } from '@timesheet/core/lists';
-import { addDays, daysBetween } from '@timesheet/core/time/dates';
-import { earliest, latest } from '@timesheet/core/time/instants';
+import { addDays, daysBetween, weekOf, type LocalDate } from '@timesheet/core/time/dates';
+import { dateIn } from '@timesheet/core/time/zones';
 import { sql } from 'kysely';
 import { isAnyOf, jsonb } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
+import type { CompanyContext } from '../../http/context';
 import type { Unbilled } from './unbilled-entries';
 
 /** An entry can change the overtime of the rest of its week, and of the next if it runs past midnight. */
-const REACH_DAYS = 8;
+export const REACH_DAYS = 8;
 
 export interface ValidatedEntry extends Billable {
   validatorId: string | null;
@@ -21,9 +22,38 @@ interface Ledger {
   entryIds: Set<string>;
   validated: ValidatedEntry[];
   billed: BilledCharge[];
+  /** Entries whose overtime rests on hours that stay unbilled, and could change unnoticed. */
+  provisionalIds: string[];
 }
 
-async function readValidated(db: Db, clientId: string, spans: { userId: string; first: string; last: string }[]): Promise<ValidatedEntry[]> {
+interface Span {
+  userId: string;
+  first: LocalDate;
+  last: LocalDate;
+}
+
+/** The days within `reach` of a person's dates, as runs that do not overlap. */
+function spansAround(userId: string, dates: LocalDate[], reach: number): Span[] {
+  const spans: Span[] = [];
+  for (const date of dates.toSorted()) {
+    const span = { userId, first: addDays(date, -reach), last: addDays(date, reach) };
+    const previous = spans.at(-1);
+    if (previous && daysBetween(previous.last, span.first) <= 1) previous.last = span.last;
+    else spans.push(span);
+  }
+  return spans;
+}
+
+function restingOnUnbilled(validated: ValidatedEntry[], entryIds: Set<string>, weekStartsOn: number): string[] {
+  const leftOut = groupBy(validated.filter(({ id, isBilled }) => !isBilled && !entryIds.has(id)), ({ userId }) => userId);
+  const precedes = (earlier: Billable, entry: Billable): boolean =>
+    earlier.start < entry.start && dateIn(earlier.end, earlier.timeZone) >= weekOf(entry.workDate, weekStartsOn).from;
+  return validated
+    .filter((entry) => entryIds.has(entry.id) && leftOut.get(entry.userId)?.some((other) => precedes(other, entry)))
+    .map(({ id }) => id);
+}
+
+async function readValidated(db: Db, clientId: string, spans: Span[]): Promise<ValidatedEntry[]> {
   const { rows } = await sql<ValidatedEntry>`
     SELECT entry.id, user_id, site_id, mission_id, work_date, clock_in AS start, clock_out AS end,
       sites.time_zone, worked_min, break_min, breaks, bill_rate, decided_by AS validator_id,
@@ -52,8 +82,8 @@ async function readBilled(db: Db, statements: { id: string; surcharges: Surcharg
 }
 
 /** What is validated and what is billed around a client's unbilled entries. */
-export async function readLedger(db: Db, client: { id: string; surcharges: Surcharges }, unbilled: Unbilled[]): Promise<Ledger> {
-  if (unbilled.length === 0) return { entryIds: new Set(), validated: [], billed: [] };
+export async function readLedger({ db, company }: CompanyContext, client: { id: string; surcharges: Surcharges }, unbilled: Unbilled[]): Promise<Ledger> {
+  if (unbilled.length === 0) return { entryIds: new Set(), validated: [], billed: [], provisionalIds: [] };
   const statements = await db
     .selectFrom('statements')
     .select(['id', 'surcharges'])
@@ -69,19 +99,17 @@ export async function readLedger(db: Db, client: { id: string; surcharges: Surch
       dates: unique(entries.flatMap(({ workDate, billedDate }) => [workDate, billedDate ?? workDate])),
     })),
   );
-  const spans = [...people.values()].map(({ id, dates }) => ({
-    userId: id,
-    first: addDays(dates.reduce(earliest), -reach),
-    last: addDays(dates.reduce(latest), reach),
-  }));
+  const spans = [...people.values()].flatMap(({ id, dates }) => spansAround(id, dates, reach));
   const validated = await readValidated(db, client.id, spans);
   const follows = ({ userId, workDate }: Billable): boolean =>
     !!people.get(userId)?.dates.some((date) => date <= workDate && daysBetween(date, workDate) < reach);
   const affected = validated.filter((entry) => entry.isBilled && follows(entry)).map(({ id }) => id);
   const changed = unbilled.filter(({ billedDate }) => billedDate).map(({ entryId }) => entryId);
 
+  const entryIds = new Set([...unbilled.map(({ entryId }) => entryId), ...affected]);
   return {
-    entryIds: new Set([...unbilled.map(({ entryId }) => entryId), ...affected]),
+    entryIds,
+    provisionalIds: reach ? restingOnUnbilled(validated, entryIds, company.weekStartsOn) : [],
     validated,
     billed: await readBilled(db, statements, [...changed, ...affected]),
   };

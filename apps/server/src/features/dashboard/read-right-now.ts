@@ -7,6 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../http/context';
 import { entryScope } from '../entries/scope';
 import { shiftScope } from '../shifts/scope';
+import { shiftIsUnpunched } from '../shifts/unpunched';
 import { atPlace } from '../sites/place-filter';
 
 const MAX_PEOPLE = 300;
@@ -22,7 +23,6 @@ interface Row extends Presence {
   inAll: Headcount;
 }
 
-/** A punch at the right site counts even when it is not linked to the shift. */
 function unpunchedShifts(
   { actor, company, now }: Context,
   filter: PlaceFilter,
@@ -33,14 +33,8 @@ function unpunchedShifts(
     FROM shifts
     WHERE ${shiftScope(actor, { from: addDays(today, -2), to: addDays(today, 2) })}
       AND ${atPlace('shifts', filter)} AND status = 'published' AND user_id IS NOT NULL
-      AND start_at <= ${now} AND end_at > ${instantAt(today, '00:00', company.timeZone)}
-      AND NOT EXISTS (
-        SELECT FROM time_entries AS entry
-        WHERE entry.user_id = shifts.user_id AND entry.work_date >= ${addDays(today, -3)}
-          AND (entry.shift_id = shifts.id OR (
-            entry.site_id = shifts.site_id
-            AND entry.clock_in BETWEEN start_at - interval '12 hours' AND end_at
-            AND coalesce(entry.clock_out, 'infinity') > start_at)))`;
+      AND end_at > ${instantAt(today, '00:00', company.timeZone)}
+      AND ${shiftIsUnpunched(now, addDays(today, -3))}`;
 }
 
 const headcountOver = (window: RawBuilder<unknown>): RawBuilder<Headcount> => sql`json_build_object(

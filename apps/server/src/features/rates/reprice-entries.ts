@@ -35,6 +35,10 @@ const billedBy = {
   userId,
 };
 
+const billRateUnlessBilled = sql<Money | null>`CASE
+  WHEN EXISTS (SELECT FROM billed_entries WHERE entry_id = time_entries.id AND client_id = sites.client_id)
+  THEN time_entries.bill_rate ELSE ${billRateOn(workDate, billedBy)} END`;
+
 /**
  * Brings entries in line with the rates and the currency; the caller holds `lockPrices`. A locked
  * entry keeps its prices, except that a missing bill rate is filled in, so that it can be billed.
@@ -59,7 +63,7 @@ export async function repriceEntries(
     .select([
       entryIsLocked.as('locked'),
       hourlyCostOn(workDate, userId).as('dueCost'),
-      billRateOn(workDate, billedBy).as('dueBillRate'),
+      billRateUnlessBilled.as('dueBillRate'),
     ])
     .where(which)
     .stream(1000);
