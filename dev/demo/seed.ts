@@ -7,6 +7,7 @@ import { createMailbox } from '../mailbox';
 import { seedAgency } from './agency';
 import { ZONE } from './cast';
 import type { Deed, Demo } from './demo';
+import { seedBilling } from './billing';
 import { seedEntries } from './entries';
 import { seedMessages } from './messages';
 import { seedNewcomers } from './newcomers';
@@ -24,6 +25,7 @@ const STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedMessages,
   seedNewcomers,
   seedPlanning,
+  seedBilling,
   // Last, since it locks the past weeks.
   seedPayroll,
 ];

@@ -37,12 +37,18 @@ export async function addClient(firm: Firm, name: string, billRate?: string, sit
       const shift = await planShift(firm, worker, when, place);
       return punch(worker, when, { ...place, shiftId: shift.id });
     },
-    work: async (worker: Member, when: string, more = {}) => firm.validate(await punch(worker, when, more)),
+    work: async (worker: Member, when: string, more = {}) =>
+      firm.validate(await punch(worker, when, more)),
     addUser: (columns = {}) => firm.addPerson('client', { clientId: id, ...columns }),
     setTerms: (terms: object) =>
-      api(billingRoutes.setTerms, { params: { id }, body: { ...NO_SURCHARGES, orderReference: '', ...terms } }),
+      api(billingRoutes.setTerms, {
+        params: { id },
+        body: { ...NO_SURCHARGES, orderReference: '', ...terms },
+      }),
     async issue(range: DateRange, order = {}) {
-      const { items } = await api(statementRoutes.issue, { body: { ...range, clients: [{ clientId: id, ...order }] } });
+      const { items } = await api(statementRoutes.issue, {
+        body: { ...range, clients: [{ clientId: id, ...order }] },
+      });
       return api(statementRoutes.get, { params: only(items) });
     },
   };
@@ -54,5 +60,7 @@ export async function correctValidated(firm: Firm, { id }: { id: string }, chang
   const params = { id };
   const seen = await api(entryRoutes.get, { params });
   const { version } = await api(decisionRoutes.reopen, { params, body: { version: seen.version } });
-  return firm.validate(await api(entryRoutes.correct, { params, body: { version, reason: 'Checked', ...changes } }));
+  return firm.validate(
+    await api(entryRoutes.correct, { params, body: { version, reason: 'Checked', ...changes } }),
+  );
 }

@@ -7,7 +7,7 @@ const cases: Cases = async ({ site, client, segment, employee }) => {
   const byPerson = { query: { ...query, by: 'person' } };
   return {
     'GET /dashboard': { roles: OFFICE, input: { query } },
-    'GET /dashboard/now': { roles: OFFICE, input: { query: place } },
+    'GET /dashboard/now': { roles: [...OFFICE, 'client'], input: { query: place } },
     'GET /dashboard/backlog': { roles: OFFICE },
     'GET /statistics': { roles: OFFICE, input: byPerson },
     'GET /statistics.csv': { roles: OFFICE, input: byPerson },

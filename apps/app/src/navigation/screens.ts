@@ -1,4 +1,5 @@
 import { ADMINS, OFFICE, PAYROLL, PLANNERS, ROLES, STAFF } from '@timesheet/core/roles';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -7,6 +8,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Users from 'lucide-react-native/icons/users';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Building from 'lucide-react-native/icons/building';
@@ -60,6 +62,18 @@ const registry = {
       useBadge: useWaitingCount,
     },
     load: async () => (await import('../features/attendance/AttendanceScreen')).AttendanceScreen,
+  }),
+  week: screen({
+    path: 'week',
+    title: { en: 'Week', fr: 'Semaine' },
+    roles: [...OFFICE, 'client'],
+    menu: {
+      group: 'main',
+      icon: CalendarCheck,
+      tabFor: ['client'],
+      when: ({ company }) => company.mode === 'agency',
+    },
+    load: async () => (await import('../features/approvals/WeekScreen')).WeekScreen,
   }),
   missions: screen({
     path: 'missions',
@@ -116,6 +130,25 @@ const registry = {
     roles: PAYROLL,
     menu: { group: 'finance', icon: Wallet, tabFor: ['payroll'] },
     load: async () => (await import('../features/payroll/PayrollScreen')).PayrollScreen,
+  }),
+  billing: screen({
+    path: 'billing',
+    title: { en: 'Billing', fr: 'Facturation' },
+    roles: [...OFFICE, 'client'],
+    menu: { group: 'finance', icon: ReceiptText, when: ({ company }) => company.mode === 'agency' },
+    load: async () => (await import('../features/billing/BillingScreen')).BillingScreen,
+  }),
+  statementDraft: screen({
+    path: 'billing/clients/:id',
+    title: { en: 'Statement preview', fr: 'Aperçu du relevé' },
+    roles: PAYROLL,
+    load: async () => (await import('../features/billing/DraftScreen')).DraftScreen,
+  }),
+  statement: screen({
+    path: 'billing/statements/:id',
+    title: { en: 'Statement', fr: 'Relevé' },
+    roles: [...OFFICE, 'client'],
+    load: async () => (await import('../features/billing/StatementScreen')).StatementScreen,
   }),
 
   // Company: people, clients, settings.

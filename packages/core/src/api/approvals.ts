@@ -30,7 +30,12 @@ const WeekQuery = v.object({
 });
 export type WeekQuery = v.InferOutput<typeof WeekQuery>;
 
-const WaitingWeek = v.object({ from: v.string(), to: v.string(), count: v.number(), workedMin: v.number() });
+const WaitingWeek = v.object({
+  from: v.string(),
+  to: v.string(),
+  count: v.number(),
+  workedMin: v.number(),
+});
 export type WaitingWeek = v.InferOutput<typeof WaitingWeek>;
 
 const ClientBacklog = v.object({

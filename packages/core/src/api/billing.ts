@@ -59,7 +59,12 @@ const MarginRow = v.object({
 export type MarginRow = v.InferOutput<typeof MarginRow>;
 
 const MarginQuery = overRange(
-  v.object({ from: DateField, to: DateField, by: v.picklist(MARGIN_GROUPINGS), clientId: v.optional(Id) }),
+  v.object({
+    from: DateField,
+    to: DateField,
+    by: v.picklist(MARGIN_GROUPINGS),
+    clientId: v.optional(Id),
+  }),
 );
 export type MarginQuery = v.InferOutput<typeof MarginQuery>;
 

@@ -168,6 +168,7 @@ export const dashboardRoutes = {
     ...report,
     path: '/dashboard/now',
     summary: 'List who is clocked in, and today’s started shifts with no punch received',
+    roles: [...OFFICE, 'client'],
     query: v.object(placeFilter),
     response: RightNow,
   }),

@@ -39,7 +39,9 @@ function rising<Tier extends { afterMin: number }>(
   );
 }
 
-export const Overtime = rising(v.object({ afterMin: Threshold, percent: whole(1, 400, 'bad_percent') }));
+export const Overtime = rising(
+  v.object({ afterMin: Threshold, percent: whole(1, 400, 'bad_percent') }),
+);
 
 export const RuleSetFields: v.GenericSchema<RuleSet> = v.object({
   dayStartsAt: TimeField,

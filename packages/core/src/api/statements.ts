@@ -66,7 +66,7 @@ export type FullStatement = v.InferOutput<typeof FullStatement>;
 
 const dates = { from: DateField, to: DateField };
 
-const Order = v.object({
+export const Order = v.object({
   clientId: Id,
   /** By default the one in the client's billing terms. */
   orderReference: v.optional(OrderReference),
@@ -76,7 +76,13 @@ const Order = v.object({
 export type Order = v.InferOutput<typeof Order>;
 
 const wholeNumber = (max: number): v.GenericSchema<number | string, number> =>
-  v.pipe(v.union([v.number(), v.string()]), v.transform(Number), v.integer(), v.minValue(0), v.maxValue(max));
+  v.pipe(
+    v.union([v.number(), v.string()]),
+    v.transform(Number),
+    v.integer(),
+    v.minValue(0),
+    v.maxValue(max),
+  );
 
 export const XeroOptions = v.object({
   firstNumber: wholeNumber(1_000_000_000),
@@ -95,7 +101,12 @@ export const StatementChange = v.object({
   reason: v.optional(v.string()),
 });
 
-const drafting = { method: 'GET', roles: PAYROLL, topics: ['statements', 'entries', 'rates', 'clients'], query: overRange(v.object(dates)) } as const;
+const drafting = {
+  method: 'GET',
+  roles: PAYROLL,
+  topics: ['statements', 'entries', 'rates', 'clients'],
+  query: overRange(v.object(dates)),
+} as const;
 const reading = { method: 'GET', roles: [...OFFICE, 'client'], topics: ['statements'] } as const;
 
 export const statementRoutes = {
@@ -118,7 +129,9 @@ export const statementRoutes = {
     summary: 'Issue a statement to each of these clients that has something to bill: all, or none',
     roles: PAYROLL,
     topics: ['statements'],
-    body: overRange(v.object({ ...dates, clients: v.pipe(v.array(Order), v.maxLength(MAX_CLIENTS_AT_ONCE)) })),
+    body: overRange(
+      v.object({ ...dates, clients: v.pipe(v.array(Order), v.maxLength(MAX_CLIENTS_AT_ONCE)) }),
+    ),
     response: pageOf(Statement),
   }),
   list: defineRoute({

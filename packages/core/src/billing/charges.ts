@@ -43,7 +43,8 @@ function netOf(charges: Charge[]): Charge[] {
   for (const charge of charges) {
     const { entryId, userId, siteId, missionId, workDate, kind, percent, billRate } = charge;
     const what = { entryId, userId, siteId, missionId, workDate, kind, percent, billRate };
-    getOrAdd(net, Object.values(what).join(), () => ({ ...what, minutes: 0 })).minutes += charge.minutes;
+    getOrAdd(net, Object.values(what).join(), () => ({ ...what, minutes: 0 })).minutes +=
+      charge.minutes;
   }
   return [...net.values()].filter(({ minutes }) => minutes !== 0);
 }
@@ -53,7 +54,13 @@ function netOf(charges: Charge[]): Charge[] {
  * late hours, corrections and the effects of voiding all come out of that one subtraction, which is
  * why no minute is billed twice. An entry keeps the rate and the surcharges it was first billed at.
  */
-export function outstandingCharges({ entryIds, validated, billed, surcharges, calendar }: Account): { charges: Charge[]; unpricedMin: number } {
+export function outstandingCharges({
+  entryIds,
+  validated,
+  billed,
+  surcharges,
+  calendar,
+}: Account): { charges: Charge[]; unpricedMin: number } {
   const billedByEntry = groupBy(billed, ({ entryId }) => entryId);
   const due: Charge[] = [];
   let unpricedMin = 0;
@@ -63,7 +70,9 @@ export function outstandingCharges({ entryIds, validated, billed, surcharges, ca
     for (const entry of work.filter(({ id }) => entryIds.has(id))) {
       const { id: entryId, userId, siteId, missionId, workDate, workedMin } = entry;
       const earlier = billedByEntry.get(entryId) ?? [];
-      const sameJob = earlier.find((charge) => charge.missionId === missionId && charge.workDate === workDate);
+      const sameJob = earlier.find(
+        (charge) => charge.missionId === missionId && charge.workDate === workDate,
+      );
       const { billRate } = sameJob ?? entry;
       if (billRate === null) {
         unpricedMin += workedMin;
@@ -71,8 +80,21 @@ export function outstandingCharges({ entryIds, validated, billed, surcharges, ca
       }
       const terms = earlier[0]?.surcharges ?? surcharges;
       const extras = getOrAdd(sharesByTerms, terms, () => surchargesOn(work, terms, calendar));
-      const shares: Share[] = [{ kind: 'hours', percent: 100, minutes: workedMin }, ...(extras.get(entryId) ?? [])];
-      due.push(...shares.map((share) => ({ entryId, userId, siteId, missionId, workDate, billRate, ...share })));
+      const shares: Share[] = [
+        { kind: 'hours', percent: 100, minutes: workedMin },
+        ...(extras.get(entryId) ?? []),
+      ];
+      due.push(
+        ...shares.map((share) => ({
+          entryId,
+          userId,
+          siteId,
+          missionId,
+          workDate,
+          billRate,
+          ...share,
+        })),
+      );
     }
   }
   const takenBack = billed.map((charge) => ({ ...charge, minutes: -charge.minutes }));

@@ -39,9 +39,15 @@ export function linesOf(charges: readonly Charge[], range: DateRange, currency: 
 }
 
 /** Surcharges describe minutes that the hours already count, so only their amounts are added. */
-export function totalsOf(lines: readonly Pick<Line, 'kind' | 'minutes' | 'amount'>[], currency: string): { billedMin: number; total: Money } {
+export function totalsOf(
+  lines: readonly Pick<Line, 'kind' | 'minutes' | 'amount'>[],
+  currency: string,
+): { billedMin: number; total: Money } {
   return {
     billedMin: lines.reduce((sum, { kind, minutes }) => sum + (kind === 'hours' ? minutes : 0), 0),
-    total: sumMoney(lines.map(({ amount }) => amount), currency),
+    total: sumMoney(
+      lines.map(({ amount }) => amount),
+      currency,
+    ),
   };
 }

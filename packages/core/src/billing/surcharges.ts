@@ -8,7 +8,10 @@ export const CHARGE_KINDS = ['hours', 'overtime', 'night', 'sunday', 'holiday'] 
 export type ChargeKind = (typeof CHARGE_KINDS)[number];
 
 /** What a client pays on top of its hourly rate. They add up: a Sunday night earns both. */
-export interface Surcharges extends Pick<RuleSet, 'weeklyOvertime' | 'dailyOvertime' | 'nightPercent' | 'sundayPercent' | 'holidayPercent'> {
+export interface Surcharges extends Pick<
+  RuleSet,
+  'weeklyOvertime' | 'dailyOvertime' | 'nightPercent' | 'sundayPercent' | 'holidayPercent'
+> {
   night: NightWindow;
 }
 
@@ -35,23 +38,37 @@ export function hasOvertime({ weeklyOvertime, dailyOvertime }: Surcharges): bool
 }
 
 /** The surcharges on one person's work for one client, by entry. Give it from the week's start. */
-export function surchargesOn(work: readonly Work[], surcharges: Surcharges, calendar: Calendar): Map<string, Share[]> {
+export function surchargesOn(
+  work: readonly Work[],
+  surcharges: Surcharges,
+  calendar: Calendar,
+): Map<string, Share[]> {
   const { nightPercent: night, sundayPercent: sunday, holidayPercent: holiday } = surcharges;
   if (!hasOvertime(surcharges) && night + sunday + holiday === 0) return new Map();
 
   const percents = { night, sunday, holiday };
-  const counted = countPay(work, { ...calendar, rules: { ...STATUTORY_RULES.none, ...surcharges } });
+  const counted = countPay(work, {
+    ...calendar,
+    rules: { ...STATUTORY_RULES.none, ...surcharges },
+  });
   return new Map(
     [...counted].map(([id, { minutes }]) => {
       const overtime = categoriesIn(minutes)
         .filter(isOvertime)
-        .map((tier): Share => ({ kind: 'overtime', percent: overtimePercent(tier), minutes: minutes[tier] ?? 0 }));
+        .map((tier): Share => ({
+          kind: 'overtime',
+          percent: overtimePercent(tier),
+          minutes: minutes[tier] ?? 0,
+        }));
       const unsocial = (['night', 'sunday', 'holiday'] as const).map((kind) => ({
         kind,
         percent: percents[kind],
         minutes: minutes[kind] ?? 0,
       }));
-      return [id, [...overtime, ...unsocial].filter((share) => share.percent > 0 && share.minutes > 0)];
+      return [
+        id,
+        [...overtime, ...unsocial].filter((share) => share.percent > 0 && share.minutes > 0),
+      ];
     }),
   );
 }

@@ -27,7 +27,12 @@ const WORDS: Record<Language, Record<ChargeKind | 'percent' | 'added' | 'credite
 
 /** "Hours", "Night +20%", "Overtime +25%, credited". */
 export function lineLabel(
-  { kind, percent, minutes, adjustment }: { kind: ChargeKind; percent: number; minutes: number; adjustment: boolean },
+  {
+    kind,
+    percent,
+    minutes,
+    adjustment,
+  }: { kind: ChargeKind; percent: number; minutes: number; adjustment: boolean },
   language: Language,
 ): string {
   const words = WORDS[language];

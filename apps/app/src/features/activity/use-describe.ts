@@ -1,4 +1,5 @@
 import type { Activity } from '@timesheet/core/api/activity';
+import { statementNumber } from '@timesheet/core/billing/words';
 import type { EntryChange, EntrySnapshot } from '@timesheet/core/api/entry-events';
 import { useFormat } from '../../i18n/format';
 import { useNavigationText } from '../../navigation/text';
@@ -88,6 +89,7 @@ export function useDescribe(): (event: Activity) => Description {
           other,
           workDate && format.date(workDate),
           'start' in change && format.range({ from: change.start, to: change.end }),
+          'number' in change && `${statementNumber(change.number)} ${change.clientName}`,
           'minutes' in change && format.signedMinutes(change.minutes),
           'after' in change &&
             ('before' in change

@@ -22,7 +22,14 @@ function RemindButton({ client }: { client: ClientBacklog }): ReactNode {
     onError: toastError,
   });
   if (!client.hasUsers) return <Chip label={t('noUsers')} />;
-  return <Button icon={Mail} label={t('remind')} loading={remind.isPending} onPress={() => remind.mutate({ params: { id: client.clientId } })} />;
+  return (
+    <Button
+      icon={Mail}
+      label={t('remind')}
+      loading={remind.isPending}
+      onPress={() => remind.mutate({ params: { id: client.clientId } })}
+    />
+  );
 }
 
 export function ClientBacklogTable(): ReactNode {
@@ -31,7 +38,12 @@ export function ClientBacklogTable(): ReactNode {
   const format = useFormat();
   const go = useGo();
   return (
-    <QueryState query={useApiList(approvalRoutes.backlog)} empty={<EmptyState icon={CircleCheck} title={t('allValidated')} message={t('noBacklogHint')} />}>
+    <QueryState
+      query={useApiList(approvalRoutes.backlog)}
+      empty={
+        <EmptyState icon={CircleCheck} title={t('allValidated')} message={t('noBacklogHint')} />
+      }
+    >
       {(clients) => (
         <DataTable
           label={t('backlog')}
@@ -40,15 +52,31 @@ export function ClientBacklogTable(): ReactNode {
           onRowPress={({ clientId, oldestDate }) => go('week', { clientId, date: oldestDate })}
           columns={[
             { title: t('client'), flex: 2, render: ({ clientName }) => clientName },
-            { title: t('waiting'), flex: 1.5, render: ({ count, workedMin }) => words('group', { count, hours: format.hours(workedMin) }) },
+            {
+              title: t('waiting'),
+              flex: 1.5,
+              render: ({ count, workedMin }) =>
+                words('group', { count, hours: format.hours(workedMin) }),
+            },
             {
               title: t('overdue'),
               flex: 1.2,
-              render: ({ overdueCount: count }) => count > 0 && <Chip tone="warning" label={t('overdueCount', { count })} />,
+              render: ({ overdueCount: count }) =>
+                count > 0 && <Chip tone="warning" label={t('overdueCount', { count })} />,
             },
             { title: t('oldest'), render: ({ oldestDate }) => format.date(oldestDate) },
-            { title: t('reminded'), flex: 1.5, render: ({ remindedAt }) => remindedAt && format.dateTime(remindedAt) },
-            { title: words('actions'), hideTitle: true, width: 160, align: 'right', render: (client) => <RemindButton key={client.clientId} client={client} /> },
+            {
+              title: t('reminded'),
+              flex: 1.5,
+              render: ({ remindedAt }) => remindedAt && format.dateTime(remindedAt),
+            },
+            {
+              title: words('actions'),
+              hideTitle: true,
+              width: 160,
+              align: 'right',
+              render: (client) => <RemindButton key={client.clientId} client={client} />,
+            },
           ]}
         />
       )}

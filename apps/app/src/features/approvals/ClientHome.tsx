@@ -25,7 +25,10 @@ function WaitingWeeks(): ReactNode {
   const go = useGo();
   return (
     <Card flush title={t('waitingForYou')}>
-      <QueryState query={useApiList(approvalRoutes.waitingWeeks)} empty={<EmptyState icon={CircleCheck} title={t('upToDate')} message={t('upToDateHint')} />}>
+      <QueryState
+        query={useApiList(approvalRoutes.waitingWeeks)}
+        empty={<EmptyState icon={CircleCheck} title={t('upToDate')} message={t('upToDateHint')} />}
+      >
         {(weeks) =>
           weeks.map((week) => (
             <ListRow
@@ -49,7 +52,11 @@ function LatestStatements(): ReactNode {
   const latest = useApiQuery(statementRoutes.list, { query: { limit: 3 } }).data?.items ?? [];
   if (latest.length === 0) return null;
   return (
-    <Card flush title={t('latestStatements')} action={<Button variant="link" label={t('seeAll')} onPress={() => go('billing')} />}>
+    <Card
+      flush
+      title={t('latestStatements')}
+      action={<Button variant="link" label={t('seeAll')} onPress={() => go('billing')} />}
+    >
       {latest.map((statement) => (
         <StatementRow key={statement.id} statement={statement} />
       ))}

@@ -33,20 +33,31 @@ function Tile({ mark, person, date, openId, onOpen }: DayCellProps & { mark: Day
   const planned = plannedMin === undefined ? undefined : format.hours(plannedMin);
   const worked = entry?.clockOut ? format.hours(entry.workedMin) : undefined;
   const against = planned && entry ? t('ofPlanned', { hours: planned }) : planned;
-  const flags = standing === 'flagged' ? entry?.flags.map((flag) => flagText(flag)).join(', ') : undefined;
-  const label = [person.name, format.date(date), word, worked, against, flags].filter(Boolean).join(', ');
+  const flags =
+    standing === 'flagged' ? entry?.flags.map((flag) => flagText(flag)).join(', ') : undefined;
+  const label = [person.name, format.date(date), word, worked, against, flags]
+    .filter(Boolean)
+    .join(', ');
   const shownMin = worked ? entry?.workedMin : standing === 'planned' && plannedMin;
   const bareFigure = typeof shownMin === 'number' ? format.number(shownMin / 60, 2) : '–';
 
   const frame = [
     styles.tile,
-    entry ? { backgroundColor: color[tone].soft } : [styles.awaited, { borderColor: color[tone].border }],
+    entry
+      ? { backgroundColor: color[tone].soft }
+      : [styles.awaited, { borderColor: color[tone].border }],
     !!entry && entry.id === openId && styles.open,
   ];
   const content = (
     <>
       <View style={styles.headline}>
-        <Text tone={tone} variant={isPhone ? 'micro' : 'label'} weight={entry ? '600' : '500'} tabular numberOfLines={1}>
+        <Text
+          tone={tone}
+          variant={isPhone ? 'micro' : 'label'}
+          weight={entry ? '600' : '500'}
+          tabular
+          numberOfLines={1}
+        >
           {isPhone ? bareFigure : (worked ?? word)}
         </Text>
         {icon && <Icon icon={icon} tone={tone} size={isPhone ? 16 : 13} />}

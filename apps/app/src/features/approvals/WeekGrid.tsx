@@ -37,7 +37,10 @@ export function Legend(): ReactNode {
 function WeekTotal({ person: { entries, shifts } }: { person: PersonWeek }): ReactNode {
   const t = useApprovalsText();
   const format = useFormat();
-  const workedMin = entries.reduce((sum, entry) => sum + (entry.status === 'rejected' ? 0 : entry.workedMin), 0);
+  const workedMin = entries.reduce(
+    (sum, entry) => sum + (entry.status === 'rejected' ? 0 : entry.workedMin),
+    0,
+  );
   const plannedMin = shifts.reduce((sum, shift) => sum + shift.plannedMin, 0);
   return (
     <Stack gap="none" align="end">
@@ -103,7 +106,12 @@ export function WeekGrid({ week, people, onEndReached, ...opening }: WeekGridPro
           title: format.date(date, 'day'),
           render: (person: PersonWeek) => <DayCell person={person} date={date} {...opening} />,
         })),
-        { title: t('total'), width: 88, align: 'right', render: (person) => <WeekTotal person={person} /> },
+        {
+          title: t('total'),
+          width: 88,
+          align: 'right',
+          render: (person) => <WeekTotal person={person} />,
+        },
       ]}
       rows={people}
       keyOf={({ id }) => id}

@@ -12,6 +12,7 @@ import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Filters } from '../../ui/Filters';
 import { Spacer } from '../../ui/Layout';
 import { PeriodStepper } from '../../ui/PeriodStepper';
 import { QueryState } from '../../ui/QueryState';
@@ -20,7 +21,6 @@ import { SearchField } from '../../ui/SearchField';
 import { useTheme } from '../../ui/theme';
 import { DecisionsProvider } from '../attendance/DecisionsProvider';
 import { EntryPanel } from '../attendance/EntryPanel';
-import { FilterSheet } from '../attendance/FilterSheet';
 import { tally } from '../attendance/tally';
 import { useOpenEntry } from '../attendance/use-open-entry';
 import { ValidateCleanButton } from '../attendance/ValidateCleanButton';
@@ -42,7 +42,11 @@ function WeekFilters(): ReactNode {
     <>
       {hasClients && <ClientFilter value={clientId} onChange={(id) => set({ clientId: id })} />}
       <SiteFilter value={siteId} onChange={(id) => set({ siteId: id })} />
-      <SearchField narrow value={search} onChange={(typed) => set({ search: typed || undefined })} />
+      <SearchField
+        narrow
+        value={search}
+        onChange={(typed) => set({ search: typed || undefined })}
+      />
     </>
   );
 }
@@ -61,14 +65,21 @@ export function WeekScreen(): ReactNode {
 
   const query = { date: week.from, siteId, clientId, search, limit: PEOPLE_PER_PAGE };
   const people = useApiPages(approvalRoutes.week, { query });
-  const summary = useApiQuery(entryRoutes.summary, { query: { ...filter, status: 'submitted' } }).data;
+  const summary = useApiQuery(entryRoutes.summary, {
+    query: { ...filter, status: 'submitted' },
+  }).data;
   const entries = people.data?.flatMap((person) => person.entries) ?? [];
   const opened = useOpenEntry(entries);
   const { count } = tally(summary);
   const flagged = tally(summary, { flagged: true }).count;
   const waiting = summary && (count > 0 ? t('toValidate', { count }) : t('allValidated'));
   const stepper = (
-    <PeriodStepper unit="week" arrowsOnly={isPhone} value={week} onChange={({ from }) => set({ date: from, entry: undefined })} />
+    <PeriodStepper
+      unit="week"
+      arrowsOnly={isPhone}
+      value={week}
+      onChange={({ from }) => set({ date: from, entry: undefined })}
+    />
   );
 
   return (
@@ -81,9 +92,9 @@ export function WeekScreen(): ReactNode {
           isPhone ? (
             <>
               {stepper}
-              <FilterSheet>
+              <Filters count={[siteId, clientId, search].filter(Boolean).length}>
                 <WeekFilters />
-              </FilterSheet>
+              </Filters>
             </>
           ) : (
             flagged > 0 && (
@@ -95,12 +106,19 @@ export function WeekScreen(): ReactNode {
             )
           )
         }
-        primary={count > flagged && hasRole(user, VALIDATORS) && <ValidateCleanButton filter={filter} count={count - flagged} shown={entries} />}
+        primary={
+          count > flagged &&
+          hasRole(user, VALIDATORS) && (
+            <ValidateCleanButton filter={filter} count={count - flagged} shown={entries} />
+          )
+        }
         toolbar={
           !isPhone && (
             <>
               {stepper}
-              {!covers(week, today) && <Button label={t('thisWeek')} onPress={() => set({ date: undefined })} />}
+              {!covers(week, today) && (
+                <Button label={t('thisWeek')} onPress={() => set({ date: undefined })} />
+              )}
               <Spacer />
               <WeekFilters />
             </>
@@ -109,8 +127,21 @@ export function WeekScreen(): ReactNode {
         footer={<Legend />}
         detail={!!opened.id && <EntryPanel {...opened} id={opened.id} total={entries.length} />}
       >
-        <QueryState query={people} empty={<EmptyState icon={CalendarCheck} title={t('emptyWeek')} message={t('emptyWeekHint')} />}>
-          {(rows) => <WeekGrid week={week} people={rows} openId={opened.id} onOpen={opened.open} onEndReached={people.loadMore} />}
+        <QueryState
+          query={people}
+          empty={
+            <EmptyState icon={CalendarCheck} title={t('emptyWeek')} message={t('emptyWeekHint')} />
+          }
+        >
+          {(rows) => (
+            <WeekGrid
+              week={week}
+              people={rows}
+              openId={opened.id}
+              onOpen={opened.open}
+              onEndReached={people.loadMore}
+            />
+          )}
         </QueryState>
       </Screen>
     </DecisionsProvider>

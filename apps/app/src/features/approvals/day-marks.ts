@@ -27,21 +27,23 @@ export interface DayMark {
 
 export function marksOn(date: LocalDate, person: PersonWeek): DayMark[] {
   const entries = person.entries.filter(({ workDate }) => workDate === date);
-  const clocked = entries.map(
-    (entry): DayMark => ({
-      entry,
-      standing: entry.status === 'submitted' && entry.flags.length > 0 ? 'flagged' : entry.status,
-      plannedMin: entry.plan?.plannedMin,
-    }),
-  );
+  const clocked = entries.map((entry): DayMark => ({
+    entry,
+    standing: entry.status === 'submitted' && entry.flags.length > 0 ? 'flagged' : entry.status,
+    plannedMin: entry.plan?.plannedMin,
+  }));
   const awaited = person.shifts
     .filter(({ workDate, unpunched }) => workDate === date && (unpunched || entries.length === 0))
-    .map(({ unpunched, plannedMin }): DayMark => ({ standing: unpunched ? 'noPunch' : 'planned', plannedMin }));
+    .map(({ unpunched, plannedMin }): DayMark => ({
+      standing: unpunched ? 'noPunch' : 'planned',
+      plannedMin,
+    }));
   return [...clocked, ...awaited];
 }
 
 export function useStandingText(): (standing: Standing) => string {
   const t = useApprovalsText();
   const words = useEntriesText();
-  return (standing) => (standing === 'flagged' || standing === 'noPunch' ? t(standing) : words(standing));
+  return (standing) =>
+    standing === 'flagged' || standing === 'noPunch' ? t(standing) : words(standing);
 }

@@ -1,16 +1,17 @@
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { hasRole, PLANNERS, VALIDATORS } from '@timesheet/core/roles';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
+import { useGo } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Banner } from '../../ui/Banner';
-import { Button, IconButton } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Filters } from '../../ui/Filters';
 import { Spacer, Stack } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
@@ -70,8 +71,8 @@ export function AttendanceScreen(): ReactNode {
   const format = useFormat();
   const { user } = useSession();
   const { isPhone } = useTheme();
-  const [dialog, setDialog] = useState<'add' | 'filters' | null>(null);
-  const closeDialog = (): void => setDialog(null);
+  const go = useGo();
+  const [isAdding, setAdding] = useState(false);
   const filter = useAttendanceFilter();
   const { view, asked, query } = filter;
   const list = useEntryList(query);
@@ -115,15 +116,20 @@ export function AttendanceScreen(): ReactNode {
                 iconOnly={isPhone}
                 icon={Plus}
                 label={t('add')}
-                onPress={() => setDialog('add')}
+                onPress={() => setAdding(true)}
+              />
+            )}
+            {!isPhone && !opened.id && (
+              <Button
+                icon={CalendarCheck}
+                label={t('byWeek')}
+                onPress={() => go('week', { siteId: asked.siteId, date: asked.from })}
               />
             )}
             {isPhone && (
-              <IconButton
-                icon={SlidersHorizontal}
-                label={t('filters')}
-                onPress={() => setDialog('filters')}
-              />
+              <Filters count={Object.keys(asked).length}>
+                <FilterControls filter={filter} />
+              </Filters>
             )}
           </>
         }
@@ -160,16 +166,7 @@ export function AttendanceScreen(): ReactNode {
           )}
         </QueryState>
       </Screen>
-      {dialog === 'add' && <AddEntryDialog onClose={closeDialog} />}
-      {dialog === 'filters' && (
-        <Dialog
-          title={t('filters')}
-          onClose={closeDialog}
-          footer={<Button variant="primary" label={t('done')} onPress={closeDialog} />}
-        >
-          <FilterControls filter={filter} />
-        </Dialog>
-      )}
+      {isAdding && <AddEntryDialog onClose={() => setAdding(false)} />}
     </DecisionsProvider>
   );
 }

@@ -38,15 +38,35 @@ function AgencyBilling(): ReactNode {
       scroll={false}
       title={t('title')}
       actions={tab === 'statements' && issues && <XeroButton />}
-      primary={tab === 'drafts' && <IssueAllButton dates={dates} onIssued={() => set({ tab: 'statements', clientId: undefined })} />}
+      primary={
+        tab === 'drafts' && (
+          <IssueAllButton
+            dates={dates}
+            onIssued={() => set({ tab: 'statements', clientId: undefined })}
+          />
+        )
+      }
       toolbar={
         <>
-          <Tabs label={t('title')} options={tabs.map((value) => ({ value, label: t(value) }))} value={tab} onChange={(name) => set({ tab: name })} />
+          <Tabs
+            label={t('title')}
+            options={tabs.map((value) => ({ value, label: t(value) }))}
+            value={tab}
+            onChange={(name) => set({ tab: name })}
+          />
           {!isPhone && <Spacer />}
           {(tab === 'drafts' || tab === 'margin') && (
-            <DateRangePicker value={dates} onChange={set} today={today} weekStartsOn={company.weekStartsOn} maxDays={MAX_REPORT_DAYS} />
+            <DateRangePicker
+              value={dates}
+              onChange={set}
+              today={today}
+              weekStartsOn={company.weekStartsOn}
+              maxDays={MAX_REPORT_DAYS}
+            />
           )}
-          {(tab === 'statements' || tab === 'margin') && <ClientFilter value={clientId} onChange={(id) => set({ clientId: id })} />}
+          {(tab === 'statements' || tab === 'margin') && (
+            <ClientFilter value={clientId} onChange={(id) => set({ clientId: id })} />
+          )}
         </>
       }
     >

@@ -34,8 +34,18 @@ function TermsDialog({ clientId, terms, onClose }: TermsDialogProps): ReactNode 
   const form = useSchemaForm(BillingTerms, terms);
   const { control } = form;
   return (
-    <FormDialog title={t('terms')} form={form} onSubmit={(body) => save.mutateAsync({ params: { id: clientId }, body })} onClose={onClose}>
-      <TextField control={control} name="orderReference" label={words('orderReference')} hint={t('referenceHint')} />
+    <FormDialog
+      title={t('terms')}
+      form={form}
+      onSubmit={(body) => save.mutateAsync({ params: { id: clientId }, body })}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="orderReference"
+        label={words('orderReference')}
+        hint={t('referenceHint')}
+      />
       <FormProvider {...form}>
         <OvertimeTiers extraLabel={t('surcharge')} />
       </FormProvider>
@@ -60,7 +70,10 @@ function TermsSummary({ terms }: { terms: BillingTerms }): ReactNode {
   const words = useBillingText();
   const format = useFormat();
   const tiers = (period: 'weekly' | 'daily'): { label: string; percent: number }[] =>
-    terms[`${period}Overtime`].map(({ afterMin, percent }) => ({ label: t(period, { hours: format.hours(afterMin) }), percent }));
+    terms[`${period}Overtime`].map(({ afterMin, percent }) => ({
+      label: t(period, { hours: format.hours(afterMin) }),
+      percent,
+    }));
   const surcharges = [
     ...tiers('weekly'),
     ...tiers('daily'),
@@ -71,7 +84,9 @@ function TermsSummary({ terms }: { terms: BillingTerms }): ReactNode {
 
   return (
     <>
-      {terms.orderReference !== '' && <Fact label={words('orderReference')}>{terms.orderReference}</Fact>}
+      {terms.orderReference !== '' && (
+        <Fact label={words('orderReference')}>{terms.orderReference}</Fact>
+      )}
       {surcharges.map(({ label, percent }) => (
         <Fact key={label} label={label}>{`+${format.percent(percent / 100)}`}</Fact>
       ))}
@@ -80,18 +95,35 @@ function TermsSummary({ terms }: { terms: BillingTerms }): ReactNode {
   );
 }
 
-export function BillingTermsCard({ clientId, isAdmin }: { clientId: string; isAdmin: boolean }): ReactNode {
+export function BillingTermsCard({
+  clientId,
+  isAdmin,
+}: {
+  clientId: string;
+  isAdmin: boolean;
+}): ReactNode {
   const t = useTermsText();
   const go = useGo();
   const query = useApiQuery(billingRoutes.terms, { params: { id: clientId } });
   const [edited, setEdited] = useState<BillingTerms>();
   return (
-    <Card title={t('terms')} action={isAdmin && query.data && <Button label={t('edit')} onPress={() => setEdited(query.data)} />}>
+    <Card
+      title={t('terms')}
+      action={
+        isAdmin && query.data && <Button label={t('edit')} onPress={() => setEdited(query.data)} />
+      }
+    >
       <QueryState query={query}>{(terms) => <TermsSummary terms={terms} />}</QueryState>
       <Row>
-        <Button size="small" label={t('openBilling')} onPress={() => go('billing', { tab: 'statements', clientId })} />
+        <Button
+          size="small"
+          label={t('openBilling')}
+          onPress={() => go('billing', { tab: 'statements', clientId })}
+        />
       </Row>
-      {edited && <TermsDialog clientId={clientId} terms={edited} onClose={() => setEdited(undefined)} />}
+      {edited && (
+        <TermsDialog clientId={clientId} terms={edited} onClose={() => setEdited(undefined)} />
+      )}
     </Card>
   );
 }

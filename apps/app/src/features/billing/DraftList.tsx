@@ -23,10 +23,22 @@ export const isIssuable = (draft: Draft): boolean => !draft.isEmpty && draft.unp
 function useTotal(): (drafts: Draft[]) => string {
   const format = useFormat();
   const { currency } = useSession().company;
-  return (drafts) => format.money(sumMoney(drafts.map(({ total }) => total), currency));
+  return (drafts) =>
+    format.money(
+      sumMoney(
+        drafts.map(({ total }) => total),
+        currency,
+      ),
+    );
 }
 
-export function IssueAllButton({ dates, onIssued }: { dates: DateRange; onIssued: () => void }): ReactNode {
+export function IssueAllButton({
+  dates,
+  onIssued,
+}: {
+  dates: DateRange;
+  onIssued: () => void;
+}): ReactNode {
   const t = useBillingText();
   const format = useFormat();
   const totalOf = useTotal();
@@ -42,20 +54,37 @@ export function IssueAllButton({ dates, onIssued }: { dates: DateRange; onIssued
 
   const label = t('issueAll', { count: ready.length });
   async function issueAll(): Promise<void> {
-    const message = t('issueAllHint', { total: totalOf(ready), dates: format.range(dates, 'year') });
+    const message = t('issueAllHint', {
+      total: totalOf(ready),
+      dates: format.range(dates, 'year'),
+    });
     if (!(await confirm({ title: label, message, confirmLabel: label }))) return;
     const clients = ready.map(({ clientId, total }) => ({ clientId, expectedTotal: total }));
     issue.mutate({ body: { ...dates, clients } });
   }
-  return <Button variant="primary" icon={ReceiptText} label={label} loading={issue.isPending} onPress={() => void issueAll()} />;
+  return (
+    <Button
+      variant="primary"
+      icon={ReceiptText}
+      label={label}
+      loading={issue.isPending}
+      onPress={() => void issueAll()}
+    />
+  );
 }
 
-function Notes({ draft: { unpricedMin, waitingCount, hasAdjustments } }: { draft: Draft }): ReactNode {
+function Notes({
+  draft: { unpricedMin, waitingCount, hasAdjustments },
+}: {
+  draft: Draft;
+}): ReactNode {
   const t = useBillingText();
   const format = useFormat();
   return (
     <Row wrap gap="xs">
-      {unpricedMin > 0 && <Chip tone="danger" label={t('unpriced', { hours: format.hours(unpricedMin) })} />}
+      {unpricedMin > 0 && (
+        <Chip tone="danger" label={t('unpriced', { hours: format.hours(unpricedMin) })} />
+      )}
       {waitingCount > 0 && <Chip tone="warning" label={t('waiting', { count: waitingCount })} />}
       {hasAdjustments && <Chip label={t('adjustments')} />}
     </Row>
@@ -64,7 +93,9 @@ function Notes({ draft: { unpricedMin, waitingCount, hasAdjustments } }: { draft
 
 export function NothingToBill(): ReactNode {
   const t = useBillingText();
-  return <EmptyState icon={ReceiptText} title={t('nothingToBill')} message={t('nothingToBillHint')} />;
+  return (
+    <EmptyState icon={ReceiptText} title={t('nothingToBill')} message={t('nothingToBillHint')} />
+  );
 }
 
 export function DraftList({ dates }: { dates: DateRange }): ReactNode {
@@ -73,7 +104,10 @@ export function DraftList({ dates }: { dates: DateRange }): ReactNode {
   const go = useGo();
   const totalOf = useTotal();
   return (
-    <QueryState query={useApiList(statementRoutes.drafts, { query: dates })} empty={<NothingToBill />}>
+    <QueryState
+      query={useApiList(statementRoutes.drafts, { query: dates })}
+      empty={<NothingToBill />}
+    >
       {(drafts) => (
         <DataTable
           label={t('drafts')}
@@ -81,9 +115,23 @@ export function DraftList({ dates }: { dates: DateRange }): ReactNode {
           keyOf={({ clientId }) => clientId}
           onRowPress={({ clientId }) => go('statementDraft', { id: clientId, ...dates })}
           columns={[
-            { title: t('client'), flex: 2, render: ({ clientName }) => clientName, footer: t('beforeTax') },
-            { title: t('orderReference'), flex: 1.5, render: ({ orderReference }) => orderReference },
-            { title: t('notes'), hideTitle: true, flex: 3, render: (draft) => <Notes draft={draft} /> },
+            {
+              title: t('client'),
+              flex: 2,
+              render: ({ clientName }) => clientName,
+              footer: t('beforeTax'),
+            },
+            {
+              title: t('orderReference'),
+              flex: 1.5,
+              render: ({ orderReference }) => orderReference,
+            },
+            {
+              title: t('notes'),
+              hideTitle: true,
+              flex: 3,
+              render: (draft) => <Notes draft={draft} />,
+            },
             {
               title: t('hours'),
               width: 110,
@@ -91,7 +139,13 @@ export function DraftList({ dates }: { dates: DateRange }): ReactNode {
               render: ({ billedMin }) => format.hours(billedMin),
               footer: format.hours(drafts.reduce((sum, { billedMin }) => sum + billedMin, 0)),
             },
-            { title: t('total'), width: 130, align: 'right', render: ({ total }) => format.money(total), footer: totalOf(drafts) },
+            {
+              title: t('total'),
+              width: 130,
+              align: 'right',
+              render: ({ total }) => format.money(total),
+              footer: totalOf(drafts),
+            },
           ]}
         />
       )}

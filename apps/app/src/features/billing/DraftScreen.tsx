@@ -24,7 +24,10 @@ interface DraftProps {
   dates: DateRange;
 }
 
-function Warnings({ draft: { clientId, unpricedMin, waitingCount }, dates }: DraftProps): ReactNode {
+function Warnings({
+  draft: { clientId, unpricedMin, waitingCount },
+  dates,
+}: DraftProps): ReactNode {
   const t = useBillingText();
   const format = useFormat();
   const go = useGo();
@@ -43,7 +46,9 @@ function Warnings({ draft: { clientId, unpricedMin, waitingCount }, dates }: Dra
           tone="warning"
           title={t('waiting', { count: waitingCount })}
           message={t('waitingHint')}
-          action={<Button label={t('review')} onPress={() => go('attendance', { ...dates, clientId })} />}
+          action={
+            <Button label={t('review')} onPress={() => go('attendance', { ...dates, clientId })} />
+          }
         />
       )}
     </Stack>
@@ -69,7 +74,12 @@ function IssueDialog({ draft, dates, onClose }: DraftProps & { onClose: () => vo
       onSubmit={(order) => issue.mutateAsync({ body: { ...dates, clients: [order] } })}
       onClose={onClose}
     >
-      <Banner message={t('issueAllHint', { total: format.money(total), dates: format.range(dates, 'year') })} />
+      <Banner
+        message={t('issueAllHint', {
+          total: format.money(total),
+          dates: format.range(dates, 'year'),
+        })}
+      />
       <TextField control={form.control} name="orderReference" label={t('orderReference')} />
     </FormDialog>
   );
@@ -80,7 +90,11 @@ export function DraftScreen(): ReactNode {
   const format = useFormat();
   const dates = useBillingDates();
   const { id = '' } = useParams<'id'>();
-  const preview = useApiQuery(statementRoutes.preview, { params: { id }, query: dates }, { persist: false });
+  const preview = useApiQuery(
+    statementRoutes.preview,
+    { params: { id }, query: dates },
+    { persist: false },
+  );
   const [issuing, setIssuing] = useState<Draft>();
   const { data } = preview;
   return (
@@ -88,7 +102,12 @@ export function DraftScreen(): ReactNode {
       scroll={false}
       title={data?.clientName ?? t('statement')}
       subtitle={`${t('preview')} · ${format.range(dates, 'year')}`}
-      primary={data && isIssuable(data) && <Button variant="primary" label={t('issue')} onPress={() => setIssuing(data)} />}
+      primary={
+        data &&
+        isIssuable(data) && (
+          <Button variant="primary" label={t('issue')} onPress={() => setIssuing(data)} />
+        )
+      }
     >
       <QueryState query={preview}>
         {(draft) => (
@@ -98,7 +117,9 @@ export function DraftScreen(): ReactNode {
           </>
         )}
       </QueryState>
-      {issuing && <IssueDialog draft={issuing} dates={dates} onClose={() => setIssuing(undefined)} />}
+      {issuing && (
+        <IssueDialog draft={issuing} dates={dates} onClose={() => setIssuing(undefined)} />
+      )}
     </Screen>
   );
 }

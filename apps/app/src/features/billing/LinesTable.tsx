@@ -26,14 +26,35 @@ export function LinesTable({ lines, billedMin, total }: LinesTableProps): ReactN
       label={t('lines')}
       rows={lines.map((line, position) => ({ ...line, key: String(position) }))}
       keyOf={({ key }) => key}
-      groupOf={hasAdjustments ? ({ adjustment }) => ({ title: t(adjustment ? 'adjustments' : 'ownDates') }) : undefined}
+      groupOf={
+        hasAdjustments
+          ? ({ adjustment }) => ({ title: t(adjustment ? 'adjustments' : 'ownDates') })
+          : undefined
+      }
       columns={[
-        { title: t('person'), flex: 2, render: ({ personName }) => personName, footer: t('beforeTax') },
+        {
+          title: t('person'),
+          flex: 2,
+          render: ({ personName }) => personName,
+          footer: t('beforeTax'),
+        },
         { title: t('place'), flex: 2.5, render: placeOf },
         { title: t('item'), flex: 2, render: (line) => lineLabel(line, language) },
-        { title: t('time'), width: 110, align: 'right', render: ({ minutes }) => format.duration(minutes), footer: format.duration(billedMin) },
+        {
+          title: t('time'),
+          width: 110,
+          align: 'right',
+          render: ({ minutes }) => format.duration(minutes),
+          footer: format.duration(billedMin),
+        },
         { title: t('rate'), width: 110, align: 'right', render: ({ rate }) => format.rate(rate) },
-        { title: t('amount'), width: 120, align: 'right', render: ({ amount }) => format.money(amount), footer: format.money(total) },
+        {
+          title: t('amount'),
+          width: 120,
+          align: 'right',
+          render: ({ amount }) => format.money(amount),
+          footer: format.money(total),
+        },
       ]}
       renderRow={(line) => (
         <ListRow

@@ -1,4 +1,9 @@
-import { billingRoutes, MARGIN_GROUPINGS, type Margin, type MarginRow } from '@timesheet/core/api/billing';
+import {
+  billingRoutes,
+  MARGIN_GROUPINGS,
+  type Margin,
+  type MarginRow,
+} from '@timesheet/core/api/billing';
 import type { DateRange } from '@timesheet/core/time/dates';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
@@ -16,7 +21,13 @@ import { useBillingText } from './text';
 
 const ENTRY_FILTERS = { client: 'clientId', mission: 'missionId', person: 'userId' };
 
-export function MarginReport({ dates, clientId }: { dates: DateRange; clientId: string | undefined }): ReactNode {
+export function MarginReport({
+  dates,
+  clientId,
+}: {
+  dates: DateRange;
+  clientId: string | undefined;
+}): ReactNode {
   const t = useBillingText();
   const format = useFormat();
   const go = useGo();
@@ -27,7 +38,11 @@ export function MarginReport({ dates, clientId }: { dates: DateRange; clientId: 
 
   const shareOf = ({ margin, rebilled }: Margin): string =>
     Number(rebilled) > 0 ? format.percent(Number(margin) / Number(rebilled)) : '–';
-  const figure = (title: string, render: Column<MarginRow>['render']): Column<MarginRow> => ({ title, render, align: 'right' });
+  const figure = (title: string, render: Column<MarginRow>['render']): Column<MarginRow> => ({
+    title,
+    render,
+    align: 'right',
+  });
   const columns: Column<MarginRow>[] = [
     { title: t(by), flex: 2.2, render: ({ name }) => name ?? t('noMission') },
     figure(t('hours'), ({ workedMin }) => format.hours(workedMin)),
@@ -40,10 +55,19 @@ export function MarginReport({ dates, clientId }: { dates: DateRange; clientId: 
       </Text>
     )),
     figure(t('marginShare'), shareOf),
-    figure(t('perHour'), ({ margin, workedMin }) => workedMin > 0 && format.money(String((Number(margin) * 60) / workedMin))),
+    figure(
+      t('perHour'),
+      ({ margin, workedMin }) =>
+        workedMin > 0 && format.money(String((Number(margin) * 60) / workedMin)),
+    ),
   ];
   const openEntries = ({ id }: MarginRow): void =>
-    go('attendance', { ...dates, status: 'validated', clientId, [ENTRY_FILTERS[by]]: id ?? undefined });
+    go('attendance', {
+      ...dates,
+      status: 'validated',
+      clientId,
+      [ENTRY_FILTERS[by]]: id ?? undefined,
+    });
 
   return (
     <QueryState query={report}>
@@ -57,7 +81,12 @@ export function MarginReport({ dates, clientId }: { dates: DateRange; clientId: 
               [t('unbilled'), format.hours(total.unbilledMin)],
             ]}
           >
-            {total.unpricedMin > 0 && <Banner tone="warning" message={t('marginUnpriced', { hours: format.hours(total.unpricedMin) })} />}
+            {total.unpricedMin > 0 && (
+              <Banner
+                tone="warning"
+                message={t('marginUnpriced', { hours: format.hours(total.unpricedMin) })}
+              />
+            )}
             <Row wrap justify="between">
               <Segmented
                 label={t('groupBy')}
@@ -73,7 +102,13 @@ export function MarginReport({ dates, clientId }: { dates: DateRange; clientId: 
           {rows.length === 0 ? (
             <EmptyState title={t('noMargin')} />
           ) : (
-            <DataTable label={t('margin')} columns={columns} rows={rows} keyOf={({ id }) => id ?? ''} onRowPress={openEntries} />
+            <DataTable
+              label={t('margin')}
+              columns={columns}
+              rows={rows}
+              keyOf={({ id }) => id ?? ''}
+              onRowPress={openEntries}
+            />
           )}
         </>
       )}

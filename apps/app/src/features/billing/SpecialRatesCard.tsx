@@ -29,19 +29,39 @@ import { useBillingText } from './text';
 
 const SUBJECTS = ['mission', 'person'] as const;
 
-function SpecialRateDialog({ clientId, onClose }: { clientId: string; onClose: () => void }): ReactNode {
+function SpecialRateDialog({
+  clientId,
+  onClose,
+}: {
+  clientId: string;
+  onClose: () => void;
+}): ReactNode {
   const t = useTermsText();
   const words = useBillingText();
   const save = useApiMutation(billingRoutes.setSpecialRate);
-  const form = useSchemaForm(NewSpecialRate, { subject: 'mission', subjectId: '', amount: '', effectiveFrom: useToday() });
+  const form = useSchemaForm(NewSpecialRate, {
+    subject: 'mission',
+    subjectId: '',
+    amount: '',
+    effectiveFrom: useToday(),
+  });
   const { control, setValue } = form;
   const subject = useWatch({ control, name: 'subject' });
   const choices = {
     person: usePersonOptions(),
-    mission: useSearchedOptions(missionRoutes.list, { clientId }, ({ id, title, siteName }) => ({ value: id, label: title, hint: siteName })),
+    mission: useSearchedOptions(missionRoutes.list, { clientId }, ({ id, title, siteName }) => ({
+      value: id,
+      label: title,
+      hint: siteName,
+    })),
   };
   return (
-    <FormDialog title={t('addRate')} form={form} onSubmit={(body) => save.mutateAsync({ params: { id: clientId }, body })} onClose={onClose}>
+    <FormDialog
+      title={t('addRate')}
+      form={form}
+      onSubmit={(body) => save.mutateAsync({ params: { id: clientId }, body })}
+      onClose={onClose}
+    >
       <Segmented
         label={t('appliesTo')}
         options={SUBJECTS.map((value) => ({ value, label: words(value) }))}
@@ -51,7 +71,13 @@ function SpecialRateDialog({ clientId, onClose }: { clientId: string; onClose: (
           setValue('subjectId', '');
         }}
       />
-      <SelectField key={subject} {...choices[subject]} control={control} name="subjectId" label={words(subject)} />
+      <SelectField
+        key={subject}
+        {...choices[subject]}
+        control={control}
+        name="subjectId"
+        label={words(subject)}
+      />
       <FieldRow>
         <RateField control={control} name="amount" label={words('rate')} />
         <DateField control={control} name="effectiveFrom" label={t('effectiveFrom')} />
@@ -75,14 +101,27 @@ function RateRow({ rate, isAdmin }: { rate: SpecialRate; isAdmin: boolean }): Re
   return (
     <ListRow
       title={name}
-      subtitle={effectiveFrom && t('since', { subject: words(subject), date: format.date(effectiveFrom, 'year') })}
+      subtitle={
+        effectiveFrom &&
+        t('since', { subject: words(subject), date: format.date(effectiveFrom, 'year') })
+      }
       trailing={format.rate(amount)}
-      actions={isAdmin && <IconButton variant="ghost" icon={Trash} label={title} onPress={() => void remove()} />}
+      actions={
+        isAdmin && (
+          <IconButton variant="ghost" icon={Trash} label={title} onPress={() => void remove()} />
+        )
+      }
     />
   );
 }
 
-export function SpecialRatesCard({ clientId, isAdmin }: { clientId: string; isAdmin: boolean }): ReactNode {
+export function SpecialRatesCard({
+  clientId,
+  isAdmin,
+}: {
+  clientId: string;
+  isAdmin: boolean;
+}): ReactNode {
   const t = useTermsText();
   const [isAdding, setAdding] = useState(false);
   const rates = useApiList(billingRoutes.specialRates, { params: { id: clientId } });
@@ -93,7 +132,11 @@ export function SpecialRatesCard({ clientId, isAdmin }: { clientId: string; isAd
   );
   return (
     <>
-      <Card flush title={t('specialRates')} action={isAdmin && <Button label={t('addRate')} onPress={() => setAdding(true)} />}>
+      <Card
+        flush
+        title={t('specialRates')}
+        action={isAdmin && <Button label={t('addRate')} onPress={() => setAdding(true)} />}
+      >
         <QueryState query={rates} empty={none}>
           {(items) => items.map((rate) => <RateRow key={rate.id} rate={rate} isAdmin={isAdmin} />)}
         </QueryState>

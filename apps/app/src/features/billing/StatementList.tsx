@@ -48,7 +48,12 @@ export function StatementList({ clientId }: { clientId?: string }): ReactNode {
   const isAgency = useSession().user.role !== 'client';
   const pages = useApiPages(statementRoutes.list, { query: { clientId } });
   return (
-    <QueryState query={pages} empty={<EmptyState icon={ReceiptText} title={t('noStatements')} message={t('noStatementsHint')} />}>
+    <QueryState
+      query={pages}
+      empty={
+        <EmptyState icon={ReceiptText} title={t('noStatements')} message={t('noStatementsHint')} />
+      }
+    >
       {(statements) => (
         <DataTable
           label={t('statements')}
@@ -60,11 +65,29 @@ export function StatementList({ clientId }: { clientId?: string }): ReactNode {
           columns={[
             { title: t('number'), width: 100, render: ({ number }) => statementNumber(number) },
             isAgency && { title: t('client'), flex: 2, render: ({ clientName }) => clientName },
-            { title: t('dates'), flex: 1.5, render: (statement) => format.range(statement, 'year') },
-            { title: t('orderReference'), flex: 1.5, render: ({ orderReference }) => orderReference },
+            {
+              title: t('dates'),
+              flex: 1.5,
+              render: (statement) => format.range(statement, 'year'),
+            },
+            {
+              title: t('orderReference'),
+              flex: 1.5,
+              render: ({ orderReference }) => orderReference,
+            },
             { title: t('issuedOn'), render: ({ issuedOn }) => format.date(issuedOn, 'year') },
-            { title: t('hours'), width: 110, align: 'right', render: ({ billedMin }) => format.hours(billedMin) },
-            { title: t('total'), width: 130, align: 'right', render: (statement) => <Total statement={statement} /> },
+            {
+              title: t('hours'),
+              width: 110,
+              align: 'right',
+              render: ({ billedMin }) => format.hours(billedMin),
+            },
+            {
+              title: t('total'),
+              width: 130,
+              align: 'right',
+              render: (statement) => <Total statement={statement} />,
+            },
           ]}
         />
       )}

@@ -23,7 +23,13 @@ import { LinesTable } from './LinesTable';
 import { useBillingText } from './text';
 import { XeroDialog } from './XeroDialog';
 
-function VoidDialog({ statement, onClose }: { statement: Statement; onClose: () => void }): ReactNode {
+function VoidDialog({
+  statement,
+  onClose,
+}: {
+  statement: Statement;
+  onClose: () => void;
+}): ReactNode {
   const t = useBillingText();
   const makeVoid = useApiMutation(statementRoutes.void);
   const form = useSchemaForm(statementRoutes.void.body, { reason: '' });
@@ -37,7 +43,13 @@ function VoidDialog({ statement, onClose }: { statement: Statement; onClose: () 
       onSubmit={(body) => makeVoid.mutateAsync({ params: { id: statement.id }, body })}
       onClose={onClose}
     >
-      <TextField control={form.control} name="reason" label={t('reason')} hint={t('voidHint')} autoFocus />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('reason')}
+        hint={t('voidHint')}
+        autoFocus
+      />
     </FormDialog>
   );
 }
@@ -75,7 +87,13 @@ export function StatementScreen(): ReactNode {
       }
       primary={
         data && (
-          <Button variant="primary" icon={Download} label={t('downloadPdf')} loading={isPending} onPress={() => download(statementRoutes.pdf, { params })} />
+          <Button
+            variant="primary"
+            icon={Download}
+            label={t('downloadPdf')}
+            loading={isPending}
+            onPress={() => download(statementRoutes.pdf, { params })}
+          />
         )
       }
     >
@@ -90,12 +108,20 @@ export function StatementScreen(): ReactNode {
                 [t('beforeTax'), format.money(statement.total)],
               ]}
             >
-              {statement.voidReason !== null && <Banner tone="danger" title={t('isVoid')} message={statement.voidReason} />}
+              {statement.voidReason !== null && (
+                <Banner tone="danger" title={t('isVoid')} message={statement.voidReason} />
+              )}
               {error && <Banner tone="danger" message={errorText(error)} />}
             </FactStrip>
             <LinesTable {...statement} />
             {dialog === 'void' && <VoidDialog statement={statement} onClose={close} />}
-            {dialog === 'xero' && <XeroDialog firstNumber={statement.number} lastNumber={statement.number} onClose={close} />}
+            {dialog === 'xero' && (
+              <XeroDialog
+                firstNumber={statement.number}
+                lastNumber={statement.number}
+                onClose={close}
+              />
+            )}
           </>
         )}
       </QueryState>

@@ -29,12 +29,21 @@ export function XeroDialog({ firstNumber, lastNumber, onClose }: XeroDialogProps
   const { files, store } = usePlatform();
   const key = `xero:${useSession().company.id}`;
   const fetchFile = useApiMutation(statementRoutes.xero);
-  const form = useSchemaForm(XeroOptions, { firstNumber, lastNumber, accountCode: '200', taxType: '', dueDays: 30, dateOrder: 'dmy' });
+  const form = useSchemaForm(XeroOptions, {
+    firstNumber,
+    lastNumber,
+    accountCode: '200',
+    taxType: '',
+    dueDays: 30,
+    dateOrder: 'dmy',
+  });
   const { control, reset } = form;
 
   // The books' settings rarely change, so the last ones used on this device come back.
   useEffect(() => {
-    void recall<XeroOptions>(store.kv, key).then((last) => last && reset({ ...last, firstNumber, lastNumber }));
+    void recall<XeroOptions>(store.kv, key).then(
+      (last) => last && reset({ ...last, firstNumber, lastNumber }),
+    );
   }, [firstNumber, key, lastNumber, reset, store]);
 
   async function download(query: XeroOptions): Promise<void> {
@@ -43,7 +52,13 @@ export function XeroDialog({ firstNumber, lastNumber, onClose }: XeroDialogProps
   }
 
   return (
-    <FormDialog title={t('xero')} form={form} submitLabel={t('download')} onSubmit={download} onClose={onClose}>
+    <FormDialog
+      title={t('xero')}
+      form={form}
+      submitLabel={t('download')}
+      onSubmit={download}
+      onClose={onClose}
+    >
       <FieldRow>
         <NumberField control={control} name="firstNumber" label={t('firstNumber')} />
         <NumberField control={control} name="lastNumber" label={t('lastNumber')} />
@@ -53,7 +68,12 @@ export function XeroDialog({ firstNumber, lastNumber, onClose }: XeroDialogProps
         <NumberField control={control} name="dueDays" label={t('dueDays')} suffix={t('days')} />
       </FieldRow>
       <TextField control={control} name="taxType" label={t('taxType')} hint={t('taxTypeHint')} />
-      <SegmentedField control={control} name="dateOrder" label={t('dateOrder')} options={DATE_ORDERS} />
+      <SegmentedField
+        control={control}
+        name="dateOrder"
+        label={t('dateOrder')}
+        options={DATE_ORDERS}
+      />
     </FormDialog>
   );
 }
@@ -70,7 +90,13 @@ export function XeroButton(): ReactNode {
   return (
     <>
       <Button icon={Download} iconOnly={isPhone} label={t('xero')} onPress={() => setOpen(true)} />
-      {isOpen && <XeroDialog firstNumber={first.number} lastNumber={last.number} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <XeroDialog
+          firstNumber={first.number}
+          lastNumber={last.number}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

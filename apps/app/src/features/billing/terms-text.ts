@@ -5,7 +5,8 @@ export const useTermsText = defineText('billing-terms', {
     terms: 'Billing terms',
     edit: 'Edit terms',
     noSurcharges: 'No surcharges: every hour is billed at its rate.',
-    termsHint: 'They apply to hours not yet billed, and add up when they coincide. Overtime counts only the hours at this client. Public holidays are those of the company’s working-time rules.',
+    termsHint:
+      'They apply to hours not yet billed, and add up when they coincide. Overtime counts only the hours at this client. Public holidays are those of the company’s working-time rules.',
     referenceHint: 'The client’s purchase order, printed on its statements.',
     weekly: 'Over {{hours}} a week',
     daily: 'Over {{hours}} a day',
@@ -18,7 +19,8 @@ export const useTermsText = defineText('billing-terms', {
     nightTo: 'Night ends',
     openBilling: 'Statements and margin',
     specialRates: 'Special rates',
-    noSpecialRates: 'A mission or a placed person can have a rate of its own. A person’s comes first.',
+    noSpecialRates:
+      'A mission or a placed person can have a rate of its own. A person’s comes first.',
     addRate: 'Add a special rate',
     appliesTo: 'Applies to',
     effectiveFrom: 'From',
@@ -31,7 +33,8 @@ export const useTermsText = defineText('billing-terms', {
     terms: 'Conditions de facturation',
     edit: 'Modifier les conditions',
     noSurcharges: 'Aucune majoration : chaque heure est facturée à son taux.',
-    termsHint: 'Elles valent pour les heures non encore facturées, et se cumulent. Les heures sup. ne comptent que les heures chez ce client. Les jours fériés sont ceux des règles du temps de travail.',
+    termsHint:
+      'Elles valent pour les heures non encore facturées, et se cumulent. Les heures sup. ne comptent que les heures chez ce client. Les jours fériés sont ceux des règles du temps de travail.',
     referenceHint: 'Le bon de commande du client, imprimé sur ses relevés.',
     weekly: 'Au-delà de {{hours}} par semaine',
     daily: 'Au-delà de {{hours}} par jour',
@@ -44,13 +47,15 @@ export const useTermsText = defineText('billing-terms', {
     nightTo: 'Fin de la nuit',
     openBilling: 'Relevés et marge',
     specialRates: 'Taux particuliers',
-    noSpecialRates: 'Une mission ou une personne déléguée peut avoir son taux. Celui de la personne prime.',
+    noSpecialRates:
+      'Une mission ou une personne déléguée peut avoir son taux. Celui de la personne prime.',
     addRate: 'Ajouter un taux particulier',
     appliesTo: 'S’applique à',
     effectiveFrom: 'À partir du',
     since: '{{subject}} · à partir du {{date}}',
     remove: 'Supprimer',
     removeRate: 'Supprimer le taux de {{name}}',
-    removeHint: 'Les heures facturées ou verrouillées le gardent. Les autres reprennent le taux habituel.',
+    removeHint:
+      'Les heures facturées ou verrouillées le gardent. Les autres reprennent le taux habituel.',
   },
 });

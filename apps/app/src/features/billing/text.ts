@@ -26,7 +26,8 @@ export const useBillingText = defineText('billing', {
     ownDates: 'Hours of these dates',
     issueAll_one: 'Issue {{count}} statement',
     issueAll_other: 'Issue {{count}} statements',
-    issueAllHint: '{{total}} for {{dates}}. An issued statement cannot change; it can only be voided.',
+    issueAllHint:
+      '{{total}} for {{dates}}. An issued statement cannot change; it can only be voided.',
     issue: 'Issue statement',
     issued_one: '{{count}} statement issued',
     issued_other: '{{count}} statements issued',
@@ -70,7 +71,8 @@ export const useBillingText = defineText('billing', {
     perHour: 'Per hour',
     unbilled: 'Not yet billed',
     noMargin: 'No validated hours at a client’s site on these dates',
-    marginHint: 'Validated hours only. Surcharges count once billed, and premium pay once its period is locked.',
+    marginHint:
+      'Validated hours only. Surcharges count once billed, and premium pay once its period is locked.',
     marginUnpriced: '{{hours}} lack a cost or a bill rate, which distorts the margin.',
   },
   fr: {
@@ -98,7 +100,8 @@ export const useBillingText = defineText('billing', {
     ownDates: 'Heures de la période',
     issueAll_one: 'Émettre {{count}} relevé',
     issueAll_other: 'Émettre {{count}} relevés',
-    issueAllHint: '{{total}} pour la période {{dates}}. Un relevé émis ne change plus ; il peut seulement être annulé.',
+    issueAllHint:
+      '{{total}} pour la période {{dates}}. Un relevé émis ne change plus ; il peut seulement être annulé.',
     issue: 'Émettre le relevé',
     issued_one: '{{count}} relevé émis',
     issued_other: '{{count}} relevés émis',
@@ -122,7 +125,8 @@ export const useBillingText = defineText('billing', {
     more: 'Autres actions',
     isVoid: 'Annulé',
     void: 'Annuler le relevé',
-    voidHint: 'Le client le verra. Le numéro reste attribué, et les heures redeviennent facturables.',
+    voidHint:
+      'Le client le verra. Le numéro reste attribué, et les heures redeviennent facturables.',
     reason: 'Motif',
     xero: 'Exporter pour Xero',
     firstNumber: 'Du numéro',
@@ -142,7 +146,9 @@ export const useBillingText = defineText('billing', {
     perHour: 'Par heure',
     unbilled: 'Non facturé',
     noMargin: 'Aucune heure validée chez un client à ces dates',
-    marginHint: 'Heures validées seulement. Les majorations comptent une fois facturées, celles de la paie une fois la période verrouillée.',
-    marginUnpriced: '{{hours}} n’ont pas de coût ou de taux de facturation, ce qui fausse la marge.',
+    marginHint:
+      'Heures validées seulement. Les majorations comptent une fois facturées, celles de la paie une fois la période verrouillée.',
+    marginUnpriced:
+      '{{hours}} n’ont pas de coût ou de taux de facturation, ce qui fausse la marge.',
   },
 });

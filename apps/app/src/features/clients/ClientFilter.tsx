@@ -17,5 +17,14 @@ interface ClientFilterProps {
 export function ClientFilter({ value, onChange }: ClientFilterProps): ReactNode {
   const t = useText();
   const choose = (clientId: string | null): void => onChange(clientId ?? undefined);
-  return <Select {...useClientOptions({})} icon={Building} label={t('client')} noneLabel={t('all')} value={value} onChange={choose} />;
+  return (
+    <Select
+      {...useClientOptions({})}
+      icon={Building}
+      label={t('client')}
+      noneLabel={t('all')}
+      value={value}
+      onChange={choose}
+    />
+  );
 }

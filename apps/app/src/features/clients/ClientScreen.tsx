@@ -15,6 +15,8 @@ import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { BillingTermsCard } from '../billing/BillingTermsCard';
+import { SpecialRatesCard } from '../billing/SpecialRatesCard';
 import { PersonRow } from '../people/PeopleTable';
 import { PersonDialog } from '../people/PersonDialog';
 import { useInviteOutcome } from '../people/use-invite-outcome';
@@ -135,6 +137,8 @@ export function ClientScreen(): ReactNode {
         {(client) => (
           <>
             <BillRateCard client={client} isAdmin={isAdmin} />
+            <SpecialRatesCard clientId={client.id} isAdmin={isAdmin} />
+            <BillingTermsCard clientId={client.id} isAdmin={isAdmin} />
             <SitesCard client={client} />
             <UsersCard client={client} isAdmin={isAdmin} />
             {isEditing && <ClientDialog client={client} onClose={() => setEditing(false)} />}

@@ -62,7 +62,7 @@ function PersonLine({
         </Text>
         {isIn ? when : <Chip tone="warning" label={t('noPunch')} />}
       </Row>
-      {!isIn && <Icon icon={ChevronDown} size={14} tone="muted" />}
+      {'aria-expanded' in touchable && <Icon icon={ChevronDown} size={14} tone="muted" />}
     </Touchable>
   );
 }
@@ -77,7 +77,8 @@ function SiteGroup({
   const t = useDashboardText();
   const styles = useStyles();
   const go = useGo();
-  const mayPlan = hasRole(useSession().user, PLANNERS);
+  const { user } = useSession();
+  const mayPlan = hasRole(user, PLANNERS);
   return (
     <Stack gap="none" style={styles.site}>
       <Row align="baseline" style={styles.siteName}>
@@ -99,6 +100,13 @@ function SiteGroup({
             person={person}
             zone={site.timeZone}
             onPress={() => go('attendance', { status: 'open', entry: person.id })}
+          />
+        ) : user.role === 'client' ? (
+          <PersonLine
+            key={person.id}
+            person={person}
+            zone={site.timeZone}
+            onPress={() => go('week', { search: person.userName })}
           />
         ) : (
           <Menu

@@ -7,7 +7,7 @@ const OfficeHome = onDemand(async () => (await import('./OfficeHome')).OfficeHom
 
 const EmployeeHome = onDemand(async () => (await import('../clock/EmployeeHome')).EmployeeHome);
 
-const ClientHome = onDemand(async () => (await import('../../navigation/MoreScreen')).MoreScreen);
+const ClientHome = onDemand(async () => (await import('../approvals/ClientHome')).ClientHome);
 
 const HOMES: Record<Role, ComponentType> = {
   admin: OfficeHome,

@@ -3,7 +3,7 @@ import type { RuleSet } from '@timesheet/core/labour/rule-set';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useFieldArray, useFormState, type Control } from 'react-hook-form';
+import { useFieldArray, useFormContext, useFormState, type Control } from 'react-hook-form';
 import { useErrorText } from '../../i18n/error-text';
 import { Button, IconButton } from '../../ui/Button';
 import { NumberField } from '../../ui/form/TextField';
@@ -27,7 +27,8 @@ const FIRST_TIERS = {
 export function TierList({
   control,
   name,
-}: RuleFieldsProps & { name: keyof typeof FIRST_TIERS }): ReactNode {
+  extraLabel,
+}: RuleFieldsProps & { name: keyof typeof FIRST_TIERS; extraLabel?: string }): ReactNode {
   const t = useRulesText();
   const { isPhone, space } = useTheme();
   const { fields, append, remove } = useFieldArray({ control, name });
@@ -76,7 +77,7 @@ export function TierList({
                 control={control}
                 name={`${name}.${index}.percent`}
                 suffix="%"
-                label={t('extra')}
+                label={extraLabel ?? t('extra')}
               />
             )}
           </Stack>
@@ -96,4 +97,12 @@ export function TierList({
       )}
     </Stack>
   );
+}
+
+/** The weekly and daily tiers of any form that has them. Needs a `FormProvider`. */
+export function OvertimeTiers({ extraLabel }: { extraLabel: string }): ReactNode {
+  const { control } = useFormContext<RuleSet, unknown, RuleSet>();
+  return (['weeklyOvertime', 'dailyOvertime'] as const).map((name) => (
+    <TierList key={name} control={control} name={name} extraLabel={extraLabel} />
+  ));
 }

@@ -16,26 +16,39 @@ const server = await startTestServer();
 /** A temp works 4 h for one client and 3 h for another. */
 async function agency(columns = {}) {
   const firm = await createFirm(server, columns);
-  const [client, rival] = [await addClient(firm, 'Kestrel', '30'), await addClient(firm, 'Rival', '25')];
+  const [client, rival] = [
+    await addClient(firm, 'Kestrel', '30'),
+    await addClient(firm, 'Rival', '25'),
+  ];
   const worker = await firm.addPerson('employee');
   const entry = await client.punchAsPlanned(worker, '2027-01-04 08:00 12:00');
   await rival.punchAsPlanned(worker, '2027-01-04 13:00 16:00');
   return { firm, client, rival, worker, entry, supervisor: await client.addUser() };
 }
 
-const jobsHaveRun = () => expect.poll(() => runSql(server.databaseUrl, 'SELECT FROM graphile_worker.jobs'), { timeout: 30_000 }).toEqual([]);
+const jobsHaveRun = () =>
+  expect
+    .poll(() => runSql(server.databaseUrl, 'SELECT FROM graphile_worker.jobs'), { timeout: 30_000 })
+    .toEqual([]);
 const mailsTo = ({ email }) => server.mailbox.messages.filter(({ to }) => to === email);
 
 test('a client’s week holds its own hours and plans, and the shifts that got no punch', async () => {
   const { firm, client, rival, worker, supervisor } = await agency();
   await planShift(firm, worker, '2027-01-05 08:00 12:00', { siteId: client.site.id });
-  await planShift(firm, worker, '2027-01-06 08:00 12:00', { siteId: client.site.id, status: 'planned' });
+  await planShift(firm, worker, '2027-01-06 08:00 12:00', {
+    siteId: client.site.id,
+    status: 'planned',
+  });
   await rival.punch(await firm.addPerson('employee'), '2027-01-05 08:00 12:00');
 
   const { items } = await supervisor.api(approvalRoutes.week, { query: { date: '2027-01-07' } });
   expect(items).toMatchObject([{ id: worker.id, entries: [{ workedMin: 240 }] }]);
-  expect(items[0].shifts.map(({ workDate, unpunched }) => `${workDate} ${unpunched}`).toSorted()).toEqual(['2027-01-04 false', '2027-01-05 true']);
-  expect((await supervisor.api(approvalRoutes.waitingWeeks)).items).toEqual([{ ...LAST_WEEK, count: 1, workedMin: 240 }]);
+  expect(
+    items[0].shifts.map(({ workDate, unpunched }) => `${workDate} ${unpunched}`).toSorted(),
+  ).toEqual(['2027-01-04 false', '2027-01-05 true']);
+  expect((await supervisor.api(approvalRoutes.waitingWeeks)).items).toEqual([
+    { ...LAST_WEEK, count: 1, workedMin: 240 },
+  ]);
 });
 
 test('proposed times must make sense, and go once the entry is corrected', async () => {
@@ -43,12 +56,20 @@ test('proposed times must make sense, and go once the entry is corrected', async
   const reject = (clockOut) =>
     supervisor.api(decisionRoutes.reject, {
       params: entry,
-      body: { version: entry.version, reason: 'Left earlier', proposal: { clockIn: entry.clockIn, clockOut, breakMin: 0 } },
+      body: {
+        version: entry.version,
+        reason: 'Left earlier',
+        proposal: { clockIn: entry.clockIn, clockOut, breakMin: 0 },
+      },
     });
   expect(await problemOf(reject('2027-01-04T07:00:00Z'))).toBe('end_before_start');
   const { version, proposal } = await reject('2027-01-04T11:00:00Z');
   const body = { ...proposal, version, reason: 'Accepted' };
-  expect(await worker.api(entryRoutes.correct, { params: entry, body })).toMatchObject({ status: 'submitted', workedMin: 180, proposal: null });
+  expect(await worker.api(entryRoutes.correct, { params: entry, body })).toMatchObject({
+    status: 'submitted',
+    workedMin: 180,
+    proposal: null,
+  });
 });
 
 test('the agency sees who is overdue, and reminds only those who have something to validate', async () => {
@@ -62,7 +83,13 @@ test('the agency sees who is overdue, and reminds only those who have something 
   expect(await problemOf(remind(client))).toBe('just_reminded');
   expect(await problemOf(remind(rival))).toBe('nobody_to_remind');
   expect((await firm.admin.api(approvalRoutes.backlog)).items).toMatchObject([
-    { clientName: 'Kestrel', count: 2, overdueCount: 1, hasUsers: true, remindedAt: server.clock.now },
+    {
+      clientName: 'Kestrel',
+      count: 2,
+      overdueCount: 1,
+      hasUsers: true,
+      remindedAt: server.clock.now,
+    },
     { clientName: 'Rival', count: 1, overdueCount: 1, hasUsers: false, remindedAt: null },
   ]);
 
@@ -78,7 +105,8 @@ test('the weekly mail goes once, on Monday morning, in the user’s language, if
   const french = await client.addUser({ language: 'fr' });
   const leaver = await client.addUser({ deactivatedAt: server.clock.now });
   const upToDate = await rival.addUser();
-  for (const entry of (await upToDate.api(entryRoutes.list, { query: {} })).items) await firm.validate(entry);
+  for (const entry of (await upToDate.api(entryRoutes.list, { query: {} })).items)
+    await firm.validate(entry);
 
   async function mailsAfterRunAt(instant) {
     server.clock.now = instant;
@@ -89,7 +117,9 @@ test('the weekly mail goes once, on Monday morning, in the user’s language, if
   // The hourly job may already have seen to the week before.
   const { length: before } = await mailsAfterRunAt('2027-01-17T13:00:00.000Z');
   expect(await mailsAfterRunAt('2027-01-18T12:05:00.000Z')).toHaveLength(before);
-  expect((await mailsAfterRunAt('2027-01-18T13:05:00.000Z')).slice(before)).toEqual(['Heures à valider pour Test Firm']);
+  expect((await mailsAfterRunAt('2027-01-18T13:05:00.000Z')).slice(before)).toEqual([
+    'Heures à valider pour Test Firm',
+  ]);
   expect(await mailsAfterRunAt('2027-01-19T13:05:00.000Z')).toHaveLength(before + 1);
   expect([...mailsTo(leaver), ...mailsTo(upToDate)]).toEqual([]);
 });

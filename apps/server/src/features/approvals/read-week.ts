@@ -45,6 +45,11 @@ export async function readWeek(ctx: Context, query: WeekQuery): Promise<Page<Per
   const shiftsOf = groupBy(shifts, ({ userId }) => userId);
   return {
     nextCursor,
-    items: items.map(({ id, name }) => ({ id, name, entries: entriesOf.get(id) ?? [], shifts: shiftsOf.get(id) ?? [] })),
+    items: items.map(({ id, name }) => ({
+      id,
+      name,
+      entries: entriesOf.get(id) ?? [],
+      shifts: shiftsOf.get(id) ?? [],
+    })),
   };
 }

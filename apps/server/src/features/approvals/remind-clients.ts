@@ -20,7 +20,10 @@ const QUIET_AFTER_REMINDER_MIN = 60;
 async function mailClients(ctx: CompanyContext, clientIds: string[]): Promise<number | null> {
   const { db, company, now } = ctx;
   if (company.mode !== 'agency' || clientIds.length === 0) return 0;
-  const waiting = groupBy(await readWaitingDays(db, isAnyOf('clientId', clientIds)), ({ clientId }) => clientId);
+  const waiting = groupBy(
+    await readWaitingDays(db, isAnyOf('clientId', clientIds)),
+    ({ clientId }) => clientId,
+  );
   const users = await db
     .selectFrom('users')
     .select(['name', 'email', 'language', 'clientId', 'siteIds'])
@@ -29,10 +32,18 @@ async function mailClients(ctx: CompanyContext, clientIds: string[]): Promise<nu
     .execute();
 
   const due = users.flatMap((user) => {
-    const days = waiting.get(user.clientId)?.filter(({ siteId }) => user.siteIds?.includes(siteId) ?? true);
+    const days = waiting
+      .get(user.clientId)
+      ?.filter(({ siteId }) => user.siteIds?.includes(siteId) ?? true);
     return days?.length ? { user, weeks: byWeek(days, company.weekStartsOn) } : [];
   });
-  if (!(await queueMail(ctx, due.map(({ user, weeks }) => reminderMail(ctx, user, weeks))))) return null;
+  if (
+    !(await queueMail(
+      ctx,
+      due.map(({ user, weeks }) => reminderMail(ctx, user, weeks)),
+    ))
+  )
+    return null;
   await sql`
     INSERT INTO validation_reminders (client_id, sent_at)
     SELECT unnest(${unique(due.map(({ user }) => user.clientId))}::uuid[]), ${now}
@@ -67,7 +78,10 @@ async function sendMondayMail(ctx: CompanyContext): Promise<void> {
     ON CONFLICT (company_id, client_id) DO UPDATE SET monday = excluded.monday
       WHERE reminder.monday IS DISTINCT FROM excluded.monday
     RETURNING client_id`.execute(db);
-  await mailClients(ctx, rows.map(({ clientId }) => clientId));
+  await mailClients(
+    ctx,
+    rows.map(({ clientId }) => clientId),
+  );
 }
 
 export const remindClientsWeekly: Job<void> = {

@@ -47,7 +47,12 @@ export function byWeek(days: WaitingDay[], weekStartsOn: number): WaitingWeek[] 
   return [...weeks.values()];
 }
 
-export async function readClientBacklog({ db, actor, company, now }: Context): Promise<ClientBacklog[]> {
+export async function readClientBacklog({
+  db,
+  actor,
+  company,
+  now,
+}: Context): Promise<ClientBacklog[]> {
   const thisWeek = weekOf(dateIn(now, company.timeZone), company.weekStartsOn);
   const { rows } = await sql<ClientBacklog>`
     WITH backlog AS (

@@ -39,8 +39,17 @@ export async function markBilled(db: Db, statement: Issued, settled: Unbilled[])
   await addCharges(db, statement, 1);
 }
 
-export async function lookAgainAt(db: Db, clientId: string, which: Expression<boolean>): Promise<void> {
-  await db.updateTable('billedEntries').set({ version: LOOK_AGAIN }).where('clientId', '=', clientId).where(which).execute();
+export async function lookAgainAt(
+  db: Db,
+  clientId: string,
+  which: Expression<boolean>,
+): Promise<void> {
+  await db
+    .updateTable('billedEntries')
+    .set({ version: LOOK_AGAIN })
+    .where('clientId', '=', clientId)
+    .where(which)
+    .execute();
 }
 
 /** Takes a void statement's charges back. Returns the entries that are now on no statement. */

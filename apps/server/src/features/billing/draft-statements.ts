@@ -30,7 +30,11 @@ async function countWaiting(db: Db, { from, to }: DateRange): Promise<Map<string
 }
 
 /** One client at a time, by name, so that a large agency's week is never in memory at once. */
-export async function* draftStatements(ctx: Context, range: DateRange, clientIds?: string[]): AsyncGenerator<FullDraft, undefined> {
+export async function* draftStatements(
+  ctx: Context,
+  range: DateRange,
+  clientIds?: string[],
+): AsyncGenerator<FullDraft, undefined> {
   const { db, company } = ctx;
   const clients = await db
     .selectFrom('clients')
@@ -70,7 +74,12 @@ export async function* draftStatements(ctx: Context, range: DateRange, clientIds
 
 export async function listDrafts(ctx: Context, range: DateRange): Promise<Draft[]> {
   const drafts: Draft[] = [];
-  for await (const { lines, validated: _validated, unbilled: _unbilled, ...draft } of draftStatements(ctx, range)) {
+  for await (const {
+    lines,
+    validated: _validated,
+    unbilled: _unbilled,
+    ...draft
+  } of draftStatements(ctx, range)) {
     if (lines.length + draft.unpricedMin + draft.waitingCount > 0) drafts.push(draft);
   }
   return drafts;
@@ -78,13 +87,18 @@ export async function listDrafts(ctx: Context, range: DateRange): Promise<Draft[
 
 /** Gives lines today's names, and the order in which they are printed: by person, adjustments last. */
 export async function nameLines(db: Db, lines: Line[]): Promise<(Line & StatementLine)[]> {
-  const isNamed = isAnyOf('id', unique(lines.flatMap(({ userId, siteId, missionId }) => [userId, siteId, missionId ?? siteId])));
+  const isNamed = isAnyOf(
+    'id',
+    unique(lines.flatMap(({ userId, siteId, missionId }) => [userId, siteId, missionId ?? siteId])),
+  );
   const { rows } = await sql<{ id: string; name: string }>`
     SELECT id, name, sort_name FROM users WHERE ${isNamed}
     UNION ALL SELECT id, name, sort_name FROM sites WHERE ${isNamed}
     UNION ALL SELECT id, title, sort_name FROM missions WHERE ${isNamed}
     ORDER BY sort_name, id`.execute(db);
-  const known = new Map<string | null, { name: string; rank: number }>(rows.map(({ id, name }, rank) => [id, { name, rank }]));
+  const known = new Map<string | null, { name: string; rank: number }>(
+    rows.map(({ id, name }, rank) => [id, { name, rank }]),
+  );
   const rankOf = (id: string | null): number => known.get(id)?.rank ?? -1;
 
   return lines
@@ -106,7 +120,11 @@ export async function nameLines(db: Db, lines: Line[]): Promise<(Line & Statemen
     );
 }
 
-export async function previewStatement(ctx: Context, clientId: string, range: DateRange): Promise<Draft & { lines: StatementLine[] }> {
+export async function previewStatement(
+  ctx: Context,
+  clientId: string,
+  range: DateRange,
+): Promise<Draft & { lines: StatementLine[] }> {
   const { value: draft = notFound() } = await draftStatements(ctx, range, [clientId]).next();
   return { ...draft, lines: await nameLines(ctx.db, draft.lines) };
 }

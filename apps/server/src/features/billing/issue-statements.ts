@@ -14,7 +14,14 @@ import { draftStatements, nameLines, type FullDraft } from './draft-statements';
 import type { ValidatedEntry } from './ledger';
 import { announceStatement } from './read-statements';
 
-function detailOf({ start, end, timeZone, breakMin, validatorId, validatorName }: ValidatedEntry): object {
+function detailOf({
+  start,
+  end,
+  timeZone,
+  breakMin,
+  validatorId,
+  validatorName,
+}: ValidatedEntry): object {
   const times = `${wallClock(start, timeZone).time}–${wallClock(end, timeZone).time}`;
   return { times, breakMin, validatorId, validatorName };
 }
@@ -44,7 +51,9 @@ async function storeLines(db: Db, statementId: string, draft: FullDraft): Promis
         amount, times, break_min, validator_id, validator_name)
       SELECT ${statementId}, * FROM jsonb_to_recordset(${jsonb(batch)}) AS (
         position integer, "entryId" uuid, "workDate" date, "billRate" numeric, minutes integer,
-        amount numeric, times text, "breakMin" integer, "validatorId" uuid, "validatorName" text)`.execute(db);
+        amount numeric, times text, "breakMin" integer, "validatorId" uuid, "validatorName" text)`.execute(
+      db,
+    );
   }
 }
 
@@ -82,13 +91,19 @@ async function issue(ctx: Context, range: DateRange, draft: FullDraft): Promise<
 }
 
 /** Returns the new statements' ids. A client with nothing to bill gets none. */
-export async function issueStatements(ctx: Context, range: DateRange, orders: Order[]): Promise<string[]> {
+export async function issueStatements(
+  ctx: Context,
+  range: DateRange,
+  orders: Order[],
+): Promise<string[]> {
   await takeTurn(ctx.db, 'statements');
   const ordersByClient = new Map(orders.map((order) => [order.clientId, order]));
   const ids: string[] = [];
   for await (const draft of draftStatements(ctx, range, [...ordersByClient.keys()])) {
-    const { expectedTotal = draft.total, orderReference = draft.orderReference } = ordersByClient.get(draft.clientId) ?? {};
-    if (draft.unpricedMin > 0) throw new ApiError('bill_rate_missing', { values: { client: draft.clientName } });
+    const { expectedTotal = draft.total, orderReference = draft.orderReference } =
+      ordersByClient.get(draft.clientId) ?? {};
+    if (draft.unpricedMin > 0)
+      throw new ApiError('bill_rate_missing', { values: { client: draft.clientName } });
     if (draft.isEmpty) continue;
     if (Number(expectedTotal) !== Number(draft.total)) throw new ApiError('stale_version');
     ids.push(await issue(ctx, range, { ...draft, orderReference }));

@@ -44,12 +44,24 @@ function spansAround(userId: string, dates: LocalDate[], reach: number): Span[] 
   return spans;
 }
 
-function restingOnUnbilled(validated: ValidatedEntry[], entryIds: Set<string>, weekStartsOn: number): string[] {
-  const leftOut = groupBy(validated.filter(({ id, isBilled }) => !isBilled && !entryIds.has(id)), ({ userId }) => userId);
+function restingOnUnbilled(
+  validated: ValidatedEntry[],
+  entryIds: Set<string>,
+  weekStartsOn: number,
+): string[] {
+  const leftOut = groupBy(
+    validated.filter(({ id, isBilled }) => !isBilled && !entryIds.has(id)),
+    ({ userId }) => userId,
+  );
   const precedes = (earlier: Billable, entry: Billable): boolean =>
-    earlier.start < entry.start && dateIn(earlier.end, earlier.timeZone) >= weekOf(entry.workDate, weekStartsOn).from;
+    earlier.start < entry.start &&
+    dateIn(earlier.end, earlier.timeZone) >= weekOf(entry.workDate, weekStartsOn).from;
   return validated
-    .filter((entry) => entryIds.has(entry.id) && leftOut.get(entry.userId)?.some((other) => precedes(other, entry)))
+    .filter(
+      (entry) =>
+        entryIds.has(entry.id) &&
+        leftOut.get(entry.userId)?.some((other) => precedes(other, entry)),
+    )
     .map(({ id }) => id);
 }
 
@@ -67,23 +79,36 @@ async function readValidated(db: Db, clientId: string, spans: Span[]): Promise<V
   return rows;
 }
 
-async function readBilled(db: Db, statements: { id: string; surcharges: Surcharges }[], entryIds: string[]): Promise<BilledCharge[]> {
+async function readBilled(
+  db: Db,
+  statements: { id: string; surcharges: Surcharges }[],
+  entryIds: string[],
+): Promise<BilledCharge[]> {
   const charges = await db
     .selectFrom('statementCharges as charge')
     .innerJoin('statementLines as line', (join) =>
-      join.onRef('line.statementId', '=', 'charge.statementId').onRef('line.position', '=', 'charge.position'),
+      join
+        .onRef('line.statementId', '=', 'charge.statementId')
+        .onRef('line.position', '=', 'charge.position'),
     )
     .select(['charge.statementId', 'entryId', 'workDate', 'billRate', 'charge.minutes'])
     .select(['userId', 'siteId', 'missionId', 'kind', 'percent'])
     .where(isAnyOf('entryId', entryIds))
     .execute();
   const byStatement = groupBy(charges, ({ statementId }) => statementId);
-  return statements.flatMap(({ id, surcharges }) => (byStatement.get(id) ?? []).map((charge) => ({ ...charge, surcharges })));
+  return statements.flatMap(({ id, surcharges }) =>
+    (byStatement.get(id) ?? []).map((charge) => ({ ...charge, surcharges })),
+  );
 }
 
 /** What is validated and what is billed around a client's unbilled entries. */
-export async function readLedger({ db, company }: CompanyContext, client: { id: string; surcharges: Surcharges }, unbilled: Unbilled[]): Promise<Ledger> {
-  if (unbilled.length === 0) return { entryIds: new Set(), validated: [], billed: [], provisionalIds: [] };
+export async function readLedger(
+  { db, company }: CompanyContext,
+  client: { id: string; surcharges: Surcharges },
+  unbilled: Unbilled[],
+): Promise<Ledger> {
+  if (unbilled.length === 0)
+    return { entryIds: new Set(), validated: [], billed: [], provisionalIds: [] };
   const statements = await db
     .selectFrom('statements')
     .select(['id', 'surcharges'])
@@ -91,19 +116,27 @@ export async function readLedger({ db, company }: CompanyContext, client: { id: 
     .where('voidedAt', 'is', null)
     .orderBy('number')
     .execute();
-  const reach = [client, ...statements].some(({ surcharges }) => hasOvertime(surcharges)) ? REACH_DAYS : 0;
+  const reach = [client, ...statements].some(({ surcharges }) => hasOvertime(surcharges))
+    ? REACH_DAYS
+    : 0;
 
   const people = byId(
     [...groupBy(unbilled, ({ userId }) => userId)].map(([id, entries]) => ({
       id,
-      dates: unique(entries.flatMap(({ workDate, billedDate }) => [workDate, billedDate ?? workDate])),
+      dates: unique(
+        entries.flatMap(({ workDate, billedDate }) => [workDate, billedDate ?? workDate]),
+      ),
     })),
   );
   const spans = [...people.values()].flatMap(({ id, dates }) => spansAround(id, dates, reach));
   const validated = await readValidated(db, client.id, spans);
   const follows = ({ userId, workDate }: Billable): boolean =>
-    !!people.get(userId)?.dates.some((date) => date <= workDate && daysBetween(date, workDate) < reach);
-  const affected = validated.filter((entry) => entry.isBilled && follows(entry)).map(({ id }) => id);
+    !!people
+      .get(userId)
+      ?.dates.some((date) => date <= workDate && daysBetween(date, workDate) < reach);
+  const affected = validated
+    .filter((entry) => entry.isBilled && follows(entry))
+    .map(({ id }) => id);
   const changed = unbilled.filter(({ billedDate }) => billedDate).map(({ entryId }) => entryId);
 
   const entryIds = new Set([...unbilled.map(({ entryId }) => entryId), ...affected]);
@@ -114,4 +147,3 @@ export async function readLedger({ db, company }: CompanyContext, client: { id: 
     billed: await readBilled(db, statements, [...changed, ...affected]),
   };
 }
-

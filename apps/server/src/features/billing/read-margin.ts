@@ -8,12 +8,18 @@ import { siteScope } from '../sites/scope';
 
 const GROUPINGS = {
   client: { key: sql`sites.client_id`, names: sql`SELECT id, name, sort_name FROM clients` },
-  mission: { key: sql`entry.mission_id`, names: sql`SELECT id, title AS name, sort_name FROM missions` },
+  mission: {
+    key: sql`entry.mission_id`,
+    names: sql`SELECT id, title AS name, sort_name FROM missions`,
+  },
   person: { key: sql`entry.user_id`, names: sql`SELECT id, name, sort_name FROM users` },
 };
 
 /** Travel to a client's site costs and earns nothing, so it lowers that client's margin. */
-export async function readMargin({ db, actor, company }: Context, query: MarginQuery): Promise<{ total: Margin; rows: MarginRow[] }> {
+export async function readMargin(
+  { db, actor, company }: Context,
+  query: MarginQuery,
+): Promise<{ total: Margin; rows: MarginRow[] }> {
   const { key, names } = GROUPINGS[query.by];
   const digits = minorDigits(company.currency);
   const { rows } = await sql<MarginRow & { isTotal: boolean }>`

@@ -18,7 +18,11 @@ export function announceStatement({ announce }: Context, siteIds: string[]): voi
   announce('statements', { roles: [...OFFICE, 'client'], siteIds });
 }
 
-export function listStatements({ db, actor }: Context, which: Expression<boolean>, page: PageRequest): Promise<Page<Statement>> {
+export function listStatements(
+  { db, actor }: Context,
+  which: Expression<boolean>,
+  page: PageRequest,
+): Promise<Page<Statement>> {
   const statements = db
     .selectFrom('statements')
     .selectAll()
@@ -29,7 +33,12 @@ export function listStatements({ db, actor }: Context, which: Expression<boolean
 }
 
 export function readLines(db: Db, statementId: string): Promise<StatementLine[]> {
-  return db.selectFrom('statementLines').selectAll().where('statementId', '=', statementId).orderBy('position').execute();
+  return db
+    .selectFrom('statementLines')
+    .selectAll()
+    .where('statementId', '=', statementId)
+    .orderBy('position')
+    .execute();
 }
 
 export async function getStatement(ctx: Context, id: string): Promise<FullStatement> {

@@ -16,13 +16,19 @@ import { xeroCsv } from './xero-csv';
 
 export const billing: Feature = {
   handlers: [
-    implement(statementRoutes.drafts, async (ctx, { query }) => onePage(await listDrafts(ctx, query))),
-    implement(statementRoutes.preview, (ctx, { params, query }) => previewStatement(ctx, params.id, query)),
+    implement(statementRoutes.drafts, async (ctx, { query }) =>
+      onePage(await listDrafts(ctx, query)),
+    ),
+    implement(statementRoutes.preview, (ctx, { params, query }) =>
+      previewStatement(ctx, params.id, query),
+    ),
     implement(statementRoutes.issue, async (ctx, { body }) => {
       const ids = await issueStatements(ctx, body, body.clients);
       return listStatements(ctx, isAnyOf('id', ids), { limit: ids.length });
     }),
-    implement(statementRoutes.list, (ctx, { query }) => listStatements(ctx, equalsIfGiven('clientId', query.clientId), query)),
+    implement(statementRoutes.list, (ctx, { query }) =>
+      listStatements(ctx, equalsIfGiven('clientId', query.clientId), query),
+    ),
     implement(statementRoutes.get, (ctx, { params }) => getStatement(ctx, params.id)),
     implement(statementRoutes.void, async (ctx, { params, body }) => {
       await voidStatement(ctx, params.id, body.reason);
@@ -33,10 +39,18 @@ export const billing: Feature = {
     implement(statementRoutes.xero, (ctx, { query }) => xeroCsv(ctx, query)),
 
     implement(billingRoutes.terms, (ctx, { params }) => readBillingTerms(ctx, params.id)),
-    implement(billingRoutes.setTerms, (ctx, { params, body }) => saveBillingTerms(ctx, params.id, body)),
-    implement(billingRoutes.specialRates, async (ctx, { params }) => onePage(await listSpecialRates(ctx, params.id))),
-    implement(billingRoutes.setSpecialRate, (ctx, { params, body }) => done(setSpecialRate(ctx, params.id, body))),
-    implement(billingRoutes.removeSpecialRate, (ctx, { params }) => done(removeSpecialRate(ctx, params.id))),
+    implement(billingRoutes.setTerms, (ctx, { params, body }) =>
+      saveBillingTerms(ctx, params.id, body),
+    ),
+    implement(billingRoutes.specialRates, async (ctx, { params }) =>
+      onePage(await listSpecialRates(ctx, params.id)),
+    ),
+    implement(billingRoutes.setSpecialRate, (ctx, { params, body }) =>
+      done(setSpecialRate(ctx, params.id, body)),
+    ),
+    implement(billingRoutes.removeSpecialRate, (ctx, { params }) =>
+      done(removeSpecialRate(ctx, params.id)),
+    ),
     implement(billingRoutes.margin, (ctx, { query }) => readMargin(ctx, query)),
   ],
 };

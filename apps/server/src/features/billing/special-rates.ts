@@ -25,7 +25,11 @@ export async function listSpecialRates(ctx: Context, clientId: string): Promise<
   return rows;
 }
 
-export async function setSpecialRate(ctx: Context, clientId: string, { subject, subjectId, ...rate }: NewSpecialRate): Promise<void> {
+export async function setSpecialRate(
+  ctx: Context,
+  clientId: string,
+  { subject, subjectId, ...rate }: NewSpecialRate,
+): Promise<void> {
   await getClient(ctx, clientId);
   const isPerson = subject === 'person';
   const candidates = isPerson
@@ -33,7 +37,9 @@ export async function setSpecialRate(ctx: Context, clientId: string, { subject, 
     : sql`SELECT FROM missions JOIN sites ON sites.id = site_id
         WHERE missions.id = ${subjectId} AND client_id = ${clientId}`;
   if ((await candidates.execute(ctx.db)).rows.length === 0) notFound('subjectId');
-  await setRates(ctx, [{ ...rate, kind: 'bill', clientId, [isPerson ? 'userId' : 'missionId']: subjectId }]);
+  await setRates(ctx, [
+    { ...rate, kind: 'bill', clientId, [isPerson ? 'userId' : 'missionId']: subjectId },
+  ]);
 }
 
 export async function removeSpecialRate(ctx: Context, id: string): Promise<void> {
@@ -49,9 +55,17 @@ export async function removeSpecialRate(ctx: Context, id: string): Promise<void>
   const { clientId, userId, missionId, effectiveFrom } = removed;
   await repriceEntries(ctx, sql`sites.client_id = ${clientId}`);
   // The audit trail shows a removal as a change to the rate that takes over.
-  const { amount } = await db.selectNoFrom(billRateOn(effectiveFrom, removed).as('amount')).executeTakeFirstOrThrow();
+  const { amount } = await db
+    .selectNoFrom(billRateOn(effectiveFrom, removed).as('amount'))
+    .executeTakeFirstOrThrow();
   if (amount) {
-    await recordEvents(ctx, [{ userId, missionId, change: { type: 'rate.changed', kind: 'bill', clientId, amount, effectiveFrom } }]);
+    await recordEvents(ctx, [
+      {
+        userId,
+        missionId,
+        change: { type: 'rate.changed', kind: 'bill', clientId, amount, effectiveFrom },
+      },
+    ]);
   }
   ctx.announce('rates');
 }

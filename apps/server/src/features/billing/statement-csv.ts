@@ -12,7 +12,10 @@ export async function statementCsv(ctx: Context, id: string): Promise<Download> 
   const words = WORDS[language];
   const number = statementNumber(statement.number);
   const columns: CsvColumn<StatementLine>[] = [
-    { title: words.statement, text: () => (statement.voidedAt ? `${number} (${words.void})` : number) },
+    {
+      title: words.statement,
+      text: () => (statement.voidedAt ? `${number} (${words.void})` : number),
+    },
     { title: words.client, text: () => statement.clientName },
     { title: words.orderReference, text: () => statement.orderReference },
     { title: words.from, text: () => statement.from },

@@ -28,7 +28,9 @@ async function readDays(db: Db, statementId: string): Promise<Day[]> {
     SELECT person_name, site_name, work_date, times, break_min, charge.minutes, validator_name
     FROM statement_charges AS charge JOIN statement_lines USING (statement_id, position)
     WHERE statement_id = ${statementId} AND kind = 'hours'
-    ORDER BY min(position) OVER (PARTITION BY user_id), work_date, times, position, entry_id`.execute(db);
+    ORDER BY min(position) OVER (PARTITION BY user_id), work_date, times, position, entry_id`.execute(
+    db,
+  );
   return rows;
 }
 
@@ -41,7 +43,10 @@ function facts(statement: FullStatement, words: Words, format: Format): Content 
   ];
   return {
     columns: pairs.map(([label, value]) => ({
-      stack: [{ text: label, style: 'muted' }, { text: value, fontSize: 11, bold: true, marginTop: 2 }],
+      stack: [
+        { text: label, style: 'muted' },
+        { text: value, fontSize: 11, bold: true, marginTop: 2 },
+      ],
     })),
     columnGap: 12,
     marginBottom: 18,
@@ -53,11 +58,20 @@ function linesTable(statement: FullStatement, language: Language, format: Format
   return pdfTable<StatementLine>(
     [
       { title: words.person, width: '*', cell: (line) => line.personName, total: words.total },
-      { title: words.place, width: '*', cell: (line) => [line.siteName, line.missionTitle].filter(Boolean).join(' · ') },
+      {
+        title: words.place,
+        width: '*',
+        cell: (line) => [line.siteName, line.missionTitle].filter(Boolean).join(' · '),
+      },
       { title: words.item, width: 96, cell: (line) => lineLabel(line, language) },
       { title: words.time, align: 'right', cell: (line) => format.duration(line.minutes) },
       { title: words.rate, align: 'right', cell: (line) => format.rate(line.rate) },
-      { title: words.amount, align: 'right', cell: (line) => format.money(line.amount), total: format.money(statement.total) },
+      {
+        title: words.amount,
+        align: 'right',
+        cell: (line) => format.money(line.amount),
+        total: format.money(statement.total),
+      },
     ],
     statement.lines,
   );
@@ -70,8 +84,17 @@ function daysTable(days: Day[], billedMin: number, words: Words, format: Format)
       { title: words.date, cell: (day) => format.date(day.workDate) },
       { title: words.site, width: '*', cell: (day) => day.siteName },
       { title: words.clocked, width: 54, cell: (day) => day.times ?? words.withdrawn },
-      { title: words.break, align: 'right', cell: (day) => (day.breakMin === null ? '' : format.minutes(day.breakMin)) },
-      { title: words.billed, align: 'right', cell: (day) => format.duration(day.minutes), total: format.duration(billedMin) },
+      {
+        title: words.break,
+        align: 'right',
+        cell: (day) => (day.breakMin === null ? '' : format.minutes(day.breakMin)),
+      },
+      {
+        title: words.billed,
+        align: 'right',
+        cell: (day) => format.duration(day.minutes),
+        total: format.duration(billedMin),
+      },
       { title: words.validatedBy, width: '*', cell: (day) => day.validatorName ?? '' },
     ],
     days,
@@ -85,7 +108,15 @@ export async function statementPdf(ctx: Context, id: string): Promise<Download> 
   const format = createFormat(language, { currency: statement.currency, timeZone: 'UTC' }, 'UTC');
   const number = statementNumber(statement.number);
   const voidNotice: Content[] = statement.voidReason
-    ? [{ text: `${words.void} · ${statement.voidReason}`, color: ALARM, bold: true, fontSize: 12, marginBottom: 14 }]
+    ? [
+        {
+          text: `${words.void} · ${statement.voidReason}`,
+          color: ALARM,
+          bold: true,
+          fontSize: 12,
+          marginBottom: 14,
+        },
+      ]
     : [];
 
   const body = await renderPdf({

@@ -8,7 +8,12 @@ import { statementRoutes } from '@timesheet/core/api/statements';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { problemOf } from '../../../../../test/support/accounts';
-import { addClient, correctValidated, LAST_WEEK, THIS_WEEK } from '../../../../../test/support/billing';
+import {
+  addClient,
+  correctValidated,
+  LAST_WEEK,
+  THIS_WEEK,
+} from '../../../../../test/support/billing';
 import { createFirm } from '../../../../../test/support/firm';
 import { pdfText } from '../../../../../test/support/pdf';
 import { startTestServer } from '../../../../../test/support/server';
@@ -24,7 +29,8 @@ async function agency(billRate, siteFields = {}) {
   return { firm, client, worker, api: firm.admin.api };
 }
 
-const sums = ({ lines }) => lines.map(({ kind, minutes, rate, amount }) => `${kind} ${minutes} x ${rate} = ${amount}`);
+const sums = ({ lines }) =>
+  lines.map(({ kind, minutes, rate, amount }) => `${kind} ${minutes} x ${rate} = ${amount}`);
 const rowsOf = (file) => parse(Buffer.from(file.bytes), { columns: true, bom: true });
 
 describe('lines', () => {
@@ -45,20 +51,29 @@ describe('lines', () => {
 
   test('a placed person’s rate comes before the mission’s, and that before the client’s', async () => {
     const { client, worker, api } = await agency('30');
-    const mission = await api(missionRoutes.create, { body: { siteId: client.site.id, title: 'Rig' } });
+    const mission = await api(missionRoutes.create, {
+      body: { siteId: client.site.id, title: 'Rig' },
+    });
     for (const day of [4, 5, 6]) {
-      const entry = await client.punchAsPlanned(worker, `2027-01-0${day} 09:00 10:00`, { missionId: mission.id });
+      const entry = await client.punchAsPlanned(worker, `2027-01-0${day} 09:00 10:00`, {
+        missionId: mission.id,
+      });
       await api(decisionRoutes.validate, { params: entry, body: entry });
     }
     const setRate = (subject, { id }, amount, effectiveFrom) =>
-      api(billingRoutes.setSpecialRate, { params: client, body: { subject, subjectId: id, amount, effectiveFrom } });
+      api(billingRoutes.setSpecialRate, {
+        params: client,
+        body: { subject, subjectId: id, amount, effectiveFrom },
+      });
     await setRate('mission', mission, '35', '2027-01-05');
     await setRate('person', worker, '40', '2027-01-06');
     const preview = () => api(statementRoutes.preview, { params: client, query: LAST_WEEK });
     expect((await preview()).lines.map(({ rate }) => rate)).toEqual(['30.00', '35.00', '40.00']);
 
     const { items } = await api(billingRoutes.specialRates, { params: client });
-    await api(billingRoutes.removeSpecialRate, { params: items.find(({ name }) => name === worker.name) });
+    await api(billingRoutes.removeSpecialRate, {
+      params: items.find(({ name }) => name === worker.name),
+    });
     expect((await preview()).total).toBe('100.00');
   });
 
@@ -68,7 +83,9 @@ describe('lines', () => {
     await (await addClient(firm, 'Other', '20')).work(worker, '2027-01-04 01:00 07:00');
     for (const day of [4, 5, 6, 7, 8]) await client.work(worker, `2027-01-0${day} 09:00 17:00`);
 
-    expect(sums(await client.issue({ from: '2027-01-01', to: '2027-01-07' }))).toEqual(['hours 1920 x 30.00 = 960.00']);
+    expect(sums(await client.issue({ from: '2027-01-01', to: '2027-01-07' }))).toEqual([
+      'hours 1920 x 30.00 = 960.00',
+    ]);
     expect(sums(await client.issue({ from: '2027-01-08', to: '2027-01-14' }))).toEqual([
       'hours 480 x 30.00 = 240.00',
       'overtime 300 x 7.50 = 37.50',
@@ -96,7 +113,10 @@ describe('after issue', () => {
     const first = await client.issue(LAST_WEEK);
     expect(await problemOf(client.issue(LAST_WEEK))).toBe('nothing_to_bill');
 
-    await api(clientRoutes.update, { params: client, body: { name: 'Renamed', billRate: '36', effectiveFrom: '2027-01-01' } });
+    await api(clientRoutes.update, {
+      params: client,
+      body: { name: 'Renamed', billRate: '36', effectiveFrom: '2027-01-01' },
+    });
     await client.setTerms({ dailyOvertime: [{ afterMin: 300, percent: 50 }] });
     expect((await api(entryRoutes.get, { params: entry })).rebillAmount).toBe('240.00');
     await correctValidated(firm, entry, { breakMin: 30 });
@@ -104,7 +124,11 @@ describe('after issue', () => {
     await client.work(worker, '2027-01-11 09:00 10:00');
 
     const second = await client.issue(THIS_WEEK);
-    expect(sums(second)).toEqual(['hours 60 x 36.00 = 36.00', 'hours -30 x 30.00 = -15.00', 'hours 120 x 36.00 = 72.00']);
+    expect(sums(second)).toEqual([
+      'hours 60 x 36.00 = 36.00',
+      'hours -30 x 30.00 = -15.00',
+      'hours 120 x 36.00 = 72.00',
+    ]);
     expect(second.lines.map(({ adjustment }) => adjustment)).toEqual([false, true, true]);
     expect(await api(statementRoutes.get, { params: first })).toEqual(first);
   });
@@ -115,23 +139,48 @@ describe('after issue', () => {
     for (const day of [5, 6, 7, 8]) await client.work(worker, `2027-01-0${day} 09:00 17:00`);
     await client.issue(LAST_WEEK);
     await client.work(worker, '2027-01-04 09:00 17:00');
-    expect(sums(await client.issue(THIS_WEEK))).toEqual(['hours 480 x 30.00 = 240.00', 'overtime 300 x 7.50 = 37.50']);
+    expect(sums(await client.issue(THIS_WEEK))).toEqual([
+      'hours 480 x 30.00 = 240.00',
+      'overtime 300 x 7.50 = 37.50',
+    ]);
+  });
+
+  test('overtime is credited when the unbilled hours that caused it are corrected away', async () => {
+    const { firm, client, worker } = await agency('30');
+    await client.setTerms({ weeklyOvertime: [{ afterMin: 480, percent: 25 }] });
+    const monday = await client.work(worker, '2027-01-04 09:00 17:00');
+    await client.work(worker, '2027-01-05 09:00 10:00');
+    await client.issue({ ...LAST_WEEK, from: '2027-01-05' });
+    await correctValidated(firm, monday, { siteId: firm.site.id });
+    expect(sums(await client.issue(THIS_WEEK))).toEqual(['overtime -60 x 7.50 = -7.50']);
   });
 
   test('a void statement keeps its number, and its hours are billed again at the mended rate', async () => {
     const { client, worker, api } = await agency('3');
     await client.work(worker, '2027-01-04 09:00 17:00');
     const wrong = await client.issue(LAST_WEEK);
-    await api(clientRoutes.update, { params: client, body: { billRate: '30', effectiveFrom: '2027-01-01' } });
-    const makeVoid = (reason) => problemOf(api(statementRoutes.void, { params: wrong, body: { reason } }));
-    expect([await makeVoid(' '), await makeVoid('Wrong rate'), await makeVoid('Again')]).toEqual(['required', 'accepted', 'wrong_status']);
+    await api(clientRoutes.update, {
+      params: client,
+      body: { billRate: '30', effectiveFrom: '2027-01-01' },
+    });
+    const makeVoid = (reason) =>
+      problemOf(api(statementRoutes.void, { params: wrong, body: { reason } }));
+    expect([await makeVoid(' '), await makeVoid('Wrong rate'), await makeVoid('Again')]).toEqual([
+      'required',
+      'accepted',
+      'wrong_status',
+    ]);
     expect(await client.issue(LAST_WEEK)).toMatchObject({ number: 2, total: '240.00' });
-    expect(await pdfText(await api(statementRoutes.pdf, { params: wrong }))).toContain('Wrong rate');
+    expect(await pdfText(await api(statementRoutes.pdf, { params: wrong }))).toContain(
+      'Wrong rate',
+    );
   });
 
   test('the database refuses to rewrite a statement', async () => {
     const { firm } = await agency('30');
-    const rewrite = firm.inDatabase((db) => db.updateTable('statements').set({ total: '1' }).execute());
+    const rewrite = firm.inDatabase((db) =>
+      db.updateTable('statements').set({ total: '1' }).execute(),
+    );
     await expect(rewrite).rejects.toThrow('not allowed');
   });
 });
@@ -146,7 +195,9 @@ test('all clients are issued together or not at all, and a refusal leaves no gap
   const issueAll = () => api(statementRoutes.issue, { body: { ...LAST_WEEK, clients } });
 
   expect(await problemOf(issueAll())).toBe('bill_rate_missing');
-  expect(await problemOf(client.issue(LAST_WEEK, { expectedTotal: '29.00' }))).toBe('stale_version');
+  expect(await problemOf(client.issue(LAST_WEEK, { expectedTotal: '29.00' }))).toBe(
+    'stale_version',
+  );
   await api(clientRoutes.update, { params: unpriced, body: { billRate: '20' } });
   expect((await issueAll()).items).toMatchObject([
     { number: 2, clientName: 'Unpriced', total: '20.00' },
@@ -163,7 +214,8 @@ test('someone limited to some sites gets only the statements that stay within th
   await client.work(worker, '2027-01-12 09:00 10:00', { siteId: annex.id });
   const wide = await client.issue(THIS_WEEK);
 
-  const listedFor = async ({ api }) => (await api(statementRoutes.list, { query: {} })).items.map(({ id }) => id);
+  const listedFor = async ({ api }) =>
+    (await api(statementRoutes.list, { query: {} })).items.map(({ id }) => id);
   expect(await listedFor(await client.addUser())).toEqual([wide.id, narrow.id]);
   const limited = await client.addUser({ siteIds: [client.site.id] });
   expect(await listedFor(limited)).toEqual([narrow.id]);
@@ -179,7 +231,16 @@ describe('files', async () => {
 
   test('the PDF can be checked by hand, in the site’s time, and names who validated', async () => {
     const text = await pdfText(await supervisor.api(statementRoutes.pdf, { params }));
-    for (const part of ['ST-00001', 'PO-4471', '0:46', '48.00', '36.80', '09:00–09:46', 'Nora Quist', 'Żółć']) {
+    for (const part of [
+      'ST-00001',
+      'PO-4471',
+      '0:46',
+      '48.00',
+      '36.80',
+      '09:00–09:46',
+      'Nora Quist',
+      'Żółć',
+    ]) {
       expect(text).toContain(part);
     }
     expect(text).not.toContain('0.77');
@@ -189,7 +250,14 @@ describe('files', async () => {
     expect(rowsOf(await supervisor.api(statementRoutes.csv, { params }))).toMatchObject([
       { Person: "'=Łukasz Żółć", Minutes: '46', 'Hourly rate': '48.00', Amount: '36.80' },
     ]);
-    const query = { firstNumber: 1, lastNumber: 9, accountCode: '200', taxType: 'No VAT', dueDays: 30, dateOrder: 'dmy' };
+    const query = {
+      firstNumber: 1,
+      lastNumber: 9,
+      accountCode: '200',
+      taxType: 'No VAT',
+      dueDays: 30,
+      dateOrder: 'dmy',
+    };
     const [row] = rowsOf(await api(statementRoutes.xero, { query }));
     expect(Object.keys(row)).toHaveLength(29);
     expect(row).toMatchObject({
@@ -206,7 +274,9 @@ describe('files', async () => {
 
   test('anonymising takes a person’s name off the lines and the validations', async () => {
     for (const { id } of [worker, supervisor]) {
-      await server.database.acrossCompanies((db) => anonymiseInStatements(db, { companyId: firm.id, id, name: 'Gone' }));
+      await server.database.acrossCompanies((db) =>
+        anonymiseInStatements(db, { companyId: firm.id, id, name: 'Gone' }),
+      );
     }
     expect(await pdfText(await api(statementRoutes.pdf, { params }))).not.toMatch(/Żółć|Quist/);
   });
@@ -218,11 +288,22 @@ test('margin counts what was billed once it is, and shows the hours still to bil
   await client.setTerms({ sundayPercent: 50 });
   await client.work(worker, '2027-01-10 09:00 11:00');
   await client.work(worker, '2027-01-11 09:00 10:00');
-  const margin = (by) => api(billingRoutes.margin, { query: { from: LAST_WEEK.from, to: THIS_WEEK.to, by } });
-  expect((await margin('client')).total).toMatchObject({ rebilled: '90.00', margin: '30.00', unbilledMin: 180 });
+  const margin = (by) =>
+    api(billingRoutes.margin, { query: { from: LAST_WEEK.from, to: THIS_WEEK.to, by } });
+  expect((await margin('client')).total).toMatchObject({
+    rebilled: '90.00',
+    margin: '30.00',
+    unbilledMin: 180,
+  });
 
   await client.issue(LAST_WEEK);
-  const total = { workedMin: 180, rebilled: '120.00', cost: '60.00', margin: '60.00', unbilledMin: 60 };
+  const total = {
+    workedMin: 180,
+    rebilled: '120.00',
+    cost: '60.00',
+    margin: '60.00',
+    unbilledMin: 60,
+  };
   expect(await margin('client')).toMatchObject({ total, rows: [{ ...total, name: 'Kestrel' }] });
   expect(await margin('person')).toMatchObject({ total, rows: [{ ...total, name: worker.name }] });
   expect(await margin('mission')).toMatchObject({ total, rows: [{ ...total, name: null }] });

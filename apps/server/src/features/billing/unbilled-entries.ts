@@ -18,7 +18,11 @@ export interface Unbilled {
  * By client, the entries that a statement for these dates must look at: those never billed, of
  * these dates or of earlier ones that a statement has covered, and those changed since they were.
  */
-export async function findUnbilled(db: Db, { from, to }: DateRange, clientIds?: string[]): Promise<Map<string, Unbilled[]>> {
+export async function findUnbilled(
+  db: Db,
+  { from, to }: DateRange,
+  clientIds?: string[],
+): Promise<Map<string, Unbilled[]>> {
   const isAsked = (column: string): RawBuilder<boolean> =>
     clientIds ? isAnyOf(column, clientIds) : sql`${sql.ref(column)} IS NOT NULL`;
   const { rows } = await sql<Unbilled>`

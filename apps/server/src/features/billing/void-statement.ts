@@ -11,10 +11,16 @@ import { announceStatement } from './read-statements';
 export async function voidStatement(ctx: Context, id: string, reason: string): Promise<void> {
   const { db, now } = ctx;
   await takeTurn(db, 'statements');
-  const statement = (await db.selectFrom('statements').selectAll().where('id', '=', id).executeTakeFirst()) ?? notFound();
+  const statement =
+    (await db.selectFrom('statements').selectAll().where('id', '=', id).executeTakeFirst()) ??
+    notFound();
   if (statement.voidedAt) throw new ApiError('wrong_status');
 
-  await db.updateTable('statements').set({ voidedAt: now, voidReason: reason }).where('id', '=', id).execute();
+  await db
+    .updateTable('statements')
+    .set({ voidedAt: now, voidReason: reason })
+    .where('id', '=', id)
+    .execute();
   const freedIds = await unmarkBilled(db, statement);
   await lockPrices(db);
   await repriceEntries(ctx, isAnyOf('timeEntries.id', freedIds));

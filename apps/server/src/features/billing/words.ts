@@ -17,7 +17,8 @@ const en = {
   amount: 'Amount',
   currency: 'Currency',
   total: 'Total before tax',
-  howPriced: 'Each amount is the line’s minutes × its hourly rate ÷ 60, rounded once. Surcharges come on top of the hours. This is not a tax invoice.',
+  howPriced:
+    'Each amount is the line’s minutes × its hourly rate ÷ 60, rounded once. Surcharges come on top of the hours. This is not a tax invoice.',
   detail: 'Daily detail',
   date: 'Date',
   clocked: 'Clocked',
@@ -46,7 +47,8 @@ const fr: typeof en = {
   amount: 'Montant',
   currency: 'Devise',
   total: 'Total hors taxes',
-  howPriced: 'Chaque montant vaut les minutes de la ligne × son taux horaire ÷ 60, arrondi une fois. Les majorations s’ajoutent aux heures. Ce relevé n’est pas une facture.',
+  howPriced:
+    'Chaque montant vaut les minutes de la ligne × son taux horaire ÷ 60, arrondi une fois. Les majorations s’ajoutent aux heures. Ce relevé n’est pas une facture.',
   detail: 'Détail par jour',
   date: 'Date',
   clocked: 'Pointé',

@@ -1,5 +1,10 @@
 import { ApiError, notFound } from '@timesheet/core/api/error';
-import { MAX_XERO_INVOICES, type Statement, type StatementLine, type XeroOptions } from '@timesheet/core/api/statements';
+import {
+  MAX_XERO_INVOICES,
+  type Statement,
+  type StatementLine,
+  type XeroOptions,
+} from '@timesheet/core/api/statements';
 import { lineLabel, statementNumber } from '@timesheet/core/billing/words';
 import { createFormat } from '@timesheet/core/format';
 import { addDays, type LocalDate } from '@timesheet/core/time/dates';
@@ -11,7 +16,8 @@ import { listStatements, readLines } from './read-statements';
 
 type Row = Statement & StatementLine;
 
-const blank = (...titles: string[]): CsvColumn<Row>[] => titles.map((title) => ({ title, text: () => '' }));
+const blank = (...titles: string[]): CsvColumn<Row>[] =>
+  titles.map((title) => ({ title, text: () => '' }));
 
 /** Xero's sales invoice template. Decimal hours would not multiply out, so each line is one item. */
 function xeroColumns({ actor, company }: Context, options: XeroOptions): CsvColumn<Row>[] {
@@ -51,7 +57,11 @@ export async function xeroCsv(ctx: Context, options: XeroOptions): Promise<Downl
   const inForce = sql<boolean>`number BETWEEN ${firstNumber} AND ${lastNumber} AND voided_at IS NULL`;
   const { items, nextCursor } = await listStatements(ctx, inForce, { limit: MAX_XERO_INVOICES });
   if (items.length === 0) notFound('firstNumber');
-  if (nextCursor) throw new ApiError('too_many_invoices', { field: 'lastNumber', values: { max: MAX_XERO_INVOICES } });
+  if (nextCursor)
+    throw new ApiError('too_many_invoices', {
+      field: 'lastNumber',
+      values: { max: MAX_XERO_INVOICES },
+    });
 
   const columns = xeroColumns(ctx, options);
   return {
@@ -61,7 +71,10 @@ export async function xeroCsv(ctx: Context, options: XeroOptions): Promise<Downl
       yield csvHeader(columns);
       for (const statement of items.toReversed()) {
         const lines = await readLines(db, statement.id);
-        yield csvRows(columns, lines.map((line) => ({ ...statement, ...line })));
+        yield csvRows(
+          columns,
+          lines.map((line) => ({ ...statement, ...line })),
+        );
       }
     }),
   };

@@ -59,16 +59,14 @@ export async function readRightNow(ctx: Context, filter: PlaceFilter): Promise<R
     LIMIT ${MAX_PEOPLE}`.execute(ctx.db);
 
   const sites = [...groupBy(rows, (row) => row.siteId)].flatMap(([id, people]) =>
-    people
-      .slice(0, 1)
-      .map(({ siteName, clientName, timeZone, atSite }) => ({
-        id,
-        name: siteName,
-        clientName,
-        timeZone,
-        ...atSite,
-        people,
-      })),
+    people.slice(0, 1).map(({ siteName, clientName, timeZone, atSite }) => ({
+      id,
+      name: siteName,
+      clientName,
+      timeZone,
+      ...atSite,
+      people,
+    })),
   );
   return { clockedIn: 0, awaited: 0, missed: 0, ...rows[0]?.inAll, sites };
 }
