@@ -195,6 +195,12 @@ const registry = {
     roles: ADMINS,
     load: async () => (await import('../features/labour/RulesScreen')).RulesScreen,
   }),
+  import: screen({
+    path: 'import',
+    title: { en: 'Import', fr: 'Importer' },
+    roles: PLANNERS,
+    load: async () => (await import('../features/imports/ImportScreen')).ImportScreen,
+  }),
   segments: screen({
     path: 'settings/segments',
     title: { en: 'Cost segments', fr: 'Segments de coût' },

@@ -26,8 +26,10 @@ export function creations<Values extends object>(
 
 export function updates<Values extends object>(
   steps: Step<Values>[],
-): { row: Row; id: string; values: Partial<Values> }[] {
+): { row: Row; values: Partial<Values> & { id: string } }[] {
   return steps.flatMap((step) =>
-    step.before && actionOf(step) === 'updated' ? { ...step, id: step.before.id } : [],
+    step.before && actionOf(step) === 'updated'
+      ? { row: step.row, values: { ...step.values, id: step.before.id } }
+      : [],
   );
 }

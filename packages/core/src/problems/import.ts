@@ -51,6 +51,11 @@ export const importProblems = {
     en: 'This row is a new person, and has no name.',
     fr: 'Cette ligne est une nouvelle personne, et n’a pas de nom.',
   },
+  import_bad_times: {
+    status: 400,
+    en: 'Write a start and an end, such as 06:00-14:00.',
+    fr: 'Écrivez un début et une fin, comme 6h-14h.',
+  },
   import_no_date: { status: 400, en: 'This shift has no date.', fr: 'Ce créneau n’a pas de date.' },
   import_wrong_day: {
     status: 400,

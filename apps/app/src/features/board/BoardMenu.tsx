@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/hooks';
 import { Menu } from '../../ui/Menu';
 import { useTheme } from '../../ui/theme';
+import { useTransfer } from '../imports/transfer';
 import { siteInView } from './budget-text';
 import { useBoardText } from './text';
 import type { BoardActions } from './use-board-actions';
@@ -28,12 +29,13 @@ export function BoardMenu({ view, board, actions, canUndo }: BoardMenuProps): Re
   const go = useGo();
   const { isPhone } = useTheme();
   const rota = useRota(view);
+  const transfer = useTransfer({ kind: 'shifts', shown: { ...view.shown, siteId: view.siteId } });
   const site = board && siteInView(board, view);
   return (
     <Menu
       label={t('more')}
       iconOnly
-      loading={rota.isPending}
+      loading={rota.isPending || transfer.isPending}
       items={[
         canUndo && { label: t('undo'), icon: Undo2, onPress: actions.undo },
         isPhone && {
@@ -50,6 +52,8 @@ export function BoardMenu({ view, board, actions, canUndo }: BoardMenuProps): Re
           onPress: () => site && actions.open({ kind: 'budget', site }),
         },
         { label: t('print'), hint: t('printHint'), icon: Printer, onPress: rota.print },
+        transfer.toImport,
+        transfer.toExport,
         { label: t('mySchedule'), icon: CalendarDays, onPress: () => go('mySchedule') },
         !isPhone && {
           label: t('shortcuts'),

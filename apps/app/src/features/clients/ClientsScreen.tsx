@@ -14,6 +14,7 @@ import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useListFilter } from '../../ui/use-list-filter';
+import { TransferButtons } from '../imports/transfer';
 import { ClientDialog } from './ClientDialog';
 import { useClientsText } from './text';
 
@@ -74,6 +75,7 @@ export function ClientsScreen(): ReactNode {
     <Screen
       title={t('title')}
       scroll={false}
+      actions={<TransferButtons kind="clients" />}
       primary={
         isAdmin && (
           <Button variant="primary" icon={Plus} label={t('add')} onPress={() => setAdding(true)} />

@@ -12,6 +12,7 @@ import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
 import { useListFilter } from '../../ui/use-list-filter';
+import { TransferButtons } from '../imports/transfer';
 import { InviteAllButton } from './InviteAllButton';
 import { PeopleTable } from './PeopleTable';
 import { PersonDialog } from './PersonDialog';
@@ -42,7 +43,12 @@ export function PeopleScreen(): ReactNode {
       title={t('title')}
       subtitle={headcount && t('count', { count: headcount.active })}
       scroll={false}
-      actions={isAdmin && <InviteAllButton />}
+      actions={
+        <>
+          {isAdmin && <InviteAllButton />}
+          <TransferButtons kind="people" />
+        </>
+      }
       primary={
         isAdmin && (
           <Button

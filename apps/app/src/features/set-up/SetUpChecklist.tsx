@@ -1,4 +1,5 @@
 import { companyRoutes, type SetUpProgress } from '@timesheet/core/api/company';
+import type { ImportKind } from '@timesheet/core/imports/fields';
 import { RULE_SET_LABELS } from '@timesheet/core/labour/words';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -13,13 +14,19 @@ import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { ImportButton } from '../imports/transfer';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
 import { useSetUpText } from './text';
 
-const STEPS: { key: keyof SetUpProgress; screen: ScreenName; params?: Params }[] = [
-  { key: 'hasSite', screen: 'sites', params: { add: '1' } },
-  { key: 'hasPeople', screen: 'people', params: { add: '1' } },
-  { key: 'hasShift', screen: 'schedule' },
+const STEPS: {
+  key: keyof SetUpProgress;
+  screen: ScreenName;
+  params?: Params;
+  imports?: ImportKind;
+}[] = [
+  { key: 'hasSite', screen: 'sites', params: { add: '1' }, imports: 'sites' },
+  { key: 'hasPeople', screen: 'people', params: { add: '1' }, imports: 'people' },
+  { key: 'hasShift', screen: 'schedule', imports: 'shifts' },
   { key: 'hasEntry', screen: 'attendance' },
 ];
 
@@ -35,7 +42,7 @@ function Steps({ progress }: { progress: SetUpProgress }): ReactNode {
   const done = STEPS.filter(({ key }) => progress[key]).length;
   return (
     <Card flush title={t('title')} action={t('progress', { done, total: STEPS.length })}>
-      {STEPS.map(({ key, screen, params }) => (
+      {STEPS.map(({ key, screen, params, imports }) => (
         <ListRow
           key={key}
           leading={
@@ -48,6 +55,7 @@ function Steps({ progress }: { progress: SetUpProgress }): ReactNode {
           title={t(key)}
           subtitle={!progress[key] && t(`${key}Hint`)}
           trailing={progress[key] && <Chip tone="success" label={t('done')} />}
+          actions={imports && !progress[key] && <ImportButton kind={imports} />}
           onPress={() => go(screen, progress[key] ? undefined : params)}
         />
       ))}

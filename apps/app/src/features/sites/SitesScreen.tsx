@@ -16,6 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { Tabs } from '../../ui/Tabs';
 import { makeStyles, useTheme } from '../../ui/theme';
+import { TransferButtons } from '../imports/transfer';
 import type { Pin } from './map/pins';
 import { SiteEditor } from './SiteEditor';
 import { SiteMap } from './SiteMap';
@@ -68,13 +69,16 @@ export function SitesScreen(): ReactNode {
       subtitle={sites.data?.length ? t('count', { count: sites.data.length }) : undefined}
       scroll={false}
       actions={
-        isPhone && (
-          <IconButton
-            icon={phoneShowsMap ? List : MapIcon}
-            label={t(phoneShowsMap ? 'showList' : 'showMap')}
-            onPress={() => setPhoneShowsMap(!phoneShowsMap)}
-          />
-        )
+        <>
+          {isPhone && (
+            <IconButton
+              icon={phoneShowsMap ? List : MapIcon}
+              label={t(phoneShowsMap ? 'showList' : 'showMap')}
+              onPress={() => setPhoneShowsMap(!phoneShowsMap)}
+            />
+          )}
+          <TransferButtons kind="sites" />
+        </>
       }
       primary={
         isAdmin && (

@@ -2,7 +2,7 @@ import { clientRoutes } from '@timesheet/core/api/clients';
 import { only } from '@timesheet/core/lists';
 import { implement, type Feature } from '../../http/feature';
 import { getClient, listClients } from './read-clients';
-import { createClients, updateClient } from './save-clients';
+import { createClients, updateClients } from './save-clients';
 
 export const clients: Feature = {
   handlers: [
@@ -12,7 +12,7 @@ export const clients: Feature = {
       getClient(ctx, only(await createClients(ctx, [body]))),
     ),
     implement(clientRoutes.update, async (ctx, { params, body }) => {
-      await updateClient(ctx, params.id, body);
+      await updateClients(ctx, [{ ...body, id: params.id }]);
       return getClient(ctx, params.id);
     }),
   ],

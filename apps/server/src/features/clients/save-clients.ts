@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ClientChanges, NewClient } from '@timesheet/core/api/clients';
 import { notFound } from '@timesheet/core/api/error';
 import { inBatches } from '../../db/expressions';
+import { patchRows } from '../../db/patch-rows';
 import type { Context } from '../../http/context';
 import { setRates } from '../rates/set-rates';
 
@@ -27,19 +28,17 @@ export async function createClients(ctx: Context, clients: NewClient[]): Promise
   return created.map(({ row }) => row.id);
 }
 
-export async function updateClient(
+export async function updateClients(
   ctx: Context,
-  id: string,
-  changes: ClientChanges,
+  updates: (ClientChanges & { id: string })[],
 ): Promise<void> {
-  const { billRate, effectiveFrom, ...fields } = changes;
-  if (billRate)
-    await setRates(ctx, [{ kind: 'bill', clientId: id, amount: billRate, effectiveFrom }]);
-  const { numUpdatedRows } = await ctx.db
-    .updateTable('clients')
-    .set({ id, ...fields })
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) notFound();
+  await setRates(
+    ctx,
+    updates.flatMap(({ id, billRate, effectiveFrom }) =>
+      billRate ? { kind: 'bill', clientId: id, amount: billRate, effectiveFrom } : [],
+    ),
+  );
+  const patches = updates.map(({ billRate: _rate, effectiveFrom: _date, ...fields }) => fields);
+  if ((await patchRows(ctx.db, 'clients', patches)) < updates.length) notFound();
   ctx.announce('clients');
 }

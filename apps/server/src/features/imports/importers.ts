@@ -19,11 +19,11 @@ import { rangeOf } from '@timesheet/core/shifts/effects';
 import { plannedMinutes } from '@timesheet/core/shifts/rules';
 import type { LocalDate } from '@timesheet/core/time/dates';
 import type { Context } from '../../http/context';
-import { createClients, updateClient } from '../clients/save-clients';
+import { createClients, updateClients } from '../clients/save-clients';
 import { createPeople } from '../people/create-people';
 import { updatePeople } from '../people/update-people';
 import { lockPlan, saveShifts } from '../shifts/save-shifts';
-import { createSites, updateSite } from '../sites/save-sites';
+import { createSites, updateSites } from '../sites/save-sites';
 import {
   knownClients,
   knownMissions,
@@ -50,17 +50,17 @@ type Importer = (
 ) => Promise<Counts & Pick<Review, 'preview' | 'dates'>>;
 
 /** Turns a write's refusal into an error on the row at fault. Writes nothing once there is an error. */
-async function write<Item extends { row: Row }>(
+async function write<Values>(
   reading: Reading,
-  items: Item[],
-  save: (items: Item[]) => Promise<unknown>,
+  items: { row: Row; values: Values }[],
+  save: (all: Values[]) => Promise<unknown>,
 ): Promise<void> {
   if (!reading.isSound || items.length === 0) return;
   try {
-    await save(items);
+    await save(items.map(({ values }) => values));
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    const { index = items.length === 1 ? 0 : NaN, field, values } = error.details;
+    const { index, field, values } = error.details;
     const item = items[Number(index)];
     if (!item) throw error;
     reading.refuse(cellOf(item.row, field), error.problem, values);
@@ -75,37 +75,21 @@ const importPeople: Importer = async (ctx, { rows, reading, language }) => {
   ]);
   const steps = planPeople(rows, { people, clients, sites }, reading);
   // A staff list that calls the owner "Manager" must not lock them out half-way through setting up.
-  const own = updates(steps).find(({ id }) => id === ctx.actor.id);
+  const own = updates(steps).find(({ values }) => values.id === ctx.actor.id);
   if (own && (own.values.role || own.values.active === false)) {
     reading.refuse(cellOf(own.row, own.values.role ? 'role' : 'active'), 'import_own_access');
   }
   // Changes first: they may free an address or a number that a new person takes.
-  await write(reading, updates(steps), (all) =>
-    updatePeople(
-      ctx,
-      all.map(({ id, values }) => ({ ...values, id })),
-    ),
-  );
-  await write(reading, creations(steps), (all) =>
-    createPeople(
-      ctx,
-      all.map(({ values }) => values),
-    ),
-  );
+  await write(reading, updates(steps), (all) => updatePeople(ctx, all));
+  await write(reading, creations(steps), (all) => createPeople(ctx, all));
   const spelling = { language, records: byId([...clients, ...sites]) };
   return describeSteps(steps, (person) => personCells(person, spelling));
 };
 
 const importClients: Importer = async (ctx, { rows, reading, language }) => {
   const steps = planClients(rows, await knownClients(ctx), reading);
-  for (const step of updates(steps))
-    await write(reading, [step], () => updateClient(ctx, step.id, step.values));
-  await write(reading, creations(steps), (all) =>
-    createClients(
-      ctx,
-      all.map(({ values }) => values),
-    ),
-  );
+  await write(reading, updates(steps), (all) => updateClients(ctx, all));
+  await write(reading, creations(steps), (all) => createClients(ctx, all));
   return describeSteps(steps, (client) => clientCells(client, { language, records: new Map() }));
 };
 
@@ -116,16 +100,9 @@ const importSites: Importer = async (ctx, { rows, reading, language }) => {
     knownSegments(ctx),
   ]);
   const steps = planSites(rows, { sites, clients, segments }, reading);
-  for (const step of updates(steps))
-    await write(reading, [step], () => updateSite(ctx, step.id, step.values));
+  await write(reading, updates(steps), (all) => updateSites(ctx, all));
   await write(reading, creations(steps), async (all) =>
-    queuePinning(
-      ctx,
-      await createSites(
-        ctx,
-        all.map(({ values }) => values),
-      ),
-    ),
+    queuePinning(ctx, await createSites(ctx, all)),
   );
   const spelling = { language, records: byId([...clients, ...segments]) };
   return describeSteps(steps, (site) => siteCells(site, spelling));
@@ -152,8 +129,8 @@ const importShifts: Importer = async (ctx, { table, rows, reading, language, tod
 
   const planned = byId(plan);
   const edits = [
-    ...updates(steps).flatMap(({ row, id, values }) => {
-      const shift = planned.get(id);
+    ...updates(steps).flatMap(({ row, values }) => {
+      const shift = planned.get(values.id);
       return shift ? { row, ...editOf(shift, { ...shift, ...values }) } : [];
     }),
     ...creations(steps).map((step) => ({ ...step, id: randomUUID() })),

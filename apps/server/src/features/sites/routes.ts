@@ -3,7 +3,7 @@ import { only } from '@timesheet/core/lists';
 import { implement, type Feature } from '../../http/feature';
 import { lookUpAddress, withPin } from './locate';
 import { getSite, listSites } from './read-sites';
-import { createSites, updateSite } from './save-sites';
+import { createSites, updateSites } from './save-sites';
 
 export const sites: Feature = {
   handlers: [
@@ -13,7 +13,7 @@ export const sites: Feature = {
       getSite(ctx, only(await createSites(ctx, [await withPin(ctx.services, body)]))),
     ),
     implement(siteRoutes.update, async (ctx, { params, body }) => {
-      await updateSite(ctx, params.id, body);
+      await updateSites(ctx, [{ ...body, id: params.id }]);
       return getSite(ctx, params.id);
     }),
     implement(siteRoutes.geocode, async ({ services }, { query }) => ({

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, notFound } from '@timesheet/core/api/error';
 import { DEFAULT_RADIUS_M, type NewSite, type SiteChanges } from '@timesheet/core/api/sites';
-import { equalsIfGiven, inBatches } from '../../db/expressions';
+import { byId } from '@timesheet/core/lists';
+import { inBatches, isAnyOf } from '../../db/expressions';
 import { lockPrices } from '../../db/locks';
+import { patchRows } from '../../db/patch-rows';
 import type { Context } from '../../http/context';
 import { repriceEntries } from '../rates/reprice-entries';
 
@@ -24,31 +26,42 @@ export async function createSites(
   return siteIds;
 }
 
-async function assertNoHistory({ db }: Context, siteId: string): Promise<void> {
+async function firstWithHistory({ db }: Context, siteIds: string[]): Promise<string | undefined> {
   const validated = await db
     .selectFrom('timeEntries')
-    .select('id')
-    .where('siteId', '=', siteId)
+    .select('siteId')
+    .where(isAnyOf('siteId', siteIds))
     .where('status', '=', 'validated')
     .limit(1)
     .executeTakeFirst();
-  if (validated) throw new ApiError('site_has_history', { field: 'clientId' });
+  return validated?.siteId;
 }
 
-export async function updateSite(ctx: Context, id: string, changes: SiteChanges): Promise<void> {
+/** A refusal's `index` is the position of the update at fault. */
+export async function updateSites(
+  ctx: Context,
+  updates: (SiteChanges & { id: string })[],
+): Promise<void> {
   const { db, announce } = ctx;
-  if (changes.clientId !== undefined) await lockPrices(db);
-  const site =
-    (await db.selectFrom('sites').select('clientId').where('id', '=', id).executeTakeFirst()) ??
-    notFound();
-  const movesClient = changes.clientId !== undefined && changes.clientId !== site.clientId;
-  if (movesClient && site.clientId) await assertNoHistory(ctx, id);
+  const siteIds = updates.map(({ id }) => id);
+  const givenClient = updates.filter(({ clientId }) => clientId !== undefined);
+  if (givenClient.length > 0) await lockPrices(db);
+  const sites = byId(
+    await db.selectFrom('sites').select(['id', 'clientId']).where(isAnyOf('id', siteIds)).execute(),
+  );
+  if (sites.size < updates.length) notFound();
 
-  await db
-    .updateTable('sites')
-    .set({ id, ...changes })
-    .where('id', '=', id)
-    .execute();
-  if (movesClient) await repriceEntries(ctx, equalsIfGiven('sites.id', id));
-  announce('sites', { siteIds: [id] });
+  const moved = givenClient.flatMap(({ id, clientId }) =>
+    clientId === sites.get(id)?.clientId ? [] : id,
+  );
+  const stuck = await firstWithHistory(
+    ctx,
+    moved.filter((id) => sites.get(id)?.clientId),
+  );
+  if (stuck)
+    throw new ApiError('site_has_history', { field: 'clientId', index: siteIds.indexOf(stuck) });
+
+  await patchRows(db, 'sites', updates);
+  if (moved.length > 0) await repriceEntries(ctx, isAnyOf('sites.id', moved));
+  announce('sites', { siteIds });
 }
