@@ -1,8 +1,8 @@
 import type { Caller, World } from './world';
 
 // Spelled out here, and not taken from core, so that a slip in the route table cannot pass.
-export const CALLERS = ['admin', 'manager', 'payroll', 'employee', 'client'] as const;
-export type CallerRole = (typeof CALLERS)[number] | 'kiosk';
+export const CALLERS = ['admin', 'manager', 'payroll', 'employee', 'client', 'kiosk'] as const;
+export type CallerRole = (typeof CALLERS)[number];
 
 export const EVERYONE: CallerRole[] = ['admin', 'manager', 'payroll', 'employee', 'client'];
 export const STAFF: CallerRole[] = ['admin', 'manager', 'payroll', 'employee'];

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { clientRoutes } from '@timesheet/core/api/clients';
+import { kioskRoutes } from '@timesheet/core/api/kiosks';
 import { missionRoutes } from '@timesheet/core/api/missions';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { segmentRoutes } from '@timesheet/core/api/segments';
@@ -42,12 +43,18 @@ export async function createWorld(server: TestServer) {
     body: { siteId: site.id, title: named('Mission'), tasks: [{ label: 'Sweep' }] },
   });
 
+  const pairing = await api(kioskRoutes.create, {
+    body: { siteId: site.id, name: named('Kiosk') },
+  });
+  const { id, name, token } = await server.api(kioskRoutes.pair, { body: pairing });
+
   const callers = {
     admin: { ...firm.admin, role: 'admin' },
     manager: await add('manager', { siteIds: [site.id] }),
     payroll: await add('payroll'),
     employee: await add('employee'),
     client: await add('client', { clientId: client.id }),
+    kiosk: { role: 'kiosk', id, name, token },
   };
   const outsiders = {
     manager: await add('manager', { siteIds: [otherSite.id] }),

@@ -49,9 +49,10 @@ function selectEntries(db: Db): SelectQueryBuilder<DB, 'timeEntries' | 'sites', 
 
 /** The one place that decides which of an entry's fields an actor sees. */
 function present(actor: Actor, row: NamedRow): Entry {
-  const seesMoney = hasRole(actor, OFFICE) && hasSite(actor, row.siteId);
+  // Someone who has left can still upload, and the answer must not be a way to look things up.
+  const seesMoney = actor.active && hasRole(actor, OFFICE) && hasSite(actor, row.siteId);
   const coordinate = (value: number | undefined): number | null | undefined =>
-    hasRole(actor, STAFF) ? (value ?? null) : undefined;
+    actor.active && hasRole(actor, STAFF) ? (value ?? null) : undefined;
   return {
     ...row,
     note: (actor.role !== 'kiosk' && row.note?.value) || null,

@@ -1,7 +1,7 @@
 import type { EntryChange, EntryEvent, EntrySnapshot } from '@timesheet/core/api/entry-events';
 import { actorNameOf } from '../../db/events';
 import type { Actor, Context } from '../../http/context';
-import { hasSite } from '../sites/scope';
+import { hasSite, siteScope } from '../sites/scope';
 import { getEntry } from './read-entries';
 
 /** An entry that was moved must not tell its new client where it came from. */
@@ -20,6 +20,7 @@ export async function readHistory(ctx: Context, entryId: string): Promise<EntryE
     .select(['events.id', 'at', 'actorId', actorNameOf('events.actorId').as('actorName'), 'change'])
     .where('entryId', '=', id)
     .where('type', 'like', 'entry.%')
+    .$if(ctx.actor.role === 'client', (all) => all.where(siteScope(ctx.actor, 'events.siteId')))
     .orderBy('events.id')
     .$narrowType<{ change: EntryChange }>()
     .execute();

@@ -11,13 +11,16 @@ export function siteScope(actor: Actor, siteColumn: string): RawBuilder<boolean>
   return actor.siteIds ? isAnyOf(siteColumn, actor.siteIds) : sql`true`;
 }
 
-/** The people who are planned, or have worked, at the actor's sites. */
+/**
+ * The people who are planned, or have worked, at the actor's sites. A draft does not count: a
+ * manager could make one for anyone, look, and delete it with no trace.
+ */
 export function personScope(actor: Actor, userColumn: string): RawBuilder<boolean> {
   if (!actor.siteIds) return sql`true`;
-  const appearsIn = (table: string): RawBuilder<boolean> => sql`EXISTS (
-    SELECT FROM ${sql.table(table)} AS there
-    WHERE there.user_id = ${sql.ref(userColumn)} AND ${siteScope(actor, 'there.siteId')})`;
-  return sql`(${appearsIn('shifts')} OR ${appearsIn('timeEntries')})`;
+  const isTheirs = sql`there.user_id = ${sql.ref(userColumn)} AND ${siteScope(actor, 'there.siteId')}`;
+  return sql`(
+    EXISTS (SELECT FROM shifts AS there WHERE ${isTheirs} AND there.status <> 'planned')
+    OR EXISTS (SELECT FROM time_entries AS there WHERE ${isTheirs}))`;
 }
 
 /** The clients that own one of the actor's sites. */
