@@ -36,11 +36,15 @@ function entrySums({ actor }: Context, filter: ReportFilter, grain: Grain): Sql 
     GROUP BY ${columnsOf('time_entries', grain)}`;
 }
 
-/** Hourly costs in ten-thousandths, which is exact, each with the dates that it covers. */
+// Hourly costs in ten-thousandths, which is exact, each with the dates that it covers. A window
+// function would be shorter, but would keep the shifts from being read in parallel.
 const costSpans = sql`
-  SELECT user_id, (amount * 10000)::bigint AS units, coalesce(effective_from, '-infinity') AS since,
-    lead(effective_from, 1, 'infinity') OVER (PARTITION BY user_id ORDER BY effective_from NULLS FIRST) AS until
-  FROM rates WHERE kind = 'cost'`;
+  SELECT rate.user_id, (rate.amount * 10000)::bigint AS units,
+    coalesce(rate.effective_from, '-infinity') AS since, coalesce(min(later.effective_from), 'infinity') AS until
+  FROM rates AS rate LEFT JOIN rates AS later
+    ON (later.kind, later.user_id) = ('cost', rate.user_id)
+    AND later.effective_from > coalesce(rate.effective_from, '-infinity')
+  WHERE rate.kind = 'cost' GROUP BY rate.user_id, rate.effective_from, rate.amount`;
 
 function shiftSums({ actor, company, now }: Context, filter: ReportFilter, grain: Grain): Sql {
   // `priceMinutes` in whole minor units: integers add up several times faster than decimals.
