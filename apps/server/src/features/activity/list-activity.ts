@@ -37,6 +37,11 @@ export async function listActivity(
     .where(equalsIfGiven('events.missionId', query.missionId))
     .where(equalsIfGiven('events.userId', query.userId));
 
+  if (query.missionId) {
+    // A mission's events are all at its site, by which they are indexed.
+    const site = db.selectFrom('missions').select('siteId').where('id', '=', query.missionId);
+    events = events.where('events.siteId', '=', site);
+  }
   const startOf = (date: string): string => instantAt(date, '00:00', company.timeZone);
   if (query.from) events = events.where('events.at', '>=', startOf(query.from));
   if (query.to) events = events.where('events.at', '<', startOf(addDays(query.to, 1)));

@@ -1,9 +1,11 @@
 /**
  * Every figure of a report comes from here. Entries and shifts are each added up by a few of their
- * own columns, which PostgreSQL does from an index and in parallel, and only those few partial sums
- * are joined to names and added up again.
+ * own columns, which PostgreSQL does from an index or from `month_sums`, and only those partial
+ * sums are joined to names and added up again.
  */
 import type { Actuals, Plan, ReportFilter } from '@timesheet/core/api/dashboard';
+import type { PlaceFilter } from '@timesheet/core/api/fields';
+import { splitAtMonths } from '@timesheet/core/dashboard/split-at-months';
 import { minorDigits } from '@timesheet/core/money/amounts';
 import { addDays } from '@timesheet/core/time/dates';
 import { sql, type RawBuilder } from 'kysely';
@@ -19,32 +21,41 @@ export type Grain = readonly ('work_date' | 'user_id' | 'site_id' | 'mission_id'
 const columnsOf = (table: string, grain: Grain): Sql =>
   sql.join(grain.map((column) => sql.id(table, column)));
 
-function entrySums({ actor }: Context, filter: ReportFilter, grain: Grain): Sql {
-  const { from, to, siteId, clientId, segmentId } = filter;
-  const counted = entryFilter({ from, to, siteId, clientId, segmentId, status: 'counted' });
+/** Reads rows named `time_entries`, so that the entry list's own scope applies to them. */
+function actualSums({ actor }: Context, place: PlaceFilter, grain: Grain, counts: Sql, source: Sql): Sql {
   // A manager sees their own hours at any site, but amounts only at their sites.
   const seesAmounts = siteScope(actor, 'siteId');
   return sql`
-    SELECT ${columnsOf('time_entries', grain)},
-      count(*) AS entry_count, sum(worked_min) AS worked_min,
+    SELECT ${columnsOf('time_entries', grain)}, ${counts}, sum(worked_min)::bigint AS worked_min,
       sum(cost) FILTER (WHERE ${seesAmounts}) AS actual_cost,
       sum(rebill_amount) FILTER (WHERE ${seesAmounts}) AS rebill_amount,
-      count(*) - count(cost) AS unpriced_entries, count(shift_id) AS planned_entries,
-      count(shift_id) FILTER (WHERE 'late' = ANY (flags)) AS late_entries,
       0 AS planned_min, 0 AS forecast_minor, 0 AS unpriced_shifts, 0 AS remaining_min, 0 AS remaining_minor
-    FROM time_entries WHERE ${entryScope(actor)} AND ${counted}
+    ${source} AND ${entryScope(actor)} AND ${atPlace('timeEntries', place)}
     GROUP BY ${columnsOf('time_entries', grain)}`;
 }
 
-// Hourly costs in ten-thousandths, which is exact, each with the dates that it covers. A window
-// function would be shorter, but would keep the shifts from being read in parallel.
+function entrySums(ctx: Context, filter: ReportFilter, grain: Grain): Sql {
+  const counts = sql`
+    count(*) AS entry_count, count(*) - count(cost) AS unpriced_entries, count(shift_id) AS planned_entries,
+    count(shift_id) FILTER (WHERE 'late' = ANY (flags)) AS late_entries`;
+  const counted = entryFilter({ from: filter.from, to: filter.to, status: 'counted' });
+  return actualSums(ctx, filter, grain, counts, sql`FROM time_entries WHERE ${counted}`);
+}
+
+/** The same as `entrySums`, for whole months. */
+function monthSums(ctx: Context, filter: ReportFilter, grain: Grain): Sql {
+  const counts = sql`
+    sum(entry_count) AS entry_count, sum(unpriced_entries) AS unpriced_entries,
+    sum(planned_entries) AS planned_entries, sum(late_entries) AS late_entries`;
+  const source = sql`FROM month_sums AS time_entries WHERE month BETWEEN ${filter.from} AND ${filter.to} AND entry_count > 0`;
+  return actualSums(ctx, filter, grain, counts, source);
+}
+
+/** Hourly costs in ten-thousandths, which is exact, each with the dates that it covers. */
 const costSpans = sql`
-  SELECT rate.user_id, (rate.amount * 10000)::bigint AS units,
-    coalesce(rate.effective_from, '-infinity') AS since, coalesce(min(later.effective_from), 'infinity') AS until
-  FROM rates AS rate LEFT JOIN rates AS later
-    ON (later.kind, later.user_id) = ('cost', rate.user_id)
-    AND later.effective_from > coalesce(rate.effective_from, '-infinity')
-  WHERE rate.kind = 'cost' GROUP BY rate.user_id, rate.effective_from, rate.amount`;
+  SELECT user_id, (amount * 10000)::bigint AS units, coalesce(effective_from, '-infinity') AS since,
+    lead(effective_from, 1, 'infinity') OVER (PARTITION BY user_id ORDER BY effective_from NULLS FIRST) AS until
+  FROM rates WHERE kind = 'cost'`;
 
 function shiftSums({ actor, company, now }: Context, filter: ReportFilter, grain: Grain): Sql {
   // `priceMinutes` in whole minor units: integers add up several times faster than decimals.
@@ -64,7 +75,7 @@ function shiftSums({ actor, company, now }: Context, filter: ReportFilter, grain
     FROM (
       SELECT ${columnsOf('shifts', grain)}, ${remains} AS remains,
         sum(planned_min) AS minutes, count(*) - count(cost.units) AS unpriced,
-        sum(${price}) FILTER (WHERE ${siteScope(actor, 'siteId')}) AS minor
+        sum(${price}) FILTER (WHERE ${siteScope(actor, 'siteId')})::bigint AS minor
       FROM shifts LEFT JOIN (${costSpans}) AS cost
         ON cost.user_id = shifts.user_id AND work_date >= cost.since AND work_date < cost.until
       WHERE ${shiftScope(actor, filter)} AND status = 'published' AND ${atPlace('shifts', filter)}
@@ -79,10 +90,11 @@ export function partialSums(
   grain: Grain,
   withPlan = true,
 ): Sql {
-  const entries = entrySums(ctx, filter, grain);
-  return withPlan
-    ? sql`(${entries} UNION ALL ${shiftSums(ctx, filter, grain)}) AS sums`
-    : sql`(${entries}) AS sums`;
+  const parts = grain.includes('work_date')
+    ? [entrySums(ctx, filter, grain)]
+    : splitAtMonths(filter).map(({ isWholeMonths, ...range }) => (isWholeMonths ? monthSums : entrySums)(ctx, { ...filter, ...range }, grain));
+  if (withPlan) parts.push(shiftSums(ctx, filter, grain));
+  return sql`(${sql.join(parts, sql` UNION ALL `)}) AS sums`;
 }
 
 export function figures({ company }: Context, withPlan = true): Sql {

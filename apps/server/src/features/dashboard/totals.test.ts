@@ -17,6 +17,8 @@ import { startTestServer } from '../../../../../test/support/server';
 const server = await startTestServer();
 
 const day = fc.integer({ min: 0, max: 9 }).map((days) => addDays('2027-01-08', days));
+// A range that holds all of January is answered from its monthly sums.
+const rangeEnd = fc.oneof(day, fc.constantFrom('2026-12-20', '2027-01-01'), fc.constantFrom('2027-01-31', '2027-03-02'));
 const RAISE_ON = '2027-01-12';
 const COSTS = [['19.3775', '21.05'], ['27.50', '27.51'], []];
 
@@ -38,7 +40,7 @@ const workDays = fc.uniqueArray(
       'open',
       'none',
     ),
-    entry: fc.constantFrom('submitted', 'validated', 'rejected', 'none'),
+    entry: fc.constantFrom('submitted', 'validated', 'rejected', 'moved', 'none'),
   }),
   { selector: ({ person, date }) => `${person} ${date}`, minLength: 18, maxLength: 24 },
 );
@@ -105,6 +107,11 @@ async function buildCompany(currency: string, days: WorkDays) {
       clockIn,
       clockOut: addMinutes(clockIn, work.workedMin),
     });
+    if (work.entry === 'moved') {
+      const [movedIn, movedOut] = [addMinutes(clockIn, -20 * 1440), addMinutes(clockIn, 77 - 20 * 1440)];
+      const body = { version: entry.version, reason: 'Wrong day', siteId: firm.site.id, missionId: null, clockIn: movedIn, clockOut: movedOut };
+      await api(entryRoutes.correct, { params: { id: entry.id }, body });
+    }
     if (work.entry === 'validated') await firm.validate(entry);
     if (work.entry === 'rejected')
       await api(decisionRoutes.reject, {
@@ -112,6 +119,8 @@ async function buildCompany(currency: string, days: WorkDays) {
         body: { version: entry.version, reason: 'Absent' },
       });
   }
+
+  await api(clientRoutes.update, { params: { id: client.id }, body: { billRate: '33', effectiveFrom: RAISE_ON } });
 
   return {
     viewers: [firm.admin, people[1]!, await firm.addPerson('payroll')],
@@ -141,7 +150,7 @@ const sum = (numbers: (number | undefined)[]) =>
 
 test('totals equal the sums of the entries and shifts that the same viewer can list', async () => {
   const questions = fc.array(
-    fc.record({ viewer: fc.nat(2), filter: fc.nat(6), ends: fc.tuple(day, day) }),
+    fc.record({ viewer: fc.nat(2), filter: fc.nat(6), ends: fc.tuple(rangeEnd, rangeEnd) }),
     { minLength: 10, maxLength: 10 },
   );
   const property = fc.asyncProperty(
