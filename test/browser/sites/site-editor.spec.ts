@@ -2,7 +2,10 @@ import { clientRoutes } from '@timesheet/core/api/clients';
 import { siteRoutes } from '@timesheet/core/api/sites';
 import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
 
-test('an address that is not found is pinned by position, by paste or by dragging', async ({ firm, open }) => {
+test('an address that is not found is pinned by position, by paste or by dragging', async ({
+  firm,
+  open,
+}) => {
   const page = await open(firm.admin, '/app/sites?add=1', { ...ON_SITE, reducedMotion: 'reduce' });
   const editor = page.getByRole('dialog', { name: 'New site' });
   const coordinates = editor.getByLabel('Coordinates');
@@ -35,7 +38,10 @@ test('an address that is not found is pinned by position, by paste or by draggin
   expect(items).toMatchObject([{ lat, lng }]);
 });
 
-test('a site with validated hours is copied for its new client, not moved', async ({ firm, open }) => {
+test('a site with validated hours is copied for its new client, not moved', async ({
+  firm,
+  open,
+}) => {
   const client = (name: string) => firm.admin.api(clientRoutes.create, { body: { name } });
   const [norda] = [await client('Norda'), await client('Kestrel')];
   const hub = await firm.addSite({ name: 'Hub', clientId: norda.id });
@@ -52,15 +58,24 @@ test('a site with validated hours is copied for its new client, not moved', asyn
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Create a copy' }).click();
 
-  const owners = async () => (await firm.admin.api(siteRoutes.list, { query: { search: 'Hub' } })).items.map(({ id, clientName }) => `${id === hub.id ? 'original' : 'copy'} ${clientName}`).sort();
+  const owners = async () =>
+    (await firm.admin.api(siteRoutes.list, { query: { search: 'Hub' } })).items
+      .map(({ id, clientName }) => `${id === hub.id ? 'original' : 'copy'} ${clientName}`)
+      .sort();
   await expect.poll(owners).toEqual(['copy Kestrel', 'original Norda']);
 });
 
-test('the map is drawn with the style that the operator names', async ({ firm, open, startServer }) => {
+test('the map is drawn with the style that the operator names', async ({
+  firm,
+  open,
+  startServer,
+}) => {
   const mapStyleUrl = 'https://maps.example/style.json';
   const { url } = await startServer({ settings: { mapStyleUrl } });
   const page = await open(firm.admin, '/app', { baseURL: url });
-  await page.route(mapStyleUrl, (route) => route.fulfill({ json: { version: 8, sources: {}, layers: [] } }));
+  await page.route(mapStyleUrl, (route) =>
+    route.fulfill({ json: { version: 8, sources: {}, layers: [] } }),
+  );
   const style = page.waitForResponse(mapStyleUrl);
   await page.getByRole('link', { name: 'Sites' }).click();
   expect((await style).ok()).toBe(true);

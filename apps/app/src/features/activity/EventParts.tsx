@@ -54,6 +54,6 @@ export function useOpenEvent(): (event: Activity) => void {
       go('attendance', { status: 'all', from: workDate, to: workDate, userId, entry: entryId });
     else if (change.type === 'plan.changed')
       go('schedule', { date: change.from, search: userName ?? undefined });
-    else if (missionId) go('attendance', { missionId });
+    else if (missionId) go('mission', { id: missionId });
   };
 }

@@ -1,6 +1,6 @@
 import { dashboardRoutes, DIMENSIONS, type ReportFilter } from '@timesheet/core/api/dashboard';
 import Download from 'lucide-react-native/icons/download';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useDownload } from '../../api/use-download';
 import { Filters } from '../../ui/Filters';
@@ -19,10 +19,7 @@ import { useReportParams } from './use-report-params';
 
 function ExportMenu({ filter }: { filter: ReportFilter }): ReactNode {
   const t = useDashboardText();
-  const { download, isPending, error } = useDownload();
-  useEffect(() => {
-    if (error) toastError(error);
-  }, [error]);
+  const { download, isPending } = useDownload({ onError: toastError });
   const items = DIMENSIONS.map((by) => ({
     label: `${t(`by_${by}`)} (CSV)`,
     onPress: (): void => download(dashboardRoutes.statisticsFile, { query: { ...filter, by } }),

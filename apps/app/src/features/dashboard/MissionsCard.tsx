@@ -32,10 +32,7 @@ function MissionLine({ mission }: { mission: Mission }): ReactNode {
     `${hours.join(' / ')} h`,
   ];
   return (
-    <Touchable
-      onPress={() => go('attendance', { status: 'counted', missionId: id })}
-      style={useStyles().line}
-    >
+    <Touchable onPress={() => go('mission', { id })} style={useStyles().line}>
       <Row align="baseline">
         <Text grow weight="500" numberOfLines={1}>
           {title}
@@ -67,7 +64,7 @@ export function MissionsCard({ place }: { place: PlaceFilter }): ReactNode {
     <Button
       variant="link"
       label={t('viewAll')}
-      onPress={() => go('sites', { siteId: place.siteId })}
+      onPress={() => go('missions', { siteId: place.siteId })}
     />
   );
   return (

@@ -42,13 +42,13 @@ function lookOf({ kind, from, to }: Backlog): [IconType, Tone, ScreenName, Param
     case 'absences':
       return [CalendarOff, 'brand', 'absences'];
     case 'handovers':
-      return [ArrowLeftRight, 'brand', 'openShifts'];
+      return [ArrowLeftRight, 'brand', 'absences', { tab: 'handovers' }];
     case 'openShifts':
       return [UserRoundSearch, 'warning', 'schedule', { date: from, only: 'open' }];
     case 'drafts':
       return [Pencil, 'neutral', 'schedule', { date: from, only: 'unpublished' }];
     case 'periods':
-      return [Lock, 'brand', 'dashboard'];
+      return [Lock, 'brand', 'payroll'];
     case 'missingCosts':
       return [Coins, 'neutral', 'people'];
   }

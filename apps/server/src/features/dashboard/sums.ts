@@ -22,7 +22,13 @@ const columnsOf = (table: string, grain: Grain): Sql =>
   sql.join(grain.map((column) => sql.id(table, column)));
 
 /** Reads rows named `time_entries`, so that the entry list's own scope applies to them. */
-function actualSums({ actor }: Context, place: PlaceFilter, grain: Grain, counts: Sql, source: Sql): Sql {
+function actualSums(
+  { actor }: Context,
+  place: PlaceFilter,
+  grain: Grain,
+  counts: Sql,
+  source: Sql,
+): Sql {
   // A manager sees their own hours at any site, but amounts only at their sites.
   const seesAmounts = siteScope(actor, 'siteId');
   return sql`
@@ -92,7 +98,9 @@ export function partialSums(
 ): Sql {
   const parts = grain.includes('work_date')
     ? [entrySums(ctx, filter, grain)]
-    : splitAtMonths(filter).map(({ isWholeMonths, ...range }) => (isWholeMonths ? monthSums : entrySums)(ctx, { ...filter, ...range }, grain));
+    : splitAtMonths(filter).map(({ isWholeMonths, ...range }) =>
+        (isWholeMonths ? monthSums : entrySums)(ctx, { ...filter, ...range }, grain),
+      );
   if (withPlan) parts.push(shiftSums(ctx, filter, grain));
   return sql`(${sql.join(parts, sql` UNION ALL `)}) AS sums`;
 }

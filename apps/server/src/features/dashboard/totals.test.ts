@@ -18,7 +18,11 @@ const server = await startTestServer();
 
 const day = fc.integer({ min: 0, max: 9 }).map((days) => addDays('2027-01-08', days));
 // A range that holds all of January is answered from its monthly sums.
-const rangeEnd = fc.oneof(day, fc.constantFrom('2026-12-20', '2027-01-01'), fc.constantFrom('2027-01-31', '2027-03-02'));
+const rangeEnd = fc.oneof(
+  day,
+  fc.constantFrom('2026-12-20', '2027-01-01'),
+  fc.constantFrom('2027-01-31', '2027-03-02'),
+);
 const RAISE_ON = '2027-01-12';
 const COSTS = [['19.3775', '21.05'], ['27.50', '27.51'], []];
 
@@ -108,8 +112,18 @@ async function buildCompany(currency: string, days: WorkDays) {
       clockOut: addMinutes(clockIn, work.workedMin),
     });
     if (work.entry === 'moved') {
-      const [movedIn, movedOut] = [addMinutes(clockIn, -20 * 1440), addMinutes(clockIn, 77 - 20 * 1440)];
-      const body = { version: entry.version, reason: 'Wrong day', siteId: firm.site.id, missionId: null, clockIn: movedIn, clockOut: movedOut };
+      const [movedIn, movedOut] = [
+        addMinutes(clockIn, -20 * 1440),
+        addMinutes(clockIn, 77 - 20 * 1440),
+      ];
+      const body = {
+        version: entry.version,
+        reason: 'Wrong day',
+        siteId: firm.site.id,
+        missionId: null,
+        clockIn: movedIn,
+        clockOut: movedOut,
+      };
       await api(entryRoutes.correct, { params: { id: entry.id }, body });
     }
     if (work.entry === 'validated') await firm.validate(entry);
@@ -120,7 +134,10 @@ async function buildCompany(currency: string, days: WorkDays) {
       });
   }
 
-  await api(clientRoutes.update, { params: { id: client.id }, body: { billRate: '33', effectiveFrom: RAISE_ON } });
+  await api(clientRoutes.update, {
+    params: { id: client.id },
+    body: { billRate: '33', effectiveFrom: RAISE_ON },
+  });
 
   return {
     viewers: [firm.admin, people[1]!, await firm.addPerson('payroll')],
