@@ -5,7 +5,14 @@ import { toInstant } from '../time/instants';
 import { parseTime } from '../time/parse-time';
 import { isTimeZone } from '../time/zones';
 
-export const Id = v.pipe(v.string('required'), v.nonEmpty('required'), v.uuid(), v.toLowerCase());
+// Any version: a punch is not to be refused for the way its device makes ids.
+const UUID = /^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/;
+export const Id = v.pipe(
+  v.string('required'),
+  v.nonEmpty('required'),
+  v.regex(UUID),
+  v.toLowerCase(),
+);
 export const ById = v.object({ id: Id });
 
 /** PostgreSQL stores neither NUL nor half a surrogate pair. */
