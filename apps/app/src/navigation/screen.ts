@@ -2,7 +2,7 @@ import type { Session } from '@timesheet/core/api/accounts';
 import type { Language } from '@timesheet/core/languages';
 import type { Role } from '@timesheet/core/roles';
 import type { LucideIcon } from 'lucide-react-native';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 
 export const MENU_GROUPS = ['main', 'finance', 'company', 'personal'] as const;
 export type MenuGroup = (typeof MENU_GROUPS)[number];
@@ -20,27 +20,16 @@ export interface MenuPlace {
   useBadge?: () => number;
 }
 
-interface ScreenSettings {
+export interface ScreenDefinition {
   /** Under `/app/`. A screen belongs to the menu item with which its path starts. */
   path: string;
   title: Record<Language, string>;
   /** `public` and `signedOut` screens have no menu. `signedOut` ones send a user Home. */
   roles: readonly Role[] | 'public' | 'signedOut';
   menu?: MenuPlace;
-}
-
-export interface ScreenDefinition extends ScreenSettings {
   Content: ComponentType;
 }
 
-/** A component whose code is fetched when it is first shown. */
-export function onDemand(load: () => Promise<ComponentType>): ComponentType {
-  return lazy(async () => ({ default: await load() }));
-}
-
-export function screen({
-  load,
-  ...settings
-}: ScreenSettings & { load: () => Promise<ComponentType> }): ScreenDefinition {
-  return { ...settings, Content: onDemand(load) };
+export function screen(definition: ScreenDefinition): ScreenDefinition {
+  return definition;
 }

@@ -20,24 +20,27 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useUnreadCount } from '../features/messages/use-unread';
 import { useWaitingCount } from '../features/attendance/use-waiting-count';
 import { useUnreadNotices } from '../features/notices/use-unread-notices';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { SignInScreen } from '../features/accounts/SignInScreen';
+import { deferred } from './deferred';
 import { screen, type ScreenDefinition } from './screen';
 
 /** Every screen, in the order of the menu. */
 const registry = {
-  // Main: home, schedule, hours, attendance, week, missions, sites, messages, dashboard.
+  // Main.
   home: screen({
     path: '',
     title: { en: 'Home', fr: 'Accueil' },
     roles: ROLES,
     menu: { group: 'main', icon: House, tabFor: ROLES },
-    load: async () => (await import('../features/home/HomeScreen')).HomeScreen,
+    Content: HomeScreen,
   }),
   schedule: screen({
     path: 'schedule',
     title: { en: 'Schedule', fr: 'Planning' },
     roles: ROLES,
     menu: { group: 'main', icon: CalendarDays, tabFor: ['admin', 'manager', 'employee', 'client'] },
-    load: async () => (await import('../features/schedule/ScheduleScreen')).ScheduleScreen,
+    Content: deferred('ScheduleScreen'),
   }),
   hours: screen({
     path: 'hours',
@@ -49,7 +52,7 @@ const registry = {
       tabFor: ['employee'],
       tabTitle: { en: 'Hours', fr: 'Heures' },
     },
-    load: async () => (await import('../features/hours/HoursScreen')).HoursScreen,
+    Content: deferred('HoursScreen'),
   }),
   attendance: screen({
     path: 'attendance',
@@ -61,7 +64,7 @@ const registry = {
       tabFor: [...OFFICE, 'client'],
       useBadge: useWaitingCount,
     },
-    load: async () => (await import('../features/attendance/AttendanceScreen')).AttendanceScreen,
+    Content: deferred('AttendanceScreen'),
   }),
   week: screen({
     path: 'week',
@@ -73,97 +76,97 @@ const registry = {
       tabFor: ['client'],
       when: ({ company }) => company.mode === 'agency',
     },
-    load: async () => (await import('../features/approvals/WeekScreen')).WeekScreen,
+    Content: deferred('WeekScreen'),
   }),
   missions: screen({
     path: 'missions',
     title: { en: 'Missions', fr: 'Missions' },
     roles: OFFICE,
     menu: { group: 'main', icon: Briefcase, when: ({ user }) => user.role !== 'payroll' },
-    load: async () => (await import('../features/missions/MissionsScreen')).MissionsScreen,
+    Content: deferred('MissionsScreen'),
   }),
   mission: screen({
     path: 'missions/:id',
     title: { en: 'Mission', fr: 'Mission' },
     roles: STAFF,
-    load: async () => (await import('../features/missions/MissionScreen')).MissionScreen,
+    Content: deferred('MissionScreen'),
   }),
   sites: screen({
     path: 'sites',
     title: { en: 'Sites', fr: 'Sites' },
     roles: OFFICE,
     menu: { group: 'main', icon: MapPin, when: ({ user }) => user.role !== 'payroll' },
-    load: async () => (await import('../features/sites/SitesScreen')).SitesScreen,
+    Content: deferred('SitesScreen'),
   }),
   messages: screen({
     path: 'messages/:thread?',
     title: { en: 'Messages', fr: 'Messages' },
     roles: ROLES,
     menu: { group: 'main', icon: MessageSquare, tabFor: STAFF, useBadge: useUnreadCount },
-    load: async () => (await import('../features/messages/MessagesScreen')).MessagesScreen,
+    Content: deferred('MessagesScreen'),
   }),
   notices: screen({
     path: 'notifications',
     title: { en: 'Notifications', fr: 'Notifications' },
     roles: STAFF,
     menu: { group: 'main', icon: Bell, useBadge: useUnreadNotices },
-    load: async () => (await import('../features/notices/NoticesScreen')).NoticesScreen,
+    Content: deferred('NoticesScreen'),
   }),
   dashboard: screen({
     path: 'dashboard',
     title: { en: 'Dashboard', fr: 'Tableau de bord' },
     roles: OFFICE,
     menu: { group: 'main', icon: ChartNoAxesCombined },
-    load: async () => (await import('../features/dashboard/DashboardScreen')).DashboardScreen,
+    Content: deferred('DashboardScreen'),
   }),
   activity: screen({
     path: 'dashboard/activity',
     title: { en: 'Activity', fr: 'Activité' },
     roles: OFFICE,
-    load: async () => (await import('../features/activity/ActivityScreen')).ActivityScreen,
+    Content: deferred('ActivityScreen'),
   }),
 
-  // Finance: payroll, billing.
+  // Finance.
   payroll: screen({
     path: 'payroll/:id?',
     title: { en: 'Payroll', fr: 'Paie' },
     roles: PAYROLL,
     menu: { group: 'finance', icon: Wallet, tabFor: ['payroll'] },
-    load: async () => (await import('../features/payroll/PayrollScreen')).PayrollScreen,
+    Content: deferred('PayrollScreen'),
   }),
   billing: screen({
     path: 'billing',
     title: { en: 'Billing', fr: 'Facturation' },
     roles: [...OFFICE, 'client'],
     menu: { group: 'finance', icon: ReceiptText, when: ({ company }) => company.mode === 'agency' },
-    load: async () => (await import('../features/billing/BillingScreen')).BillingScreen,
+    Content: deferred('BillingScreen'),
   }),
   statementDraft: screen({
     path: 'billing/clients/:id',
     title: { en: 'Statement preview', fr: 'Aperçu du relevé' },
     roles: PAYROLL,
-    load: async () => (await import('../features/billing/DraftScreen')).DraftScreen,
+    Content: deferred('DraftScreen'),
   }),
   statement: screen({
     path: 'billing/statements/:id',
     title: { en: 'Statement', fr: 'Relevé' },
     roles: [...OFFICE, 'client'],
-    load: async () => (await import('../features/billing/StatementScreen')).StatementScreen,
+    Content: deferred('StatementScreen'),
   }),
 
-  // Company: people, clients, settings.
+  // Company.
   people: screen({
     path: 'people',
     title: { en: 'People', fr: 'Personnes' },
     roles: OFFICE,
     menu: { group: 'company', icon: Users },
-    load: async () => (await import('../features/people/PeopleScreen')).PeopleScreen,
+    Content: deferred('PeopleScreen'),
   }),
   person: screen({
     path: 'people/:id',
     title: { en: 'People', fr: 'Personnes' },
     roles: OFFICE,
-    load: async () => (await import('../features/people/PersonScreen')).PersonScreen,
+    Content: deferred('PersonScreen'),
   }),
   clients: screen({
     path: 'clients',
@@ -174,45 +177,45 @@ const registry = {
       icon: Building,
       when: ({ user, company }) => user.role === 'admin' || company.mode === 'agency',
     },
-    load: async () => (await import('../features/clients/ClientsScreen')).ClientsScreen,
+    Content: deferred('ClientsScreen'),
   }),
   client: screen({
     path: 'clients/:id',
     title: { en: 'Clients', fr: 'Clients' },
     roles: OFFICE,
-    load: async () => (await import('../features/clients/ClientScreen')).ClientScreen,
+    Content: deferred('ClientScreen'),
   }),
   settings: screen({
     path: 'settings',
     title: { en: 'Settings', fr: 'Paramètres' },
     roles: ADMINS,
     menu: { group: 'company', icon: Settings },
-    load: async () => (await import('../features/settings/SettingsScreen')).SettingsScreen,
+    Content: deferred('SettingsScreen'),
   }),
   rules: screen({
     path: 'settings/rules',
     title: { en: 'Working-time rules', fr: 'Règles du temps de travail' },
     roles: ADMINS,
-    load: async () => (await import('../features/labour/RulesScreen')).RulesScreen,
+    Content: deferred('RulesScreen'),
   }),
   import: screen({
     path: 'import',
     title: { en: 'Import', fr: 'Importer' },
     roles: PLANNERS,
-    load: async () => (await import('../features/imports/ImportScreen')).ImportScreen,
+    Content: deferred('ImportScreen'),
   }),
   segments: screen({
     path: 'settings/segments',
     title: { en: 'Cost segments', fr: 'Segments de coût' },
     roles: ADMINS,
-    load: async () => (await import('../features/segments/SegmentsScreen')).SegmentsScreen,
+    Content: deferred('SegmentsScreen'),
   }),
   directory: screen({
     path: 'directory',
     title: { en: 'Directory', fr: 'Annuaire' },
     roles: ROLES,
     menu: { group: 'company', icon: BookUser, when: ({ user }) => user.role === 'employee' },
-    load: async () => (await import('../features/messages/DirectoryScreen')).DirectoryScreen,
+    Content: deferred('DirectoryScreen'),
   }),
 
   // Personal: shown in the user's menu.
@@ -221,14 +224,14 @@ const registry = {
     title: { en: 'My account', fr: 'Mon compte' },
     roles: ROLES,
     menu: { group: 'personal', icon: CircleUser },
-    load: async () => (await import('../features/security/AccountScreen')).AccountScreen,
+    Content: deferred('AccountScreen'),
   }),
   sync: screen({
     path: 'sync',
     title: { en: 'Sync', fr: 'Synchronisation' },
     roles: STAFF,
     menu: { group: 'personal', icon: CloudUpload },
-    load: async () => (await import('../features/sync/SyncScreen')).SyncScreen,
+    Content: deferred('SyncScreen'),
   }),
 
   // Outside the menu.
@@ -236,115 +239,115 @@ const registry = {
     path: 'schedule/mine',
     title: { en: 'My schedule', fr: 'Mon planning' },
     roles: STAFF,
-    load: async () => (await import('../features/schedule/MyScheduleScreen')).MyScheduleScreen,
+    Content: deferred('MyScheduleScreen'),
   }),
   teamSchedule: screen({
     path: 'schedule/team',
     title: { en: 'Team schedule', fr: 'Planning de l’équipe' },
     roles: ['employee'],
-    load: async () => (await import('../features/board/ReadOnlyBoard')).ReadOnlyBoard,
+    Content: deferred('ReadOnlyBoard'),
   }),
   openShifts: screen({
     path: 'schedule/open',
     title: { en: 'Open shifts', fr: 'Créneaux à pourvoir' },
     roles: STAFF,
-    load: async () => (await import('../features/schedule/OpenShiftsScreen')).OpenShiftsScreen,
+    Content: deferred('OpenShiftsScreen'),
   }),
   timeOff: screen({
     path: 'schedule/time-off',
     title: { en: 'Time off', fr: 'Congés et absences' },
     roles: STAFF,
-    load: async () => (await import('../features/absences/TimeOffScreen')).TimeOffScreen,
+    Content: deferred('TimeOffScreen'),
   }),
   absences: screen({
     path: 'schedule/absences',
     title: { en: 'Absences and requests', fr: 'Absences et demandes' },
     roles: PLANNERS,
-    load: async () => (await import('../features/absences/AbsencesScreen')).AbsencesScreen,
+    Content: deferred('AbsencesScreen'),
   }),
   clock: screen({
     path: 'clock',
     title: { en: 'My clock', fr: 'Ma pointeuse' },
     roles: STAFF,
-    load: async () => (await import('../features/clock/EmployeeHome')).EmployeeHome,
+    Content: deferred('EmployeeHome'),
   }),
   timesheets: screen({
     path: 'hours/timesheets',
     title: { en: 'My timesheets', fr: 'Mes relevés d’heures' },
     roles: STAFF,
-    load: async () => (await import('../features/timesheets/TimesheetsScreen')).TimesheetsScreen,
+    Content: deferred('TimesheetsScreen'),
   }),
   crew: screen({
     path: 'crew',
     title: { en: 'Crew clock', fr: 'Pointage d’équipe' },
     roles: PLANNERS,
-    load: async () => (await import('../features/crew/CrewScreen')).CrewScreen,
+    Content: deferred('CrewScreen'),
   }),
   weekSheet: screen({
     path: 'attendance/fill',
     title: { en: 'Fill from the plan', fr: 'Remplir d’après le planning' },
     roles: PLANNERS,
-    load: async () => (await import('../features/week-sheet/WeekSheetScreen')).WeekSheetScreen,
+    Content: deferred('WeekSheetScreen'),
   }),
   kiosks: screen({
     path: 'settings/kiosks',
     title: { en: 'Kiosks', fr: 'Bornes' },
     roles: ADMINS,
-    load: async () => (await import('../features/kiosks/KiosksScreen')).KiosksScreen,
+    Content: deferred('KiosksScreen'),
   }),
   kiosk: screen({
     path: 'kiosk',
     title: { en: 'Kiosk', fr: 'Borne' },
     roles: 'public',
-    load: async () => (await import('../features/kiosks/KioskScreen')).KioskScreen,
+    Content: deferred('KioskScreen'),
   }),
   signIn: screen({
     path: 'sign-in',
     title: { en: 'Sign in', fr: 'Connexion' },
     roles: 'signedOut',
-    load: async () => (await import('../features/accounts/SignInScreen')).SignInScreen,
+    Content: SignInScreen,
   }),
   signUp: screen({
     path: 'sign-up',
     title: { en: 'Create your company', fr: 'Créez votre entreprise' },
     roles: 'signedOut',
-    load: async () => (await import('../features/accounts/SignUpScreen')).SignUpScreen,
+    Content: deferred('SignUpScreen'),
   }),
   acceptInvite: screen({
     path: 'invite',
     title: { en: 'Join your team', fr: 'Rejoignez votre équipe' },
     roles: 'public',
-    load: async () => (await import('../features/accounts/AcceptInviteScreen')).AcceptInviteScreen,
+    Content: deferred('AcceptInviteScreen'),
   }),
   forgotPassword: screen({
     path: 'forgot-password',
     title: { en: 'Reset your password', fr: 'Mot de passe oublié' },
     roles: 'public',
-    load: async () => (await import('../features/accounts/ResetScreens')).ForgotPasswordScreen,
+    Content: deferred('ForgotPasswordScreen'),
   }),
   resetPassword: screen({
     path: 'reset',
     title: { en: 'Choose a new password', fr: 'Nouveau mot de passe' },
     roles: 'public',
-    load: async () => (await import('../features/accounts/ResetScreens')).ResetPasswordScreen,
+    Content: deferred('ResetPasswordScreen'),
   }),
   confirmEmail: screen({
     path: 'confirm',
     title: { en: 'Confirm your address', fr: 'Confirmez votre adresse' },
     roles: 'public',
-    load: async () => (await import('../features/accounts/ConfirmEmailScreen')).ConfirmEmailScreen,
+    Content: deferred('ConfirmEmailScreen'),
   }),
   more: screen({
     path: 'more',
     title: { en: 'More', fr: 'Plus' },
     roles: ROLES,
-    load: async () => (await import('./MoreScreen')).MoreScreen,
+    Content: deferred('MoreScreen'),
   }),
   notFound: screen({
     path: '*',
     title: { en: 'Page not found', fr: 'Page introuvable' },
     roles: ROLES,
-    load: async () => (await import('./NotFoundScreen')).NotFoundScreen,
+    Content: deferred('NotFoundScreen'),
   }),
 };
 

@@ -1,20 +1,17 @@
 import type { Role } from '@timesheet/core/roles';
 import type { ComponentType, ReactNode } from 'react';
-import { onDemand } from '../../navigation/screen';
+import { deferred } from '../../navigation/deferred';
 import { useSession } from '../../session/session';
+import { EmployeeHome } from '../clock/EmployeeHome';
 
-const OfficeHome = onDemand(async () => (await import('./OfficeHome')).OfficeHome);
-
-const EmployeeHome = onDemand(async () => (await import('../clock/EmployeeHome')).EmployeeHome);
-
-const ClientHome = onDemand(async () => (await import('../approvals/ClientHome')).ClientHome);
+const OfficeHome = deferred('OfficeHome');
 
 const HOMES: Record<Role, ComponentType> = {
   admin: OfficeHome,
   manager: OfficeHome,
   payroll: OfficeHome,
   employee: EmployeeHome,
-  client: ClientHome,
+  client: deferred('ClientHome'),
 };
 
 export function HomeScreen(): ReactNode {
