@@ -24,5 +24,5 @@ export async function createCompany() {
     body: { name: 'Amira Haddad', role: 'employee' },
   });
   const { user, token } = await apiAs()(accountRoutes.acceptInvite, { body: { code, password } });
-  return { admin, site, employee: { ...user, token } };
+  return { admin, adminToken: founder.token, site, employee: { ...user, token } };
 }

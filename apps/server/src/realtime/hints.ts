@@ -1,5 +1,13 @@
 import type { Topic } from '@timesheet/core/api/topics';
-import { ADMINS, OFFICE, PAYROLL, PLANNERS, ROLES, type ActorRole } from '@timesheet/core/roles';
+import {
+  ADMINS,
+  OFFICE,
+  PAYROLL,
+  PLANNERS,
+  ROLES,
+  STAFF,
+  type ActorRole,
+} from '@timesheet/core/roles';
 
 /** Who may see a change: the people named, and the topic's roles at the sites named. */
 export interface Audience {
@@ -35,6 +43,7 @@ const USUAL_ROLES: Record<Topic, readonly ActorRole[]> = {
   sites: ROLES,
   skills: PLANNERS,
   statements: OFFICE,
+  vacancies: STAFF,
 };
 
 export function rolesOf(hint: Hint): readonly ActorRole[] {

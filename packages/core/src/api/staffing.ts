@@ -62,7 +62,12 @@ const Offer = v.object({
 });
 export type Offer = v.InferOutput<typeof Offer>;
 
-const onShift = { method: 'POST', topics: ['shifts'], params: ById, response: Done } as const;
+const onShift = {
+  method: 'POST',
+  topics: ['shifts', 'vacancies'],
+  params: ById,
+  response: Done,
+} as const;
 const decision = { ...onShift, roles: PLANNERS, body: v.object({ takerId: Id }) } as const;
 
 export const staffingRoutes = {
@@ -80,7 +85,7 @@ export const staffingRoutes = {
     path: '/open-shifts',
     summary: 'List the open and offered shifts of the next 12 weeks that you can take',
     roles: STAFF,
-    topics: ['shifts', 'absences', 'skills'],
+    topics: ['shifts', 'vacancies', 'absences', 'skills'],
     response: pageOf(Vacancy),
   }),
   claim: defineRoute({
@@ -94,7 +99,7 @@ export const staffingRoutes = {
     path: '/shift-offers',
     summary: 'List your offered shifts, and for a planner those at their sites',
     roles: STAFF,
-    topics: ['shifts'],
+    topics: ['shifts', 'vacancies'],
     response: pageOf(Offer),
   }),
   offer: defineRoute({

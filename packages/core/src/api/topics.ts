@@ -20,6 +20,7 @@ export const TOPICS = [
   'sites',
   'skills',
   'statements',
+  'vacancies',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 

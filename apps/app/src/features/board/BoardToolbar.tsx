@@ -1,10 +1,4 @@
-import {
-  addDays,
-  covers,
-  isoWeekOf,
-  type DateRange,
-  type LocalDate,
-} from '@timesheet/core/time/dates';
+import { addDays, covers, isoWeekOf, type DateRange } from '@timesheet/core/time/dates';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactNode } from 'react';
@@ -23,7 +17,6 @@ import { useTheme } from '../../ui/theme';
 import { WeekStrip } from '../schedule/WeekStrip';
 import { SiteFilter } from '../sites/SiteFilter';
 import { useBoardText } from './text';
-import type { Tile } from './tiles';
 import type { BoardModel } from './use-board-model';
 import { GROUPINGS, NARROWINGS, UNITS, type BoardView } from './use-board-view';
 

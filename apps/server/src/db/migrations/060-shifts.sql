@@ -35,6 +35,7 @@ CREATE TABLE shifts (
 );
 CREATE INDEX ON shifts (company_id, work_date, start_at, id);
 CREATE INDEX ON shifts (company_id, user_id, work_date);
+CREATE INDEX ON shifts (company_id, site_id, work_date);
 CREATE INDEX ON shifts (company_id, series_id, work_date) WHERE series_id IS NOT NULL;
 CREATE INDEX ON shifts (company_id, pending) WHERE status = 'planned' OR pending IS NOT NULL;
 CALL isolate_by_company('shifts');

@@ -11,7 +11,7 @@ import { isUnpublishedRow, placedOn, readPlan } from '../shifts/plan-rows';
 import { shiftScope } from '../shifts/scope';
 import { hasUnseenChanges } from '../shifts/seen';
 import { hasSite, siteScope } from '../sites/scope';
-import { readRoster, withEarlierWeeks } from '../staffing/roster';
+import { readMembers, withWork } from '../staffing/roster';
 import { reviewPlan } from './review-plan';
 
 const MAX_PEOPLE = 1000;
@@ -74,11 +74,11 @@ export async function readBoard(ctx: Context, query: BoardQuery): Promise<Board>
   if (query.siteId && !hasSite(actor, query.siteId)) notFound('siteId');
   const candidates = await choosePeople(ctx, query);
   const chosen = byId(candidates.slice(0, MAX_PEOPLE));
-  const roster = await readRoster(ctx, query, isAnyOf('id', [...chosen.keys()]));
-  const members = await withEarlierWeeks(ctx, query, roster.members);
+  const people = await readMembers(ctx, query, isAnyOf('id', [...chosen.keys()]));
+  const { members, shifts: assigned } = await withWork(ctx, query, people);
   const open = await readPlan(db, placedOn(query), sql`user_id IS NULL`);
 
-  const everywhere = [...byId([...roster.shifts, ...open]).values()];
+  const everywhere = [...byId([...assigned, ...open]).values()];
   const shifts = everywhere
     .flatMap((shift) => asSeenBy(actor, shift))
     .filter(({ workDate, was }) => covers(query, workDate) || (was && covers(query, was.workDate)));

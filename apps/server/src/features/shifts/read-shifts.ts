@@ -41,7 +41,7 @@ export function selectShifts(db: Db): SelectQueryBuilder<DB, 'shifts' | 'sites',
     ]);
 }
 
-export function withoutOthersNote(actor: Actor, { note, ...shift }: Shift): Shift {
+function withoutOthersNote(actor: Actor, { note, ...shift }: Shift): Shift {
   return hasRole(actor, OFFICE) || shift.userId === actor.id ? { ...shift, note } : shift;
 }
 

@@ -40,7 +40,7 @@ async function announceToStaff(
     .execute();
   const userIds = unique([...effects, ...colleagues].flatMap(({ userId }) => userId ?? []));
   announce('shifts', { siteIds, userIds });
-  if (effects.some(({ userId }) => !userId)) announce('shifts', { siteIds, roles: ['employee'] });
+  if (effects.some(({ userId }) => !userId)) announce('vacancies', { siteIds });
 }
 
 /** One notice and one e-mail each, about the shifts that are not over yet. */
@@ -91,10 +91,11 @@ export async function spreadChanges(
     before && before.state !== 'draft' && visibleIds.has(id) ? (before.was ?? before).siteId : [],
   );
   // An offer was for the shift as it stood.
-  await ctx.db
+  const lapsed = await ctx.db
     .deleteFrom('shiftOffers')
     .where(isAnyOf('shiftId', [...visibleIds]))
-    .execute();
+    .executeTakeFirst();
+  if (lapsed.numDeletedRows > 0) ctx.announce('vacancies');
   await recordEvents(ctx, toEvents(effects));
   await announceToStaff(
     ctx,

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../http/context';
 import { notifyPlanners } from '../shifts/notify-planners';
 import { saveOne, takeShift } from '../shifts/save-one';
-import { announceOffer, toLine } from './offers';
+import { toLine } from './offers';
 import { claimable, readVacant, twinKey } from './vacancies';
 
 /** The plan's lock makes claims take turns, so exactly one person gets each shift. */
@@ -30,7 +30,7 @@ export async function claimShift(ctx: Context, id: string): Promise<void> {
       .set({ takerId: actor.id })
       .where('shiftId', '=', shift.id)
       .execute();
-    announceOffer(ctx, shift);
+    ctx.announce('vacancies', { siteIds: [shift.siteId] });
   } else {
     await saveOne(ctx, editOf(shift, { ...shift, userId: actor.id }), true);
   }

@@ -2,7 +2,7 @@ import { ApiError, notFound } from '@timesheet/core/api/error';
 import type { PlanShift } from '@timesheet/core/api/plan';
 import type { ShiftLine } from '@timesheet/core/api/plan-notices';
 import type { Offer } from '@timesheet/core/api/staffing';
-import { hasRole, PLANNERS, STAFF } from '@timesheet/core/roles';
+import { hasRole, PLANNERS } from '@timesheet/core/roles';
 import { editOf } from '@timesheet/core/shifts/edits';
 import { sql } from 'kysely';
 import type { Context } from '../../http/context';
@@ -14,10 +14,6 @@ import { siteScope } from '../sites/scope';
 
 export function toLine({ start, end, timeZone, siteName }: ShiftLine): ShiftLine {
   return { start, end, timeZone, siteName };
-}
-
-export function announceOffer({ announce }: Context, { siteId }: { siteId: string }): void {
-  announce('shifts', { siteIds: [siteId], roles: STAFF });
 }
 
 export async function listOffers({ db, actor, now }: Context): Promise<Offer[]> {
@@ -58,7 +54,7 @@ export async function offerShift(ctx: Context, shiftId: string): Promise<void> {
     .values({ shiftId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  announceOffer(ctx, shift);
+  ctx.announce('vacancies', { siteIds: [shift.siteId] });
 }
 
 export async function withdrawFromOffer(ctx: Context, shiftId: string): Promise<void> {
@@ -72,7 +68,7 @@ export async function withdrawFromOffer(ctx: Context, shiftId: string): Promise<
       .set({ takerId: null })
       .where('shiftId', '=', shiftId)
       .execute();
-  announceOffer(ctx, shift);
+  ctx.announce('vacancies', { siteIds: [shift.siteId] });
 }
 
 /** Ends the offer, provided that its taker is still the one whom the manager saw. */
@@ -94,7 +90,7 @@ async function closeOffer(
     .returning('shiftId')
     .executeTakeFirst();
   if (!closed) throw new ApiError('stale_version');
-  announceOffer(ctx, shift);
+  ctx.announce('vacancies', { siteIds: [shift.siteId] });
   return { shift, takerName: taker.name };
 }
 

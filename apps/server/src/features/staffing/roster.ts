@@ -1,3 +1,4 @@
+import type { DayLimit } from '@timesheet/core/api/availability';
 import type { BoardPerson } from '@timesheet/core/api/board';
 import type { DatedValues, PlanShift } from '@timesheet/core/api/plan';
 import { byId, groupBy, unique } from '@timesheet/core/lists';
@@ -47,20 +48,25 @@ export async function asJobs<Shift extends Placed>(
   }));
 }
 
-/** Employees, then office staff, with what planning must know of them around some dates. */
-export async function readRoster(
+function byPerson<Row extends { userId: string | null }>(rows: Row[]): Map<string | null, Row[]> {
+  return groupBy(rows, ({ userId }) => userId);
+}
+
+/** Employees, then office staff, with what planning must know of them, but with no work yet. */
+export async function readMembers(
   ctx: Context,
   range: DateRange,
   ...whom: Expression<SqlBool>[]
-): Promise<{ members: Member[]; shifts: PlanShift[] }> {
+): Promise<Member[]> {
   const { db, actor, company } = ctx;
   const users = await db
     .selectFrom('users')
     .leftJoin('availabilities', 'userId', 'users.id')
-    .select(['id', 'name', 'active', 'contractMin', 'rules', 'labourTerms', 'limits'])
+    .select(['id', 'name', 'active', 'contractMin', 'rules', 'labourTerms'])
     .select([
-      staffScope(actor, 'users.id').as('inScope'),
+      sql<DayLimit[]>`coalesce(limits, '[]')`.as('limits'),
       sql<boolean>`role <> 'employee'`.as('isOffice'),
+      staffScope(actor, 'users.id').as('inScope'),
     ])
     .where('role', '<>', 'client')
     .where(({ and }) => and(whom))
@@ -69,20 +75,10 @@ export async function readRoster(
     .orderBy('id')
     .execute();
   const userIds = users.map(({ id }) => id);
-  const around = weeksAround(range, company.weekStartsOn);
-  const byPerson = <Row extends { userId: string | null }>(
-    rows: Row[],
-  ): Map<string | null, Row[]> => groupBy(rows, ({ userId }) => userId);
-
-  const shifts = await readPlan(db, placedOn(around, userIds));
-  const jobs = byPerson(
-    await asJobs(
-      ctx,
-      shifts.filter((shift) => isInPlan(shift) && covers(around, shift.workDate)),
-    ),
-  );
   const skills = byPerson(await readHeldSkills(db, userIds));
-  const absences = byPerson(await readAbsencesOn(db, around, userIds));
+  const absences = byPerson(
+    await readAbsencesOn(db, weeksAround(range, company.weekStartsOn), userIds),
+  );
   const rates = byPerson(
     await db
       .selectFrom('rates')
@@ -94,30 +90,38 @@ export async function readRoster(
   );
   const termsFor = await loadTerms(ctx);
 
-  const members = users.map((user) => ({
-    ...user,
-    limits: user.limits ?? [],
+  return users.map((user) => ({
     skills: skills.get(user.id) ?? [],
     absences: absences.get(user.id) ?? [],
-    jobs: jobs.get(user.id) ?? [],
     rates: user.inScope ? (rates.get(user.id) ?? []) : undefined,
     terms: termsFor(user),
+    jobs: [],
     earlierWeeks: [],
+    ...user,
   }));
-  return { members, shifts };
 }
 
-/** Adds the months of history that a limit on the average week needs: read it for few people. */
-export async function withEarlierWeeks<Person extends Member>(
+/** Adds people's work around some dates, at every site. This is the costly part to read. */
+export async function withWork(
   ctx: Context,
   range: DateRange,
-  people: Person[],
-): Promise<Person[]> {
+  people: Member[],
+): Promise<{ members: Member[]; shifts: PlanShift[] }> {
+  const userIds = people.map(({ id }) => id);
+  const around = weeksAround(range, ctx.company.weekStartsOn);
+  const shifts = await readPlan(ctx.db, placedOn(around, userIds));
+  const planned = shifts.filter((shift) => isInPlan(shift) && covers(around, shift.workDate));
+  const jobs = byPerson(await asJobs(ctx, planned));
   const weeksOf = await readEarlierWeeks(
     ctx,
-    people.map(({ id }) => id),
-    weeksAround(range, ctx.company.weekStartsOn).from,
+    userIds,
+    around.from,
     people.map(({ terms }) => terms),
   );
-  return people.map((person) => ({ ...person, earlierWeeks: weeksOf(person.id) }));
+  const members = people.map((person) => ({
+    ...person,
+    jobs: jobs.get(person.id) ?? [],
+    earlierWeeks: weeksOf(person.id),
+  }));
+  return { members, shifts };
 }

@@ -10,7 +10,7 @@ import { equalsIfGiven } from '../../db/expressions';
 import type { Context } from '../../http/context';
 import { selectShifts } from '../shifts/read-shifts';
 import { siteScope } from '../sites/scope';
-import { asJobs, readRoster, withEarlierWeeks } from './roster';
+import { asJobs, readMembers, withWork } from './roster';
 
 const HORIZON_DAYS = 12 * 7;
 
@@ -31,8 +31,8 @@ export function readVacant(
     .where('shifts.startAt', '>', now)
     .where(siteScope(actor, 'shifts.siteId'))
     .where(
-      sql<boolean>`(shifts.user_id IS NULL OR (shift_id IS NOT NULL
-        AND shifts.user_id <> ${actor.id} AND coalesce(taker_id = ${actor.id}, true)))`,
+      sql<boolean>`(shifts.user_id IS NULL OR (shifts.user_id <> ${actor.id} AND shifts.id = ANY (ARRAY(
+        SELECT shift_id FROM shift_offers WHERE coalesce(taker_id = ${actor.id}, true)))))`,
     )
     .orderBy('shifts.startAt')
     .orderBy('shifts.id')
@@ -43,8 +43,8 @@ export function readVacant(
 export async function claimable(ctx: Context, shifts: Vacancy[]): Promise<Vacancy[]> {
   if (shifts.length === 0) return [];
   const range = rangeOf(shifts);
-  const { members } = await readRoster(ctx, range, equalsIfGiven('id', ctx.actor.id));
-  const [profile] = await withEarlierWeeks(ctx, range, members);
+  const self = await readMembers(ctx, range, equalsIfGiven('id', ctx.actor.id));
+  const [profile] = (await withWork(ctx, range, self)).members;
   return profile ? (await asJobs(ctx, shifts)).filter((job) => mayClaim(profile, job)) : [];
 }
 

@@ -79,6 +79,7 @@ const Line = memo(function Line({
 export function GridLines(props: GridLinesProps): ReactNode {
   const [body, setBody] = useState<HTMLDivElement | null>(null);
   const cursorLine = props.editing.cursor.line;
+  // oxlint-disable-next-line react/incompatible-library -- nothing of it reaches the memoised lines
   const lines = useVirtualizer({
     count: props.layout.lines.length,
     getScrollElement: () => body?.parentElement ?? null,
