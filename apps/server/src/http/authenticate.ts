@@ -9,7 +9,7 @@ import { COMPANY_COLUMNS, inTransaction, type Context, type Services } from './c
 import type { Claims } from './tokens';
 
 /** How long a deactivated person's device, or a revoked kiosk, may still hand in what it recorded. */
-const GRACE_MIN = 14 * 24 * 60;
+export const GRACE_MIN = 14 * 24 * 60;
 
 const actorSiteIds = sql<string[] | null>`CASE users.role
   WHEN 'manager' THEN users.site_ids

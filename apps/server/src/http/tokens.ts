@@ -3,6 +3,8 @@ import type { ActorRole } from '@timesheet/core/roles';
 import { errors, jwtVerify, SignJWT } from 'jose';
 
 export const TOKEN_LIFETIME_S = 30 * 24 * 3600;
+/** Keeps out a token that another program signed with the same secret. */
+const AUDIENCE = 'timesheet';
 
 export interface Claims {
   sub: string;
@@ -30,13 +32,14 @@ export async function createTokens(secret: string, now: () => Date): Promise<Tok
       const issuedAt = Math.floor(now().getTime() / 1000);
       return new SignJWT({ ...claims })
         .setProtectedHeader({ alg: 'HS256', typ: 'JWT' })
+        .setAudience(AUDIENCE)
         .setIssuedAt(issuedAt)
         .setExpirationTime(issuedAt + TOKEN_LIFETIME_S)
         .sign(key);
     },
     async verify(token) {
       try {
-        const options = { algorithms: ['HS256'], currentDate: now() };
+        const options = { algorithms: ['HS256'], audience: AUDIENCE, currentDate: now() };
         return (await jwtVerify<Claims>(token, key, options)).payload;
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
 import { ADMINS, OFFICE, ROLES } from '../roles';
-import { OneTimeCode } from './accounts';
+import { OneTimeCode, Password } from './accounts';
 import {
   ById,
   DateField,
@@ -64,7 +64,13 @@ export type NewPerson = v.InferOutput<typeof NewPerson>;
 
 /** A field left out stays as it is; null clears it. */
 const PersonChanges = v.partial(
-  v.object({ ...NewPerson.entries, active: v.boolean(), effectiveFrom: DateField }),
+  v.object({
+    ...NewPerson.entries,
+    active: v.boolean(),
+    effectiveFrom: DateField,
+    /** Needed to change one's own address, which can reset the password. */
+    currentPassword: Password,
+  }),
 );
 export type PersonChanges = v.InferOutput<typeof PersonChanges>;
 

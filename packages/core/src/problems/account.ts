@@ -16,6 +16,11 @@ export const accountProblems = {
     en: 'This is not your current password.',
     fr: 'Ce n’est pas votre mot de passe actuel.',
   },
+  own_email_needs_password: {
+    status: 400,
+    en: 'To change your own e-mail address, give your password on your page under People.',
+    fr: 'Pour modifier votre propre adresse e-mail, saisissez votre mot de passe sur votre fiche, dans Personnes.',
+  },
   bad_code: {
     status: 400,
     en: 'This code is wrong, already used or expired. Ask for a new one.',

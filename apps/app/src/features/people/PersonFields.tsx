@@ -1,3 +1,4 @@
+import { Password } from '@timesheet/core/api/accounts';
 import { NewPerson, type Person } from '@timesheet/core/api/people';
 import { siteRoutes } from '@timesheet/core/api/sites';
 import { LANGUAGES } from '@timesheet/core/languages';
@@ -7,9 +8,10 @@ import * as v from 'valibot';
 import { useApiList } from '../../api/queries';
 import { LANGUAGE_NAMES } from '../../i18n/language';
 import { useNavigationText } from '../../navigation/text';
+import { useSession } from '../../session/session';
 import { FieldRow } from '../../ui/form/Field';
 import { MultiSelectField, SelectField } from '../../ui/form/SelectField';
-import { NumberField, TextField } from '../../ui/form/TextField';
+import { NumberField, PasswordField, TextField } from '../../ui/form/TextField';
 import type { SchemaForm } from '../../ui/form/use-schema-form';
 import { EMAIL_INPUT } from '../accounts/input-kinds';
 import { useClientOptions } from '../clients/use-client-options';
@@ -19,7 +21,11 @@ import { usePeopleText } from './text';
 /** The most usual first. */
 export const ROLE_CHOICES = ['employee', 'manager', 'payroll', 'admin', 'client'] as const;
 
-export const PersonForm = v.object({ ...NewPerson.entries, hourlyCost: OptionalRate });
+export const PersonForm = v.object({
+  ...NewPerson.entries,
+  hourlyCost: OptionalRate,
+  currentPassword: v.optional(Password),
+});
 
 interface PersonFieldsProps {
   form: SchemaForm<v.InferInput<typeof PersonForm>, v.InferOutput<typeof PersonForm>>;
@@ -71,7 +77,8 @@ export function PersonFields({ form, person }: PersonFieldsProps): ReactNode {
   const t = usePeopleText();
   const roleName = useNavigationText();
   const { control } = form;
-  const role = useWatch({ control, name: 'role' });
+  const [role, email] = useWatch({ control, name: ['role', 'email'] });
+  const changesOwnAddress = useSession().user.id === person.id && email !== person.email;
   const roles = ROLE_CHOICES.map((value) => ({ value, label: roleName(value), hint: t(value) }));
   const languages = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
   const isNew = !person.id;
@@ -94,6 +101,9 @@ export function PersonFields({ form, person }: PersonFieldsProps): ReactNode {
         autoComplete="off"
         nullable
       />
+      {changesOwnAddress && (
+        <PasswordField control={control} name="currentPassword" label={t('yourPassword')} />
+      )}
       <SelectField control={control} name="role" label={t('role')} options={roles} />
       {role === 'client' && <ClientField form={form} person={person} />}
       {(role === 'client' || role === 'manager') && <SitesField form={form} />}

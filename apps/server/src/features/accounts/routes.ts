@@ -3,7 +3,7 @@ import { ApiError } from '@timesheet/core/api/error';
 import { done, implement, type Feature } from '../../http/feature';
 import { updatePeople } from '../people/update-people';
 import { confirmEmail, mailCode, mailResetLinks, requestReset } from './mailed-codes';
-import { describeService, getAccount, renewSession, signOut } from './sessions';
+import { describeService, getAccount, renewSession, replacingSession, signOut } from './sessions';
 import { changePassword, previewInvite, setPasswordByCode } from './set-password';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
@@ -12,19 +12,23 @@ import { sweepAccounts } from './sweep';
 export const accounts: Feature = {
   handlers: [
     implement(accountRoutes.service, (services) => Promise.resolve(describeService(services))),
-    implement(accountRoutes.signUp, (services, { body }, http) => signUp(services, body, http)),
-    implement(accountRoutes.signIn, (services, { body }, http) => signIn(services, body, http)),
+    implement(accountRoutes.signUp, (services, { body }, http) =>
+      replacingSession(services, http, signUp(services, body, http)),
+    ),
+    implement(accountRoutes.signIn, (services, { body }, http) =>
+      replacingSession(services, http, signIn(services, body, http)),
+    ),
     implement(accountRoutes.previewInvite, (services, { body }) =>
       previewInvite(services, body.code),
     ),
     implement(accountRoutes.acceptInvite, (services, { body }, http) =>
-      setPasswordByCode(services, 'invite', body, http),
+      replacingSession(services, http, setPasswordByCode(services, 'invite', body, http)),
     ),
     implement(accountRoutes.requestReset, (services, { body }) =>
       done(requestReset(services, body.email)),
     ),
     implement(accountRoutes.resetPassword, (services, { body }, http) =>
-      setPasswordByCode(services, 'reset', body, http),
+      replacingSession(services, http, setPasswordByCode(services, 'reset', body, http)),
     ),
     implement(accountRoutes.confirmEmail, (services, { body }) =>
       done(confirmEmail(services, body.code)),

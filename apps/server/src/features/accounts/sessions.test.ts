@@ -7,6 +7,7 @@ import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { expect, test } from 'vitest';
 import { PASSWORD, problemOf, realAccounts } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/server';
+import { sweepAccounts } from './sweep';
 
 const OWN_ORIGIN = 'https://timesheet.test';
 const server = await startTestServer({ settings: { publicUrl: OWN_ORIGIN } });
@@ -30,6 +31,37 @@ test('a token lasts 30 days, and use renews it', async () => {
   expect([await stateOf(first), await stateOf(renewed)]).toEqual(['unauthenticated', 'accepted']);
 });
 
+test('a session in constant use ends after a year', async () => {
+  let device = await signUp();
+  for (let month = 0; month < 13; month++) {
+    passDays(28);
+    device = enter(await device.api(accountRoutes.session));
+  }
+  passDays(2);
+  expect(await stateOf(device)).toBe('unauthenticated');
+});
+
+test('a sign-in in a browser ends the session whose cookie it replaces', async () => {
+  const [first, second] = [await signUp(), await signUp()];
+  await signInWith(second.user.email, {
+    origin: OWN_ORIGIN,
+    cookie: `__Host-session=${first.token}`,
+  });
+  expect([await stateOf(first), await stateOf(second)]).toEqual(['unauthenticated', 'accepted']);
+});
+
+test('reactivating someone who left over 14 days ago does not wake their old devices', async () => {
+  const admin = await signUp();
+  const leaver = await join(admin);
+  const setActive = (active) =>
+    admin.api(peopleRoutes.update, { params: leaver.user, body: { active } });
+  await setActive(false);
+  passDays(15);
+  await sweepAccounts.run(server);
+  await setActive(true);
+  expect(await stateOf(leaver)).toBe('unauthenticated');
+});
+
 test('signing out revokes every token of that device and no other', async () => {
   const phone = await signUp();
   const renewed = enter(await phone.api(accountRoutes.session));
@@ -42,14 +74,21 @@ test('signing out revokes every token of that device and no other', async () => 
   ]);
 });
 
-test('a token that is unsigned, or signed with another key, is refused', async () => {
+test('a token that is unsigned, signed with another key, or meant for another service is refused', async () => {
   const claims = decodeJwt((await signUp()).token);
-  const otherKey = await new SignJWT(claims)
-    .setProtectedHeader({ alg: 'HS256' })
-    .sign(Buffer.alloc(32));
-  for (const token of [new UnsecuredJWT(claims).encode(), otherKey]) {
-    expect(await stateOf(enter({ token }))).toBe('unauthenticated');
-  }
+  const signed = (secret, changes) =>
+    new SignJWT({ ...claims, ...changes })
+      .setProtectedHeader({ alg: 'HS256' })
+      .sign(Buffer.from(secret));
+  const { jwtSecret } = server.settings;
+  const tokens = [
+    new UnsecuredJWT(claims).encode(),
+    await signed('x'.repeat(32)),
+    await signed(jwtSecret, { aud: 'other' }),
+    await signed(jwtSecret),
+  ];
+  const states = await Promise.all(tokens.map((token) => stateOf(enter({ token }))));
+  expect(states).toEqual(['unauthenticated', 'unauthenticated', 'unauthenticated', 'accepted']);
 });
 
 test('a token has the rights of its holder’s present role, not of the role that it names', async () => {

@@ -4,11 +4,13 @@ import { addMinutes, type Instant } from '@timesheet/core/time/instants';
 import { sql, type Expression } from 'kysely';
 import { clientAccessIsOn, mustSetUpTwoStep, twoStepEnabled } from '../../http/authenticate';
 import type { CompanyContext, Context, Services } from '../../http/context';
-import { setSessionCookie } from '../../http/credentials';
+import { setSessionCookie, tokenOf } from '../../http/credentials';
 import type { Http } from '../../http/feature';
 import { TOKEN_LIFETIME_S } from '../../http/tokens';
 
 const MAX_USER_AGENT_LENGTH = 300;
+/** However much it is used, a session is not renewed beyond this. */
+const MAX_SESSION_AGE_MIN = 365 * 24 * 60;
 
 /** A session last renewed before this has no live token left. */
 export const oldestLiveRenewal = (now: Instant): Instant => addMinutes(now, -TOKEN_LIFETIME_S / 60);
@@ -51,6 +53,24 @@ function signToken({ services }: CompanyContext, user: Account, sid: string): Pr
   return services.tokens.sign({ sub, sid, companyId, role, clientId });
 }
 
+/** A browser holds one cookie. Once a sign-in has replaced it, this ends the session that it held. */
+export async function replacingSession(
+  services: Services,
+  { request }: Http,
+  signingIn: Promise<SignedIn>,
+): Promise<SignedIn> {
+  const signedIn = await signingIn;
+  const token = request.headers.origin && tokenOf(request, services.settings);
+  const claims = token && (await services.tokens.verify(token));
+  if (!claims) return signedIn;
+  const { companyId, sid, sub } = claims;
+  await services.database.acrossCompanies((db) =>
+    db.deleteFrom('sessions').where('companyId', '=', companyId).where('id', '=', sid).execute(),
+  );
+  services.hints.publish([{ companyId, topic: 'account', userIds: [sub] }]);
+  return signedIn;
+}
+
 /** Signs in a person who has proved who they are, if their account is open. */
 export async function startSession(
   ctx: CompanyContext,
@@ -80,11 +100,13 @@ export async function renewSession(
   { request, reply }: Http,
 ): Promise<Session & { token?: string }> {
   const { db, now, actor, company, services } = ctx;
-  await db
+  const { numUpdatedRows } = await db
     .updateTable('sessions')
     .set({ renewedAt: now })
     .where('id', '=', actor.sessionId)
-    .execute();
+    .where('createdAt', '>', addMinutes(now, -MAX_SESSION_AGE_MIN))
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) throw new ApiError('unauthenticated');
   const user = await getAccount(ctx, actor.id);
   const session = { user, company, service: describeService(services) };
   const token = await signToken(ctx, user, actor.sessionId);

@@ -1,4 +1,5 @@
 import { accountRoutes } from '@timesheet/core/api/accounts';
+import { peopleRoutes } from '@timesheet/core/api/people';
 import { addMinutes } from '@timesheet/core/time/instants';
 import { expect, test, vi } from 'vitest';
 import {
@@ -77,4 +78,18 @@ test('changing a password takes the current one, and signs the other devices out
 
   for (let n = 0; n < 9; n++) await change('a guess');
   expect(await change(NEW_PASSWORD)).toBe('rate_limited');
+});
+
+test('an admin changes their own address only with their password, and the old one is told', async () => {
+  const { user, api } = await signUp();
+  const change = (currentPassword) =>
+    problemOf(
+      api(peopleRoutes.update, { params: user, body: { email: newAddress(), currentPassword } }),
+    );
+  expect([await change(), await change('not it'), await change(PASSWORD)]).toEqual([
+    'own_email_needs_password',
+    'wrong_password',
+    'accepted',
+  ]);
+  await takeMail(user.email, /no longer uses this address/);
 });

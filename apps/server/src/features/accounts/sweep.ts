@@ -1,4 +1,5 @@
-import { toInstant } from '@timesheet/core/time/instants';
+import { addMinutes, toInstant } from '@timesheet/core/time/instants';
+import { GRACE_MIN } from '../../http/authenticate';
 import type { Job } from '../../jobs/job';
 import { oldestLiveRenewal } from './sessions';
 
@@ -9,6 +10,12 @@ export const sweepAccounts: Job = {
     services.database.acrossCompanies(async (db) => {
       const now = toInstant(services.now());
       await db.deleteFrom('sessions').where('renewedAt', '<', oldestLiveRenewal(now)).execute();
+      // Or else reactivating someone would wake the devices that they had when they left.
+      const longGone = db
+        .selectFrom('users')
+        .select('id')
+        .where('deactivatedAt', '<', addMinutes(now, -GRACE_MIN));
+      await db.deleteFrom('sessions').where('userId', 'in', longGone).execute();
       await db.deleteFrom('throttles').where('expiresAt', '<', now).execute();
     }),
 };

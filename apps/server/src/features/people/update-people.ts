@@ -11,6 +11,7 @@ import type { Context } from '../../http/context';
 import { queueMail } from '../../jobs/mail';
 import { voidCodes } from '../accounts/codes';
 import { warningMails } from '../accounts/mails';
+import { assertOwnPassword } from '../accounts/passwords';
 import { setRates } from '../rates/set-rates';
 import { checkPeople, type PersonEdit } from './check-people';
 import { asTable, PERSON_FIELDS, personColumns, withChanges } from './person-rows';
@@ -58,6 +59,20 @@ function* accessChanges({ before, after }: Edit): Generator<AccountChange> {
   }
 }
 
+async function guardOwnAddress(
+  ctx: Context,
+  edits: Edit[],
+  updates: PersonUpdate[],
+): Promise<void> {
+  const index = edits.findIndex(
+    ({ before, after }) => after.id === ctx.actor.id && before.email !== after.email,
+  );
+  if (index < 0) return;
+  const password = updates[index]?.currentPassword;
+  if (!password) throw new ApiError('own_email_needs_password', { field: 'email', index });
+  await assertOwnPassword(ctx, password);
+}
+
 async function assertAnAdminRemains(db: Db): Promise<void> {
   const admin = await db
     .selectFrom('users')
@@ -87,6 +102,7 @@ export async function updatePeople(ctx: Context, updates: PersonUpdate[]): Promi
   await takeTurn(db, 'people');
   const edits = await toEdits(ctx, updates);
   await checkPeople(ctx, edits);
+  await guardOwnAddress(ctx, edits, updates);
   await setRates(
     ctx,
     updates.flatMap(({ id, hourlyCost, effectiveFrom }) =>
