@@ -1,6 +1,10 @@
+import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { openDatabase } from '@timesheet/server/db/database';
 import { createServer, type ServerOptions } from '@timesheet/server/server';
+import type { PhoneUpdates } from '@timesheet/server/settings';
 import { serveMetrics } from './metrics';
 import { createNominatim } from './nominatim';
 import { readSettings, type Environment } from './settings';
@@ -19,6 +23,13 @@ function outsideServices(env: Environment): Pick<ServerOptions, 'mailer' | 'geoc
   };
 }
 
+function phoneUpdates({ UPDATES_DIR, UPDATES_KEY_FILE }: Environment): PhoneUpdates | undefined {
+  if (!UPDATES_DIR || !UPDATES_KEY_FILE) return undefined;
+  const signingKey = createPrivateKey(readFileSync(UPDATES_KEY_FILE));
+  if (signingKey.asymmetricKeyType !== 'rsa') throw new Error('UPDATES_KEY_FILE must hold an RSA key.');
+  return { folder: resolve(UPDATES_DIR), signingKey };
+}
+
 async function start(env: Environment): Promise<void> {
   const database = await openDatabase(env.DATABASE_URL, env.DATABASE_POOL_SIZE);
   const server = await createServer({
@@ -32,6 +43,7 @@ async function start(env: Environment): Promise<void> {
       mapStyleUrl: env.MAP_STYLE_URL,
       signUpClosed: env.SIGN_UP === 'closed',
       logLevel: env.LOG_LEVEL,
+      phoneUpdates: phoneUpdates(env),
       webRoot: fileURLToPath(new URL('web', import.meta.url)),
     },
   });

@@ -64,7 +64,6 @@ const NEEDS: [keyof Environment, keyof Environment][] = [
   ['SMTP_URL', 'PUBLIC_URL'],
   ['UPDATES_DIR', 'UPDATES_KEY_FILE'],
   ['UPDATES_KEY_FILE', 'UPDATES_DIR'],
-  ['UPDATES_DIR', 'PUBLIC_URL'],
 ];
 
 /** Throws one message that names every wrong setting, and quotes none of their values. */

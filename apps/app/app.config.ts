@@ -2,7 +2,17 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND = '#2745D6';
 const APP_ID = process.env.APP_ID ?? 'org.example.timesheet';
-const updatesUrl = process.env.APP_UPDATES_URL;
+const server = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'https://time.example.com');
+const certificate = process.env.APP_UPDATES_CERTIFICATE;
+
+// An update is fetched in the background and used from the next start, so it never cuts a punch short.
+const signedUpdates: ExpoConfig['updates'] = {
+  url: `${server.origin}/updates/manifest`,
+  checkAutomatically: 'ON_LOAD',
+  fallbackToCacheTimeout: 0,
+  codeSigningCertificate: certificate,
+  codeSigningMetadata: { keyid: 'main', alg: 'rsa-v1_5-sha256' },
+};
 
 const config: ExpoConfig = {
   name: 'Timesheet Planning',
@@ -13,14 +23,23 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   runtimeVersion: { policy: 'appVersion' },
-  updates: { enabled: Boolean(updatesUrl), url: updatesUrl },
+  updates: certificate ? signedUpdates : { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    associatedDomains: [`applinks:${server.hostname}`],
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: { scheme: 'https', host: server.hostname, pathPrefix: '/app' },
+      },
+    ],
     adaptiveIcon: { foregroundImage: './public/icons/maskable-512.png', backgroundColor: BRAND },
     // Without it Android may hold a reminder back by several minutes.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],

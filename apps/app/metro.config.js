@@ -8,5 +8,7 @@ for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl.css']) {
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
+// The address is compiled into the phone app, so code cached for another one must not be reused.
+config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
 module.exports = config;

@@ -1,21 +1,14 @@
 // Writes dist/: the server in one file, its migrations, the web app, and the list of what to install.
-import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { PROJECT_ROOT } from '../environment';
 import { ensureWebBuild, WEB_ROOT } from '../web-build';
 import { productionDependencies, writePackage } from './package';
+import { precompress } from './precompress';
 
 const DIST = join(PROJECT_ROOT, 'dist');
 const COMPRESSIBLE = /\.(m?js|css|html|json|svg|webmanifest)$/;
-
-async function precompress(path: string): Promise<void> {
-  const bytes = await readFile(path);
-  await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
-}
 
 ensureWebBuild();
 await rm(DIST, { recursive: true, force: true });

@@ -8,6 +8,7 @@ import { FEATURES } from './features/all';
 import type { Services } from './http/context';
 import { sendError } from './http/errors';
 import { mount } from './http/mount';
+import { servePhoneUpdates } from './http/phone-updates';
 import { loggerOptions, logRequests } from './http/request-log';
 import { securityHeaders } from './http/security-headers';
 import { createTokens } from './http/tokens';
@@ -58,6 +59,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   await serveLiveSocket(app, services);
   for (const handler of FEATURES.flatMap(({ handlers }) => handlers)) mount(app, services, handler);
+  if (settings.phoneUpdates) await servePhoneUpdates(app, settings.phoneUpdates);
   if (settings.webRoot) await serveWebApp(app, settings.webRoot);
 
   const runner = await startJobs(services, [
