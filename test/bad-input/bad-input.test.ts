@@ -56,8 +56,8 @@ test('a write is noticed', async () => {
   expect(written).not.toEqual([]);
 });
 
-test.each(ROUTES)('$method $path answers bad input with a clear refusal, and writes nothing', async (route) => {
-  const { world, roles, input = {} } = known.get(`${route.method} ${route.path}`);
+test.each(ROUTES.map((route) => [`${route.method} ${route.path}`, route]))('%s refuses bad input clearly, and writes nothing', async (name, route) => {
+  const { world, roles, input = {} } = known.get(name);
   const caller = roles === 'anyone' ? undefined : world.callers[roles[0]];
   const good = typeof input === 'function' ? input(caller ?? world.employee) : input;
   const authorization = caller ? { authorization: `Bearer ${caller.token}` } : {};

@@ -21,6 +21,8 @@ export interface Database {
 
 const PLAIN_ROLE = 'timesheet_app';
 const SYSTEM_POOL_SIZE = 6;
+/** A download holds its snapshot for as long as the reader takes, so it must not use a punch's place. */
+const SNAPSHOT_POOL_SIZE = 4;
 
 /** A superuser would bypass row-level security, so it acts as a plain role made for the purpose. */
 async function dropPrivileges(client: pg.Client): Promise<string[]> {
@@ -61,12 +63,14 @@ export async function openDatabase(address: string, poolSize = 10): Promise<Data
     // Processes that start together take turns. The lock ends with the connection.
     await starter.query("SELECT pg_advisory_lock(hashtext('start-up'))");
     const asPlainRole = await dropPrivileges(starter);
-    const pool = createPool(address, poolSize, [...asPlainRole, "SET app.system = 'off'"]);
+    const isolated = [...asPlainRole, "SET app.system = 'off'"];
+    const pool = createPool(address, poolSize, isolated);
+    const snapshotPool = createPool(address, SNAPSHOT_POOL_SIZE, isolated);
     const systemPool = createPool(address, SYSTEM_POOL_SIZE, [
       ...asPlainRole,
       "SET app.system = 'on'",
     ]);
-    const database = toDatabase(pool, systemPool);
+    const database = toDatabase(pool, snapshotPool, systemPool);
     try {
       await migrate(systemPool);
       await assertIsolated(pool);
@@ -80,14 +84,14 @@ export async function openDatabase(address: string, poolSize = 10): Promise<Data
   }
 }
 
-function toDatabase(pool: pg.Pool, systemPool: pg.Pool): Database {
+function toDatabase(pool: pg.Pool, snapshotPool: pg.Pool, systemPool: pg.Pool): Database {
   return {
     inCompany(companyId, work, { snapshot = false } = {}) {
       // The advisory locks protect writers only if each statement sees the latest commits.
       const level = snapshot ? 'REPEATABLE READ READ ONLY' : 'READ COMMITTED';
       const company = pg.escapeLiteral(companyId);
       return transact(
-        pool,
+        snapshot ? snapshotPool : pool,
         `BEGIN ISOLATION LEVEL ${level}; SET LOCAL app.company = ${company}`,
         work,
       );
@@ -96,7 +100,7 @@ function toDatabase(pool: pg.Pool, systemPool: pg.Pool): Database {
     systemPool,
     companyPool: pool,
     async close() {
-      await Promise.all([pool.end(), systemPool.end()]);
+      await Promise.all([pool.end(), snapshotPool.end(), systemPool.end()]);
     },
   };
 }

@@ -15,7 +15,9 @@ function toApiError(error: Error & Pick<FastifyError, 'statusCode'>): ApiError {
   if (error instanceof pg.DatabaseError) return fromConstraint(error);
   const { statusCode = 500, message } = error;
   if (statusCode === 413) return new ApiError('too_large');
-  if (statusCode < 500) return new ApiError('malformed', { values: { detail: message } });
+  // Fastify's message may quote the whole URL.
+  const detail = message.slice(0, 200);
+  if (statusCode < 500) return new ApiError('malformed', { values: { detail } });
   return new ApiError('internal');
 }
 
