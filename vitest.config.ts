@@ -20,7 +20,12 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { ...serverTests, name: 'server', include: ['{apps/server,test}/**/*.test.ts'], exclude: ['test/ops/**', '**/node_modules/**'] },
+        test: {
+          ...serverTests,
+          name: 'server',
+          include: ['{apps/server,test}/**/*.test.ts'],
+          exclude: ['test/ops/**', '**/node_modules/**'],
+        },
       },
       // The same again with no more rights than a managed host gives.
       {

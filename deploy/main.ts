@@ -26,7 +26,8 @@ function outsideServices(env: Environment): Pick<ServerOptions, 'mailer' | 'geoc
 function phoneUpdates({ UPDATES_DIR, UPDATES_KEY_FILE }: Environment): PhoneUpdates | undefined {
   if (!UPDATES_DIR || !UPDATES_KEY_FILE) return undefined;
   const signingKey = createPrivateKey(readFileSync(UPDATES_KEY_FILE));
-  if (signingKey.asymmetricKeyType !== 'rsa') throw new Error('UPDATES_KEY_FILE must hold an RSA key.');
+  if (signingKey.asymmetricKeyType !== 'rsa')
+    throw new Error('UPDATES_KEY_FILE must hold an RSA key.');
   return { folder: resolve(UPDATES_DIR), signingKey };
 }
 

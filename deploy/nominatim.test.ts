@@ -14,10 +14,16 @@ async function serviceThat(answer, options = {}) {
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   const url = `http://127.0.0.1:${server.address().port}/v1/?key=k`;
-  return { requests, ...createNominatim({ url, userAgent: 'Timesheet', intervalMs: 50, ...options }) };
+  return {
+    requests,
+    ...createNominatim({ url, userAgent: 'Timesheet', intervalMs: 50, ...options }),
+  };
 }
 
-const finds = (...places) => (response) => response.end(JSON.stringify(places));
+const finds =
+  (...places) =>
+  (response) =>
+    response.end(JSON.stringify(places));
 
 test('it searches as the API describes, names itself, and asks once for an address', async () => {
   const { geocode, requests } = await serviceThat(finds(HOUSE));
@@ -39,14 +45,23 @@ test('requests are spaced out, and a long queue is refused at once', async () =>
   const { geocode, requests } = await serviceThat(finds(), { intervalMs: 300 });
   const start = Date.now();
   const results = await Promise.allSettled(['a', 'b', 'c', 'd', 'e'].map(geocode));
-  expect(results.map(({ status }) => status === 'fulfilled')).toEqual([true, true, true, true, false]);
-  for (const [turn, { at }] of requests.entries()) expect(at - start).toBeGreaterThan(turn * 300 - 5);
+  expect(results.map(({ status }) => status === 'fulfilled')).toEqual([
+    true,
+    true,
+    true,
+    true,
+    false,
+  ]);
+  for (const [turn, { at }] of requests.entries())
+    expect(at - start).toBeGreaterThan(turn * 300 - 5);
 });
 
 test.each([{ 'retry-after': '120' }, { 'retry-after': 'Fri, 01 Jan 2100 00:00:00 GMT' }, {}])(
   'after a 429 with %o it leaves the service alone',
   async (headers) => {
-    const { geocode, requests } = await serviceThat((response) => response.writeHead(429, headers).end());
+    const { geocode, requests } = await serviceThat((response) =>
+      response.writeHead(429, headers).end(),
+    );
     await expect(geocode('Lyon')).rejects.toThrow('429');
     await expect(geocode('Lyon')).rejects.toThrow('rate limit');
     expect(requests).toHaveLength(1);

@@ -4,7 +4,9 @@ import { readSettings } from './settings';
 const ENOUGH = { DATABASE_URL: 'postgres://db/timesheet', JWT_SECRET: 's'.repeat(32) };
 
 test('a database and a secret are enough, and an empty setting counts as unset', () => {
-  expect(readSettings({ ...ENOUGH, SMTP_URL: '', PUBLIC_URL: 'https://time.example.com/' })).toMatchObject({
+  expect(
+    readSettings({ ...ENOUGH, SMTP_URL: '', PUBLIC_URL: 'https://time.example.com/' }),
+  ).toMatchObject({
     HOST: '127.0.0.1',
     PORT: 3000,
     PUBLIC_URL: 'https://time.example.com',

@@ -11,8 +11,10 @@ async function smtpServer(options = {}) {
   return smtp;
 }
 
-const refusing = (responseCode: number) => (...args) =>
-  args.at(-1)(Object.assign(new Error('No'), { responseCode }));
+const refusing =
+  (responseCode: number) =>
+  (...args) =>
+    args.at(-1)(Object.assign(new Error('No'), { responseCode }));
 
 test('accents, long lines and a line of one dot arrive as written', async () => {
   const smtp = await smtpServer();
@@ -26,7 +28,9 @@ test('accents, long lines and a line of one dot arrive as written', async () => 
 test('a line break in a subject adds no header and no recipient', async () => {
   const smtp = await smtpServer();
   await createSmtpMailer(smtp.url, FROM).send({ ...MAIL, subject: 'Hi\r\nBcc: eve@example.com' });
-  expect(smtp.received).toMatchObject([{ recipients: [MAIL.to], subject: 'Hi Bcc: eve@example.com' }]);
+  expect(smtp.received).toMatchObject([
+    { recipients: [MAIL.to], subject: 'Hi Bcc: eve@example.com' },
+  ]);
 });
 
 test.each([

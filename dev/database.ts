@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { openDatabase, type Database } from '@timesheet/server/db/database';
 import { withDefaultUser } from '@timesheet/server/db/pool';
 import pg from 'pg';
@@ -29,6 +30,11 @@ export function withDatabaseName(url: string, name: string): string {
   const other = new URL(url);
   other.pathname = encodeURIComponent(name);
   return other.href;
+}
+
+/** An address beside the dev database, for one that is made, used and dropped. */
+export function scratchDatabaseUrl(): string {
+  return withDatabaseName(databaseUrl(), `timesheet_test_${randomBytes(4).toString('hex')}`);
 }
 
 export async function ensureDatabase(url: string): Promise<void> {

@@ -23,4 +23,6 @@ const exported = join(APP_ROOT, '.expo', 'export');
 expo('export', '--platform', 'ios', '--platform', 'android', '--output-dir', exported);
 const expoClient = JSON.parse(expo('config', '--type', 'public', '--json')) as { version: string };
 await publishUpdate({ exported, folder: join(PROJECT_ROOT, 'updates'), serverUrl, expoClient });
-console.log(`Added to updates/: version ${expoClient.version} for iOS and Android, on ${serverUrl}`);
+console.log(
+  `Added to updates/: version ${expoClient.version} for iOS and Android, on ${serverUrl}`,
+);

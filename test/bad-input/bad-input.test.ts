@@ -15,7 +15,8 @@ for (const build of Object.values(
   import.meta.glob<Cases>('../access/cases/*.ts', { eager: true, import: 'default' }),
 )) {
   const world = await createWorld(server);
-  for (const [name, found] of Object.entries(await build(world))) known.set(name, { ...found, world });
+  for (const [name, found] of Object.entries(await build(world)))
+    known.set(name, { ...found, world });
 }
 
 await database.systemPool.query(`
@@ -56,18 +57,21 @@ test('a write is noticed', async () => {
   expect(written).not.toEqual([]);
 });
 
-test.each(ROUTES.map((route) => [`${route.method} ${route.path}`, route]))('%s refuses bad input clearly, and writes nothing', async (name, route) => {
-  const { world, roles, input = {} } = known.get(name);
-  const caller = roles === 'anyone' ? undefined : world.callers[roles[0]];
-  const good = typeof input === 'function' ? input(caller ?? world.employee) : input;
-  const authorization = caller ? { authorization: `Bearer ${caller.token}` } : {};
+test.each(ROUTES.map((route) => [`${route.method} ${route.path}`, route]))(
+  '%s refuses bad input clearly, and writes nothing',
+  async (name, route) => {
+    const { world, roles, input = {} } = known.get(name);
+    const caller = roles === 'anyone' ? undefined : world.callers[roles[0]];
+    const good = typeof input === 'function' ? input(caller ?? world.employee) : input;
+    const authorization = caller ? { authorization: `Bearer ${caller.token}` } : {};
 
-  const faults = [];
-  for (const { label, isRefused, headers, ...request } of badRequests(route, good)) {
-    written = [];
-    const answer = await app.inject({ ...request, headers: { ...headers, ...authorization } });
-    const fault = faultOf(answer, isRefused);
-    if (fault) faults.push(`${label} ${fault}`);
-  }
-  expect(faults).toEqual([]);
-});
+    const faults = [];
+    for (const { label, isRefused, headers, ...request } of badRequests(route, good)) {
+      written = [];
+      const answer = await app.inject({ ...request, headers: { ...headers, ...authorization } });
+      const fault = faultOf(answer, isRefused);
+      if (fault) faults.push(`${label} ${fault}`);
+    }
+    expect(faults).toEqual([]);
+  },
+);

@@ -9,7 +9,15 @@ const ABYSS = '(abyss)';
 
 const ANY_KIND = [undefined, null, true, -1, 'x', [], {}, ABYSS];
 const NUMBERS = [0, 0.5, 1e9, 2 ** 31, 2 ** 53, 1e308];
-const TEXTS = ['', 'a\0b', '\ud800', `'"\\%_;--<b>{{x}}`, 'é'.repeat(3000), '__proto__', '9'.repeat(40)];
+const TEXTS = [
+  '',
+  'a\0b',
+  '\ud800',
+  `'"\\%_;--<b>{{x}}`,
+  'é'.repeat(3000),
+  '__proto__',
+  '9'.repeat(40),
+];
 const DATES = ['2027-02-30', '1900-01-01', '2999-12-31', '0000-00-00'];
 const INSTANTS = ['2027-01-14T24:60:00Z', '1900-01-01T00:00:00+23:59', '2999-12-31T23:59:59-23:59'];
 const UNKNOWN_ID = '11111111-1111-4111-8111-111111111111';
@@ -32,11 +40,15 @@ let draws = fc.readConfigureGlobal().seed;
 function* spoiled(good, schema, path: string) {
   if (typeof good !== 'object' || good === null) return;
   const shape = schema?.wrapped ?? schema;
-  const keys = Array.isArray(good) ? Object.keys(good).slice(0, 1) : Object.keys(shape?.entries ?? good);
+  const keys = Array.isArray(good)
+    ? Object.keys(good).slice(0, 1)
+    : Object.keys(shape?.entries ?? good);
   for (const key of keys) {
-    const withPart = (part) => (Array.isArray(good) ? [part, ...good.slice(1)] : { ...good, [key]: part });
+    const withPart = (part) =>
+      Array.isArray(good) ? [part, ...good.slice(1)] : { ...good, [key]: part };
     const where = `${path}.${key}`;
-    for (const bad of substitutesFor(good[key], draws++)) yield { where, bad, value: withPart(bad) };
+    for (const bad of substitutesFor(good[key], draws++))
+      yield { where, bad, value: withPart(bad) };
     for (const inner of spoiled(good[key], shape?.item ?? shape?.entries?.[key], where)) {
       yield { ...inner, value: withPart(inner.value) };
     }
@@ -50,7 +62,8 @@ function* badFields(route: Route, input) {
       const fitsUrl = bad !== '\ud800' && (typeof bad !== 'object' || bad === null);
       if (part !== 'body' && !fitsUrl) continue;
       const request = toHttpRequest(route, { ...input, [part]: value });
-      if (part === 'body') request.body = request.body.replace(`"${ABYSS}"`, '['.repeat(DEPTH) + ']'.repeat(DEPTH));
+      if (part === 'body')
+        request.body = request.body.replace(`"${ABYSS}"`, '['.repeat(DEPTH) + ']'.repeat(DEPTH));
       yield { ...request, label: `${where} = ${JSON.stringify(bad)?.slice(0, 40)}` };
     }
   }
@@ -59,8 +72,14 @@ function* badFields(route: Route, input) {
 function* badEnvelopes(route: Route, input) {
   const good = toHttpRequest(route, input);
   const query = good.url.split('?')[1];
-  if (query) yield { ...good, url: `${good.url}&${query}`, label: 'repeated query', isRefused: true };
-  yield { ...good, url: `${good.url.split('?')[0]}%E0%A4%A`, label: 'broken escape', isRefused: true };
+  if (query)
+    yield { ...good, url: `${good.url}&${query}`, label: 'repeated query', isRefused: true };
+  yield {
+    ...good,
+    url: `${good.url.split('?')[0]}%E0%A4%A`,
+    label: 'broken escape',
+    isRefused: true,
+  };
   if (!route.body) return;
 
   const sent = (label: string, body, type = 'application/json') => ({
@@ -82,8 +101,18 @@ function* badEnvelopes(route: Route, input) {
   if (!(good.body instanceof Uint8Array)) return;
 
   const file = Buffer.from(good.body);
-  const damaged = ['', '"', 'PK\x03\x04', file.subarray(0, file.length / 2), `${file.toString()}\0`];
-  for (const [index, bytes] of [...damaged, ...noise, ...noise.map((tail) => Buffer.concat([file, tail]))].entries()) {
+  const damaged = [
+    '',
+    '"',
+    'PK\x03\x04',
+    file.subarray(0, file.length / 2),
+    `${file.toString()}\0`,
+  ];
+  for (const [index, bytes] of [
+    ...damaged,
+    ...noise,
+    ...noise.map((tail) => Buffer.concat([file, tail])),
+  ].entries()) {
     yield { ...sent(`damaged file ${index}`, Buffer.from(bytes), ownType), isRefused: false };
   }
 }

@@ -25,7 +25,9 @@ async function documentedRecipe() {
 
 async function digestOfEveryTable(url: string) {
   const ask = (sql: string) => cluster.asSuperuser(sql, databaseName(url));
-  const tables = await ask(`SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`);
+  const tables = await ask(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`,
+  );
   const digests = tables.map(
     ({ tablename }) =>
       `SELECT '${tablename}' AS name, md5(string_agg(t::text, '' ORDER BY t::text)) FROM ${tablename} AS t`,
@@ -34,7 +36,10 @@ async function digestOfEveryTable(url: string) {
 }
 
 test('a backup restored into an empty database gives the same locked export, byte for byte', async () => {
-  const [DATABASE_URL, NEW_DATABASE_URL] = [await cluster.createDatabase(), await cluster.createDatabase()];
+  const [DATABASE_URL, NEW_DATABASE_URL] = [
+    await cluster.createDatabase(),
+    await cluster.createDatabase(),
+  ];
   const database = await openDatabase(DATABASE_URL);
   await seedDemo(database);
   await database.close();
@@ -49,11 +54,17 @@ test('a backup restored into an empty database gives the same locked export, byt
 
   const cwd = await mkdtemp(join(tmpdir(), 'timesheet-backup-'));
   onTestFinished(() => rm(cwd, { recursive: true }));
-  const env = { PATH: postgresPrograms() + delimiter + process.env.PATH, DATABASE_URL, NEW_DATABASE_URL };
+  const env = {
+    PATH: postgresPrograms() + delimiter + process.env.PATH,
+    DATABASE_URL,
+    NEW_DATABASE_URL,
+  };
   // Stopped only so that no nightly job changes a table between the dump and the comparison.
   await original.stop('SIGTERM');
   await run('sh', ['-ec', await documentedRecipe()], { cwd, env });
-  expect(await digestOfEveryTable(NEW_DATABASE_URL)).toEqual(await digestOfEveryTable(DATABASE_URL));
+  expect(await digestOfEveryTable(NEW_DATABASE_URL)).toEqual(
+    await digestOfEveryTable(DATABASE_URL),
+  );
 
   const restored = await startProcess({ DATABASE_URL: NEW_DATABASE_URL });
   const after = await restored.as(token)(payExportRoutes.csv, input);
@@ -61,5 +72,7 @@ test('a backup restored into an empty database gives the same locked export, byt
 
   const newcomer = await signUp(restored);
   expect(await newcomer.punchADay()).toMatchObject({ workedMin: 480 });
-  expect((await restored.as(newcomer.token)(payPeriodRoutes.list, { query: {} })).items).toEqual([]);
+  expect((await restored.as(newcomer.token)(payPeriodRoutes.list, { query: {} })).items).toEqual(
+    [],
+  );
 });

@@ -62,13 +62,18 @@ test('after PostgreSQL is stopped hard, punches, sockets and mail resume by them
   topics.length = 0;
   await server.as(load.token)(peopleRoutes.invite, INVITE);
   await expect.poll(() => topics).toContain('people');
-  await expect.poll(() => smtp.received.flatMap(({ recipients }) => recipients)).toContain(INVITE.body.email);
+  await expect
+    .poll(() => smtp.received.flatMap(({ recipients }) => recipients))
+    .toContain(INVITE.body.email);
   await expect.poll(() => server.gauge('db_connections_busy')).toBe(0);
 });
 
 test('mail written while SMTP is down goes out later, once, even across a restart', async () => {
   const port = await freePort();
-  const settings = { DATABASE_URL: await cluster.createDatabase(), SMTP_URL: `smtp://${LOOPBACK}:${port}` };
+  const settings = {
+    DATABASE_URL: await cluster.createDatabase(),
+    SMTP_URL: `smtp://${LOOPBACK}:${port}`,
+  };
   const first = await startProcess(settings);
   const { code } = await first.as((await signUp(first)).token)(peopleRoutes.invite, INVITE);
   await expect.poll(() => first.gauge('jobs_failing')).toBe(2);

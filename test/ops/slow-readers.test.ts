@@ -41,7 +41,10 @@ test('a socket that stops reading holds nobody up, and is dropped', async () => 
   stalled.socket.pause();
 
   for (let sent = 0; sent < 200; sent++) {
-    await api(messageRoutes.send, { params: { id, messageId: randomUUID() }, body: { body: 'Hello' } });
+    await api(messageRoutes.send, {
+      params: { id, messageId: randomUUID() },
+      body: { body: 'Hello' },
+    });
   }
   await expect.poll(() => reading.topics).toContain('messages');
   await expect.poll(() => server.gauge('live_sockets'), { interval: 2000 }).toBe(1);
@@ -55,24 +58,31 @@ test('downloads that stall leave room for punches, and abandoned ones leak no co
   const api = server.as(token);
   const { id, version } = await punchADay();
   await api(decisionRoutes.validate, { params: { id }, body: { version } });
-  const period = await api(payPeriodRoutes.create, { body: { start: '2025-06-01', end: '2025-06-30' } });
+  const period = await api(payPeriodRoutes.create, {
+    body: { start: '2025-06-01', end: '2025-06-30' },
+  });
   await copyTheEntry(databaseName(DATABASE_URL));
 
   async function startDownload() {
     const headers = { authorization: `Bearer ${token}` };
-    const [response] = await once(get(`${server.url}/pay-periods/${period.id}/export.csv`, { headers }), 'response');
+    const [response] = await once(
+      get(`${server.url}/pay-periods/${period.id}/export.csv`, { headers }),
+      'response',
+    );
     await once(response, 'readable');
     return response;
   }
   const openTransactions = async () =>
-    (await cluster.asSuperuser(
-      `SELECT FROM pg_stat_activity WHERE usename = '${databaseName(DATABASE_URL)}' AND xact_start IS NOT NULL`,
-    )).length;
+    (
+      await cluster.asSuperuser(
+        `SELECT FROM pg_stat_activity WHERE usename = '${databaseName(DATABASE_URL)}' AND xact_start IS NOT NULL`,
+      )
+    ).length;
 
-  for (let round = 0; round < 3; round++) {
+  for (const date of ['2025-08-01', '2025-08-02', '2025-08-03']) {
     const downloads = [await startDownload(), await startDownload()];
     await expect.poll(openTransactions).toBe(2);
-    expect(await punchADay()).toMatchObject({ status: 'submitted' });
+    expect(await punchADay(date)).toMatchObject({ status: 'submitted' });
     for (const download of downloads) download.destroy();
     await expect.poll(openTransactions).toBe(0);
   }

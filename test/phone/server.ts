@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { openDatabase } from '@timesheet/server/db/database';
 import { createServer } from '@timesheet/server/server';
-import { databaseUrl, dropDatabase, ensureDatabase, withDatabaseName } from '../../dev/database';
+import { dropDatabase, ensureDatabase, scratchDatabaseUrl } from '../../dev/database';
 
-const url = withDatabaseName(databaseUrl(), `timesheet_test_${randomBytes(4).toString('hex')}`);
+const url = scratchDatabaseUrl();
 await ensureDatabase(url);
 const database = await openDatabase(url);
 const app = await createServer({

@@ -4,7 +4,10 @@ import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { LOOPBACK } from '../../dev/free-port';
 
 /** A real SMTP server on this machine, which keeps what it accepts. */
-export async function startSmtp({ port = 0, ...options }: SMTPServerOptions & { port?: number } = {}) {
+export async function startSmtp({
+  port = 0,
+  ...options
+}: SMTPServerOptions & { port?: number } = {}) {
   const received = [];
   const smtp = new SMTPServer({
     authOptional: true,

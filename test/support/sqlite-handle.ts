@@ -1,9 +1,9 @@
 import sqlite from 'node-sqlite3-wasm';
 import type { SqlHandle } from '../../apps/app/src/platform/native/sql-store';
 
-/** Real SQLite in memory, behind op-sqlite's interface. Keep the handle to restart an app on it. */
-export function openSqliteHandle(): SqlHandle & { close: () => void } {
-  const database = new sqlite.Database();
+/** Real SQLite, in memory by default, behind op-sqlite's interface. Keep it to restart an app on it. */
+export function openSqliteHandle(file?: string): SqlHandle & { close: () => void } {
+  const database = new sqlite.Database(file);
   let queue: Promise<unknown> = Promise.resolve();
 
   return {

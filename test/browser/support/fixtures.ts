@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import {
   test as base,
   expect,
@@ -6,7 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { databaseUrl, dropDatabase, ensureDatabase, withDatabaseName } from '../../../dev/database';
+import { dropDatabase, ensureDatabase, scratchDatabaseUrl } from '../../../dev/database';
 import { createFirm, SITE_POSITION, type Firm } from '../../support/firm';
 import { createRunningClock, startWebServer, type Overrides, type WebServer } from './web-server';
 
@@ -42,8 +41,7 @@ export const test = base.extend<TestFixtures, { server: WebServer }>({
   server: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, use) => {
-      const name = `timesheet_test_${randomBytes(4).toString('hex')}`;
-      const url = withDatabaseName(databaseUrl(), name);
+      const url = scratchDatabaseUrl();
       await ensureDatabase(url);
       try {
         const server = await startWebServer(url, createRunningClock());

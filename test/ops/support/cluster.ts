@@ -34,13 +34,21 @@ export async function startCluster() {
 
   const program = (name: string, ...args: string[]) =>
     run(join(postgresPrograms(), name), ['--pgdata=data', ...args], { cwd: folder, ...user });
-  const start = () => program('pg_ctl', 'start', '--log=log', '-o', `-h ${LOOPBACK} -p ${port} -k ''`);
+  const start = () =>
+    program('pg_ctl', 'start', '--log=log', '-o', `-h ${LOOPBACK} -p ${port} -k ''`);
   /** No checkpoint and no goodbye, as in a crash. */
   const stopHard = () => program('pg_ctl', 'stop', '--mode=immediate');
   const asSuperuser = (sql: string, database = 'postgres') =>
     runSql(`postgres://postgres@${LOOPBACK}:${port}/${database}`, sql);
 
-  await program('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
+  await program(
+    'initdb',
+    '--username=postgres',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--no-locale',
+    '--no-sync',
+  );
   await start();
   afterAll(async () => {
     await stopHard();

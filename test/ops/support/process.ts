@@ -39,14 +39,20 @@ export async function startProcess(settings: object, folder = join(PROJECT_ROOT,
     log,
     stop,
     metrics,
-    as: (token: string | null = null) => createApiClient({ serverUrl: url, fetch, token: () => token }),
+    as: (token: string | null = null) =>
+      createApiClient({ serverUrl: url, fetch, token: () => token }),
     health: async () => (await fetch(`${url}/health`)).status,
-    gauge: async (name: string) => Number(new RegExp(`^timesheet_${name} (.*)`, 'm').exec(await metrics())[1]),
+    gauge: async (name: string) =>
+      Number(new RegExp(`^timesheet_${name} (.*)`, 'm').exec(await metrics())[1]),
     /** An open live socket, and the topics that it has been told of. */
     async listen(token: string) {
-      const socket = new WebSocket(url + LIVE_PATH, { headers: { authorization: `Bearer ${token}` } });
+      const socket = new WebSocket(url + LIVE_PATH, {
+        headers: { authorization: `Bearer ${token}` },
+      });
       const topics: string[] = [];
-      socket.on('message', (frame: Buffer) => topics.push(...(JSON.parse(String(frame)).topics ?? [])));
+      socket.on('message', (frame: Buffer) =>
+        topics.push(...(JSON.parse(String(frame)).topics ?? [])),
+      );
       await once(socket, 'message');
       onTestFinished(() => socket.terminate());
       return { socket, topics };

@@ -20,7 +20,10 @@ export async function startPunching(servers: ServerProcess[]) {
   async function upload(id: string, body) {
     while (!state.isOver) {
       try {
-        return await servers[turn++ % servers.length].as(token)(entryRoutes.punch, { params: { id }, body });
+        return await servers[turn++ % servers.length].as(token)(entryRoutes.punch, {
+          params: { id },
+          body,
+        });
       } catch (error) {
         if (error.status < 500) throw error;
         state.failures++;
@@ -30,7 +33,9 @@ export async function startPunching(servers: ServerProcess[]) {
   }
 
   async function work(name: string) {
-    const person = await servers[0].as(token)(peopleRoutes.create, { body: { name, role: 'employee' } });
+    const person = await servers[0].as(token)(peopleRoutes.create, {
+      body: { name, role: 'employee' },
+    });
     for (let hour = 0; !state.isEnding; hour++) {
       const id = randomUUID();
       const clockIn = addMinutes('2025-01-01T00:00:00Z', hour * 60);
