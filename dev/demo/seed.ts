@@ -9,6 +9,7 @@ import { ZONE } from './cast';
 import type { Deed, Demo } from './demo';
 import { seedBilling } from './billing';
 import { seedEntries } from './entries';
+import { seedFieldDay } from './field-day';
 import { seedMessages } from './messages';
 import { seedNewcomers } from './newcomers';
 import { seedPlanning } from './planning';
@@ -25,6 +26,7 @@ const STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedMessages,
   seedNewcomers,
   seedPlanning,
+  seedFieldDay,
   seedBilling,
   // Last, since it locks the past weeks.
   seedPayroll,

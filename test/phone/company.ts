@@ -20,9 +20,10 @@ export async function createCompany() {
   const site = await admin(siteRoutes.create, {
     body: { name: 'Depot', address: '1 Quay Road', lat: 45.75, lng: 4.85 },
   });
-  const { code } = await admin(peopleRoutes.invite, {
-    body: { name: 'Amira Haddad', role: 'employee' },
-  });
-  const { user, token } = await apiAs()(accountRoutes.acceptInvite, { body: { code, password } });
-  return { admin, adminToken: founder.token, site, employee: { ...user, token } };
+  async function addPerson(name: string, role = 'employee') {
+    const { code } = await admin(peopleRoutes.invite, { body: { name, role } });
+    const { user, token } = await apiAs()(accountRoutes.acceptInvite, { body: { code, password } });
+    return { ...user, token };
+  }
+  return { admin, adminToken: founder.token, site, addPerson, employee: await addPerson('Amira Haddad') };
 }

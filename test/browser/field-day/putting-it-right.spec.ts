@@ -1,8 +1,25 @@
 import { decisionRoutes } from '@timesheet/core/api/decisions';
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { planShift } from '../../support/planning';
-import { at, button, entriesOf, timesOf } from '../support/field';
+import { addWorkerOnShift, at, button, entriesOf, FIELD_PHONE, goOffline, timesOf } from '../support/field';
 import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
+
+test('a reminder comes offline when the shift has ended, and goes with the clock-out', async ({ firm, open }) => {
+  const phone = await open(await addWorkerOnShift(firm), '/app', { ...FIELD_PHONE, permissions: ['notifications'] });
+  const notified = () =>
+    phone.evaluate(async () => (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body));
+  await goOffline(phone);
+  await button(phone, 'Clock in').click();
+  await expect(button(phone, 'Clock out')).toBeEnabled();
+
+  await phone.clock.fastForward('03:16:00');
+  await expect(phone.getByRole('alert')).toContainText('You are still clocked in');
+  await expect.poll(notified).toEqual(['Your shift ended at 23:00.']);
+  await button(phone, 'I left earlier').click();
+  await button(phone, 'Save').click();
+  await expect(phone.getByText('Clocked out at 23:00')).toBeVisible();
+  await expect.poll(notified).toEqual([]);
+});
 
 test('a forgotten clock-out takes two taps, and the new day starts at the first', async ({
   firm,

@@ -55,10 +55,15 @@ export function nextShift<S extends ClockShift>(
 export const CLOCK_OUT_REMINDER_MIN = 15;
 const USUAL_MIN = { work: 8 * 60, travel: 30 };
 
+type Started = Pick<LocalEntry, 'clockIn' | 'shiftId' | 'plan'>;
+
+/** When an entry's shift ends, as last heard. Null for work that began after it, or with none. */
+export function plannedEnd({ clockIn, shiftId, plan }: Started, shifts: readonly ClockShift[] = []): Instant | null {
+  const end = (shifts.find(({ id }) => id === shiftId) ?? plan)?.end;
+  return end && end > clockIn ? end : null;
+}
+
 /** What to offer as the end of an entry that was left running. */
-export function likelyEnd({ kind, clockIn, plan }: LocalEntry, now: Instant): Instant {
-  return earliest(
-    plan && plan.end > clockIn ? plan.end : addMinutes(clockIn, USUAL_MIN[kind]),
-    now,
-  );
+export function likelyEnd(entry: LocalEntry, now: Instant): Instant {
+  return earliest(plannedEnd(entry) ?? addMinutes(entry.clockIn, USUAL_MIN[entry.kind]), now);
 }

@@ -14,7 +14,14 @@ export function PunchError({ error }: { error: unknown }): ReactNode {
   return error !== null && <Banner tone="danger" message={errorText(error)} />;
 }
 
-export function ClockButtons({ clock, small }: { clock: Clock; small?: boolean }): ReactNode {
+interface ClockButtonsProps {
+  clock: Clock;
+  small?: boolean;
+  /** More buttons for the same row. */
+  children?: ReactNode;
+}
+
+export function ClockButtons({ clock, small, children }: ClockButtonsProps): ReactNode {
   const { status, suggested, isGuarded } = clock;
   const press = (type: PunchType): void =>
     type === 'clock_in' || type === 'arrive' ? clock.start(suggested) : clock.tap({ type });
@@ -31,6 +38,7 @@ export function ClockButtons({ clock, small }: { clock: Clock; small?: boolean }
           <BigButton key={place} {...button} alone={alone} hint={hint} />
         );
       })}
+      {children}
     </Row>
   );
 }

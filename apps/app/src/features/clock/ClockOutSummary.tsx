@@ -2,6 +2,7 @@ import { minutesBetween } from '@timesheet/core/time/instants';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Layout';
 import { TextOrView } from '../../ui/Text';
 import { EntryArithmetic } from '../entries/EntryArithmetic';
 import { EntryFlags } from '../entries/EntryFlags';
@@ -26,10 +27,10 @@ export function ClockOutSummary({ clock }: { clock: Clock }): ReactNode {
   return (
     <Card
       title={t('clockedOutAt', { time: format.time(entry.clockOut, entry.timeZone) })}
-      action={<EntryStateChip entry={entry} />}
+      action={entry.kind === 'travel' && t('travel')}
     >
+      <Row wrap gap="xs"><EntryStateChip entry={entry} /><EntryFlags entry={entry} /></Row>
       <EntryArithmetic entry={entry} />
-      <EntryFlags entry={entry} />
       <TextOrView tone="secondary">{entry.note || undefined}</TextOrView>
       <AdjustButton entry={entry} save={clock.save} />
     </Card>

@@ -53,6 +53,7 @@ export function EmployeeHome(): ReactNode {
   const { status, suggested, plan } = clock;
   const running = status === 'forgotten' ? null : clock.running;
   const runningShift = plan.data?.shifts.find(({ id }) => id === running?.shiftId);
+  const movesToday = new Set(clock.today.map(({ siteId }) => siteId)).size > 1;
   const mayWorkElsewhere = !running && suggested && (plan.data?.sites.length ?? 0) > 1;
 
   const controls = (
@@ -75,7 +76,7 @@ export function EmployeeHome(): ReactNode {
         <Stack style={styles.main}>
           <LooseEnds clock={clock} />
           <ChangeBanner />
-          <RejectedBanner entries={clock.entries} />
+          {!running && <RejectedBanner entries={clock.entries} />}
           {isPhone && <ClockOutSummary clock={clock} />}
           {running ? (
             <RunningCard entry={running} shift={runningShift} />
@@ -84,8 +85,9 @@ export function EmployeeHome(): ReactNode {
           )}
           {!isPhone && controls}
           {!isPhone && <ClockOutSummary clock={clock} />}
+          {movesToday && <Travel clock={clock} />}
           <ShiftTasks shiftId={running?.shiftId} />
-          <Travel clock={clock} />
+          {!movesToday && <Travel clock={clock} />}
           <TodaysShifts clock={clock} except={running ? null : suggested} />
           {isPhone && <ComingShifts clock={clock} />}
           <ReminderOffer dismissible />

@@ -1,5 +1,5 @@
 import { isForgotten } from '@timesheet/core/clock/local-entry';
-import { CLOCK_OUT_REMINDER_MIN } from '@timesheet/core/clock/shifts';
+import { CLOCK_OUT_REMINDER_MIN, plannedEnd } from '@timesheet/core/clock/shifts';
 import { minutesBetween } from '@timesheet/core/time/instants';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
@@ -14,7 +14,7 @@ function LooseEnd({ entry, clock }: { entry: ShownEntry; clock: Clock }): ReactN
   const format = useFormat();
   const { local, clockIn, timeZone, siteName } = entry;
   const since = { time: format.dateTime(clockIn, timeZone), site: siteName };
-  const end = (clock.today.find(({ id }) => id === entry.shiftId) ?? entry.plan)?.end;
+  const end = plannedEnd(entry, clock.plan.data?.shifts);
   const ask = (message: string, label = t('setEnd')): ReactNode => (
     <Banner
       tone="warning"
@@ -25,7 +25,7 @@ function LooseEnd({ entry, clock }: { entry: ShownEntry; clock: Clock }): ReactN
 
   if (isForgotten(local, clock.now)) return ask(t('stillRunning', since));
   if (entry !== clock.running) return ask(t('alsoRunning', since));
-  if (!end || end < clockIn || minutesBetween(end, clock.now) < CLOCK_OUT_REMINDER_MIN) return null;
+  if (!end || minutesBetween(end, clock.now) < CLOCK_OUT_REMINDER_MIN) return null;
   return ask(t('overrun', { time: format.time(end, timeZone) }), t('leftEarlier'));
 }
 

@@ -1,4 +1,3 @@
-import { CLOCK_WINDOW_DAYS } from '@timesheet/core/api/clock';
 import { entryRoutes, type Entry } from '@timesheet/core/api/entries';
 import { toUpload, type LocalEntry } from '@timesheet/core/clock/local-entry';
 import type { OutboxRecord, RecordKind } from '../../sync/record';
@@ -9,7 +8,7 @@ export type PunchRecord = OutboxRecord<LocalEntry, Entry>;
 export const punchKind: RecordKind<LocalEntry, Entry> = {
   name: 'punch',
   topics: ['entries'],
-  keepSentDays: CLOCK_WINDOW_DAYS,
+  keepSentDays: 7,
   // In order for each person, so that one entry is closed before the next opens.
   laneOf: (entry) => entry.userId,
   labelOf: (entry) => entry.siteName,

@@ -1,5 +1,6 @@
 import { clockRoutes } from '@timesheet/core/api/clock';
 import type { Entry } from '@timesheet/core/api/entries';
+import { hasRole, STAFF } from '@timesheet/core/roles';
 import { useMemo } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useSession } from '../../session/session';
@@ -17,8 +18,9 @@ interface MyEntries {
 /** The user's recent entries, sent or not. `older` adds those of a week further back. */
 export function useMyEntries(older?: readonly Entry[]): MyEntries {
   const { user, company } = useSession();
-  const { data, dataUpdatedAt, isLoading } = useApiQuery(clockRoutes.entries);
-  const sites = useApiQuery(clockRoutes.plan).data?.sites;
+  const ifStaff = { enabled: hasRole(user, STAFF) };
+  const { data, dataUpdatedAt, isLoading } = useApiQuery(clockRoutes.entries, undefined, ifStaff);
+  const sites = useApiQuery(clockRoutes.plan, undefined, ifStaff).data?.sites;
   const records = useOutboxRecords(punchKind);
 
   return useMemo(() => {

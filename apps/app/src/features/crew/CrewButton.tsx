@@ -20,7 +20,7 @@ export function CrewButton(): ReactNode {
   const go = useGo();
   return (
     <>
-      <Button icon={Users} label={t('title')} onPress={() => go('crew')} />
+      <Button grow icon={Users} label={t('title')} onPress={() => go('crew')} />
       {useCrewSites().likelyIds.map((id) => (
         <KeptCrew key={id} id={id} />
       ))}

@@ -6,7 +6,9 @@ import { useOnline } from '../../api/use-api';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Layout';
+import { fold } from '../../ui/OptionList';
 import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { Checkbox } from '../../ui/Toggles';
@@ -21,6 +23,9 @@ import { CrewRow } from './CrewRow';
 import { useCrewText } from './text';
 import { useCrew } from './use-crew';
 
+/** Past this, those who are not expected are found by searching. */
+const LONG_LIST = 20;
+
 interface CrewClockProps {
   roster: Roster;
   readAtMs: number;
@@ -33,6 +38,8 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
   const isOnline = useOnline();
   const { today, others, ticked, tick, clearExceptions, add, puncher } = useCrew(roster, readAtMs);
   const [closing, setClosing] = useState<Standing | null>(null);
+  const [search, setSearch] = useState('');
+  const found = (people: Standing[]): Standing[] => people.filter(({ person }) => fold(person.name).includes(fold(search.trim())));
   const tickedToday = today.filter((one) => ticked.includes(one)).length;
 
   async function punch(type: PunchType, people: Standing[]): Promise<void> {
@@ -108,6 +115,7 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
       toolbar={toolbar}
       footer={footer}
     >
+      {today.length + others.length > LONG_LIST && <SearchField wide value={search} onChange={setSearch} />}
       <Card flush>
         <Row justify="between" style={{ paddingHorizontal: space.lg, paddingVertical: space.xs }}>
           <Checkbox
@@ -119,11 +127,11 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
             {t('atWork', { at: concernedBy('clock_out', today).length, of: today.length })}
           </Text>
         </Row>
-        {today.map(row)}
+        {found(today).map(row)}
       </Card>
-      {others.length > 0 && (
+      {found(others).length > 0 && (
         <Card flush title={t('others')}>
-          {others.map(row)}
+          {found(others).filter((one, place) => place < LONG_LIST || ticked.includes(one)).map(row)}
         </Card>
       )}
       {isOnline && (

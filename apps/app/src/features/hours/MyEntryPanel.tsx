@@ -2,7 +2,7 @@ import type { ClockAction } from '@timesheet/core/clock/actions';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { DetailPanel } from '../../ui/DetailPanel';
-import { Stack } from '../../ui/Layout';
+import { Row, Stack } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { AdjustButton } from '../clock/AdjustButton';
@@ -29,10 +29,7 @@ export function MyEntryPanel({ entry, save, onClose }: MyEntryPanelProps): React
   const { server, record, plan, siteName, note } = entry;
   return (
     <DetailPanel title={format.date(entry.workDate, 'long')} onClose={onClose}>
-      <Stack gap="sm">
-        <EntryStateChip entry={entry} />
-        <EntryFlags entry={entry} />
-      </Stack>
+      <Row wrap gap="xs"><EntryStateChip entry={entry} /><EntryFlags entry={entry} /></Row>
       {record && <Refusal record={record} />}
       <Rejection entry={entry} />
       <Stack gap="xs">

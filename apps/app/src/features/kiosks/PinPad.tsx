@@ -16,6 +16,8 @@ import { checkPin, type PinHolder } from './check-pin';
 import { useKioskText } from './text';
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
+/** The punch buttons appear where the keys were, so a last digit tapped twice must not reach them. */
+const LAST_TAP_GUARD_MS = 300;
 
 interface PinPadProps {
   holder: PinHolder;
@@ -55,7 +57,10 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
     setComplaint(null);
     if (typed.length < PIN_LENGTH) return;
     const refusal = await complaintAbout(typed);
-    if (refusal === null) return onRight();
+    if (refusal === null) {
+      setTimeout(onRight, LAST_TAP_GUARD_MS);
+      return;
+    }
     haptics.signal('failure');
     setComplaint(refusal);
     setPin('');

@@ -5,18 +5,19 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { toast, toastError } from '../../ui/toast';
+import { useClockOutReminders } from '../clock/use-clock-out-reminders';
 import { useTaskReminders } from '../tasks/use-task-reminders';
 import { useRemindersText } from './text';
 import { useDismissed } from './use-dismissed';
 import { usePermission } from './use-permission';
 
-/** Asks for notifications only of someone who has a task to be reminded of. */
+/** Asks for notifications only of someone who has something to be reminded of. */
 export function ReminderOffer({ dismissible = false }: { dismissible?: boolean }): ReactNode {
   const t = useRemindersText();
   const { notifications } = usePlatform();
   const permission = usePermission();
   const dismissed = useDismissed('dismissed offers');
-  const isUseful = useTaskReminders().some(({ until }) => Date.parse(until) > Date.now());
+  const isUseful = [...useClockOutReminders(), ...useTaskReminders()].some(({ until }) => Date.parse(until) > Date.now());
   const isDeclined = dismissible && dismissed.has('reminders');
   if (!isUseful || isDeclined || permission.data !== 'undetermined') return null;
 

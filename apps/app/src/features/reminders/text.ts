@@ -4,7 +4,7 @@ export const useRemindersText = defineText('reminders', {
   en: {
     open: 'Open',
     dismiss: 'Dismiss',
-    offer: 'Get a reminder of your tasks when a shift starts.',
+    offer: 'Get a reminder of your tasks, and if you forget to clock out.',
     accept: 'Turn on reminders',
     decline: 'Not now',
     granted: 'Reminders are on.',
@@ -13,7 +13,7 @@ export const useRemindersText = defineText('reminders', {
   fr: {
     open: 'Ouvrir',
     dismiss: 'Fermer',
-    offer: 'Recevez un rappel de vos tâches au début de chaque créneau.',
+    offer: 'Recevez un rappel de vos tâches, et si vous oubliez de pointer le départ.',
     accept: 'Activer les rappels',
     decline: 'Plus tard',
     granted: 'Les rappels sont activés.',

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useUnsentRecords } from '../../sync/hooks';
 import { Chip } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
@@ -9,6 +9,18 @@ import { SYNC_LOOKS } from './SyncChip';
 import { SyncRecords } from './SyncRecords';
 import { useSyncText } from './text';
 
+/** With a good connection a record is unsent for a blink, which the badge should not echo. */
+const BLINK_MS = 600;
+
+function useLasting(condition: boolean): boolean {
+  const [hasLasted, setLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasted(condition), condition ? BLINK_MS : 0);
+    return () => clearTimeout(timer);
+  }, [condition]);
+  return condition && hasLasted;
+}
+
 /** Shows while something is unsent, and opens the list. */
 export function SyncBadge({ shared }: { shared?: boolean }): ReactNode {
   const { color } = useTheme();
@@ -16,6 +28,7 @@ export function SyncBadge({ shared }: { shared?: boolean }): ReactNode {
   const t = useSyncText();
   const [isOpen, setOpen] = useState(false);
   const unsent = useUnsentRecords();
+  const isShown = useLasting(unsent.length > 0);
   const refused = unsent.filter(({ state }) => state === 'refused').length;
   const look = SYNC_LOOKS[refused > 0 ? 'refused' : 'pending'];
   const label =
@@ -24,7 +37,7 @@ export function SyncBadge({ shared }: { shared?: boolean }): ReactNode {
       : t('pendingCount', { count: unsent.length });
   return (
     <>
-      {unsent.length > 0 && (
+      {isShown && (
         <Touchable onPress={() => setOpen(true)} style={styles.target}>
           <Stack style={[styles.outline, { borderColor: color[look.tone].border }]}>
             <Chip {...look} label={label} />
