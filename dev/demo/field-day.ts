@@ -17,7 +17,14 @@ type Stint = [site: Site, from: LocalTime, to: LocalTime, more?: Partial<PunchUp
 
 function yesterday(demo: Demo, { api }: DemoPerson, [site, from, to, more]: Stint): Deed {
   const { start, end } = spanAt(addDays(demo.today, -1), from, to, ZONE);
-  const body = { siteId: site.id, inLat: site.lat, inLng: site.lng, clockIn: start, clockOut: end, ...more };
+  const body = {
+    siteId: site.id,
+    inLat: site.lat,
+    inLng: site.lng,
+    clockIn: start,
+    clockOut: end,
+    ...more,
+  };
   return { at: end, run: () => api(entryRoutes.punch, { params: { id: randomUUID() }, body }) };
 }
 
@@ -28,7 +35,9 @@ async function seedWorkerWithNoPhone(demo: Demo): Promise<void> {
     body: { name: 'Joseph Marin', role: 'employee', hourlyCost: '19.40', payrollNumber: '1090' },
   });
   const plan = (daysAgo: number): Promise<{ id: string }> =>
-    paul.api(shiftRoutes.create, { body: { ...shiftOf(demo, 'paul', addDays(demo.today, -daysAgo), PICKING), userId: user.id } });
+    paul.api(shiftRoutes.create, {
+      body: { ...shiftOf(demo, 'paul', addDays(demo.today, -daysAgo), PICKING), userId: user.id },
+    });
   await plan(3);
   await plan(2);
   const punched = { userId: user.id, shiftId: (await plan(1)).id };
@@ -36,7 +45,9 @@ async function seedWorkerWithNoPhone(demo: Demo): Promise<void> {
 }
 
 async function seedKiosk({ people, sites }: Demo): Promise<void> {
-  await people.claire.api(kioskRoutes.create, { body: { siteId: sites.corbas.id, name: 'Gate B tablet' } });
+  await people.claire.api(kioskRoutes.create, {
+    body: { siteId: sites.corbas.id, name: 'Gate B tablet' },
+  });
   for (const key of ['amira', 'bastien', 'elise', 'karim', 'samira', 'tomasz'] as const) {
     await people[key].api(kioskRoutes.choosePin, { body: { pin: KIOSK_PIN } });
   }
@@ -45,7 +56,11 @@ async function seedKiosk({ people, sites }: Demo): Promise<void> {
 export async function seedFieldDay(demo: Demo): Promise<void> {
   const { nadia, gaelle } = demo.people;
   const { bellerive, expo } = demo.sites;
-  const claim = { typed: 'entry', inLat: null, note: 'Called back for a late group. My phone was flat.' } as const;
+  const claim = {
+    typed: 'entry',
+    inLat: null,
+    note: 'Called back for a late group. My phone was flat.',
+  } as const;
   await seedWorkerWithNoPhone(demo);
   await seedKiosk(demo);
   await demo.play([

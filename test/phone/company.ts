@@ -25,5 +25,11 @@ export async function createCompany() {
     const { user, token } = await apiAs()(accountRoutes.acceptInvite, { body: { code, password } });
     return { ...user, token };
   }
-  return { admin, adminToken: founder.token, site, addPerson, employee: await addPerson('Amira Haddad') };
+  return {
+    admin,
+    adminToken: founder.token,
+    site,
+    addPerson,
+    employee: await addPerson('Amira Haddad'),
+  };
 }

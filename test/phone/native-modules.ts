@@ -10,3 +10,10 @@ jest.mock(
 
 // With no layout engine a list would measure nothing, and so draw no row.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+// On Android the picker asks for its native dialogs as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open() {} },
+}));

@@ -14,6 +14,8 @@ const app = await createServer({
   now: () => new Date(),
   settings: { jwtSecret: randomBytes(32).toString('hex') },
 });
+// Jest stalls for long while it compiles, and would then reuse a connection closed meanwhile.
+app.server.keepAliveTimeout = 0;
 process.send?.(await app.listen({ host: '127.0.0.1', port: 0 }));
 
 await once(process, 'disconnect');

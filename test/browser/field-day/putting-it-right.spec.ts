@@ -1,13 +1,29 @@
 import { decisionRoutes } from '@timesheet/core/api/decisions';
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { planShift } from '../../support/planning';
-import { addWorkerOnShift, at, button, entriesOf, FIELD_PHONE, goOffline, timesOf } from '../support/field';
+import {
+  addWorkerOnShift,
+  at,
+  button,
+  entriesOf,
+  FIELD_PHONE,
+  goOffline,
+  timesOf,
+} from '../support/field';
 import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
 
-test('a reminder comes offline when the shift has ended, and goes with the clock-out', async ({ firm, open }) => {
-  const phone = await open(await addWorkerOnShift(firm), '/app', { ...FIELD_PHONE, permissions: ['notifications'] });
+test('a reminder comes offline when the shift has ended, and goes with the clock-out', async ({
+  firm,
+  open,
+}) => {
+  const phone = await open(await addWorkerOnShift(firm), '/app', {
+    ...FIELD_PHONE,
+    permissions: ['notifications'],
+  });
   const notified = () =>
-    phone.evaluate(async () => (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body));
+    phone.evaluate(async () =>
+      (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body),
+    );
   await goOffline(phone);
   await button(phone, 'Clock in').click();
   await expect(button(phone, 'Clock out')).toBeEnabled();

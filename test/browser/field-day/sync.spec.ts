@@ -101,7 +101,10 @@ test('signing out with an unsent punch warns, keeps it readable, and sends it at
     .toMatchObject([{ userName: 'Amira Haddad', status: 'open' }]);
 });
 
-test('someone deactivated while offline hands in their hours, flagged, and is then signed out', async ({ firm, open }) => {
+test('someone deactivated while offline hands in their hours, flagged, and is then signed out', async ({
+  firm,
+  open,
+}) => {
   const worker = await addWorkerOnShift(firm);
   const phone = await open(worker, '/app', PHONE);
   await expect(button(phone, 'Clock in')).toBeEnabled();
@@ -112,7 +115,9 @@ test('someone deactivated while offline hands in their hours, flagged, and is th
   await phone.context().setOffline(false);
 
   await expect(button(phone, 'Sign in')).toBeVisible();
-  expect(await entriesOf(firm)).toMatchObject([{ status: 'submitted', flags: expect.arrayContaining(['after_deactivation']) }]);
+  expect(await entriesOf(firm)).toMatchObject([
+    { status: 'submitted', flags: expect.arrayContaining(['after_deactivation']) },
+  ]);
 });
 
 test('a clock-in that another device beat needs attention, and is sent once the first is closed', async ({

@@ -58,7 +58,10 @@ const USUAL_MIN = { work: 8 * 60, travel: 30 };
 type Started = Pick<LocalEntry, 'clockIn' | 'shiftId' | 'plan'>;
 
 /** When an entry's shift ends, as last heard. Null for work that began after it, or with none. */
-export function plannedEnd({ clockIn, shiftId, plan }: Started, shifts: readonly ClockShift[] = []): Instant | null {
+export function plannedEnd(
+  { clockIn, shiftId, plan }: Started,
+  shifts: readonly ClockShift[] = [],
+): Instant | null {
   const end = (shifts.find(({ id }) => id === shiftId) ?? plan)?.end;
   return end && end > clockIn ? end : null;
 }

@@ -51,7 +51,9 @@ export function ClockCard(): ReactNode {
         <SyncBadge />
       </Row>
       <PunchError error={clock.error} />
-      <ClockButtons small clock={clock}>{hasRole(user, PLANNERS) && <CrewButton />}</ClockButtons>
+      <ClockButtons small clock={clock}>
+        {hasRole(user, PLANNERS) && <CrewButton />}
+      </ClockButtons>
       <LocationNote clock={clock} />
       <ClockQuestion clock={clock} />
     </Card>

@@ -29,7 +29,10 @@ export function ClockOutSummary({ clock }: { clock: Clock }): ReactNode {
       title={t('clockedOutAt', { time: format.time(entry.clockOut, entry.timeZone) })}
       action={entry.kind === 'travel' && t('travel')}
     >
-      <Row wrap gap="xs"><EntryStateChip entry={entry} /><EntryFlags entry={entry} /></Row>
+      <Row wrap gap="xs">
+        <EntryStateChip entry={entry} />
+        <EntryFlags entry={entry} />
+      </Row>
       <EntryArithmetic entry={entry} />
       <TextOrView tone="secondary">{entry.note || undefined}</TextOrView>
       <AdjustButton entry={entry} save={clock.save} />

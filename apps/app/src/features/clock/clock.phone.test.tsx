@@ -8,31 +8,44 @@ import { createPhone } from '../../../../../test/phone/phone';
 const METRES_PER_DEGREE = 111_195;
 
 /** Waits out the double-tap guard, as a person would. */
-const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const tap = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 /** Everyone's shift starts this minute. The phone is the employee's, or the first of the crew's. */
 async function setUp({ awayM = 0, crew = [] } = {}) {
   const { admin, site, employee, addPerson } = await createCompany();
-  const firm = { site, addPerson, entries: async () => (await admin(entryRoutes.list, { query: {} })).items };
+  const firm = {
+    site,
+    addPerson,
+    entries: async () => (await admin(entryRoutes.list, { query: {} })).items,
+  };
   const people = [...(await Promise.all(crew.map((person) => addPerson(...person)))), employee];
   const start = `${new Date().toISOString().slice(0, 16)}:00.000Z`;
   const shift = { siteId: site.id, start, end: addMinutes(start, 240), breakMin: 0 };
   for (const { id } of people) await admin(shiftRoutes.create, { body: { ...shift, userId: id } });
 
   const [{ token }] = people;
-  const position = awayM === null ? null : { lat: firm.site.lat + awayM / METRES_PER_DEGREE, lng: firm.site.lng };
+  const position =
+    awayM === null ? null : { lat: firm.site.lat + awayM / METRES_PER_DEGREE, lng: firm.site.lng };
   const signal = jest.fn();
-  const phone = createPhone({ token, haptics: { signal }, location: { locate: async () => position } });
+  const phone = createPhone({
+    token,
+    haptics: { signal },
+    location: { locate: async () => position },
+  });
   await phone.open();
 
   async function loseSignal(...reads) {
     for (const read of ['/clock/plan', '/clock/entries', ...reads]) {
-      await waitFor(async () => expect((await phone.platform.store.kv.list('')).join()).toContain(read));
+      await waitFor(async () =>
+        expect((await phone.platform.store.kv.list('')).join()).toContain(read),
+      );
     }
     phone.setOnline(false);
   }
   const restart = () => phone.close().then(phone.open);
-  const serverHas = (entries) => waitFor(async () => expect(await firm.entries()).toMatchObject(entries));
+  const serverHas = (entries) =>
+    waitFor(async () => expect(await firm.entries()).toMatchObject(entries));
   return { firm, phone, signal, loseSignal, restart, serverHas };
 }
 
@@ -98,11 +111,15 @@ test('a break taken offline still runs after a restart, and the summary takes a 
   expect(await screen.findByText('Sent home: no stock')).toBeOnTheScreen();
 
   phone.setOnline(true);
-  await serverHas([{ breakSource: 'punched', breaks: [{ end: expect.any(String) }], note: 'Sent home: no stock' }]);
+  await serverHas([
+    { breakSource: 'punched', breaks: [{ end: expect.any(String) }], note: 'Sent home: no stock' },
+  ]);
 });
 
 test('a leader clocks the crew in, on break and out offline, leaving out who is absent', async () => {
-  const { firm, phone, loseSignal, restart, serverHas } = await setUp({ crew: [['Paul', 'manager'], ['Bastien'], ['Diego']] });
+  const { firm, phone, loseSignal, restart, serverHas } = await setUp({
+    crew: [['Paul', 'manager'], ['Bastien'], ['Diego']],
+  });
   await loseSignal('/sites/:id/crew');
   await tap('Crew clock');
   await fireEvent.press(await screen.findByRole('checkbox', { name: /Diego/ }));
@@ -116,6 +133,8 @@ test('a leader clocks the crew in, on break and out offline, leaving out who is 
 
   phone.setOnline(true);
   await serverHas([1, 2, 3].map(() => ({ status: 'submitted', breakSource: 'punched' })));
-  const who = (await firm.entries()).map(({ userName, punchedByName }) => `${userName} by ${punchedByName}`);
+  const who = (await firm.entries()).map(
+    ({ userName, punchedByName }) => `${userName} by ${punchedByName}`,
+  );
   expect([...who].sort()).toEqual(['Amira Haddad by Paul', 'Bastien by Paul', 'Paul by null']);
 });

@@ -39,7 +39,8 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
   const { today, others, ticked, tick, clearExceptions, add, puncher } = useCrew(roster, readAtMs);
   const [closing, setClosing] = useState<Standing | null>(null);
   const [search, setSearch] = useState('');
-  const found = (people: Standing[]): Standing[] => people.filter(({ person }) => fold(person.name).includes(fold(search.trim())));
+  const found = (people: Standing[]): Standing[] =>
+    people.filter(({ person }) => fold(person.name).includes(fold(search.trim())));
   const tickedToday = today.filter((one) => ticked.includes(one)).length;
 
   async function punch(type: PunchType, people: Standing[]): Promise<void> {
@@ -115,7 +116,9 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
       toolbar={toolbar}
       footer={footer}
     >
-      {today.length + others.length > LONG_LIST && <SearchField wide value={search} onChange={setSearch} />}
+      {today.length + others.length > LONG_LIST && (
+        <SearchField wide value={search} onChange={setSearch} />
+      )}
       <Card flush>
         <Row justify="between" style={{ paddingHorizontal: space.lg, paddingVertical: space.xs }}>
           <Checkbox
@@ -131,7 +134,9 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
       </Card>
       {found(others).length > 0 && (
         <Card flush title={t('others')}>
-          {found(others).filter((one, place) => place < LONG_LIST || ticked.includes(one)).map(row)}
+          {found(others)
+            .filter((one, place) => place < LONG_LIST || ticked.includes(one))
+            .map(row)}
         </Card>
       )}
       {isOnline && (

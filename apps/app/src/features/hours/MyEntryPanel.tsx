@@ -29,7 +29,10 @@ export function MyEntryPanel({ entry, save, onClose }: MyEntryPanelProps): React
   const { server, record, plan, siteName, note } = entry;
   return (
     <DetailPanel title={format.date(entry.workDate, 'long')} onClose={onClose}>
-      <Row wrap gap="xs"><EntryStateChip entry={entry} /><EntryFlags entry={entry} /></Row>
+      <Row wrap gap="xs">
+        <EntryStateChip entry={entry} />
+        <EntryFlags entry={entry} />
+      </Row>
       {record && <Refusal record={record} />}
       <Rejection entry={entry} />
       <Stack gap="xs">

@@ -17,7 +17,8 @@ export const useKiosksText = defineText('kiosks', {
     lastSeen: 'Last seen',
     newCode: 'New pairing code',
     codeTitle: 'Pair a device',
-    codeSteps: 'On the device, open {{address}} and type this code. It works once, until {{time}}.',
+    codeSteps:
+      'On the device, open {{address}} and type this code. It works once, until {{time}}. A device already paired stays so: to shut one out, revoke the kiosk.',
     revoke: 'Revoke',
     revokeTitle: 'Revoke “{{name}}”?',
     revokeMessage:
@@ -58,7 +59,7 @@ export const useKiosksText = defineText('kiosks', {
     newCode: 'Nouveau code',
     codeTitle: 'Associer un appareil',
     codeSteps:
-      'Sur l’appareil, ouvrez {{address}} et saisissez ce code. Il sert une fois, jusqu’à {{time}}.',
+      'Sur l’appareil, ouvrez {{address}} et saisissez ce code. Il sert une fois, jusqu’à {{time}}. Un appareil déjà associé le reste : pour l’exclure, révoquez la borne.',
     revoke: 'Révoquer',
     revokeTitle: 'Révoquer « {{name}} » ?',
     revokeMessage:

@@ -17,7 +17,9 @@ export function ReminderOffer({ dismissible = false }: { dismissible?: boolean }
   const { notifications } = usePlatform();
   const permission = usePermission();
   const dismissed = useDismissed('dismissed offers');
-  const isUseful = [...useClockOutReminders(), ...useTaskReminders()].some(({ until }) => Date.parse(until) > Date.now());
+  const isUseful = [...useClockOutReminders(), ...useTaskReminders()].some(
+    ({ until }) => Date.parse(until) > Date.now(),
+  );
   const isDeclined = dismissible && dismissed.has('reminders');
   if (!isUseful || isDeclined || permission.data !== 'undetermined') return null;
 
