@@ -12,6 +12,8 @@ import {
   realAccounts,
 } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/server';
+import { spend } from '../../db/throttle';
+import { withCounters } from './guesses';
 
 const server = await startTestServer();
 const second = await startTestServer({
@@ -58,6 +60,15 @@ test('a server with sign-up closed says so, and still takes invites', async () =
   expect(await second.api(accountRoutes.service)).toMatchObject({ signUpOpen: false });
   expect(await problemOf(there.signUp())).toBe('sign_up_closed');
   expect((await there.join(await signUp())).user.role).toBe('employee');
+});
+
+test('one address signs up 1,000 companies a day at most', async () => {
+  const limit = { key: 'sign-up 192.0.2.9', max: 999, windowMin: 60 };
+  await withCounters(server, (counters) => spend(counters, limit, 999));
+  const body = { companyName: 'New', name: 'Ada', email: newAddress(), password: PASSWORD };
+  const next = async () =>
+    (await server.app.inject({ method: 'POST', url: '/auth/signup', body, remoteAddress: '192.0.2.9' })).statusCode;
+  expect([await next(), await next()]).toEqual([200, 429]);
 });
 
 test.each([

@@ -1,5 +1,7 @@
+import { activityRoutes } from '@timesheet/core/api/activity';
 import { companyRoutes } from '@timesheet/core/api/company';
 import { entryRoutes } from '@timesheet/core/api/entries';
+import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { expect, test } from 'vitest';
 import { problemOf, realAccounts } from '../../../../../test/support/accounts';
@@ -41,4 +43,20 @@ test('the set-up checklist follows what the company has done', async () => {
   expect(await admin.api(companyRoutes.setUpProgress)).toEqual(nothing);
   await invite(admin);
   expect(await admin.api(companyRoutes.setUpProgress)).toEqual({ ...nothing, hasPeople: true });
+});
+
+test('the audit trail names who changed a setting, and who locked and unlocked a period', async () => {
+  const firm = await createFirm(server);
+  const clerk = await firm.addPerson('payroll');
+  await change(firm, { locationEnabled: false, mode: 'agency' });
+  const params = await clerk.api(payPeriodRoutes.create, { body: { start: '2027-01-04', end: '2027-01-10' } });
+  await clerk.api(payPeriodRoutes.lock, { params, body: {} });
+  await clerk.api(payPeriodRoutes.unlock, { params });
+
+  const { items } = await firm.admin.api(activityRoutes.list, { query: { kind: 'admin' } });
+  expect(items).toMatchObject([
+    { actorId: clerk.id, change: { type: 'period.unlocked' } },
+    { actorId: clerk.id, change: { type: 'period.locked' } },
+    { actorId: firm.admin.id, change: { setting: 'locationEnabled', value: false } },
+  ]);
 });

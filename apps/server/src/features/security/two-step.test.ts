@@ -14,7 +14,7 @@ import { createFirm } from '../../../../../test/support/firm';
 import { startTestServer } from '../../../../../test/support/server';
 
 const server = await startTestServer();
-const { signUp, signIn, join, takeMail } = realAccounts(server);
+const { signUp, signIn, join, accept, takeMail } = realAccounts(server);
 
 const proof = { currentPassword: PASSWORD };
 const passMinutes = (minutes) => (server.clock.now = addMinutes(server.clock.now, minutes));
@@ -100,6 +100,14 @@ test('a password reset does not get round the second step', async () => {
   ]);
   expect(await signInWith(admin, freshCode())).toBe('accepted');
   expect(await reset(freshCode())).toBe('accepted');
+});
+
+test('a new invite does not get round it either', async () => {
+  const admin = await signUp();
+  const worker = await join(admin, { email: null });
+  await turnOn(worker);
+  const { code } = await admin.api(peopleRoutes.inviteAgain, { params: worker.user });
+  expect(await problemOf(accept(code))).toBe('second_factor_required');
 });
 
 test('turning it off takes both factors, or another admin, and the owner is told', async () => {
