@@ -7,12 +7,16 @@ const NEED_COMPILING = [
   '(jest-)?react-native',
   '@react-native',
   '@?expo',
+  '@noble',
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
   '@formatjs',
+  'd3-',
+  'internmap',
   'lucide-react-native',
   'temporal-',
+  'uqr',
 ];
 
 function onPhone(platform) {

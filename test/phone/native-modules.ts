@@ -17,3 +17,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open() {} },
 }));
+
+// The map is a native view. Plain views keep its props, so a test can fire its events.
+jest.mock('@maplibre/maplibre-react-native', () => {
+  const { View } = require('react-native');
+  return { Map: View, ViewAnnotation: View, GeoJSONSource: View, Layer: View, Camera: () => null };
+});

@@ -70,12 +70,17 @@ export function ListRow({
 
 /** A name and its value, on one line. */
 export function Fact({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
     <Row justify="between" gap="lg">
-      <TextOrView variant={useTheme().isPhone ? 'caption' : 'body'} tone="muted">
+      <TextOrView
+        variant={useTheme().isPhone ? 'caption' : 'body'}
+        tone="muted"
+        style={styles.factLabel}
+      >
         {label}
       </TextOrView>
-      <TextOrView weight="500" align="right" tabular>
+      <TextOrView weight="500" align="right" tabular style={styles.factValue}>
         {children}
       </TextOrView>
     </Row>
@@ -92,6 +97,9 @@ const useStyles = makeStyles(({ color, space, size, isPhone }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: isPhone ? space.md : space.sm,
   },
+  factLabel: { flexShrink: 0, maxWidth: '60%' },
+  // Lets one long word, such as an address, break.
+  factValue: { minWidth: 0 },
   selected: { backgroundColor: color.surface.selected },
   actions: { paddingRight: space.lg, paddingVertical: space.xs },
 }));

@@ -10,7 +10,9 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 
 test('someone with no e-mail joins with a typed code, and signs in on another phone once it is online', async () => {
   const { admin } = await createCompany();
-  const { user, code } = await admin(peopleRoutes.invite, { body: { name: 'Boubacar Sow', role: 'employee' } });
+  const { user, code } = await admin(peopleRoutes.invite, {
+    body: { name: 'Boubacar Sow', role: 'employee' },
+  });
 
   const first = createPhone();
   await first.open();

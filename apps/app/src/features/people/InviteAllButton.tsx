@@ -10,7 +10,7 @@ import { InvitePileDialog } from './InviteDialogs';
 import { useInviteText } from './text';
 
 /** For those never invited; when there are none, for those who have not joined; else not shown. */
-export function InviteAllButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNode {
+export function InviteAllButton({ iconOnly }: Pick<ButtonProps, 'iconOnly'>): ReactNode {
   const t = useInviteText();
   const { notInvited = 0, awaited = 0 } = useApiQuery(peopleRoutes.headcount).data ?? {};
   const isFirstTime = notInvited > 0;
@@ -34,7 +34,7 @@ export function InviteAllButton({ variant }: Pick<ButtonProps, 'variant'>): Reac
     <>
       {count > 0 && (
         <Button
-          variant={variant}
+          iconOnly={iconOnly}
           icon={Send}
           label={t(isFirstTime ? 'all' : 'allAgain', { count })}
           loading={inviteAll.isPending}

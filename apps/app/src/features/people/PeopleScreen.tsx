@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
+import { useTheme } from '../../ui/theme';
 import { useListFilter } from '../../ui/use-list-filter';
 import { TransferButtons } from '../imports/transfer';
 import { InviteAllButton } from './InviteAllButton';
@@ -24,6 +25,7 @@ import { useInviteOutcome } from './use-invite-outcome';
 export function PeopleScreen(): ReactNode {
   const t = usePeopleText();
   const roleName = useNavigationText();
+  const { isPhone } = useTheme();
   const isAdmin = useSession().user.role === 'admin';
   const { add } = useParams<'add'>();
   const setParams = useSetParams<'add'>();
@@ -45,7 +47,7 @@ export function PeopleScreen(): ReactNode {
       scroll={false}
       actions={
         <>
-          {isAdmin && <InviteAllButton />}
+          {isAdmin && <InviteAllButton iconOnly={isPhone} />}
           <TransferButtons kind="people" />
         </>
       }

@@ -47,7 +47,7 @@ export const useSecurityText = defineText('security', {
   fr: {
     title: 'Mon compte',
     profile: 'Profil',
-    signInWith: 'Vous vous connectez avec',
+    signInWith: 'Identifiant',
     phone: 'Téléphone',
     phoneHint: 'Pour que vos responsables puissent vous appeler.',
     noPhone: 'Aucun',

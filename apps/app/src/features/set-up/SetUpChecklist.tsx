@@ -14,6 +14,7 @@ import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { useTheme } from '../../ui/theme';
 import { ImportButton } from '../imports/transfer';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
 import { useSetUpText } from './text';
@@ -33,12 +34,14 @@ const STEPS: {
 function Steps({ progress }: { progress: SetUpProgress }): ReactNode {
   const t = useSetUpText();
   const go = useGo();
+  const { isPhone } = useTheme();
   const { timeZone, currency, rules } = useSession().company;
   const guessed = {
     zone: timeZone.replaceAll('_', ' '),
     currency,
     rules: RULE_SET_LABELS[rules][useLanguage()],
   };
+  const next = STEPS.find(({ key }) => !progress[key]);
   const done = STEPS.filter(({ key }) => progress[key]).length;
   return (
     <Card flush title={t('title')} action={t('progress', { done, total: STEPS.length })}>
@@ -55,7 +58,21 @@ function Steps({ progress }: { progress: SetUpProgress }): ReactNode {
           title={t(key)}
           subtitle={!progress[key] && t(`${key}Hint`)}
           trailing={progress[key] && <Chip tone="success" label={t('done')} />}
-          actions={imports && !progress[key] && <ImportButton kind={imports} />}
+          actions={
+            imports &&
+            !progress[key] && (
+              <>
+                <ImportButton kind={imports} />
+                {!isPhone && (
+                  <Button
+                    label={t('start')}
+                    variant={key === next?.key ? 'primary' : 'secondary'}
+                    onPress={() => go(screen, params)}
+                  />
+                )}
+              </>
+            )
+          }
           onPress={() => go(screen, progress[key] ? undefined : params)}
         />
       ))}

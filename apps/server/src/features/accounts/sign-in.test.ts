@@ -67,7 +67,14 @@ test('one address signs up 1,000 companies a day at most', async () => {
   await withCounters(server, (counters) => spend(counters, limit, 999));
   const body = { companyName: 'New', name: 'Ada', email: newAddress(), password: PASSWORD };
   const next = async () =>
-    (await server.app.inject({ method: 'POST', url: '/auth/signup', body, remoteAddress: '192.0.2.9' })).statusCode;
+    (
+      await server.app.inject({
+        method: 'POST',
+        url: '/auth/signup',
+        body,
+        remoteAddress: '192.0.2.9',
+      })
+    ).statusCode;
   expect([await next(), await next()]).toEqual([200, 429]);
 });
 

@@ -49,7 +49,9 @@ test('the audit trail names who changed a setting, and who locked and unlocked a
   const firm = await createFirm(server);
   const clerk = await firm.addPerson('payroll');
   await change(firm, { locationEnabled: false, mode: 'agency' });
-  const params = await clerk.api(payPeriodRoutes.create, { body: { start: '2027-01-04', end: '2027-01-10' } });
+  const params = await clerk.api(payPeriodRoutes.create, {
+    body: { start: '2027-01-04', end: '2027-01-10' },
+  });
   await clerk.api(payPeriodRoutes.lock, { params, body: {} });
   await clerk.api(payPeriodRoutes.unlock, { params });
 
