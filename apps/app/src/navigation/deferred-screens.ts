@@ -21,6 +21,7 @@ export { CrewScreen } from '../features/crew/CrewScreen';
 export { DashboardScreen } from '../features/dashboard/DashboardScreen';
 export { OfficeHome } from '../features/home/OfficeHome';
 export { HoursScreen } from '../features/hours/HoursScreen';
+export { CompanyDataScreen } from '../features/privacy/CompanyDataScreen';
 export { ImportScreen } from '../features/imports/ImportScreen';
 export { KioskScreen } from '../features/kiosks/KioskScreen';
 export { KiosksScreen } from '../features/kiosks/KiosksScreen';

@@ -198,6 +198,12 @@ const registry = {
     roles: ADMINS,
     Content: deferred('RulesScreen'),
   }),
+  companyData: screen({
+    path: 'settings/data',
+    title: { en: 'Company data', fr: 'Données de l’entreprise' },
+    roles: ADMINS,
+    Content: deferred('CompanyDataScreen'),
+  }),
   import: screen({
     path: 'import',
     title: { en: 'Import', fr: 'Importer' },

@@ -8,6 +8,8 @@ export interface PickedFile extends DownloadedFile {
 export interface Files {
   /** A download in the browser, the share sheet on a phone. */
   save: (file: DownloadedFile) => Promise<void>;
+  /** Has a browser fetch a file by itself, straight to disk, however large it is. */
+  saveFrom?: (path: string) => void;
   /** Asks for one file of the given media types. Null when the user cancels. */
   pick: (types: string[]) => Promise<PickedFile | null>;
 }

@@ -20,6 +20,7 @@ import { messages } from './messages/routes';
 import { people } from './people/routes';
 import { payExports } from './pay-exports/routes';
 import { payroll } from './payroll/routes';
+import { privacy } from './privacy/routes';
 import { rates } from './rates/routes';
 import { security } from './security/routes';
 import { segments } from './segments/routes';
@@ -54,6 +55,7 @@ export const FEATURES: Feature[] = [
   people,
   payExports,
   payroll,
+  privacy,
   rates,
   security,
   segments,

@@ -24,6 +24,8 @@ export const AccountChange = v.variant('type', [
       'person.deactivated',
       'person.reactivated',
       'person.invited',
+      'person.anonymised',
+      'company.exported',
       'account.joined',
       'account.password_changed',
       'account.password_reset',

@@ -41,6 +41,7 @@ export const Person = v.object({
   inviteState: v.picklist(INVITE_STATES),
   /** Narrows a manager or a client user; null is every site. A narrowed manager gets only their own. */
   siteIds: v.nullish(v.array(v.string())),
+  anonymised: v.optional(v.boolean()),
   /** For admins. */
   twoStepEnabled: v.optional(v.boolean()),
   /** Today's; null while it is missing. A narrowed manager gets it for people at their sites. */

@@ -22,6 +22,7 @@ import { peopleRoutes } from './people';
 import { securityRoutes } from './security';
 import { payExportRoutes } from './pay-exports';
 import { payPeriodRoutes } from './pay-periods';
+import { privacyRoutes } from './privacy';
 import { rateRoutes } from './rates';
 import type { Route } from './route';
 import { ruleSetRoutes } from './rule-sets';
@@ -61,6 +62,7 @@ export const ROUTES: Route[] = [
   kioskRoutes,
   messageRoutes,
   peopleRoutes,
+  privacyRoutes,
   rateRoutes,
   securityRoutes,
   payExportRoutes,

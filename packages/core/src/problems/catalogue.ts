@@ -10,6 +10,7 @@ import { missionProblems } from './mission';
 import { organisationProblems } from './organisation';
 import { payrollProblems } from './payroll';
 import { planningProblems } from './planning';
+import { privacyProblems } from './privacy';
 
 /** Every refusal, worded once for the API and the screens. A schema's message is a name here. */
 export const PROBLEMS = {
@@ -24,6 +25,7 @@ export const PROBLEMS = {
   ...organisationProblems,
   ...payrollProblems,
   ...planningProblems,
+  ...privacyProblems,
 };
 
 export type Problem = keyof typeof PROBLEMS;

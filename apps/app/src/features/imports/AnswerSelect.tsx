@@ -16,6 +16,7 @@ export interface AnswerProps {
 }
 
 export const useAnswerStyles = makeStyles(({ isPhone }) => ({
+  answer: isPhone ? { width: '100%' } : {},
   select: { width: isPhone ? '100%' : 280 },
   input: { width: 170, flexGrow: isPhone ? 1 : 0 },
   minutes: { width: isPhone ? 130 : 110 },
@@ -35,6 +36,7 @@ export function AnswerSelect({
   list,
 }: AnswerProps & { options: Option[]; list?: OptionSource }): ReactNode {
   const t = useQuestionText();
+  const styles = useAnswerStyles();
   const creation = [value, suggestion].find((each) => each?.startsWith(ANSWERS.create));
   const own = creation
     ? [
@@ -46,14 +48,14 @@ export function AnswerSelect({
   const suggested = !value && own.find((option) => option.value === suggestion);
 
   return (
-    <Row wrap>
+    <Row wrap style={styles.answer}>
       {suggested && (
         <Button
           label={creation ? suggested.label : t('use', { label: suggested.label })}
           onPress={() => onAnswer(suggested.value)}
         />
       )}
-      <Stack style={useAnswerStyles().select}>
+      <Stack style={styles.select}>
         <Select
           {...list}
           look="field"

@@ -1,12 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useFormat } from '../../i18n/format';
 import { useReplace, useSetParams } from '../../navigation/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/Layout';
 import { InviteAllButton } from '../people/InviteAllButton';
+import { OutcomeChips } from './OutcomeChips';
 import { useImportText } from './text';
 import { useTransferText } from './transfer';
 import type { ReviewProps } from './use-import';
@@ -14,19 +14,14 @@ import type { ReviewProps } from './use-import';
 export function ImportDone({ kind, flow, review }: ReviewProps): ReactNode {
   const t = useImportText();
   const transferText = useTransferText();
-  const { number } = useFormat();
   const replace = useReplace();
   const setParams = useSetParams<'kind'>();
-  const outcome = t('outcome', {
-    created: number(review.created),
-    updated: number(review.updated),
-    unchanged: number(review.unchanged),
-  });
   const openList = (): void =>
     kind === 'shifts' ? replace('schedule', { date: review.dates?.from }) : replace(kind);
 
   const next = (
-    <Stack gap="md" align="center">
+    <Stack gap="lg" align="center">
+<OutcomeChips review={review} />
       <Row wrap justify="center">
         {kind === 'people' && (
           <Button
@@ -60,7 +55,7 @@ export function ImportDone({ kind, flow, review }: ReviewProps): ReactNode {
       <EmptyState
         icon={CircleCheck}
         title={t('done')}
-        message={`${outcome}\n${t(`next.${kind}`)}`}
+        message={t(`next.${kind}`)}
         action={next}
       />
     </Card>

@@ -38,10 +38,11 @@ function stepOf(review: Review | undefined): Step {
 function Progress({ flow: { busy, name = '', review } }: { flow: ImportFlow }): ReactNode {
   const t = useImportText();
   const format = useFormat();
+  const { isPhone } = useTheme();
   const count = review ? review.created + review.updated : 0;
   return (
-    <Row gap="lg" wrap grow>
-      <Steps current={stepOf(review)} />
+    <Row gap="lg" grow>
+      {!(isPhone && busy) && <Steps current={stepOf(review)} />}
       <Row role="status">
         {busy && <ActivityIndicator size="small" aria-hidden />}
         {busy && (

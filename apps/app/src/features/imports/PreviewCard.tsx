@@ -4,7 +4,6 @@ import {
   EXPORTED_FIELDS,
   FIELD_TITLES,
   type Field,
-  type ImportKind,
 } from '@timesheet/core/imports/fields';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
@@ -15,12 +14,12 @@ import { Stack } from '../../ui/Layout';
 import { Tabs } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { OutcomeChips, useOutcomes } from './OutcomeChips';
 import { useImportText } from './text';
 import type { ReviewProps } from './use-import';
 
 type Shown = Field | 'plannedMin';
 
-const ACTIONS = ['updated', 'created', 'unchanged'] as const;
 const SHIFT_COLUMNS: Shown[] = [
   'name',
   'date',
@@ -42,8 +41,10 @@ const FIGURES: Shown[] = [
   'radiusM',
 ];
 
-function columnsWithValues(kind: ImportKind, rows: PreviewRow[]): Shown[] {
-  const all = kind === 'shifts' ? SHIFT_COLUMNS : EXPORTED_FIELDS[kind];
+/** What the file speaks of, or the import decides for it. */
+function columnsToShow({ kind, review }: ReviewProps, rows: PreviewRow[]): Shown[] {
+  const inFile = ['name', 'role', 'address', ...review.columns.map(({ field }) => field)];
+  const all = kind === 'shifts' ? SHIFT_COLUMNS : EXPORTED_FIELDS[kind].filter((field) => inFile.includes(field));
   return all.filter((field) => field !== 'signInName' && rows.some(({ cells }) => cells[field]));
 }
 
@@ -56,18 +57,19 @@ function display(field: Shown, text: string | undefined, format: Format): string
   return field === 'date' ? `${format.date(text, 'weekday')} ${format.date(text, 'year')}` : text;
 }
 
-export function PreviewCard({ kind, review }: ReviewProps): ReactNode {
+export function PreviewCard(props: ReviewProps): ReactNode {
+  const { review } = props;
   const t = useImportText();
   const format = useFormat();
   const language = useLanguage();
   const [chosen, setChosen] = useState<PreviewRow['action']>();
   const [limit, setLimit] = useState(useTheme().isPhone ? 5 : 25);
 
-  const actions = ACTIONS.filter((each) => review[each] > 0);
-  const action = actions.find((each) => each === chosen) ?? actions[0] ?? 'created';
+  const outcomes = useOutcomes(review);
+  const action = (outcomes.find(({ value }) => value === chosen) ?? outcomes[0])?.value ?? 'created';
   const rows = review.preview.filter((row) => row.action === action);
   const shown = rows.slice(0, limit);
-  const fields = columnsWithValues(kind, rows);
+  const fields = columnsToShow(props, rows);
 
   const titleOf = (field: Shown): string =>
     field === 'plannedMin' ? t('planned') : FIELD_TITLES[field][language];
@@ -99,18 +101,11 @@ export function PreviewCard({ kind, review }: ReviewProps): ReactNode {
 
   return (
     <>
-      <Tabs
-        label={t('preview')}
-        options={actions.map((value) => ({
-          value,
-          label: `${t(value)} (${format.number(review[value])})`,
-        }))}
-        value={action}
-        onChange={setChosen}
-      />
+      {outcomes.length > 1 && <Tabs label={t('preview')} options={outcomes} value={action} onChange={setChosen} />}
       <Card
         flush
         title={t('preview')}
+        action={outcomes.length === 1 && <OutcomeChips review={review} />}
         subtitle={
           shown.length < review[action]
             ? t('firstRows', { shown: shown.length, total: format.number(review[action]) })

@@ -63,9 +63,12 @@ export const useImportText = defineText('imports', {
     cause: 'Cause',
 
     preview: 'Preview',
-    created: 'New',
-    updated: 'Changed',
-    unchanged: 'Unchanged',
+    created_one: '{{shown}} new',
+    created_other: '{{shown}} new',
+    updated_one: '{{shown}} changed',
+    updated_other: '{{shown}} changed',
+    unchanged_one: '{{shown}} unchanged',
+    unchanged_other: '{{shown}} unchanged',
     planned: 'Planned',
     was: 'was {{value}}',
     wasEmpty: 'was empty',
@@ -86,8 +89,7 @@ export const useImportText = defineText('imports', {
     'blocked.nothing': 'There is nothing to change',
 
     done: 'Import finished',
-    outcome: 'New: {{created}} · Changed: {{updated}} · Unchanged: {{unchanged}}',
-    'next.people': 'Nobody has been invited yet. Do it now, or once the week is planned.',
+    'next.people': 'The import has invited nobody. Do it now, or once the week is planned.',
     'next.sites': 'Check each site’s pin: punches are measured against it.',
     'next.clients': 'Link sites to them to rebill the hours worked there.',
     'next.shifts': 'They are drafts: staff see them once you publish.',
@@ -160,9 +162,12 @@ export const useImportText = defineText('imports', {
     cause: 'Cause',
 
     preview: 'Aperçu',
-    created: 'Nouveaux',
-    updated: 'Modifiés',
-    unchanged: 'Inchangés',
+    created_one: '{{shown}} ajout',
+    created_other: '{{shown}} ajouts',
+    updated_one: '{{shown}} modifié',
+    updated_other: '{{shown}} modifiés',
+    unchanged_one: '{{shown}} inchangé',
+    unchanged_other: '{{shown}} inchangés',
     planned: 'Prévu',
     was: 'avant : {{value}}',
     wasEmpty: 'avant : vide',
@@ -183,9 +188,8 @@ export const useImportText = defineText('imports', {
     'blocked.nothing': 'Il n’y a rien à modifier',
 
     done: 'Import terminé',
-    outcome: 'Nouveaux : {{created}} · Modifiés : {{updated}} · Inchangés : {{unchanged}}',
     'next.people':
-      'Personne n’a encore été invité. Faites-le maintenant, ou une fois la semaine planifiée.',
+      'L’import n’a invité personne. Faites-le maintenant, ou une fois la semaine planifiée.',
     'next.sites':
       'Vérifiez le repère de chaque site : les pointages sont mesurés par rapport à lui.',
     'next.clients': 'Rattachez-leur des sites pour refacturer les heures qui y sont travaillées.',

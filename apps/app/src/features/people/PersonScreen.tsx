@@ -19,6 +19,7 @@ import { PersonRulesCard } from '../labour/PersonRulesCard';
 import { ContactActions } from '../messages/ContactActions';
 import { RatesCard } from '../rates/RatesCard';
 import { PersonSkills } from '../skills/PersonSkills';
+import { AnonymiseCard } from '../privacy/AnonymiseCard';
 import { AccessCard } from './AccessCard';
 import { useRoleLine } from './PeopleTable';
 import { PersonDialog } from './PersonDialog';
@@ -98,9 +99,10 @@ export function PersonScreen(): ReactNode {
         {(person) => (
           <Columns shares={[1, 1]}>
             <Stack>
-              <DetailsCard person={person} isAdmin={isAdmin} />
+              <DetailsCard person={person} isAdmin={isAdmin && !person.anonymised} />
               {person.role !== 'client' && <RecordsCard person={person} />}
-              {isAdmin && <AccessCard person={person} />}
+              {isAdmin && !person.anonymised && <AccessCard person={person} />}
+{isAdmin && !person.active && <AnonymiseCard person={person} />}
             </Stack>
             <Stack>
               {person.hourlyCost !== undefined && <CostCard person={person} isAdmin={isAdmin} />}

@@ -4,6 +4,7 @@ import { useSession } from '../../session/session';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { OwnPinCard } from '../kiosks/OwnPinCard';
+import { OwnDataCard } from '../privacy/OwnDataCard';
 import { DevicesCard } from './DevicesCard';
 import { ProfileCard } from './ProfileCard';
 import { useSecurityText } from './text';
@@ -23,6 +24,7 @@ export function AccountScreen(): ReactNode {
       <TwoStepCard />
       {!mustSetUpTwoStep && role !== 'client' && <OwnPinCard />}
       {!mustSetUpTwoStep && <DevicesCard />}
+      {!mustSetUpTwoStep && <OwnDataCard />}
     </Screen>
   );
 }

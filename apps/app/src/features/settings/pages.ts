@@ -1,4 +1,5 @@
 import type { Language } from '@timesheet/core/languages';
+import Database from 'lucide-react-native/icons/database';
 import Tablet from 'lucide-react-native/icons/tablet';
 import Scale from 'lucide-react-native/icons/scale';
 import Tags from 'lucide-react-native/icons/tags';
@@ -35,6 +36,14 @@ export const SETTINGS_PAGES: SettingsPage[] = [
     hint: {
       en: 'Shared tablets where staff punch with a PIN',
       fr: 'Des tablettes partagées où l’on pointe avec un code',
+    },
+  },
+  {
+    screen: 'companyData',
+    icon: Database,
+    hint: {
+      en: 'Import, download everything, or close the company',
+      fr: 'Importer, tout télécharger ou fermer l’entreprise',
     },
   },
 ];

@@ -19,8 +19,11 @@ CREATE TABLE users (
   labour_terms jsonb,
   deactivated_at timestamptz,
   active boolean NOT NULL GENERATED ALWAYS AS (deactivated_at IS NULL) STORED,
+  anonymised_at timestamptz,
   PRIMARY KEY (company_id, id),
   CHECK ((role = 'client') = (client_id IS NOT NULL)),
+  CONSTRAINT person_anonymised CHECK (anonymised_at IS NULL OR (
+    deactivated_at IS NOT NULL AND num_nonnulls(email, sign_in_name, password_hash, phone, payroll_number) = 0)),
   -- Deferrable, so that one statement can swap two people's values.
   CONSTRAINT email_taken__email UNIQUE (email, company_id) DEFERRABLE,
   CONSTRAINT payroll_number_taken__payroll_number UNIQUE (company_id, payroll_number) DEFERRABLE,

@@ -20,6 +20,7 @@ import { addDays, daysBetween, type DateRange } from '@timesheet/core/time/dates
 import { dateIn } from '@timesheet/core/time/zones';
 import { inBatches } from '../../db/expressions';
 import { CSV_TYPE, csvFile, type CsvColumn } from '../../files/csv';
+import type { ZipEntry } from '../../files/zip';
 import type { Context } from '../../http/context';
 import { streamed, type Download } from '../../http/download';
 import {
@@ -41,6 +42,14 @@ const FILE_NAMES: Record<ImportKind | 'template', Record<Language, string>> = {
 
 const MAX_EXPORT_DAYS = 366;
 
+function columnsOf(fields: Field[], language: Language): CsvColumn<Cells>[] {
+  return fields.map((field): CsvColumn<Cells> => {
+    const title = FIELD_TITLES[field][language];
+    const read = (cells: Cells): string | undefined => cells[field];
+    return FIGURE_FIELDS.includes(field) ? { title, figure: read } : { title, text: read };
+  });
+}
+
 function toDownload(
   ctx: Context,
   {
@@ -51,15 +60,10 @@ function toDownload(
   }: { kind: ImportKind; language: Language; suffix?: string; fields?: Field[] },
   batches: (ctx: Context) => AsyncIterable<Cells[]> | Iterable<Cells[]>,
 ): Download {
-  const columns = fields.map((field): CsvColumn<Cells> => {
-    const title = FIELD_TITLES[field][language];
-    const read = (cells: Cells): string | undefined => cells[field];
-    return FIGURE_FIELDS.includes(field) ? { title, figure: read } : { title, text: read };
-  });
   return {
     name: `${FILE_NAMES[kind][language]}-${suffix ?? dateIn(ctx.now, ctx.company.timeZone)}.csv`,
     type: CSV_TYPE,
-    body: streamed(ctx, (db) => csvFile(columns, batches({ ...ctx, db }), language)),
+    body: streamed(ctx, (db) => csvFile(columnsOf(fields, language), batches({ ...ctx, db }), language)),
   };
 }
 
@@ -86,6 +90,18 @@ export async function exportList(
 ): Promise<Download> {
   const rows = await LISTS[kind](ctx, language);
   return toDownload(ctx, { kind, language }, () => inBatches(rows));
+}
+
+/** The same exports, for the company's archive. */
+export function importableLists(ctx: Context): ZipEntry[] {
+  const { language } = ctx.actor;
+  return (['clients', 'sites', 'people'] as const).map((kind) => ({
+    name: `${FILE_NAMES[kind][language]}.csv`,
+    async *read() {
+      const rows = await LISTS[kind](ctx, language);
+      yield* csvFile(columnsOf(EXPORTED_FIELDS[kind], language), inBatches(rows), language);
+    },
+  }));
 }
 
 export function exportShifts(

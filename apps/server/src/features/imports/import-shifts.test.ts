@@ -1,7 +1,9 @@
 import { exportRoutes } from '@timesheet/core/api/imports';
 import { missionRoutes } from '@timesheet/core/api/missions';
+import { peopleRoutes } from '@timesheet/core/api/people';
 import { wallClock } from '@timesheet/core/time/zones';
 import { expect, test } from 'vitest';
+import { realAccounts } from '../../../../../test/support/accounts';
 import { createFirm } from '../../../../../test/support/firm';
 import { importer, sample, workbook } from '../../../../../test/support/imports';
 import { NEXT_WEEK, planShift, shiftsSeenBy } from '../../../../../test/support/planning';
@@ -269,3 +271,12 @@ test.each(['fr', 'en'])(
     expect(await upload(bytes)).toEqual({ created: 0, updated: 0, unchanged: 4 });
   },
 );
+
+test('publishing mails nobody who was imported and is not yet invited', async () => {
+  const { firm, eloise } = await setUp();
+  await importer(firm.admin, 'people').upload('Name,E-mail\nNoor Haddad,noor@example.test');
+  const { items } = await firm.admin.api(peopleRoutes.list, { query: { search: 'noor' } });
+  for (const person of [items[0], eloise]) await planShift(firm, person, '2027-01-18 09:00 17:00');
+  await realAccounts(server).takeMail(eloise.email, /schedule/);
+  expect(server.mailbox.messages.map(({ to }) => to)).not.toContain('noor@example.test');
+});

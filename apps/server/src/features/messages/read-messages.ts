@@ -8,7 +8,7 @@ import type { Download } from '../../http/download';
 import { getContact } from './contacts';
 import { findMembership } from './membership';
 
-const EXTENSIONS: Record<AttachmentType, string> = {
+export const EXTENSIONS: Record<AttachmentType, string> = {
   'image/jpeg': '.jpg',
   'image/png': '.png',
   'application/pdf': '.pdf',

@@ -68,6 +68,7 @@ export async function listPeople(
       hourlyCostOn(dateIn(now, company.timeZone), sql.ref('users.id')).as('hourlyCost'),
       personScope(actor, 'users.id').as('inScope'),
       inviteState.as('inviteState'),
+      sql<boolean>`users.anonymised_at IS NOT NULL`.as('anonymised'),
       twoStepEnabled.as('twoStepEnabled'),
     ])
     .where(visibleTo(actor))

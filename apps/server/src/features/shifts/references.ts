@@ -3,6 +3,7 @@ import type { ShiftLine } from '@timesheet/core/api/plan-notices';
 import type { Language } from '@timesheet/core/languages';
 import { byId, unique } from '@timesheet/core/lists';
 import type { ZoneOf } from '@timesheet/core/shifts/placing';
+import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { CompanyContext } from '../../http/context';
 
@@ -16,6 +17,10 @@ export interface References {
   zoneOf: ZoneOf;
 }
 
+/** Someone who has only been added, or imported, hears nothing until they are invited. */
+const emailOnceInvited = sql<string | null>`CASE WHEN password_hash IS NOT NULL
+  OR EXISTS (SELECT FROM one_time_codes WHERE user_id = users.id AND purpose = 'invite') THEN email END`;
+
 export async function readReferences(
   { db, company }: CompanyContext,
   shifts: Links[],
@@ -24,7 +29,7 @@ export async function readReferences(
     unique(shifts.flatMap((shift) => shift[link] ?? []));
   const people = await db
     .selectFrom('users')
-    .select(['id', 'name', 'email', 'language', 'active'])
+    .select(['id', 'name', 'language', 'active', emailOnceInvited.as('email')])
     .where(isAnyOf('id', named('userId')))
     .where('role', '<>', 'client')
     .execute();

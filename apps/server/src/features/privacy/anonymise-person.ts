@@ -1,0 +1,40 @@
+import { ApiError } from '@timesheet/core/api/error';
+import { privacyRoutes } from '@timesheet/core/api/privacy';
+import type { PasswordProof } from '@timesheet/core/api/security';
+import { sql } from 'kysely';
+import { recordEvents } from '../../db/events';
+import type { Context } from '../../http/context';
+import { assertOwnPassword } from '../accounts/passwords';
+import { getPerson } from '../people/read-people';
+import { scrubPerson } from './scrub-person';
+
+const WORDS = {
+  en: { someone: 'Former employee', removedText: '[message erased]' },
+  fr: { someone: 'Ancien salarié', removedText: '[message effacé]' },
+};
+
+export async function anonymisePerson(ctx: Context, id: string, proof: PasswordProof): Promise<void> {
+  const { actor, company, now, services } = ctx;
+  const person = await getPerson(ctx, id);
+  if (person.anonymised) throw new ApiError('person_anonymised');
+  if (person.active) throw new ApiError('person_still_active');
+  const waiting = await ctx.db
+    .selectFrom('timeEntries')
+    .select('id')
+    .where('userId', '=', id)
+    .where('status', 'in', ['open', 'submitted'])
+    .limit(1)
+    .executeTakeFirst();
+  if (waiting) throw new ApiError('person_has_waiting_hours');
+  await assertOwnPassword(ctx, proof.currentPassword);
+
+  const { someone, removedText } = WORDS[actor.language];
+  // The tag keeps two of them apart in a report.
+  const name = `${someone} ${id.slice(0, 6).toUpperCase()}`;
+  await services.database.acrossCompanies(async (db) => {
+    await sql`SELECT set_config('app.company', ${company.id}, true)`.execute(db);
+    await scrubPerson(db, { companyId: company.id, id, formerName: person.name, name, removedText, now });
+    await recordEvents({ db, now, actor }, [{ userId: id, change: { type: 'person.anonymised' } }]);
+  });
+  for (const topic of privacyRoutes.anonymise.topics) ctx.announce(topic);
+}
