@@ -14,7 +14,10 @@ const cases: Cases = async ({ firm, employee }) => {
       input: { params: { id: employee.id }, body: proof },
       refusals: { admin: 'person_still_active' },
     },
-    'POST /company/close': { roles: ADMIN, input: { body: { ...proof, companyName: 'Test Firm' } } },
+    'POST /company/close': {
+      roles: ADMIN,
+      input: { body: { ...proof, companyName: 'Test Firm' } },
+    },
   };
 };
 export default cases;

@@ -9,10 +9,16 @@ async function downloadTable(page, button, table) {
   return Buffer.from(unzipSync(bytes)[`tables/${table}.csv`]).toString();
 }
 
-test('a leaver takes their data and is anonymised, then the company takes its own and closes', async ({ firm, open }) => {
+test('a leaver takes their data and is anonymised, then the company takes its own and closes', async ({
+  firm,
+  open,
+}) => {
   const leaver = await firm.addPerson('employee', { name: 'Noor Haddad' });
   await givePasswords(firm);
-  const entry = await firm.punch(leaver, { clockIn: '2027-01-11T09:00:00Z', clockOut: '2027-01-11T17:00:00Z' });
+  const entry = await firm.punch(leaver, {
+    clockIn: '2027-01-11T09:00:00Z',
+    clockOut: '2027-01-11T17:00:00Z',
+  });
   await firm.validate(entry);
 
   const phone = await open(leaver, '/app/account', PHONE);
@@ -20,7 +26,11 @@ test('a leaver takes their data and is anonymised, then the company takes its ow
 
   const page = await open(firm.admin, `/app/people/${leaver.id}`);
   await press(page, 'Deactivate');
-  await page.getByRole('dialog').or(page.getByRole('alertdialog')).getByRole('button', { name: 'Deactivate' }).click();
+  await page
+    .getByRole('dialog')
+    .or(page.getByRole('alertdialog'))
+    .getByRole('button', { name: 'Deactivate' })
+    .click();
   await press(page, 'Anonymise');
   await field(page, 'Your password').fill(PASSWORD);
   await press(page, 'Anonymise');

@@ -15,7 +15,10 @@ export function zipFile(entries: ZipEntry[]): AsyncIterable<Uint8Array> {
   const output = zip.outputStream as Readable;
   for (const { name, read } of entries) {
     zip.addReadStreamLazy(name, { compressionLevel: 1 }, (open) =>
-      open(null, Readable.from(read(), { objectMode: false }).on('error', (error) => output.destroy(error))),
+      open(
+        null,
+        Readable.from(read(), { objectMode: false }).on('error', (error) => output.destroy(error)),
+      ),
     );
   }
   zip.end();

@@ -32,6 +32,14 @@ export function dateInTitle(title: string, otherwise: LocalDate): LocalDate {
   return day ?? month ?? (year && !otherwise.startsWith(year) ? `${year}-07-01` : otherwise);
 }
 
+/** A cell that stands alone just above a row, or a blank row further up. */
+function titleAbove({ rows }: Table, { number }: Row): string | undefined {
+  const [title, ...others] =
+    [rows[number - 2], rows[number - 3]].find((cells) => cells?.some(Boolean))?.filter(Boolean) ??
+    [];
+  return others.length === 0 ? title?.slice(0, MAX_TITLE_LENGTH) : undefined;
+}
+
 function toBlocks(table: Table, rows: Row[], near: LocalDate): Block[] {
   const headingsOf = (row: number, columns: number[]): Map<number, Cell> =>
     new Map(columns.map((index) => [index, cellAt(table, row, index)]));
@@ -41,7 +49,6 @@ function toBlocks(table: Table, rows: Row[], near: LocalDate): Block[] {
     rows: [],
   };
   const blocks = [block];
-  let lastWords = '';
 
   for (const row of rows) {
     const cells = table.rows[row.number - 1] ?? [];
@@ -52,15 +59,11 @@ function toBlocks(table: Table, rows: Row[], near: LocalDate): Block[] {
       // Dates with their weekdays underneath are one heading.
       const onlyWeekdays = [...days.values()].every(({ text }) => readWeekday(text));
       if (onlyWeekdays && block.rows.length === 0) continue;
-      blocks.push((block = { title: lastWords || block.title, days, rows: [] }));
-    } else if (inDays.length === 0) {
-      lastWords = cells.join(' ').slice(0, MAX_TITLE_LENGTH);
+      blocks.push((block = { title: titleAbove(table, row) ?? block.title, days, rows: [] }));
     } else if (
-      block.rows.length > 0 ||
-      !inDays.every((text) => fieldOf('shifts', text) === 'start')
+      inDays.some((text) => block.rows.length > 0 || fieldOf('shifts', text) !== 'start')
     ) {
       block.rows.push(row);
-      lastWords = '';
     }
   }
   return blocks.filter((each) => each.rows.length > 0);

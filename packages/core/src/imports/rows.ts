@@ -9,9 +9,11 @@ const NOTE =
   /^(?:[#*]|\/\/|(?:exported|generated|printed|updated|last updated|end of|exporte|genere|edite|imprime|mis a jour) |page \d|\d+ (?:rows?|records?|people|employees?|lignes?|personnes?|salaries?)\b|\(\d+ )|\p{L} ?:|^[^\p{L}\p{N}]+$/u;
 
 /** A total, a note, or the headings again. A client or a site may well be called "Total". */
-function isAside(cells: string[], { headings }: Table, maySum: boolean): boolean {
+function isAside(cells: string[], { headings, dayColumns }: Table, maySum: boolean): boolean {
   const [first = '', ...others] = cells.filter(Boolean);
-  if (cells.every((text, index) => text === (headings[index] ?? ''))) return true;
+  // In a grid, the same headings start another week or another site.
+  if (cells.every((text, index) => text === (headings[index] ?? '')))
+    return dayColumns.length === 0;
   if (others.length === 0 && headings.length > 1 && NOTE.test(fold(first))) return true;
   return maySum && TOTAL.test(fold(first)) && others.every((text) => FIGURE.test(text));
 }

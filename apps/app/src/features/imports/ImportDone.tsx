@@ -21,7 +21,7 @@ export function ImportDone({ kind, flow, review }: ReviewProps): ReactNode {
 
   const next = (
     <Stack gap="lg" align="center">
-<OutcomeChips review={review} />
+      <OutcomeChips review={review} />
       <Row wrap justify="center">
         {kind === 'people' && (
           <Button
@@ -52,12 +52,7 @@ export function ImportDone({ kind, flow, review }: ReviewProps): ReactNode {
 
   return (
     <Card>
-      <EmptyState
-        icon={CircleCheck}
-        title={t('done')}
-        message={t(`next.${kind}`)}
-        action={next}
-      />
+      <EmptyState icon={CircleCheck} title={t('done')} message={t(`next.${kind}`)} action={next} />
     </Card>
   );
 }

@@ -14,7 +14,10 @@ export function useOutcomes(counts: Counts): Choice<keyof Counts>[] {
   const format = useFormat();
   return (['updated', 'created', 'unchanged'] as const)
     .filter((value) => counts[value] > 0)
-    .map((value) => ({ value, label: t(value, { count: counts[value], shown: format.number(counts[value]) }) }));
+    .map((value) => ({
+      value,
+      label: t(value, { count: counts[value], shown: format.number(counts[value]) }),
+    }));
 }
 
 export function OutcomeChips({ review }: { review: Counts }): ReactNode {

@@ -1,10 +1,6 @@
 import type { PreviewRow } from '@timesheet/core/api/imports';
 import type { Format } from '@timesheet/core/format';
-import {
-  EXPORTED_FIELDS,
-  FIELD_TITLES,
-  type Field,
-} from '@timesheet/core/imports/fields';
+import { EXPORTED_FIELDS, FIELD_TITLES, type Field } from '@timesheet/core/imports/fields';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
@@ -44,7 +40,10 @@ const FIGURES: Shown[] = [
 /** What the file speaks of, or the import decides for it. */
 function columnsToShow({ kind, review }: ReviewProps, rows: PreviewRow[]): Shown[] {
   const inFile = ['name', 'role', 'address', ...review.columns.map(({ field }) => field)];
-  const all = kind === 'shifts' ? SHIFT_COLUMNS : EXPORTED_FIELDS[kind].filter((field) => inFile.includes(field));
+  const all =
+    kind === 'shifts'
+      ? SHIFT_COLUMNS
+      : EXPORTED_FIELDS[kind].filter((field) => inFile.includes(field));
   return all.filter((field) => field !== 'signInName' && rows.some(({ cells }) => cells[field]));
 }
 
@@ -66,7 +65,8 @@ export function PreviewCard(props: ReviewProps): ReactNode {
   const [limit, setLimit] = useState(useTheme().isPhone ? 5 : 25);
 
   const outcomes = useOutcomes(review);
-  const action = (outcomes.find(({ value }) => value === chosen) ?? outcomes[0])?.value ?? 'created';
+  const action =
+    (outcomes.find(({ value }) => value === chosen) ?? outcomes[0])?.value ?? 'created';
   const rows = review.preview.filter((row) => row.action === action);
   const shown = rows.slice(0, limit);
   const fields = columnsToShow(props, rows);
@@ -101,7 +101,9 @@ export function PreviewCard(props: ReviewProps): ReactNode {
 
   return (
     <>
-      {outcomes.length > 1 && <Tabs label={t('preview')} options={outcomes} value={action} onChange={setChosen} />}
+      {outcomes.length > 1 && (
+        <Tabs label={t('preview')} options={outcomes} value={action} onChange={setChosen} />
+      )}
       <Card
         flush
         title={t('preview')}

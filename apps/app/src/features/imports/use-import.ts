@@ -69,7 +69,10 @@ export function useImport(kind: ImportKind): ImportFlow {
     },
   });
 
-  const send = (next: Attempt): void => mutate(next, { onSuccess: setReview });
+  const send = (next: Attempt): void => {
+    // A later request would hide the outcome of the one that saves.
+    if (!(isPending && attempt?.confirm)) mutate(next, { onSuccess: setReview });
+  };
   const open = (name: string, source: Attempt['source']): void => {
     setReview(undefined);
     send({ name, source, answers: {}, confirm: false });

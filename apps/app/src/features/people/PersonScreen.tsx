@@ -102,7 +102,7 @@ export function PersonScreen(): ReactNode {
               <DetailsCard person={person} isAdmin={isAdmin && !person.anonymised} />
               {person.role !== 'client' && <RecordsCard person={person} />}
               {isAdmin && !person.anonymised && <AccessCard person={person} />}
-{isAdmin && !person.active && <AnonymiseCard person={person} />}
+              {isAdmin && !person.active && <AnonymiseCard person={person} />}
             </Stack>
             <Stack>
               {person.hourlyCost !== undefined && <CostCard person={person} isAdmin={isAdmin} />}

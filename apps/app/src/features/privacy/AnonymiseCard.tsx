@@ -10,14 +10,33 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { ActionCard } from './ActionCard';
 import { usePrivacyText } from './text';
 
-function AnonymiseDialog({ person: { id, name }, onClose }: { person: Person; onClose: () => void }): ReactNode {
+function AnonymiseDialog({
+  person: { id, name },
+  onClose,
+}: {
+  person: Person;
+  onClose: () => void;
+}): ReactNode {
   const t = usePrivacyText();
   const form = useSchemaForm(privacyRoutes.anonymise.body, { currentPassword: '' });
   const anonymise = useApiMutation(privacyRoutes.anonymise);
   return (
-    <FormDialog size="small" title={t('anonymiseTitle', { name })} form={form} submitLabel={t('anonymise')} submitVariant="danger" onSubmit={(body) => anonymise.mutateAsync({ params: { id }, body })} onClose={onClose}>
+    <FormDialog
+      size="small"
+      title={t('anonymiseTitle', { name })}
+      form={form}
+      submitLabel={t('anonymise')}
+      submitVariant="danger"
+      onSubmit={(body) => anonymise.mutateAsync({ params: { id }, body })}
+      onClose={onClose}
+    >
       <Banner tone="warning" message={t('anonymiseWarning')} />
-      <PasswordField control={form.control} name="currentPassword" label={t('password')} autoFocus />
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label={t('password')}
+        autoFocus
+      />
     </FormDialog>
   );
 }

@@ -15,6 +15,11 @@ export function ArchiveButton(): ReactNode {
   const { download, isPending } = useDownload({ onError: toastError });
   const route = privacyRoutes.companyArchive;
   return (
-    <Button icon={Download} label={t('archiveAction')} loading={isPending} onPress={() => (saveFrom && isOnline ? saveFrom(route.path) : download(route))} />
+    <Button
+      icon={Download}
+      label={t('archiveAction')}
+      loading={isPending}
+      onPress={() => (saveFrom && isOnline ? saveFrom(route.path) : download(route))}
+    />
   );
 }

@@ -15,7 +15,10 @@ export function CloseCompanyDialog({ onClose }: { onClose: () => void }): ReactN
   const t = usePrivacyText();
   const { name } = useSession().company;
   const { signOut } = useSessionActions();
-  const form = useSchemaForm(privacyRoutes.closeCompany.body, { companyName: '', currentPassword: '' });
+  const form = useSchemaForm(privacyRoutes.closeCompany.body, {
+    companyName: '',
+    currentPassword: '',
+  });
   const close = useApiMutation(privacyRoutes.closeCompany);
 
   async function submit(body: Closure): Promise<void> {
@@ -25,10 +28,22 @@ export function CloseCompanyDialog({ onClose }: { onClose: () => void }): ReactN
   }
 
   return (
-    <FormDialog title={t('close')} form={form} submitLabel={t('closeAction')} submitVariant="danger" onSubmit={submit} onClose={onClose}>
+    <FormDialog
+      title={t('close')}
+      form={form}
+      submitLabel={t('closeAction')}
+      submitVariant="danger"
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <Text>{t('closeHint')}</Text>
       <Banner tone="warning" message={t('closeWarning')} action={<ArchiveButton />} />
-      <TextField control={form.control} name="companyName" label={t('closeName', { name })} autoComplete="off" />
+      <TextField
+        control={form.control}
+        name="companyName"
+        label={t('closeName', { name })}
+        autoComplete="off"
+      />
       <PasswordField control={form.control} name="currentPassword" label={t('password')} />
     </FormDialog>
   );

@@ -12,7 +12,12 @@ export function OwnDataCard(): ReactNode {
   const { download, isPending } = useDownload({ onError: toastError });
   return (
     <ActionCard title={t('own')} hint={t('ownHint')}>
-      <Button icon={Download} label={t('ownAction')} loading={isPending} onPress={() => download(privacyRoutes.ownArchive)} />
+      <Button
+        icon={Download}
+        label={t('ownAction')}
+        loading={isPending}
+        onPress={() => download(privacyRoutes.ownArchive)}
+      />
     </ActionCard>
   );
 }

@@ -63,7 +63,9 @@ function toDownload(
   return {
     name: `${FILE_NAMES[kind][language]}-${suffix ?? dateIn(ctx.now, ctx.company.timeZone)}.csv`,
     type: CSV_TYPE,
-    body: streamed(ctx, (db) => csvFile(columnsOf(fields, language), batches({ ...ctx, db }), language)),
+    body: streamed(ctx, (db) =>
+      csvFile(columnsOf(fields, language), batches({ ...ctx, db }), language),
+    ),
   };
 }
 

@@ -147,6 +147,19 @@ test.each([
   expect(await plan()).toEqual(['Éloïse 01-25 09:00-17:00 480', 'Éloïse 02-02 10:00-18:00 480']);
 });
 
+test('tables with the same headings are each asked for their week and their site', async () => {
+  const { firm, depot, review } = await setUp();
+  const table = 'Staff,Mon,Tue\nÉloïse Lecœur,9-17,\n';
+  const file = `North Depot: 25/01/2027\n${table}\nDepot: 15/02/2027\n${table}`;
+  const { questions } = await review(file, { 'week:2': '2027-01-25', 'week:6': '2027-02-15' });
+  expect(questions.map(({ suggestion }) => suggestion)).toEqual([
+    '2027-01-25',
+    '2027-02-15',
+    depot.id,
+    firm.site.id,
+  ]);
+});
+
 test('a workbook’s date and time cells are read, on the sheet that holds shifts', async () => {
   const { upload, plan } = await setUp();
   const time = (minutes) => ({ value: minutes / 1440, format: 'hh:mm' });

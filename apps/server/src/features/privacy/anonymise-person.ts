@@ -13,7 +13,11 @@ const WORDS = {
   fr: { someone: 'Ancien salarié', removedText: '[message effacé]' },
 };
 
-export async function anonymisePerson(ctx: Context, id: string, proof: PasswordProof): Promise<void> {
+export async function anonymisePerson(
+  ctx: Context,
+  id: string,
+  proof: PasswordProof,
+): Promise<void> {
   const { actor, company, now, services } = ctx;
   const person = await getPerson(ctx, id);
   if (person.anonymised) throw new ApiError('person_anonymised');
@@ -33,7 +37,14 @@ export async function anonymisePerson(ctx: Context, id: string, proof: PasswordP
   const name = `${someone} ${id.slice(0, 6).toUpperCase()}`;
   await services.database.acrossCompanies(async (db) => {
     await sql`SELECT set_config('app.company', ${company.id}, true)`.execute(db);
-    await scrubPerson(db, { companyId: company.id, id, formerName: person.name, name, removedText, now });
+    await scrubPerson(db, {
+      companyId: company.id,
+      id,
+      formerName: person.name,
+      name,
+      removedText,
+      now,
+    });
     await recordEvents({ db, now, actor }, [{ userId: id, change: { type: 'person.anonymised' } }]);
   });
   for (const topic of privacyRoutes.anonymise.topics) ctx.announce(topic);

@@ -30,10 +30,17 @@ Les mots de passe, les codes et les conversations des autres n'y figurent pas.
 };
 
 /** An SQL cursor leaves the connection free between batches, so a download that is dropped ends cleanly. */
-async function* readRows(db: Db, table: string, columns: string[], which: RawBuilder<boolean>): AsyncGenerator<Cells[]> {
+async function* readRows(
+  db: Db,
+  table: string,
+  columns: string[],
+  which: RawBuilder<boolean>,
+): AsyncGenerator<Cells[]> {
   const cells = columns.map((column) => sql`to_json(${sql.ref(column)}) #>> '{}'`);
   await sql`DECLARE archived NO SCROLL CURSOR FOR
-    SELECT to_json(ARRAY[${sql.join(cells)}]) AS cells FROM ${sql.table(table)} WHERE ${which}`.execute(db);
+    SELECT to_json(ARRAY[${sql.join(cells)}]) AS cells FROM ${sql.table(table)} WHERE ${which}`.execute(
+    db,
+  );
   const next = sql<{ cells: Cells }>`FETCH ${sql.lit(ROWS_PER_FETCH)} FROM archived`;
   for (let { rows } = await next.execute(db); rows.length > 0; { rows } = await next.execute(db)) {
     yield rows.map((row) => row.cells);
@@ -42,7 +49,10 @@ async function* readRows(db: Db, table: string, columns: string[], which: RawBui
 }
 
 /** The rows and columns of a table that an archive holds. */
-type Selector = (table: string, columns: string[]) => { rows: RawBuilder<boolean>; columns: string[] } | undefined;
+type Selector = (
+  table: string,
+  columns: string[],
+) => { rows: RawBuilder<boolean>; columns: string[] } | undefined;
 
 async function tableEntries(db: Db, select: Selector): Promise<ZipEntry[]> {
   return (await companyTables(db)).flatMap(({ name, columns: all, figures }) => {
@@ -50,25 +60,40 @@ async function tableEntries(db: Db, select: Selector): Promise<ZipEntry[]> {
     if (!chosen) return [];
     const names = chosen.columns.filter((column) => !SECRET_COLUMN.test(column));
     const columns = names.map((title, index): CsvColumn<Cells> =>
-      figures.includes(title) ? { title, figure: (cells) => cells[index] } : { title, text: (cells) => cells[index] },
+      figures.includes(title)
+        ? { title, figure: (cells) => cells[index] }
+        : { title, text: (cells) => cells[index] },
     );
-    return { name: `tables/${name}.csv`, read: () => csvFile(columns, readRows(db, name, names, chosen.rows)) };
+    return {
+      name: `tables/${name}.csv`,
+      read: () => csvFile(columns, readRows(db, name, names, chosen.rows)),
+    };
   });
 }
 
 async function attachmentEntries({ db, actor }: Context): Promise<ZipEntry[]> {
   const messages = db.selectFrom('messages').where(readableMessages(actor.id));
-  const files = await messages.select(['id', 'attachmentType']).where('attachmentType', 'is not', null).execute();
+  const files = await messages
+    .select(['id', 'attachmentType'])
+    .where('attachmentType', 'is not', null)
+    .execute();
   return files.map(({ id, attachmentType }) => ({
     name: `attachments/${id}${attachmentType ? EXTENSIONS[attachmentType] : ''}`,
     async *read() {
-      const { attachment } = await messages.select('attachment').where('id', '=', id).executeTakeFirstOrThrow();
+      const { attachment } = await messages
+        .select('attachment')
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
       if (attachment) yield attachment;
     },
   }));
 }
 
-function archive(outer: Context, title: string, entriesOf: (ctx: Context) => Promise<ZipEntry[]>): Download {
+function archive(
+  outer: Context,
+  title: string,
+  entriesOf: (ctx: Context) => Promise<ZipEntry[]>,
+): Download {
   return {
     name: `${title}-${dateIn(outer.now, outer.company.timeZone)}.zip`,
     type: ZIP_TYPE,

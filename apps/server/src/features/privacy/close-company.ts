@@ -14,18 +14,28 @@ export const eraseCompany: Job<{ companyId: string }> = {
   async run({ database }, { companyId }) {
     for (const { name } of await database.acrossCompanies(companyTables)) {
       const owner = sql.ref(name === 'companies' ? 'id' : 'company_id');
-      await database.acrossCompanies((db) => sql`DELETE FROM ${sql.table(name)} WHERE ${owner} = ${companyId}`.execute(db));
+      await database.acrossCompanies((db) =>
+        sql`DELETE FROM ${sql.table(name)} WHERE ${owner} = ${companyId}`.execute(db),
+      );
     }
   },
 };
 
 /** Shuts every way in at once. Erasing years of records takes longer, and follows as a job. */
-export async function closeCompany(ctx: Context, { companyName, currentPassword }: Closure): Promise<void> {
+export async function closeCompany(
+  ctx: Context,
+  { companyName, currentPassword }: Closure,
+): Promise<void> {
   const { db, company, now } = ctx;
-  if (titleKey(companyName) !== titleKey(company.name)) throw new ApiError('wrong_company_name', { field: 'companyName' });
+  if (titleKey(companyName) !== titleKey(company.name))
+    throw new ApiError('wrong_company_name', { field: 'companyName' });
   await assertOwnPassword(ctx, currentPassword);
 
-  const everyone = await db.updateTable('users').set({ deactivatedAt: now, email: null, signInName: null, passwordHash: null }).returning('id').execute();
+  const everyone = await db
+    .updateTable('users')
+    .set({ deactivatedAt: now, email: null, signInName: null, passwordHash: null })
+    .returning('id')
+    .execute();
   for (const table of [...tablesWhere(({ secret }) => secret), 'kiosks']) {
     await sql`DELETE FROM ${sql.table(table)}`.execute(db);
   }

@@ -8,7 +8,9 @@ export const privacy: Feature = {
   handlers: [
     implement(privacyRoutes.companyArchive, companyArchive),
     implement(privacyRoutes.ownArchive, async (ctx) => ownArchive(ctx)),
-    implement(privacyRoutes.anonymise, (ctx, { params, body }) => done(anonymisePerson(ctx, params.id, body))),
+    implement(privacyRoutes.anonymise, (ctx, { params, body }) =>
+      done(anonymisePerson(ctx, params.id, body)),
+    ),
     implement(privacyRoutes.closeCompany, (ctx, { body }) => done(closeCompany(ctx, body))),
   ],
   jobs: [eraseCompany],

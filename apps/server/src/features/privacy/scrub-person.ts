@@ -22,22 +22,34 @@ async function scrubWork(db: Db, { companyId, id }: Leaver): Promise<void> {
   const theirs = sql<boolean>`company_id = ${companyId} AND user_id = ${id}`;
   await db
     .updateTable('timeEntries')
-    .set({ note: null, inPosition: null, outPosition: null, rejectReason: sql`left(reject_reason, 0)` })
+    .set({
+      note: null,
+      inPosition: null,
+      outPosition: null,
+      rejectReason: sql`left(reject_reason, 0)`,
+    })
     .where(theirs)
     .execute();
   await db.updateTable('absences').set({ note: '', declineReason: '' }).where(theirs).execute();
   await db.updateTable('shifts').set({ note: '' }).where(theirs).execute();
   await sql`
     UPDATE shifts SET pending_values = pending_values || '{"note": ""}'
-    WHERE company_id = ${companyId} AND pending = 'changed' AND pending_values ->> 'userId' = ${id}`.execute(db);
-  await sql`UPDATE events SET change = change || '{"reason": ""}' WHERE ${theirs} AND change ? 'reason'`.execute(db);
+    WHERE company_id = ${companyId} AND pending = 'changed' AND pending_values ->> 'userId' = ${id}`.execute(
+    db,
+  );
+  await sql`UPDATE events SET change = change || '{"reason": ""}' WHERE ${theirs} AND change ? 'reason'`.execute(
+    db,
+  );
   await sql`
     UPDATE events
     SET change = jsonb_set(change, '{facts}', jsonb_path_query_array(change, '$.facts[*] ? (@.type != "note")'))
     WHERE ${theirs} AND change @? ${NOTE_FACTS}::jsonpath`.execute(db);
 }
 
-async function scrubConversations(db: Db, { companyId, id, formerName, name, removedText }: Leaver): Promise<void> {
+async function scrubConversations(
+  db: Db,
+  { companyId, id, formerName, name, removedText }: Leaver,
+): Promise<void> {
   await db
     .updateTable('messages')
     .set({ body: removedText, attachment: null, attachmentType: null })
@@ -48,7 +60,9 @@ async function scrubConversations(db: Db, { companyId, id, formerName, name, rem
     UPDATE notices SET content = content || (
       SELECT jsonb_object_agg(key, ${name}::text) FROM jsonb_each_text(content)
       WHERE key IN ('userName', 'byName') AND value = ${formerName})
-    WHERE company_id = ${companyId} AND ${formerName} IN (content ->> 'userName', content ->> 'byName')`.execute(db);
+    WHERE company_id = ${companyId} AND ${formerName} IN (content ->> 'userName', content ->> 'byName')`.execute(
+    db,
+  );
 }
 
 /** Rewrites history, so it takes a system connection. That sees every company: each step names its own. */
@@ -56,11 +70,21 @@ export async function scrubPerson(systemDb: Db, leaver: Leaver): Promise<void> {
   const { companyId, id, name, now } = leaver;
   await systemDb
     .updateTable('users')
-    .set({ name, anonymisedAt: now, email: null, signInName: null, passwordHash: null, phone: null, payrollNumber: null })
+    .set({
+      name,
+      anonymisedAt: now,
+      email: null,
+      signInName: null,
+      passwordHash: null,
+      phone: null,
+      payrollNumber: null,
+    })
     .where((eb) => eb.and({ companyId, id }))
     .execute();
   for (const table of tablesWhere(({ onAnonymising }) => onAnonymising === 'delete')) {
-    await sql`DELETE FROM ${sql.table(table)} WHERE company_id = ${companyId} AND user_id = ${id}`.execute(systemDb);
+    await sql`DELETE FROM ${sql.table(table)} WHERE company_id = ${companyId} AND user_id = ${id}`.execute(
+      systemDb,
+    );
   }
   for (const scrub of [scrubWork, scrubConversations, anonymiseInPayroll, anonymiseInStatements]) {
     await scrub(systemDb, leaver);

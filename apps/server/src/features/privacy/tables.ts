@@ -20,9 +20,13 @@ export interface TablePolicy {
 export const SECRET_COLUMN = /hash|secret|token|password/;
 
 const theirs: RowsOf = (userId) => sql`user_id = ${userId}`;
-const inTheirThreads = (column: string): RowsOf => (userId) =>
-  sql`${sql.ref(column)} IN (SELECT thread_id FROM thread_members WHERE user_id = ${userId})`;
-const whereTheyWork = (column: string): RowsOf => (userId) => sql`id IN (
+const inTheirThreads =
+  (column: string): RowsOf =>
+  (userId) =>
+    sql`${sql.ref(column)} IN (SELECT thread_id FROM thread_members WHERE user_id = ${userId})`;
+const whereTheyWork =
+  (column: string): RowsOf =>
+  (userId) => sql`id IN (
   SELECT ${sql.ref(column)} FROM time_entries WHERE user_id = ${userId}
   UNION SELECT ${sql.ref(column)} FROM shifts WHERE user_id = ${userId} AND status <> 'planned')`;
 
@@ -32,7 +36,11 @@ export const readableMessages = inTheirThreads('thread_id');
 const BUSINESS: TablePolicy = { onAnonymising: 'keep' };
 const CREDENTIAL: TablePolicy = { secret: true, onAnonymising: 'delete' };
 
-const personal = (onAnonymising: TablePolicy['onAnonymising'], columns: string, rows = theirs): TablePolicy => ({
+const personal = (
+  onAnonymising: TablePolicy['onAnonymising'],
+  columns: string,
+  rows = theirs,
+): TablePolicy => ({
   onAnonymising,
   own: { rows, columns },
 });
@@ -44,17 +52,28 @@ const conversation = (...policy: Required<Parameters<typeof personal>>): TablePo
 });
 
 export const TABLE_POLICIES: Partial<Record<string, TablePolicy>> = {
-  absences: personal('scrub', 'kind from_date to_date weekdays daily_min status note decline_reason'),
+  absences: personal(
+    'scrub',
+    'kind from_date to_date weekdays daily_min status note decline_reason',
+  ),
   availabilities: personal('delete', 'limits'),
   billed_entries: BUSINESS,
   billing_terms: BUSINESS,
   calendar_feeds: CREDENTIAL,
   clients: BUSINESS,
   companies: BUSINESS,
-  events: personal('scrub', 'at change entry_id', (userId) => sql`user_id = ${userId} AND type ~ '^(account|entry|period|person|plan|task)[.]'`),
+  events: personal(
+    'scrub',
+    'at change entry_id',
+    (userId) => sql`user_id = ${userId} AND type ~ '^(account|entry|period|person|plan|task)[.]'`,
+  ),
   kiosk_pins: CREDENTIAL,
   kiosks: BUSINESS,
-  messages: conversation('scrub', 'id thread_id number sender_id sent_at body attachment_type', readableMessages),
+  messages: conversation(
+    'scrub',
+    'id thread_id number sender_id sent_at body attachment_type',
+    readableMessages,
+  ),
   mission_skills: BUSINESS,
   missions: personal('keep', 'id title', whereTheyWork('mission_id')),
   month_sums: { ...BUSINESS, derived: true },
@@ -72,15 +91,27 @@ export const TABLE_POLICIES: Partial<Record<string, TablePolicy>> = {
   sessions: { ...CREDENTIAL, own: { rows: theirs, columns: 'created_at renewed_at user_agent' } },
   shift_offers: BUSINESS,
   shift_templates: BUSINESS,
-  shifts: personal('scrub', 'id site_id mission_id work_date start_at end_at break_min planned_min note status', (userId) => sql`user_id = ${userId} AND status <> 'planned'`),
+  shifts: personal(
+    'scrub',
+    'id site_id mission_id work_date start_at end_at break_min planned_min note status',
+    (userId) => sql`user_id = ${userId} AND status <> 'planned'`,
+  ),
   site_budgets: BUSINESS,
   sites: personal('keep', 'id name address time_zone', whereTheyWork('site_id')),
-  skills: personal('keep', 'id name', (userId) => sql`id IN (SELECT skill_id FROM person_skills WHERE user_id = ${userId})`),
+  skills: personal(
+    'keep',
+    'id name',
+    (userId) => sql`id IN (SELECT skill_id FROM person_skills WHERE user_id = ${userId})`,
+  ),
   statement_charges: { onAnonymising: 'scrub' },
   statement_lines: { onAnonymising: 'scrub' },
   statements: BUSINESS,
   task_ticks: personal('keep', 'task_id shift_id done ticked_at'),
-  tasks: personal('keep', 'id label', (userId) => sql`id IN (SELECT task_id FROM task_ticks WHERE user_id = ${userId})`),
+  tasks: personal(
+    'keep',
+    'id label',
+    (userId) => sql`id IN (SELECT task_id FROM task_ticks WHERE user_id = ${userId})`,
+  ),
   thread_members: conversation('keep', 'thread_id user_id', inTheirThreads('thread_id')),
   threads: conversation('keep', 'id title', inTheirThreads('id')),
   time_entries: personal(
@@ -98,5 +129,7 @@ export const TABLE_POLICIES: Partial<Record<string, TablePolicy>> = {
 };
 
 export function tablesWhere(fits: (policy: TablePolicy) => unknown): string[] {
-  return Object.entries(TABLE_POLICIES).flatMap(([name, policy]) => (policy && fits(policy) ? name : []));
+  return Object.entries(TABLE_POLICIES).flatMap(([name, policy]) =>
+    policy && fits(policy) ? name : [],
+  );
 }
