@@ -4,13 +4,13 @@ import {
   NavigationContainer,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useLanguage } from '../i18n/language';
 import { usePlatform } from '../platform/platform';
 import { SessionScope } from '../session/SessionScope';
 import { useTheme } from '../ui/theme';
+import { createStack } from './create-stack';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Frame } from './Frame';
 import type { Params } from './hooks';
@@ -21,7 +21,7 @@ import { PRODUCT_NAME } from './text';
 
 type ParamList = Record<ScreenName, Params | undefined>;
 
-const Stack = createNativeStackNavigator<ParamList>();
+const Stack = createStack<ParamList>();
 
 const ADDRESSES: LinkingOptions<ParamList>['config'] = {
   screens: {
