@@ -15,7 +15,6 @@ const NEED_COMPILING = [
   'd3-',
   'internmap',
   'lucide-react-native',
-  'temporal-',
   'uqr',
 ];
 

@@ -2,7 +2,7 @@ import { createNavigatorFactory, StackRouter, useNavigationBuilder } from '@reac
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** A browser has no native transitions or headers, and doing without them saves 45 kB. */
+/** A browser has no native transitions or headers, and doing without them saves 36 kB. */
 function PlainStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactNode {
   const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
   return (

@@ -1,4 +1,4 @@
-import { Temporal } from 'temporal-polyfill';
+import { getOrAdd } from '../lists';
 import { addDays, type LocalDate } from './dates';
 import { toInstant, type Instant, type Span } from './instants';
 
@@ -11,9 +11,16 @@ const MAX_CACHED_DAYS = 50_000;
 // Asking for an offset costs about as much as storing a row, and it holds for a day at a time.
 const steadyOffsets = new Map<string, number | null>();
 
-function exactOffsetMs(epochMs: number, zone: string): number {
-  const moment = Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(zone);
-  return moment.offsetNanoseconds / 1e6;
+const clocks = new Map<string, Intl.DateTimeFormat>();
+const NUMERIC_FIELDS = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric', second: 'numeric', hourCycle: 'h23' } as const;
+
+/** Straight from `Intl`: a Temporal polyfill would add 27 kB to the first load for this alone. */
+function exactOffsetMs(epochMs: number, timeZone: string): number {
+  const clock = getOrAdd(clocks, timeZone.toLowerCase(), () => new Intl.DateTimeFormat('en-GB', { ...NUMERIC_FIELDS, timeZone }));
+  const parts = clock.formatToParts(epochMs);
+  const read = (field: string): number => Number(parts.find(({ type }) => type === field)?.value);
+  const wall = Date.UTC(read('year'), read('month') - 1, read('day'), read('hour'), read('minute'), read('second'));
+  return wall - Math.floor(epochMs / 1000) * 1000;
 }
 
 /** The offset that holds from the day before to the day after; null near a clock change. */
@@ -31,7 +38,7 @@ function steadyOffsetMs(epochMs: number, zone: string): number | null {
 }
 
 export function isTimeZone(name: string): boolean {
-  // Temporal would also take a bare offset or a whole timestamp.
+  // Some engines would also take a bare offset.
   if (!/^[A-Za-z][\w/+-]*$/.test(name)) return false;
   try {
     steadyOffsetMs(0, name);
@@ -59,8 +66,10 @@ export function instantAt(date: LocalDate, time: LocalTime, zone: string): Insta
   const asUtc = Date.parse(`${date}T${time}:00Z`);
   const offset = steadyOffsetMs(asUtc, zone);
   if (offset !== null) return toInstant(asUtc - offset);
-  const moment = Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(zone);
-  return toInstant(moment.epochMilliseconds);
+  const byOldOffset = asUtc - exactOffsetMs(asUtc - DAY_MS, zone);
+  const byNewOffset = asUtc - exactOffsetMs(asUtc + DAY_MS, zone);
+  const showsThatTime = (epochMs: number): boolean => epochMs + exactOffsetMs(epochMs, zone) === asUtc;
+  return toInstant([byOldOffset, byNewOffset].find(showsThatTime) ?? byOldOffset);
 }
 
 /** Times as a form gives them: an end earlier than the start means the next day. */

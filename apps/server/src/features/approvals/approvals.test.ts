@@ -114,12 +114,8 @@ test('the weekly mail goes once, on Monday morning, in the user’s language, if
     await jobsHaveRun();
     return mailsTo(french).map(({ subject }) => subject);
   }
-  // The hourly job may already have seen to the week before.
-  const { length: before } = await mailsAfterRunAt('2027-01-17T13:00:00.000Z');
-  expect(await mailsAfterRunAt('2027-01-18T12:05:00.000Z')).toHaveLength(before);
-  expect((await mailsAfterRunAt('2027-01-18T13:05:00.000Z')).slice(before)).toEqual([
-    'Heures à valider pour Test Firm',
-  ]);
-  expect(await mailsAfterRunAt('2027-01-19T13:05:00.000Z')).toHaveLength(before + 1);
+  expect(await mailsAfterRunAt('2027-01-18T12:05:00.000Z')).toEqual([]);
+  expect(await mailsAfterRunAt('2027-01-18T13:05:00.000Z')).toEqual(['Heures à valider pour Test Firm']);
+  expect(await mailsAfterRunAt('2027-01-19T13:05:00.000Z')).toHaveLength(1);
   expect([...mailsTo(leaver), ...mailsTo(upToDate)]).toEqual([]);
 });

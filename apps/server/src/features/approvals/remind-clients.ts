@@ -14,6 +14,8 @@ import { reminderMail } from './reminder-mail';
 import { byWeek, isRemindable, readWaitingDays } from './waiting';
 
 const WEEKLY_MAIL_TIME = '08:00';
+/** How late the weekly mail still goes out, when the server was down on Monday morning. */
+const CATCH_UP_MIN = 48 * 60;
 const QUIET_AFTER_REMINDER_MIN = 60;
 
 /** Mails each user about their own sites, if anything waits there. Null when mail cannot go out. */
@@ -67,11 +69,11 @@ export async function remindClient(ctx: Context, clientId: string): Promise<{ se
   return { sent };
 }
 
-/** From Monday morning in the company's zone, once a week, even if the server was down at the time. */
 async function sendMondayMail(ctx: CompanyContext): Promise<void> {
   const { db, company, now } = ctx;
   const monday = weekOf(dateIn(now, company.timeZone), 1).from;
-  if (now < instantAt(monday, WEEKLY_MAIL_TIME, company.timeZone)) return;
+  const due = instantAt(monday, WEEKLY_MAIL_TIME, company.timeZone);
+  if (now < due || now > addMinutes(due, CATCH_UP_MIN)) return;
   const { rows } = await sql<{ clientId: string }>`
     INSERT INTO validation_reminders AS reminder (client_id, monday)
     SELECT id, ${monday} FROM clients WHERE active
