@@ -3,10 +3,18 @@ import { addClient } from '../../support/billing';
 import { press } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
-test('8. a client sees only the temps at its own sites, and validates an entry with one tap', async ({ firm, open }) => {
-  const [client, rival] = [await addClient(firm, 'Kestrel', '30'), await addClient(firm, 'Norda', '28')];
+test('8. a client sees only the temps at its own sites, and validates an entry with one tap', async ({
+  firm,
+  open,
+}) => {
+  const [client, rival] = [
+    await addClient(firm, 'Kestrel', '30'),
+    await addClient(firm, 'Norda', '28'),
+  ];
   const [amira, hana, farid] = await Promise.all(
-    ['Amira Haddad', 'Hana Sato', 'Farid Benali'].map((name) => firm.addPerson('employee', { name })),
+    ['Amira Haddad', 'Hana Sato', 'Farid Benali'].map((name) =>
+      firm.addPerson('employee', { name }),
+    ),
   );
   const entry = await client.punchAsPlanned(amira, '2027-01-13 08:00 12:00');
   await rival.punchAsPlanned(amira, '2027-01-13 13:00 16:00');
@@ -28,5 +36,8 @@ test('8. a client sees only the temps at its own sites, and validates an entry w
   await page.getByRole('link', { name: 'Attendance, 1 waiting' }).click();
   await press(page, 'Validate');
   await expect(page.getByText('Nothing to validate')).toBeVisible();
-  expect(await firm.admin.api(entryRoutes.get, { params: entry })).toMatchObject({ status: 'validated', validatedBy: supervisor.id });
+  expect(await firm.admin.api(entryRoutes.get, { params: entry })).toMatchObject({
+    status: 'validated',
+    validatedBy: supervisor.id,
+  });
 });

@@ -4,7 +4,10 @@ import { expect, test } from '../support/fixtures';
 
 test('9. a rejection without a reason is refused', async ({ firm, open }) => {
   const worker = await firm.addPerson('employee', { name: 'Amira Haddad' });
-  const params = await firm.punch(worker, { clockIn: '2027-01-13T09:00:00Z', clockOut: '2027-01-13T17:00:00Z' });
+  const params = await firm.punch(worker, {
+    clockIn: '2027-01-13T09:00:00Z',
+    clockOut: '2027-01-13T17:00:00Z',
+  });
   const page = await open(await firm.addPerson('manager'), '/app/attendance');
 
   await press(page, 'Reject');

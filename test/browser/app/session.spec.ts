@@ -8,12 +8,16 @@ import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
 /** Everything that the browser keeps for reading offline. */
 const keptOnDevice = (page) =>
   page.evaluate(async () => {
-    const settle = (request) => new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const settle = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
     const database = await settle(indexedDB.open('timesheet'));
     return JSON.stringify(await settle(database.transaction('kv').objectStore('kv').getAll()));
   });
 
-test('a link leads to its screen after signing in, and Back retraces the steps', async ({ open, server }) => {
+test('a link leads to its screen after signing in, and Back retraces the steps', async ({
+  open,
+  server,
+}) => {
   const email = `${crypto.randomUUID()}@example.com`;
   const body = { companyName: 'Tessier', name: 'Claire', email, password: PASSWORD };
   await server.api(accountRoutes.signUp, { body });
@@ -32,7 +36,10 @@ test('a link leads to its screen after signing in, and Back retraces the steps',
   await expect(page).toHaveTitle('Home · Timesheet Planning');
 });
 
-test('signing out offline erases what was read, and the cookie signs nobody back in', async ({ firm, open }) => {
+test('signing out offline erases what was read, and the cookie signs nobody back in', async ({
+  firm,
+  open,
+}) => {
   await firm.addPerson('employee', { name: 'Amira Haddad' });
   const page = await open(firm.admin, '/app/people');
   await expect.poll(() => keptOnDevice(page)).toContain('Amira Haddad');
@@ -47,13 +54,20 @@ test('signing out offline erases what was read, and the cookie signs nobody back
   await later.context().setOffline(false);
   await later.goto('/app');
   await expect(later.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
-  await expect.poll(() => firm.admin.api(accountRoutes.session).catch(({ status }) => status)).toBe(401);
+  await expect
+    .poll(() => firm.admin.api(accountRoutes.session).catch(({ status }) => status))
+    .toBe(401);
 });
 
-test('a tab left open never sends its punches as the next person to use the browser', async ({ firm, open, server }) => {
+test('a tab left open never sends its punches as the next person to use the browser', async ({
+  firm,
+  open,
+  server,
+}) => {
   const amira = await addWorkerOnShift(firm);
   const page = await open(amira, '/app', { ...PHONE, ...ON_SITE });
-  const handTo = ({ token }) => page.context().addCookies([{ name: 'session', value: token, httpOnly: true, url: server.url }]);
+  const handTo = ({ token }) =>
+    page.context().addCookies([{ name: 'session', value: token, httpOnly: true, url: server.url }]);
   await expect(page.getByText('Depot').first()).toBeVisible();
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);

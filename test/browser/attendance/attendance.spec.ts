@@ -3,10 +3,14 @@ import { addClient } from '../../support/billing';
 import { choose, field, press } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
-const staff = (firm, ...names) => Promise.all(names.map((name) => firm.addPerson('employee', { name })));
+const staff = (firm, ...names) =>
+  Promise.all(names.map((name) => firm.addPerson('employee', { name })));
 const row = (page, name) => page.getByRole('row', { name });
 
-test('flagged entries come first, and one tap or all at once can be undone', async ({ firm, open }) => {
+test('flagged entries come first, and one tap or all at once can be undone', async ({
+  firm,
+  open,
+}) => {
   const client = await addClient(firm, 'Kestrel', '30');
   const [amira, hana, farid] = await staff(firm, 'Amira Haddad', 'Hana Sato', 'Farid Benali');
   await client.punch(farid, '2027-01-11 09:00 17:00', { inLat: 45.7545 });
@@ -44,7 +48,10 @@ test('flagged entries come first, and one tap or all at once can be undone', asy
   });
 });
 
-test('a manager closes a forgotten entry, and later settles the conflict with the real clock-out', async ({ firm, open }) => {
+test('a manager closes a forgotten entry, and later settles the conflict with the real clock-out', async ({
+  firm,
+  open,
+}) => {
   const [amira] = await staff(firm, 'Amira Haddad');
   const { id, clockIn } = await firm.punch(amira, { clockIn: '2027-01-13T09:00:40Z' });
   const page = await open(await firm.addPerson('manager'), '/app/attendance?status=open');
@@ -72,7 +79,10 @@ test('a manager closes a forgotten entry, and later settles the conflict with th
   expect((await amira.api(entryRoutes.get, { params: { id } })).flags).not.toContain('conflict');
 });
 
-test('hours typed by a manager are in the site’s zone, and may end the next day', async ({ firm, open }) => {
+test('hours typed by a manager are in the site’s zone, and may end the next day', async ({
+  firm,
+  open,
+}) => {
   const [amira] = await staff(firm, 'Amira Haddad');
   await firm.addSite({ name: 'Jebel Ali', timeZone: 'Asia/Dubai' });
   const page = await open(firm.admin, '/app/attendance');
@@ -87,5 +97,7 @@ test('hours typed by a manager are in the site’s zone, and may end the next da
   await press(page, 'Save');
 
   await expect(row(page, /Amira/)).toContainText(/22:00–06:30.\+1 (GST|GMT\+4).*8\.50.h.*Manual/);
-  expect((await amira.api(entryRoutes.list, { query: {} })).items).toMatchObject([{ clockIn: '2027-01-12T18:00:00.000Z' }]);
+  expect((await amira.api(entryRoutes.list, { query: {} })).items).toMatchObject([
+    { clockIn: '2027-01-12T18:00:00.000Z' },
+  ]);
 });

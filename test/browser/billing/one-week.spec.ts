@@ -10,13 +10,19 @@ import { expect, PHONE, test } from '../support/fixtures';
 
 const DAYS = ['18', '19', '20', '21', '22'].map((day) => `2027-01-${day}`);
 
-test('a week goes from offline punches, through the client’s validation, to an issued statement', async ({ firm, open, server, setTime }) => {
+test('a week goes from offline punches, through the client’s validation, to an issued statement', async ({
+  firm,
+  open,
+  server,
+  setTime,
+}) => {
   test.slow();
   const client = await addClient(firm, 'Kestrel', '30');
   const supervisor = await client.addUser({ name: 'Nora Quist' });
   const amira = await firm.addPerson('employee', { name: 'Amira Haddad' });
   await firm.admin.api(peopleRoutes.update, { params: amira, body: { hourlyCost: '20' } });
-  for (const day of DAYS) await planShift(firm, amira, `${day} 09:00 17:00`, { siteId: client.site.id });
+  for (const day of DAYS)
+    await planShift(firm, amira, `${day} 09:00 17:00`, { siteId: client.site.id });
 
   let phone = await open(amira, '/app', FIELD_PHONE);
   await test.step('the temp clocks five days with no signal', async () => {
@@ -36,7 +42,8 @@ test('a week goes from offline punches, through the client’s validation, to an
     }
     await setTime('2027-01-25T07:00:00Z');
     await phone.context().setOffline(false);
-    const closed = async () => (await amira.api(entryRoutes.list, { query: { status: 'submitted' } })).items;
+    const closed = async () =>
+      (await amira.api(entryRoutes.list, { query: { status: 'submitted' } })).items;
     await expect.poll(closed).toHaveLength(5);
   });
 
@@ -78,29 +85,41 @@ test('a week goes from offline punches, through the client’s validation, to an
   await test.step('the agency previews, issues, and sees its margin', async () => {
     await desk.getByRole('tab', { name: 'To bill' }).click();
     await desk.getByRole('row', { name: /Kestrel/ }).click();
-    await expect(desk.getByRole('row', { name: /Amira/ })).toHaveText([/Hours38:00€30\.00\/h€1,140\.00/, /Overtime \+25%3:00€7\.50\/h€22\.50/]);
+    await expect(desk.getByRole('row', { name: /Amira/ })).toHaveText([
+      /Hours38:00€30\.00\/h€1,140\.00/,
+      /Overtime \+25%3:00€7\.50\/h€22\.50/,
+    ]);
     await press(desk, 'Issue statement');
     await desk.getByRole('dialog').getByRole('button', { name: 'Issue statement' }).click();
     await expect(desk.getByRole('heading', { name: 'ST-00001' })).toBeVisible();
     await press(desk, 'Back');
     await expect(desk.getByText('Nothing to bill for these dates')).toBeVisible();
     await desk.getByRole('tab', { name: 'Margin' }).click();
-    await expect(desk.getByRole('row', { name: /Kestrel/ })).toContainText('€1,162.50€760.00€402.50');
+    await expect(desk.getByRole('row', { name: /Kestrel/ })).toContainText(
+      '€1,162.50€760.00€402.50',
+    );
   });
 
   await theirs.getByRole('link', { name: 'Home' }).click();
   await theirs.getByRole('button', { name: /ST-00001/ }).click();
-  const text = await pdfText(await downloadFrom(theirs.getByRole('button', { name: 'Download PDF' })));
-  for (const part of ['PO-4471', '1,162.50', '09:00–15:00', 'Nora Quist']) expect(text).toContain(part);
+  const text = await pdfText(
+    await downloadFrom(theirs.getByRole('button', { name: 'Download PDF' })),
+  );
+  for (const part of ['PO-4471', '1,162.50', '09:00–15:00', 'Nora Quist'])
+    expect(text).toContain(part);
 });
 
-test('a client validates 200 clean entries in two clicks from Home, and the flagged one stays', async ({ firm, open }) => {
+test('a client validates 200 clean entries in two clicks from Home, and the flagged one stays', async ({
+  firm,
+  open,
+}) => {
   test.slow();
   const client = await addClient(firm, 'Kestrel', '30');
   await Promise.all(
     Array.from({ length: 100 }, async () => {
       const temp = await firm.addPerson('employee');
-      for (const day of ['04', '05']) await client.punchAsPlanned(temp, `2027-01-${day} 09:00 17:00`);
+      for (const day of ['04', '05'])
+        await client.punchAsPlanned(temp, `2027-01-${day} 09:00 17:00`);
     }),
   );
   await client.punch(await firm.addPerson('employee'), '2027-01-06 09:00 17:00');
@@ -111,12 +130,21 @@ test('a client validates 200 clean entries in two clicks from Home, and the flag
   await expect(page.getByRole('link', { name: 'Attendance, 1 waiting' })).toBeVisible();
 });
 
-test('a wrong statement is voided, repriced with a person’s own rate, reissued and sent to Xero', async ({ firm, open }) => {
-  const [client, other] = [await addClient(firm, 'Kestrel', '30'), await addClient(firm, 'Norda', '20')];
+test('a wrong statement is voided, repriced with a person’s own rate, reissued and sent to Xero', async ({
+  firm,
+  open,
+}) => {
+  const [client, other] = [
+    await addClient(firm, 'Kestrel', '30'),
+    await addClient(firm, 'Norda', '20'),
+  ];
   const amira = await firm.addPerson('employee', { name: 'Amira Haddad' });
   await client.work(amira, '2027-01-04 09:00 17:00');
   await other.work(amira, '2027-01-05 09:00 17:00');
-  const page = await open(firm.admin, `/app/billing/statements/${(await client.issue(LAST_WEEK)).id}`);
+  const page = await open(
+    firm.admin,
+    `/app/billing/statements/${(await client.issue(LAST_WEEK)).id}`,
+  );
 
   await press(page, 'More actions');
   await page.getByRole('menuitem', { name: 'Void statement' }).click();
@@ -137,7 +165,11 @@ test('a wrong statement is voided, repriced with a person’s own rate, reissued
   await press(page, 'Issue 2 statements');
   await expect(page.getByText('€444.00 for 4 – 10 Jan 2027')).toBeVisible();
   await press(page, 'Issue 2 statements');
-  await expect(page.getByRole('row', { name: /ST-/ })).toHaveText([/00003.*€160/, /00002.*€284/, /00001.*Void/]);
+  await expect(page.getByRole('row', { name: /ST-/ })).toHaveText([
+    /00003.*€160/,
+    /00002.*€284/,
+    /00001.*Void/,
+  ]);
 
   await press(page, 'Export for Xero');
   await field(page, 'Tax rate').fill('No VAT');

@@ -3,6 +3,7 @@ import { countPay } from '../labour/count-pay';
 import type { NightWindow, RuleSet } from '../labour/rule-set';
 import { STATUTORY_RULES, USUAL_NIGHT } from '../labour/statutory-rules';
 import type { Terms, Work } from '../labour/work';
+import { getOrAdd } from '../lists';
 
 export const CHARGE_KINDS = ['hours', 'overtime', 'night', 'sunday', 'holiday'] as const;
 export type ChargeKind = (typeof CHARGE_KINDS)[number];
@@ -37,6 +38,9 @@ export function hasOvertime({ weeklyOvertime, dailyOvertime }: Surcharges): bool
   return weeklyOvertime.length + dailyOvertime.length > 0;
 }
 
+// The rules engine keeps a calendar for each rule set, which everyone at a client can share.
+const ruleSets = new WeakMap<Surcharges, RuleSet>();
+
 /** The surcharges on one person's work for one client, by entry. Give it from the week's start. */
 export function surchargesOn(
   work: readonly Work[],
@@ -47,10 +51,8 @@ export function surchargesOn(
   if (!hasOvertime(surcharges) && night + sunday + holiday === 0) return new Map();
 
   const percents = { night, sunday, holiday };
-  const counted = countPay(work, {
-    ...calendar,
-    rules: { ...STATUTORY_RULES.none, ...surcharges },
-  });
+  const rules = getOrAdd(ruleSets, surcharges, () => ({ ...STATUTORY_RULES.none, ...surcharges }));
+  const counted = countPay(work, { ...calendar, rules });
   return new Map(
     [...counted].map(([id, { minutes }]) => {
       const overtime = categoriesIn(minutes)

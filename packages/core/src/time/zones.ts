@@ -12,14 +12,33 @@ const MAX_CACHED_DAYS = 50_000;
 const steadyOffsets = new Map<string, number | null>();
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
-const NUMERIC_FIELDS = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric', second: 'numeric', hourCycle: 'h23' } as const;
+const NUMERIC_FIELDS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+  hourCycle: 'h23',
+} as const;
 
 /** Straight from `Intl`: a Temporal polyfill would add 27 kB to the first load for this alone. */
 function exactOffsetMs(epochMs: number, timeZone: string): number {
-  const clock = getOrAdd(clocks, timeZone.toLowerCase(), () => new Intl.DateTimeFormat('en-GB', { ...NUMERIC_FIELDS, timeZone }));
+  const clock = getOrAdd(
+    clocks,
+    timeZone.toLowerCase(),
+    () => new Intl.DateTimeFormat('en-GB', { ...NUMERIC_FIELDS, timeZone }),
+  );
   const parts = clock.formatToParts(epochMs);
   const read = (field: string): number => Number(parts.find(({ type }) => type === field)?.value);
-  const wall = Date.UTC(read('year'), read('month') - 1, read('day'), read('hour'), read('minute'), read('second'));
+  const wall = Date.UTC(
+    read('year'),
+    read('month') - 1,
+    read('day'),
+    read('hour'),
+    read('minute'),
+    read('second'),
+  );
   return wall - Math.floor(epochMs / 1000) * 1000;
 }
 
@@ -68,7 +87,8 @@ export function instantAt(date: LocalDate, time: LocalTime, zone: string): Insta
   if (offset !== null) return toInstant(asUtc - offset);
   const byOldOffset = asUtc - exactOffsetMs(asUtc - DAY_MS, zone);
   const byNewOffset = asUtc - exactOffsetMs(asUtc + DAY_MS, zone);
-  const showsThatTime = (epochMs: number): boolean => epochMs + exactOffsetMs(epochMs, zone) === asUtc;
+  const showsThatTime = (epochMs: number): boolean =>
+    epochMs + exactOffsetMs(epochMs, zone) === asUtc;
   return toInstant([byOldOffset, byNewOffset].find(showsThatTime) ?? byOldOffset);
 }
 

@@ -46,11 +46,15 @@ function TermsDialog({ clientId, terms, onClose }: TermsDialogProps): ReactNode 
         label={words('orderReference')}
         hint={t('referenceHint')}
       />
-      <Text variant="heading" level={3}>{t('overtime')}</Text>
+      <Text variant="heading" level={3}>
+        {t('overtime')}
+      </Text>
       <FormProvider {...form}>
         <OvertimeTiers extraLabel={t('surcharge')} />
       </FormProvider>
-      <Text variant="heading" level={3}>{t('otherSurcharges')}</Text>
+      <Text variant="heading" level={3}>
+        {t('otherSurcharges')}
+      </Text>
       <FieldRow>
         {PERCENTS.map((name) => (
           <NumberField key={name} control={control} name={name} label={t(name)} suffix="%" />

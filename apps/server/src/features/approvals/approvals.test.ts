@@ -115,7 +115,9 @@ test('the weekly mail goes once, on Monday morning, in the user’s language, if
     return mailsTo(french).map(({ subject }) => subject);
   }
   expect(await mailsAfterRunAt('2027-01-18T12:05:00.000Z')).toEqual([]);
-  expect(await mailsAfterRunAt('2027-01-18T13:05:00.000Z')).toEqual(['Heures à valider pour Test Firm']);
+  expect(await mailsAfterRunAt('2027-01-18T13:05:00.000Z')).toEqual([
+    'Heures à valider pour Test Firm',
+  ]);
   expect(await mailsAfterRunAt('2027-01-19T13:05:00.000Z')).toHaveLength(1);
   expect([...mailsTo(leaver), ...mailsTo(upToDate)]).toEqual([]);
 });

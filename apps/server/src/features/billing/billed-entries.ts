@@ -1,11 +1,12 @@
 import { sql, type Expression } from 'kysely';
 import { inBatches, isAnyOf, jsonb } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
-import { REACH_DAYS } from './ledger';
 import type { Unbilled } from './unbilled-entries';
 
 /** No entry ever has this version, so the next statement looks at the entry again. */
 const LOOK_AGAIN = 0;
+/** An entry can change the overtime of the rest of its week, and of the next if it runs past midnight. */
+const REACH_DAYS = 7;
 
 interface Issued {
   id: string;

@@ -1,16 +1,13 @@
 import type { Billable, BilledCharge } from '@timesheet/core/billing/charges';
 import { hasOvertime, type Surcharges } from '@timesheet/core/billing/surcharges';
-import { byId, groupBy, unique } from '@timesheet/core/lists';
-import { addDays, daysBetween, weekOf, type LocalDate } from '@timesheet/core/time/dates';
+import { byId, getOrAdd, groupBy, unique } from '@timesheet/core/lists';
+import { addDays, weekOf, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
 import { dateIn } from '@timesheet/core/time/zones';
 import { sql } from 'kysely';
 import { isAnyOf, jsonb } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
 import type { CompanyContext } from '../../http/context';
 import type { Unbilled } from './unbilled-entries';
-
-/** An entry can change the overtime of the rest of its week, and of the next if it runs past midnight. */
-export const REACH_DAYS = 8;
 
 export interface ValidatedEntry extends Billable {
   validatorId: string | null;
@@ -32,14 +29,21 @@ interface Span {
   last: LocalDate;
 }
 
-/** The days within `reach` of a person's dates, as runs that do not overlap. */
-function spansAround(userId: string, dates: LocalDate[], reach: number): Span[] {
+/** The dates whose overtime is bound up with an entry's, night shifts at a week's ends included. */
+function weeksAround(date: LocalDate, weekStartsOn: number): DateRange {
+  return {
+    from: addDays(weekOf(date, weekStartsOn).from, -1),
+    to: weekOf(addDays(date, 1), weekStartsOn).to,
+  };
+}
+
+/** Joins ranges that come in order into runs that do not overlap. */
+function toSpans(userId: string, ranges: DateRange[]): Span[] {
   const spans: Span[] = [];
-  for (const date of dates.toSorted()) {
-    const span = { userId, first: addDays(date, -reach), last: addDays(date, reach) };
+  for (const { from, to } of ranges) {
     const previous = spans.at(-1);
-    if (previous && daysBetween(previous.last, span.first) <= 1) previous.last = span.last;
-    else spans.push(span);
+    if (previous && from <= previous.last) previous.last = to;
+    else spans.push({ userId, first: from, last: to });
   }
   return spans;
 }
@@ -116,9 +120,12 @@ export async function readLedger(
     .where('voidedAt', 'is', null)
     .orderBy('number')
     .execute();
-  const reach = [client, ...statements].some(({ surcharges }) => hasOvertime(surcharges))
-    ? REACH_DAYS
-    : 0;
+  const countsOvertime = [client, ...statements].some(({ surcharges }) => hasOvertime(surcharges));
+  const reaches = new Map<LocalDate, DateRange>();
+  const reachOf = (date: LocalDate): DateRange =>
+    getOrAdd(reaches, date, () =>
+      countsOvertime ? weeksAround(date, company.weekStartsOn) : { from: date, to: date },
+    );
 
   const people = byId(
     [...groupBy(unbilled, ({ userId }) => userId)].map(([id, entries]) => ({
@@ -128,12 +135,12 @@ export async function readLedger(
       ),
     })),
   );
-  const spans = [...people.values()].flatMap(({ id, dates }) => spansAround(id, dates, reach));
+  const spans = [...people.values()].flatMap(({ id, dates }) =>
+    toSpans(id, dates.toSorted().map(reachOf)),
+  );
   const validated = await readValidated(db, client.id, spans);
   const follows = ({ userId, workDate }: Billable): boolean =>
-    !!people
-      .get(userId)
-      ?.dates.some((date) => date <= workDate && daysBetween(date, workDate) < reach);
+    !!people.get(userId)?.dates.some((date) => date <= workDate && workDate <= reachOf(date).to);
   const affected = validated
     .filter((entry) => entry.isBilled && follows(entry))
     .map(({ id }) => id);
@@ -142,7 +149,9 @@ export async function readLedger(
   const entryIds = new Set([...unbilled.map(({ entryId }) => entryId), ...affected]);
   return {
     entryIds,
-    provisionalIds: reach ? restingOnUnbilled(validated, entryIds, company.weekStartsOn) : [],
+    provisionalIds: countsOvertime
+      ? restingOnUnbilled(validated, entryIds, company.weekStartsOn)
+      : [],
     validated,
     billed: await readBilled(db, statements, [...changed, ...affected]),
   };

@@ -23,14 +23,21 @@ export async function readMargin(
   const { key, names } = GROUPINGS[query.by];
   const digits = minorDigits(company.currency);
   const { rows } = await sql<MarginRow & { isTotal: boolean }>`
-    WITH sums AS (
-      SELECT ${key} AS id, sum(worked_min) AS worked_min, coalesce(sum(cost), 0) AS cost,
+    WITH premiums AS MATERIALIZED (
+      SELECT (line #>> '{entry,id}')::uuid AS paid_id, sum((line ->> 'premiumCost')::numeric) AS premium
+      FROM pay_sheets, jsonb_array_elements(lines) AS line
+      WHERE first_date <= ${query.to} AND last_date >= ${query.from} AND (line ->> 'premiumCost')::numeric <> 0
+      GROUP BY 1),
+    sums AS (
+      SELECT ${key} AS id, sum(worked_min) AS worked_min,
+        coalesce(sum(cost), 0) + coalesce(sum(premium), 0) AS cost,
         coalesce(sum(CASE WHEN billed.minutes = worked_min THEN billed.amount ELSE rebill_amount END), 0) AS rebilled,
         sum(worked_min - coalesce(billed.minutes, 0)) FILTER (WHERE kind = 'work') AS unbilled_min,
         sum(worked_min) FILTER (WHERE cost IS NULL OR (kind = 'work' AND bill_rate IS NULL)) AS unpriced_min
       FROM time_entries AS entry
       JOIN sites ON sites.id = entry.site_id AND sites.client_id IS NOT NULL
       LEFT JOIN billed_entries AS billed ON entry_id = entry.id AND billed.client_id = sites.client_id
+      LEFT JOIN premiums ON paid_id = entry.id
       WHERE status = 'validated' AND entry.work_date BETWEEN ${query.from} AND ${query.to}
         AND ${siteScope(actor, 'entry.siteId')} AND ${equalsIfGiven('sites.clientId', query.clientId)}
       GROUP BY 1),

@@ -3,6 +3,7 @@ import { clientRoutes } from '@timesheet/core/api/clients';
 import { decisionRoutes } from '@timesheet/core/api/decisions';
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { missionRoutes } from '@timesheet/core/api/missions';
+import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { statementRoutes } from '@timesheet/core/api/statements';
 import { parse } from 'csv-parse/sync';
@@ -307,4 +308,21 @@ test('margin counts what was billed once it is, and shows the hours still to bil
   expect(await margin('client')).toMatchObject({ total, rows: [{ ...total, name: 'Kestrel' }] });
   expect(await margin('person')).toMatchObject({ total, rows: [{ ...total, name: worker.name }] });
   expect(await margin('mission')).toMatchObject({ total, rows: [{ ...total, name: null }] });
+});
+
+test('overtime pay lowers the margin of the client at which it was worked, once its period is locked', async () => {
+  const { firm, client, worker, api } = await agency('30');
+  await api(peopleRoutes.update, { params: worker, body: { hourlyCost: '20' } });
+  for (const day of [4, 5, 6, 7, 8]) await client.work(worker, `2027-01-0${day} 09:00 16:00`);
+  await (await addClient(firm, 'Saturday', '30')).work(worker, '2027-01-09 09:00 11:00');
+  const period = await api(payPeriodRoutes.create, {
+    body: { start: LAST_WEEK.from, end: LAST_WEEK.to },
+  });
+  await api(payPeriodRoutes.lock, { params: period, body: {} });
+  expect(
+    (await api(billingRoutes.margin, { query: { ...LAST_WEEK, by: 'client' } })).rows,
+  ).toMatchObject([
+    { name: 'Kestrel', cost: '700.00' },
+    { name: 'Saturday', cost: '50.00', margin: '10.00' },
+  ]);
 });
