@@ -5,7 +5,7 @@ import { ADMINS } from '../roles';
 import { Name, text, TimeZoneField } from './fields';
 import { defineRoute } from './route';
 
-export const COMPANY_MODES = ['direct', 'agency'] as const;
+const COMPANY_MODES = ['direct', 'agency'] as const;
 
 export const Company = v.object({
   id: v.string(),

@@ -10,6 +10,7 @@ import { useLanguage } from '../../i18n/language';
 import { useGo, type Params } from '../../navigation/hooks';
 import type { ScreenName } from '../../navigation/screens';
 import { useSession } from '../../session/session';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
