@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { Outbox } from './outbox';
 import { recordsOfKind, type OutboxRecord, type RecordKind } from './record';
 
@@ -12,7 +12,12 @@ export function useOutbox(): Outbox {
 
 export function useAllRecords(): readonly OutboxRecord[] {
   const { subscribe, records } = useOutbox();
-  return useSyncExternalStore(subscribe, records);
+  // Told a turn later, a screen draws a saved record and what its own code then sets in one pass.
+  const subscribeLate = useCallback(
+    (listener: () => void) => subscribe(() => setTimeout(listener)),
+    [subscribe],
+  );
+  return useSyncExternalStore(subscribeLate, records);
 }
 
 /** This device's records of a kind in lane order, recently sent ones included. */

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/Layout';
@@ -13,19 +12,17 @@ import { makeStyles, useTheme } from '../../ui/theme';
 import { ChangeBanner } from '../hours/ChangeBanner';
 import { RejectedBanner } from '../hours/RejectedBanner';
 import { ThisWeek } from '../hours/WeekTotals';
-import { ReminderOffer } from '../reminders/ReminderOffer';
 import { SyncBadge } from '../sync/SyncBadge';
-import { ShiftTasks } from '../tasks/ShiftTasks';
 import { ClockButtons, PunchError } from './ClockButtons';
 import { LocationNote, OfflineNote } from './ClockNote';
 import { ClockOutSummary } from './ClockOutSummary';
 import { ClockQuestion } from './ClockQuestion';
 import { LooseEnds } from './LooseEnds';
+import { RestOfDay } from './RestOfDay';
 import { RunningCard } from './RunningCard';
 import { ShiftCard } from './ShiftCard';
-import { ComingShifts, TodaysShifts } from './ShiftLists';
+import { ComingShifts } from './ShiftLists';
 import { useClockText } from './text';
-import { Travel } from './Travel';
 import { useClock, type Clock } from './use-clock';
 
 function NextShift({ clock: { plan, suggested, now } }: { clock: Clock }): ReactNode {
@@ -50,11 +47,9 @@ export function EmployeeHome(): ReactNode {
   const today = useFormat().date(useToday(), 'long');
   const [name = ''] = useSession().user.name.split(' ');
   const clock = useClock();
-  const { status, suggested, plan } = clock;
+  const { status, plan } = clock;
   const running = status === 'forgotten' ? null : clock.running;
   const runningShift = plan.data?.shifts.find(({ id }) => id === running?.shiftId);
-  const movesToday = new Set(clock.today.map(({ siteId }) => siteId)).size > 1;
-  const mayWorkElsewhere = !running && suggested && (plan.data?.sites.length ?? 0) > 1;
 
   const controls = (
     <Stack gap="sm" style={!isPhone && styles.buttonsFirst}>
@@ -85,15 +80,7 @@ export function EmployeeHome(): ReactNode {
           )}
           {!isPhone && controls}
           {!isPhone && <ClockOutSummary clock={clock} />}
-          {movesToday && <Travel clock={clock} />}
-          <ShiftTasks shiftId={running?.shiftId} />
-          {!movesToday && <Travel clock={clock} />}
-          <TodaysShifts clock={clock} except={running ? null : suggested} />
-          {isPhone && <ComingShifts clock={clock} />}
-          <ReminderOffer dismissible />
-          {mayWorkElsewhere && (
-            <Button variant="link" label={t('elsewhere')} onPress={() => clock.start(null)} />
-          )}
+          <RestOfDay clock={clock} />
         </Stack>
         {!isPhone && (
           <Stack style={styles.side}>

@@ -23,17 +23,19 @@ export interface Puncher {
 export function usePunch(server: ServerEntries, readsLocation: boolean): Puncher {
   const { haptics, location, newId } = usePlatform();
   const device = { outbox: useOutbox(), server, newId };
-  const [phase, setPhase] = useState<'ready' | 'saving' | 'saved'>('ready');
+  // A new object at each punch, so that its guard starts afresh.
+  const [guard, setGuard] = useState<object | null>(null);
   const [fixesAwaited, setFixesAwaited] = useState(0);
   const [error, setError] = useState<unknown>(null);
-  // Two taps can come before the next render.
+  // Holds off taps until the guard is drawn. As state it would cost a render before the save.
   const isSaving = useRef(false);
 
   useEffect(() => {
-    if (phase !== 'saved') return undefined;
-    const timer = setTimeout(() => setPhase('ready'), DOUBLE_TAP_GUARD_MS);
+    if (!guard) return undefined;
+    isSaving.current = false;
+    const timer = setTimeout(() => setGuard(null), DOUBLE_TAP_GUARD_MS);
     return () => clearTimeout(timer);
-  }, [phase]);
+  }, [guard]);
 
   async function attachPosition(requests: PunchRequest[], at: Instant): Promise<void> {
     const askedAtMs = Date.now();
@@ -67,7 +69,6 @@ export function usePunch(server: ServerEntries, readsLocation: boolean): Puncher
   const tap: Puncher['tap'] = async (requests, at) => {
     if (isSaving.current) return false;
     isSaving.current = true;
-    setPhase('saving');
     const isSaved = await save(requests, at).then(
       () => true,
       (failure: unknown) => {
@@ -75,11 +76,11 @@ export function usePunch(server: ServerEntries, readsLocation: boolean): Puncher
         return false;
       },
     );
-    isSaving.current = false;
     haptics.signal(isSaved ? 'success' : 'failure');
-    setPhase(isSaved ? 'saved' : 'ready');
+    if (isSaved) setGuard({});
+    else isSaving.current = false;
     return isSaved;
   };
 
-  return { save, tap, error, isGuarded: phase !== 'ready', isLocating: fixesAwaited > 0 };
+  return { save, tap, error, isGuarded: guard !== null, isLocating: fixesAwaited > 0 };
 }

@@ -12,11 +12,11 @@ import { clockWindow } from './read-plan';
 /** The users who are planned at a site around today, have lately worked there, or still do. */
 export function worksAt(ctx: Context, siteId: string): RawBuilder<boolean> {
   const { from, to } = clockWindow(ctx);
-  return sql`users.id IN (
+  return sql`users.id = ANY(ARRAY(
     SELECT user_id FROM shifts
     WHERE site_id = ${siteId} AND status = 'published' AND work_date BETWEEN ${from} AND ${to}
     UNION SELECT user_id FROM time_entries
-    WHERE site_id = ${siteId} AND (status = 'open' OR work_date >= ${from}))`;
+    WHERE site_id = ${siteId} AND (status = 'open' OR work_date >= ${from})))`;
 }
 
 export function readCrew(ctx: Context, siteId: string): Promise<ClockPerson[]> {

@@ -11,12 +11,13 @@ import { entryFilter, entryScope } from '../entries/scope';
 import { selectShifts } from '../shifts/read-shifts';
 import { siteScope } from '../sites/scope';
 
-const hasNoHours = sql<boolean>`NOT EXISTS (
-  SELECT FROM time_entries AS entry
-  WHERE entry.user_id = shifts.user_id
-    AND entry.work_date BETWEEN shifts.work_date - 1 AND shifts.work_date + 1
-    AND (entry.shift_id = shifts.id
-      OR (entry.clock_in < shifts.end_at AND coalesce(entry.clock_out, entry.clock_in) > shifts.start_at)))`;
+// The CASE keeps these as two index look-ups a shift, and the first settles nearly all of them.
+const hasNoHours = sql<boolean>`CASE
+  WHEN (SELECT true FROM time_entries WHERE shift_id = shifts.id LIMIT 1) THEN false
+  ELSE NOT EXISTS (
+    SELECT FROM time_entries
+    WHERE user_id = shifts.user_id AND clock_out > shifts.start_at AND clock_in < shifts.end_at)
+  END`;
 
 export async function readSheet(
   { db, actor, now }: Context,
@@ -34,7 +35,7 @@ export async function readSheet(
       .select(['id', 'name', 'sortName'])
       .where(matches('sortName', query.search))
       .where(
-        sql<boolean>`EXISTS (SELECT FROM shifts WHERE shifts.user_id = users.id AND ${isUnfilled})`,
+        sql<boolean>`id = ANY(ARRAY(SELECT user_id FROM shifts WHERE ${isUnfilled}))`,
       ),
     byName('users'),
     query,
