@@ -15,17 +15,19 @@ const Cards = memo(function Cards({ clock }: { clock: Clock }): ReactNode {
   const running = status === 'forgotten' ? null : clock.running;
   const movesToday = new Set(clock.today.map(({ siteId }) => siteId)).size > 1;
   const mayWorkElsewhere = !running && suggested && (plan.data?.sites.length ?? 0) > 1;
-  return (<>
-          {movesToday && <Travel clock={clock} />}
-          <ShiftTasks shiftId={running?.shiftId} />
-          {!movesToday && <Travel clock={clock} />}
-          <TodaysShifts clock={clock} except={running ? null : suggested} />
-          {isPhone && <ComingShifts clock={clock} />}
-          <ReminderOffer dismissible />
-          {mayWorkElsewhere && (
-            <Button variant="link" label={t('elsewhere')} onPress={() => clock.start(null)} />
-          )}
-</>);
+  return (
+    <>
+      {movesToday && <Travel clock={clock} />}
+      <ShiftTasks shiftId={running?.shiftId} />
+      {!movesToday && <Travel clock={clock} />}
+      <TodaysShifts clock={clock} except={running ? null : suggested} />
+      {isPhone && <ComingShifts clock={clock} />}
+      <ReminderOffer dismissible />
+      {mayWorkElsewhere && (
+        <Button variant="link" label={t('elsewhere')} onPress={() => clock.start(null)} />
+      )}
+    </>
+  );
 });
 
 /** What lies under the timer. It is drawn a moment after it, so that a punch shows at once. */

@@ -34,9 +34,7 @@ export async function readSheet(
       .selectFrom('users')
       .select(['id', 'name', 'sortName'])
       .where(matches('sortName', query.search))
-      .where(
-        sql<boolean>`id = ANY(ARRAY(SELECT user_id FROM shifts WHERE ${isUnfilled}))`,
-      ),
+      .where(sql<boolean>`id = ANY(ARRAY(SELECT user_id FROM shifts WHERE ${isUnfilled}))`),
     byName('users'),
     query,
   );
