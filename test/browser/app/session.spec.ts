@@ -2,17 +2,8 @@ import { accountRoutes } from '@timesheet/core/api/accounts';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { PASSWORD } from '../../support/accounts';
 import { mainMenu, press, signIn } from '../support/accounts';
-import { addWorkerOnShift, entriesOf } from '../support/field';
+import { addWorkerOnShift, entriesOf, keptOnDevice } from '../support/field';
 import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
-
-/** Everything that the browser keeps for reading offline. */
-const keptOnDevice = (page) =>
-  page.evaluate(async () => {
-    const settle = (request) =>
-      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
-    const database = await settle(indexedDB.open('timesheet'));
-    return JSON.stringify(await settle(database.transaction('kv').objectStore('kv').getAll()));
-  });
 
 test('a link leads to its screen after signing in, and Back retraces the steps', async ({
   open,
@@ -29,7 +20,7 @@ test('a link leads to its screen after signing in, and Back retraces the steps',
   await expect(page).toHaveTitle('People · Timesheet Planning');
   await page.goBack();
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Rejected');
-  expect(await keptOnDevice(page)).not.toContain('eyJ');
+  expect(await page.evaluate(keptOnDevice)).not.toContain('eyJ');
 
   await page.goto('/app/no/such/place');
   await press(page, 'Go to Home');
@@ -42,12 +33,12 @@ test('signing out offline erases what was read, and the cookie signs nobody back
 }) => {
   await firm.addPerson('employee', { name: 'Amira Haddad' });
   const page = await open(firm.admin, '/app/people');
-  await expect.poll(() => keptOnDevice(page)).toContain('Amira Haddad');
+  await expect.poll(() => page.evaluate(keptOnDevice)).toContain('Amira Haddad');
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Account menu' }).click();
   await press(page, 'Sign out');
-  await expect.poll(() => keptOnDevice(page)).not.toMatch(/Amira Haddad|Test Firm/);
+  await expect.poll(() => page.evaluate(keptOnDevice)).not.toMatch(/Amira Haddad|Test Firm/);
 
   const later = await page.context().newPage();
   await page.close();

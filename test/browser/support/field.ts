@@ -19,7 +19,7 @@ export async function addWorkerOnShift(firm: Firm) {
   return worker;
 }
 
-function keptOnDevice() {
+export function keptOnDevice() {
   return new Promise<string>((resolve) => {
     const opening = indexedDB.open('timesheet');
     opening.addEventListener('success', () => {

@@ -5,7 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
 export const MENU_GROUPS = ['main', 'finance', 'company', 'personal'] as const;
-export type MenuGroup = (typeof MENU_GROUPS)[number];
+type MenuGroup = (typeof MENU_GROUPS)[number];
 
 export interface MenuPlace {
   group: MenuGroup;

@@ -9,7 +9,7 @@ import { STATUS_LOOKS } from '../entries/EntryStatusChip';
 import { useEntriesText } from '../entries/text';
 import { useApprovalsText } from './text';
 
-export type Standing = Entry['status'] | 'flagged' | 'noPunch' | 'planned';
+type Standing = Entry['status'] | 'flagged' | 'noPunch' | 'planned';
 
 export const LOOKS: Record<Standing, { tone: Tone; icon?: IconType }> = {
   ...STATUS_LOOKS,
