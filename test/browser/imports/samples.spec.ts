@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { importer, sample, samplePath } from '../../support/imports';
 import { choose, field, press } from '../support/accounts';
+import { seriousViolations } from '../support/axe';
 import { downloadFrom } from '../support/download';
 import { expect, PHONE, test } from '../support/fixtures';
 import { chooseFile } from './choose-file';
@@ -30,11 +30,7 @@ test('the staff lists give the same three people, and the bad one names its rows
     /Jürgen Weiß.*Manager€24.00\/h00018/,
     /Ana D’SouzaEmployee.*€17.25\/h00019/,
   ]);
-  expect(
-    (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) =>
-      /serious|critical/.test(impact),
-    ),
-  ).toEqual([]);
+  expect(await seriousViolations(page)).toEqual([]);
   await press(page, 'Import 3 people');
   await expect(page.getByText('Import finished')).toBeVisible();
 

@@ -120,7 +120,7 @@ const useStyles = makeStyles(({ color, space, radius, isPhone }) => ({
     paddingVertical: space.xs,
   },
   heading: { rowGap: 0 },
-  titles: { flexShrink: 1, rowGap: 0, paddingVertical: space.xs },
+  titles: { flexShrink: 1, rowGap: 0, paddingVertical: isPhone ? space.md : space.sm },
   body: { flexGrow: 1, flexShrink: 1, gap: space.md, padding: space.lg },
   underHeader: { paddingTop: 0 },
 }));

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useFormat } from '../i18n/format';
 import { IconButton } from './Button';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { capitalised, Text } from './Text';
 import { makeStyles } from './theme';
 import { useKitText } from './words';
 
@@ -55,7 +55,7 @@ export function PeriodStepper({
       {!arrowsOnly && (
         <View style={styles.name}>
           <Text aria-live="polite" weight="500" align="center" numberOfLines={1}>
-            {name}
+            {capitalised(name)}
             {note ? <Text tone="muted" weight="400">{`\u2002${note}`}</Text> : null}
           </Text>
         </View>

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonSizeContext, IconButton } from './Button';
 import { Row } from './Layout';
-import { Text, TextOrView } from './Text';
+import { capitalised, Text, TextOrView } from './Text';
 import { makeStyles, useTheme } from './theme';
 import { RING_INSIDE } from './Touchable';
 import { useKitText } from './words';
@@ -48,7 +48,7 @@ function Header({ title, subtitle, actions, primary, onBack }: HeaderProps): Rea
             tone={isPhone ? 'secondary' : 'muted'}
             numberOfLines={2}
           >
-            {subtitle}
+            {subtitle && capitalised(subtitle)}
           </TextOrView>
         </View>
       </Row>

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonSizeContext, IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { Text, TextOrView } from './Text';
 import { makeStyles, useTheme } from './theme';
+import { RING_INSIDE } from './Touchable';
 import { useReturnFocus } from './use-return-focus';
 import { useKitText } from './words';
 
@@ -38,7 +39,28 @@ export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
   );
 }
 
-/** The frame of every dialog. React Native's `Modal` traps the focus and answers Escape and Back. */
+/** A stop for the keyboard only while there is something to scroll. */
+function Body({ children }: { children: ReactNode }): ReactNode {
+  const [height, setHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  return (
+    <ScrollView
+      {...RING_INSIDE}
+      tabIndex={contentHeight > height + 1 ? 0 : undefined}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onContentSizeChange={(_width, content) => setContentHeight(content)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().body}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * The frame of every dialog. React Native's `Modal` traps the focus and answers Escape and Back. It
+ * is not animated, since iOS cannot present one modal while another is still leaving.
+ */
 export function Sheet({
   title,
   subtitle,
@@ -60,7 +82,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -86,13 +108,7 @@ export function Sheet({
               </Stack>
               <IconButton icon={X} label={t('close')} variant="ghost" onPress={onClose} />
             </Row>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
+            {scroll ? <Body>{children}</Body> : children}
           </ButtonSizeContext>
           {footer ? (
             <Row wrap justify="end" style={styles.footer}>

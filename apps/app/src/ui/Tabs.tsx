@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { Count } from './Chip';
 import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';
@@ -29,6 +29,10 @@ function Choices<Value extends string>({
   const { isPhone } = useTheme();
   const styles = useStyles();
   const isUnderlined = isTabs && !isPhone;
+  const scroller = useRef<ScrollView>(null);
+  // A link can choose an option that is past the edge of a phone.
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    scroller.current?.scrollTo({ x: Math.max(0, layout.x - layout.width), animated: false });
   const group = (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
@@ -44,6 +48,7 @@ function Choices<Value extends string>({
               ? { role: 'tab', 'aria-selected': isOn }
               : { role: 'radio', 'aria-checked': isOn })}
             onPress={() => onChange(option.value)}
+            onLayout={isOn ? reveal : undefined}
             style={
               isUnderlined
                 ? [styles.tab, isOn && styles.tabOn]
@@ -70,6 +75,7 @@ function Choices<Value extends string>({
   if (!isPhone) return group;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
@@ -90,7 +96,7 @@ export function Segmented<Value extends string>(props: ChoicesProps<Value>): Rea
   return <Choices {...props} isTabs={false} />;
 }
 
-const useStyles = makeStyles(({ color, space, radius, size, layout, shadow, isPhone }) => ({
+const useStyles = makeStyles(({ color, space, radius, size, layout, shadow, scheme, isPhone }) => ({
   scroller: { flexGrow: 0, flexShrink: 0, width: '100%', borderRadius: radius.control },
   scrolled: { flexGrow: 1 },
   track: {
@@ -98,7 +104,7 @@ const useStyles = makeStyles(({ color, space, radius, size, layout, shadow, isPh
     flexGrow: isPhone ? 1 : 0,
     padding: space.xxs,
     borderRadius: radius.control,
-    backgroundColor: isPhone ? color.chart.track : color.surface.sunken,
+    backgroundColor: isPhone && scheme === 'light' ? color.chart.track : color.surface.sunken,
   },
   segment: {
     flexDirection: 'row',
@@ -111,7 +117,7 @@ const useStyles = makeStyles(({ color, space, radius, size, layout, shadow, isPh
     borderRadius: radius.control - space.xxs,
   },
   segmentOn: {
-    backgroundColor: isPhone ? color.surface.base : color.surface.raised,
+    backgroundColor: color.surface.raised,
     ...shadow.control,
   },
   tabs: { flexDirection: 'row', gap: space.xxl, marginVertical: -space.sm },

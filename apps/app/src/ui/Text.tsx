@@ -61,6 +61,7 @@ export function Text({
         variant && styles[variant],
         tabular && styles.tabular,
         grow && styles.grow,
+        rest.numberOfLines !== undefined && styles.clamped,
         ink !== undefined && { color: ink },
         weight && { fontWeight: weight },
         align && { textAlign: align },
@@ -72,6 +73,9 @@ export function Text({
   );
 }
 
+/** French writes weekdays and months in lower case, except at the start of a line. */
+export const capitalised = (line: string): string => line.charAt(0).toUpperCase() + line.slice(1);
+
 /** For a slot that takes either words or a view. */
 export function TextOrView({ children, ...text }: TextProps): ReactNode {
   const isWords = typeof children === 'string' || typeof children === 'number';
@@ -82,5 +86,7 @@ const useStyles = makeStyles(({ type, color, fontFamily }) => ({
   ...type,
   base: { ...type.body, fontFamily, color: color.text.primary, flexShrink: 1 },
   tabular: { fontVariant: ['tabular-nums'] },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
+  // A browser would not shrink it below its longest word.
+  clamped: { minWidth: 0 },
 }));

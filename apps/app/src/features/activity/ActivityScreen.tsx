@@ -75,12 +75,7 @@ function EventTable({
           <ListRow
             leading={<EventMark change={event.change} />}
             title={<Sentence {...words} />}
-            subtitle={[...details, ...placeOf(event)].join(' · ')}
-            trailing={
-              <Text variant="caption" tone="muted" tabular>
-                {format.time(event.at)}
-              </Text>
-            }
+            subtitle={[format.time(event.at), ...details, ...placeOf(event)].join(' · ')}
             onPress={open && (() => open(event))}
           />
         );

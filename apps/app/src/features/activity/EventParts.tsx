@@ -2,6 +2,7 @@ import type { Activity } from '@timesheet/core/api/activity';
 import type { Change } from '@timesheet/core/api/changes';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Coffee from 'lucide-react-native/icons/coffee';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -25,8 +26,14 @@ const MARKS: Partial<Record<Change['type'], [IconType, Tone]>> = {
 };
 
 function plainIcon(change: Change): IconType {
-  if ('facts' in change)
-    return change.facts.some(({ type }) => type === 'clock_out') ? LogOut : LogIn;
+  if ('facts' in change) {
+    const types = change.facts.map(({ type }) => type);
+    return types.includes('clock_out')
+      ? LogOut
+      : types.some((type) => type.startsWith('break_')) && !types.includes('clock_in')
+        ? Coffee
+        : LogIn;
+  }
   return change.type.startsWith('entry.') ? Pencil : Shield;
 }
 

@@ -42,6 +42,7 @@ export const useActivityText = defineText('activity', {
     costRate: 'set an hourly cost',
     billRate: 'set a bill rate',
     since: 'from {{date}}',
+    openShifts: 'Open shifts',
   },
   fr: {
     title: 'Activité',
@@ -85,5 +86,6 @@ export const useActivityText = defineText('activity', {
     costRate: 'a fixé un coût horaire',
     billRate: 'a fixé un taux de facturation',
     since: 'à partir du {{date}}',
+    openShifts: 'À pourvoir',
   },
 });

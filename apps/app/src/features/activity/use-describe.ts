@@ -66,7 +66,13 @@ export function useDescribe(): (event: Activity) => Description {
         const counts = (['added', 'changed', 'removed'] as const).map(
           (effect) => change[effect] > 0 && t(effect, { count: change[effect] }),
         );
-        return say(actor, deedOf(change.type), other, ...counts, format.range(change));
+        return say(
+          actor,
+          deedOf(change.type),
+          userId ? other : t('openShifts'),
+          ...counts,
+          format.range(change),
+        );
       }
       case 'rate.changed': {
         const since =

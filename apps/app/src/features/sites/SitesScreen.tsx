@@ -9,14 +9,11 @@ import { useApiList } from '../../api/queries';
 import { useParams, useSetParams } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Button, IconButton } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { Spacer } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
-import { SearchField } from '../../ui/SearchField';
-import { Tabs } from '../../ui/Tabs';
 import { makeStyles, useTheme } from '../../ui/theme';
 import { TransferButtons } from '../imports/transfer';
+import { useListFilter } from '../../ui/use-list-filter';
 import type { Pin } from './map/pins';
 import { SiteEditor } from './SiteEditor';
 import { SiteMap } from './SiteMap';
@@ -37,13 +34,11 @@ export function SitesScreen(): ReactNode {
   const isAdmin = useSession().user.role === 'admin';
   const { siteId, add } = useParams<'siteId' | 'add'>();
   const setParams = useSetParams<'siteId' | 'add'>();
-  const [tab, setTab] = useState<'active' | 'inactive'>('active');
-  const [search, setSearch] = useState('');
+  const filter = useListFilter();
   const [phoneShowsMap, setPhoneShowsMap] = useState(false);
   const [edited, setEdited] = useState<Partial<Site>>();
 
-  const query = { active: tab === 'active', search: search || undefined };
-  const sites = useApiList(siteRoutes.list, { query }, { keepPrevious: true, persist: !search });
+  const sites = useApiList(siteRoutes.list, { query: filter.query }, filter.readOptions);
   const open = sites.data?.find((site) => site.id === siteId);
   const pins = useMemo(() => sites.data?.flatMap(pinsOf) ?? [], [sites.data]);
   const focus = open && open.lat !== null ? pinsOf(open) : pins;
@@ -53,16 +48,11 @@ export function SitesScreen(): ReactNode {
     setParams({ add: undefined });
   };
 
-  const isFirst = tab === 'active' && !search;
-  const empty = isFirst ? (
-    <EmptyState
-      icon={MapPin}
-      title={t(isAdmin ? 'emptyForAdmin' : 'empty')}
-      message={t(isAdmin ? 'emptyMessage' : 'askAdmin')}
-    />
-  ) : (
-    <EmptyState icon={MapPin} title={t(search ? 'noResult' : 'noInactive')} />
-  );
+  const empty = filter.renderEmpty({
+    icon: MapPin,
+    title: t(isAdmin ? 'emptyForAdmin' : 'empty'),
+    message: t(isAdmin ? 'emptyMessage' : 'askAdmin'),
+  });
   return (
     <Screen
       title={t('title')}
@@ -85,21 +75,7 @@ export function SitesScreen(): ReactNode {
           <Button variant="primary" icon={Plus} label={t('add')} onPress={() => setEdited({})} />
         )
       }
-      toolbar={
-        <>
-          <Tabs
-            label={t('title')}
-            value={tab}
-            onChange={setTab}
-            options={[
-              { value: 'active', label: t('activeTab') },
-              { value: 'inactive', label: t('inactiveTab') },
-            ]}
-          />
-          {!isPhone && <Spacer />}
-          <SearchField value={search} onChange={setSearch} />
-        </>
-      }
+      toolbar={filter.renderToolbar()}
       detail={
         open &&
         !(isPhone && edited) && <SitePanel site={open} onEdit={setEdited} onClose={() => show()} />

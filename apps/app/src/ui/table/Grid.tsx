@@ -183,7 +183,7 @@ const useStyles = makeStyles(({ color, space, size }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.row,
-    paddingHorizontal: 10,
+    paddingHorizontal: space.md,
     borderBottomWidth: 1,
     borderColor: color.border.subtle,
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Row } from '../Layout';
-import { Text, TextOrView } from '../Text';
+import { capitalised, Text, TextOrView } from '../Text';
 import { Checkbox } from '../Toggles';
 import type { Group, ItemLine, Selection } from './lines';
 
@@ -8,7 +8,7 @@ export function GroupTitle({ title, detail }: Group): ReactNode {
   return (
     <Row wrap align="baseline">
       <Text variant="label" weight="600">
-        {title}
+        {capitalised(title)}
       </Text>
       <TextOrView variant="caption" tone="muted" tabular>
         {detail}

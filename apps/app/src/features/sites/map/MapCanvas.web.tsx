@@ -9,6 +9,7 @@ import {
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { EmptyState } from '../../../ui/EmptyState';
+import { PALETTES } from '../../../ui/palette';
 import { useTheme } from '../../../ui/theme';
 import { useSitesText } from '../text';
 import { dotsOf, FRAME_PADDING, geofencesOf, useBounds, useMapStyle } from './layers';
@@ -107,7 +108,10 @@ export function MapCanvas({ pins, focus, ...handlers }: MapProps): ReactNode {
         bounds: latest().bounds,
         fitBoundsOptions: { padding: FRAME_PADDING },
         dragRotate: false,
-        attributionControl: typeof style === 'string' && { compact: true },
+        attributionControl:
+          typeof style === 'string'
+            ? { compact: true }
+            : { compact: false, customAttribution: t('noStreets') },
         locale: {
           'Map.Title': t('map'),
           'NavigationControl.ZoomIn': t('zoomIn'),
@@ -133,13 +137,13 @@ export function MapCanvas({ pins, focus, ...handlers }: MapProps): ReactNode {
     if (styledMap?.getStyle()) drawSites(styledMap, pins, ink);
   }, [styledMap, pins, ink]);
   useEffect(
-    () => void map?.fitBounds(bounds, { padding: FRAME_PADDING, duration: 400 }),
+    () => void map?.resize().fitBounds(bounds, { padding: FRAME_PADDING, duration: 400 }),
     [map, bounds],
   );
 
   if (lacksWebGl) return <EmptyState title={t('noMap')} />;
   return (
-    <div ref={frame} style={{ position: 'absolute', inset: 0, colorScheme: 'light' }}>
+    <div ref={frame} style={{ position: 'absolute', inset: 0, color: PALETTES.light.text.primary }}>
       <link rel="stylesheet" href={STYLE_SHEET} precedence="map" />
       {map &&
         pinsToMark(pins, focus).map((pin) => (

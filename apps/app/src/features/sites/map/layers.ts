@@ -74,20 +74,40 @@ function readCountries(): FeatureCollection {
 /** The part of a style that the browser's and the phone's MapLibre type alike. */
 interface BaseStyle {
   version: 8;
-  sources: { countries: { type: 'geojson'; data: FeatureCollection } };
+  sources: Record<'globe' | 'countries', { type: 'geojson'; data: FeatureCollection | Polygon }>;
   layers: [
     { id: string; type: 'background'; paint: { 'background-color': string } },
-    { id: string; type: 'fill'; source: string; paint: { 'fill-color': string } },
+    ...{
+      id: string;
+      type: 'fill';
+      source: string;
+      maxzoom?: number;
+      paint: { 'fill-color': string };
+    }[],
     { id: string; type: 'line'; source: string; paint: { 'line-color': string } },
   ];
 }
 
+// prettier-ignore
+const GLOBE: Polygon = { type: 'Polygon', coordinates: [[[-180, -90], [180, -90], [180, 90], [-180, 90], [-180, -90]]] };
+
 function bundledBase(color: Palette): BaseStyle {
   return {
     version: 8,
-    sources: { countries: { type: 'geojson', data: readCountries() } },
+    sources: {
+      globe: { type: 'geojson', data: GLOBE },
+      countries: { type: 'geojson', data: readCountries() },
+    },
     layers: [
-      { id: 'sea', type: 'background', paint: { 'background-color': color.mission.blue.fill } },
+      { id: 'ground', type: 'background', paint: { 'background-color': color.surface.subtle } },
+      // Closer in, these rough coasts would put a harbour's sites under water.
+      {
+        id: 'sea',
+        type: 'fill',
+        source: 'globe',
+        maxzoom: 9,
+        paint: { 'fill-color': color.mission.blue.fill },
+      },
       {
         id: 'land',
         type: 'fill',
