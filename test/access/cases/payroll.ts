@@ -58,6 +58,7 @@ const cases: Cases = async ({ firm, api, addEntry, employee }) => {
     ),
     'PUT /users/:id/payroll-number': forPayroll({ id: userId }, { payrollNumber: '17' }),
 
+    'GET /dashboard/premiums': { roles: OFFICE, input: { query: FORTNIGHT } },
     'GET /timesheets': { roles: STAFF },
     'GET /timesheets/:userId': ownDates,
     'GET /timesheets/:userId/timesheet.pdf': ownDates,

@@ -1,7 +1,7 @@
 import { createPayrollFirm } from '../../support/payroll';
 import { expect, test } from '../support/fixtures';
 
-test('an admin chooses and edits rules, and sees them in attendance and payroll', async ({
+test('an admin chooses and edits rules, and sees them in attendance, payroll and the dashboard', async ({
   server,
   open,
 }) => {
@@ -51,4 +51,7 @@ test('an admin chooses and edits rules, and sees them in attendance and payroll'
     page.getByRole('row', { name: /Ann Lee.* 10\.00 1\.00 3\.00 11\.00 11\.00 €20\.00 €237\.00/ }),
   ).toBeVisible();
   await expect(page.getByText('€440.00 base + €17.00 premiums = €457.00')).toBeVisible();
+
+  await page.goto('/app/dashboard');
+  await expect(page.getByText('Premiums add €17.00 to the actual cost')).toBeVisible();
 });

@@ -62,6 +62,12 @@ const Dashboard = v.object({
 });
 export type Dashboard = v.InferOutput<typeof Dashboard>;
 
+/** Premiums are worked out entry by entry, so one request takes no more than this. */
+export const MAX_PREMIUM_ENTRIES = 400_000;
+
+const Premiums = v.object({ premiumCost: v.string(), overtimeMin: v.number() });
+export type Premiums = v.InferOutput<typeof Premiums>;
+
 export const DIMENSIONS = ['person', 'site', 'client', 'segment'] as const;
 export type Dimension = (typeof DIMENSIONS)[number];
 
@@ -149,6 +155,14 @@ export const dashboardRoutes = {
     summary: 'Add up planned and actual hours and cost, in all, by date and by segment',
     query: overRange(ReportFilter),
     response: Dashboard,
+  }),
+  premiums: defineRoute({
+    ...report,
+    path: '/dashboard/premiums',
+    summary: 'Add up overtime and other premiums, which come on top of the actual cost',
+    topics: ['entries', 'rates', 'people', 'absences', 'company'],
+    query: overRange(ReportFilter),
+    response: Premiums,
   }),
   statistics: defineRoute({
     ...report,

@@ -12,6 +12,7 @@ import { Fact } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { makeStyles, useTheme } from '../../ui/theme';
 import { CHART_HEIGHT, CostChart, PLOT } from './CostChart';
+import { PremiumCost } from './PremiumCost';
 import { useDashboardText } from './text';
 
 const TIP_WIDTH = 190;
@@ -98,7 +99,7 @@ export function CostCard({
   return (
     <Card title={t('cumulativeCost')} action={legend} style={styles.card}>
       <Text variant={useTheme().isPhone ? 'caption' : 'body'} tone="secondary">
-        {verdict}
+        {verdict} <PremiumCost filter={filter} totals={totals} />
       </Text>
       <View
         role="img"

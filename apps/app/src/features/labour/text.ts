@@ -49,7 +49,7 @@ export const useRulesText = defineText('rules', {
     addHoliday: 'Add',
 
     limits: 'Breaks, rest and limits',
-    limitsHint: 'They only warn. Leave one empty to switch it off.',
+    limitsHint: 'Limits only warn. Leave one empty to switch it off.',
     breaks: 'Breaks due in a day',
     breakMin: 'Break',
     shortestBreakMin: 'Shortest break that counts',
@@ -125,7 +125,7 @@ export const useRulesText = defineText('rules', {
     addHoliday: 'Ajouter',
 
     limits: 'Pauses, repos et limites',
-    limitsHint: 'Elles ne font qu’avertir. Videz un champ pour le désactiver.',
+    limitsHint: 'Une limite ne fait qu’avertir. Videz-la pour la désactiver.',
     breaks: 'Pauses dues dans la journée',
     breakMin: 'Pause',
     shortestBreakMin: 'Plus courte pause comptée',

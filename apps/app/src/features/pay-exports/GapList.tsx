@@ -1,6 +1,7 @@
-import type { ExportGap } from '@timesheet/core/api/pay-exports';
+import type { ExportGap, PresetSettings } from '@timesheet/core/api/pay-exports';
 import { describeGap } from '@timesheet/core/payroll/words';
 import { useState, type ReactNode } from 'react';
+import type { FieldPath } from 'react-hook-form';
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/Button';
@@ -17,13 +18,20 @@ export interface Gaps {
 
 type PersonGap = Extract<ExportGap, { userId: string }>;
 
+/** The field that shows a gap. The other gaps are listed. */
+export function fieldOf(gap: ExportGap): FieldPath<PresetSettings> | null {
+  if (gap.kind === 'identifier') return `identifiers.${gap.identifier}`;
+  return gap.kind === 'code' ? `codes.${gap.category}` : null;
+}
+
 export function GapList({ gaps, gapCount }: Gaps): ReactNode {
   const t = useExportText();
   const format = useFormat();
   const language = useLanguage();
   const [fixing, setFixing] = useState<PersonGap | null>(null);
   const [fixed, setFixed] = useState<ExportGap[]>([]);
-  if (fixed.length === gapCount) return null;
+  const listed = gaps.filter((gap) => !fieldOf(gap) && !fixed.includes(gap));
+  if (listed.length === 0) return null;
 
   const row = (gap: ExportGap): ReactNode => (
     <ListRow
@@ -39,7 +47,7 @@ export function GapList({ gaps, gapCount }: Gaps): ReactNode {
   return (
     <Stack role="alert">
       <Card flush tone="danger" title={t('notWritten')}>
-        {gaps.filter((gap) => !fixed.includes(gap)).map(row)}
+        {listed.map(row)}
         {gapCount > gaps.length && (
           <ListRow title={t('moreGaps', { figure: format.number(gapCount - gaps.length) })} />
         )}

@@ -23,11 +23,12 @@ import { Dialog } from '../../ui/Dialog';
 import { Field, FieldRow } from '../../ui/form/Field';
 import { Form } from '../../ui/form/Form';
 import { TextField } from '../../ui/form/TextField';
+import { WORDED } from '../../ui/form/use-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { QueryState } from '../../ui/QueryState';
 import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
-import { GapList, type Gaps } from './GapList';
+import { fieldOf, GapList, type Gaps } from './GapList';
 import { useExportText } from './text';
 
 const USUAL_PRESETS: Partial<Record<RuleSetName, PresetName>> = {
@@ -75,7 +76,12 @@ function PresetForm({
       await files.save(await write.mutateAsync({ params: { id: period.id, preset } }));
       onClose();
     } catch (error) {
-      if (!gapsIn(error)) throw error;
+      const refusal = gapsIn(error);
+      if (!refusal) throw error;
+      for (const gap of refusal.gaps) {
+        const field = fieldOf(gap);
+        if (field) form.setError(field, { type: WORDED, message: t(form.getValues(field) ? 'notAccepted' : 'needed') });
+      }
     }
   }
 

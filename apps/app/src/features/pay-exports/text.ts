@@ -20,6 +20,8 @@ export const useExportText = defineText('payExports', {
     gustoHint:
       'Gusto matches people by name, and takes regular, overtime and double-time hours. Leave is not included.',
     download: 'Download',
+    needed: 'Needed.',
+    notAccepted: 'Not in the form this software expects.',
     notWritten: 'The file was not written',
     moreGaps: 'And {{figure}} more.',
     fix: 'Set number',
@@ -45,6 +47,8 @@ export const useExportText = defineText('payExports', {
     gustoHint:
       'Gusto reconnaît les personnes à leur nom et reçoit les heures normales, à +50 % et à +100 %. Les congés n’y figurent pas.',
     download: 'Télécharger',
+    needed: 'Requis.',
+    notAccepted: 'Format refusé par ce logiciel.',
     notWritten: 'Le fichier n’a pas été produit',
     moreGaps: 'Et {{figure}} de plus.',
     fix: 'Saisir',

@@ -93,7 +93,7 @@ export function Checklist({
 }): ReactNode {
   const t = useCheckText();
   const styles = useStyles();
-  const { size } = useTheme();
+  const { size, isPhone } = useTheme();
   const [listed, setListed] = useState<Check | null>(null);
   const failed = results.filter(({ count }) => count > 0);
   const passed = results.filter(({ count }) => count === 0);
@@ -130,7 +130,7 @@ export function Checklist({
       ) : (
         <Card flush title={t('title')} subtitle={t('hint')} action={progress}>
           {rows}
-          {passed.length > 0 && (
+          {passed.length > 0 && !isPhone && (
             <Row wrap style={styles.passed}>
               {passed.map(({ check }) => (
                 <Row key={check} gap="xs">

@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { useApiQuery } from '../../api/queries';
+import { usePacedQuery } from '../../api/use-paced-query';
 import { useFormat } from '../../i18n/format';
 import { useParams, useSetParams } from '../../navigation/hooks';
 import { Banner } from '../../ui/Banner';
@@ -25,6 +26,8 @@ import { ReviewCard } from './ReviewCard';
 import { SheetPanel } from './SheetPanel';
 import { usePayrollText } from './text';
 import { usePeriodLength } from './use-period-length';
+
+const COSTLY_FROM_PEOPLE = 500;
 
 function LockNotice({
   period: { id, lockedAt, lockedByName, exportedAt },
@@ -65,7 +68,7 @@ function Period({ period, onClose }: { period: PayPeriod; onClose: () => void })
   const [dialog, setDialog] = useState<'lock' | 'adjust' | null>(null);
   const params = { id: period.id };
   const checklist = useApiQuery(payPeriodRoutes.checklist, { params });
-  const review = useApiQuery(payPeriodRoutes.totals, { params }).data;
+  const review = usePacedQuery(payPeriodRoutes.totals, { params }, ({ totals }) => !period.locked && totals.people > COSTLY_FROM_PEOPLE).data;
   const remove = useApiMutation(payPeriodRoutes.remove, {
     onSuccess: onClose,
     onError: toastError,

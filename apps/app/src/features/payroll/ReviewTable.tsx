@@ -52,6 +52,8 @@ interface ReviewTableProps {
   onEndReached: () => void;
 }
 
+const FEW_CATEGORIES = 4;
+
 /** Room for the longest word of these, since a total of 10,000 people is far wider than one of 12. */
 function widthFor(...texts: (string | undefined)[]): number {
   const words = texts.flatMap((text) => text?.split(' ') ?? []);
@@ -74,6 +76,10 @@ export function ReviewTable({
   const cost = (figures: PayFigures): string =>
     format.money(figures.missingRate && figures !== totals ? null : totalCost(figures, currency));
   const everyone = [...rows.map(({ figures }) => figures), ...(totals ? [totals] : [])];
+  // The open panel shows the categories, and leaves no room for them here.
+  const categories = openId
+    ? []
+    : inPayOrder(['regular', ...everyone.flatMap(({ minutes }) => categoriesIn(minutes))]);
 
   const figure = (
     title: string,
@@ -82,7 +88,7 @@ export function ReviewTable({
   ): Column<PaySummary> => ({
     title,
     align: 'right',
-    width: widthFor(title, ...everyone.map(print)),
+    width: widthFor(title, ...everyone.map(print)) + (categories.length <= FEW_CATEGORIES ? 14 : 0),
     footer: totals && print(totals),
     render: ({ figures }) => (
       <Text tabular weight={weight} tone={print(figures) === '–' ? 'muted' : 'primary'}>
@@ -90,10 +96,6 @@ export function ReviewTable({
       </Text>
     ),
   });
-  // The open panel shows the categories, and leaves no room for them here.
-  const categories = openId
-    ? []
-    : inPayOrder(['regular', ...everyone.flatMap(({ minutes }) => categoriesIn(minutes))]);
 
   return (
     <DataTable

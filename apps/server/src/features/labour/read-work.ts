@@ -5,7 +5,7 @@ import type { AbsenceDay, Work } from '@timesheet/core/labour/work';
 import { groupBy } from '@timesheet/core/lists';
 import type { Money } from '@timesheet/core/money/amounts';
 import type { TermsOn } from '@timesheet/core/payroll/pay-lines';
-import { weekOf, widen, type DateRange } from '@timesheet/core/time/dates';
+import { daysBetween, weekOf, widen, type DateRange } from '@timesheet/core/time/dates';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
@@ -14,8 +14,12 @@ import type { EntryRow } from '../entries/entry-rows';
 import { termsReader } from './governing-terms';
 import { loadRulebook, type Books } from './rulebook';
 
+const PERSON_DAYS_PER_BATCH = 4400;
+
 /** Few enough for memory to stay flat, and for other requests to get their turn. */
-export const PEOPLE_PER_BATCH = 100;
+export function peoplePerBatch({ from, to }: DateRange): number {
+  return Math.ceil(PERSON_DAYS_PER_BATCH / (daysBetween(from, to) + 14));
+}
 
 export const WORKER_COLUMNS = [
   'users.id',

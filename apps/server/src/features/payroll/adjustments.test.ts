@@ -1,4 +1,5 @@
 import { companyRoutes } from '@timesheet/core/api/company';
+import { dashboardRoutes } from '@timesheet/core/api/dashboard';
 import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { ruleSetRoutes } from '@timesheet/core/api/rule-sets';
@@ -31,7 +32,13 @@ async function setUp() {
 test('overtime counts the whole week, across sites and a period’s end', async () => {
   const { firm, ann, july, august } = await setUp();
   await firm.validatedDays(ann, '2026-07-27', 5, '09:00 16:00');
-  await firm.validated(ann, '2026-08-01 08:00 18:00', { siteId: (await firm.addSite()).id });
+  const siteId = (await firm.addSite()).id;
+  await firm.validated(ann, '2026-08-01 08:00 18:00', { siteId });
+  const premiumsFor = async (siteIds: string[]) =>
+    (await firm.addPerson('manager', { siteIds })).api(dashboardRoutes.premiums, { query: { from: july.start, to: august.end } });
+  expect(await premiumsFor([siteId])).toEqual({ premiumCost: '60.00', overtimeMin: 600 });
+  expect(await premiumsFor([firm.site.id])).toEqual({ premiumCost: '0.00', overtimeMin: 0 });
+
   const due = { minutes: { ot125: 480, ot150: 120 }, cost: '200.00', premiumCost: '60.00' };
   expect((await firm.sheet(august, ann)).figures).toMatchObject(due);
   await firm.lock(july);

@@ -8,7 +8,7 @@ import { recordEvents } from '../../db/events';
 import { inBatches, isAnyOf } from '../../db/expressions';
 import { lockDates } from '../../db/locks';
 import type { Context } from '../../http/context';
-import { PEOPLE_PER_BATCH } from '../labour/read-work';
+import { peoplePerBatch } from '../labour/read-work';
 import { carryEntries } from './carry-entries';
 import { draftSheets, selectPayees, startDraft, type Draft, type Payee } from './draft-sheets';
 import { freezeSheets } from './frozen-sheets';
@@ -75,7 +75,7 @@ export async function lockPeriod(
   const people = await selectPayees(db, period).execute();
   const figures: PayFigures[] = [];
   let done = 0;
-  for (const batch of inBatches(people, PEOPLE_PER_BATCH)) {
+  for (const batch of inBatches(people, peoplePerBatch(datesOf(period)))) {
     figures.push(...(await pay(draft, batch)));
     done += batch.length;
     await reportProgress(db, id, (100 * done) / people.length);

@@ -8,9 +8,10 @@ import {
   type PaySheet,
   type PaySummary,
 } from '@timesheet/core/payroll/pay-sheet';
+import { datesOf } from '@timesheet/core/payroll/periods';
 import { inBatches, matches } from '../../db/expressions';
 import { byName, paginate, type SortKey } from '../../db/paginate';
-import { PEOPLE_PER_BATCH } from '../labour/read-work';
+import { peoplePerBatch } from '../labour/read-work';
 import type { Books } from '../labour/rulebook';
 import { draftSheets, selectPayees, startDraft, type Draft } from './draft-sheets';
 import { selectSheets, selectSummaries } from './frozen-sheets';
@@ -67,7 +68,7 @@ export async function* allSheets(
     do {
       const page = await paginate(selectSheets(ctx.db, period.id), BY_FROZEN_NAME, {
         cursor,
-        limit: PEOPLE_PER_BATCH,
+        limit: peoplePerBatch(datesOf(period)),
       });
       yield page.items;
       cursor = page.nextCursor ?? undefined;
@@ -76,7 +77,7 @@ export async function* allSheets(
   }
   const draft = await startDraft(ctx, period, pays);
   const people = await selectPayees(ctx.db, period).orderBy('sortName').orderBy('id').execute();
-  for (const batch of inBatches(people, PEOPLE_PER_BATCH)) {
+  for (const batch of inBatches(people, peoplePerBatch(datesOf(period)))) {
     yield (await draftSheets(draft, batch)).filter(hasLines);
   }
 }

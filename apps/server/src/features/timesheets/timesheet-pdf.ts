@@ -4,6 +4,7 @@ import { createFormat, type Format } from '@timesheet/core/format';
 import {
   categoriesIn,
   inPayOrder,
+  OVERLAPPING_CATEGORIES,
   paidMinutes,
   type PayCategory,
 } from '@timesheet/core/labour/categories';
@@ -167,10 +168,11 @@ export async function timesheetPdf(
     sheet.rules !== 'none' && `${words.rules} ${RULE_SET_LABELS[sheet.rules][language]}`,
     !final && words.provisional,
   ];
+  const overlaps = OVERLAPPING_CATEGORIES.some((category) => categories.includes(category));
   const totals: Content[] = [
     { text: words.totals, style: 'heading' },
     totalsTable(sheet, categories, voice),
-    { text: words.overlapNote, style: 'muted', fontSize: 7.5, marginTop: 6 },
+    overlaps ? { text: words.overlapNote, style: 'muted', fontSize: 7.5, marginTop: 6 } : [],
   ];
   const body = await renderPdf({
     companyName: company.name,
