@@ -1,13 +1,19 @@
 import { userInfo } from 'node:os';
-import { toInstant } from '@timesheet/core/time/instants';
+import type { Instant } from '@timesheet/core/time/instants';
 import pg from 'pg';
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 
+/** Sessions are in UTC, so `2027-01-31 08:00:00.5+00` needs no `Date`, which costs ten times as much. */
+function respell(timestamp: string): Instant {
+  const milliseconds = timestamp.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${timestamp.slice(0, 10)}T${timestamp.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Rows carry dates and instants in the spelling that core and the API use.
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, String);
-types.setTypeParser(TIMESTAMPTZ, toInstant);
+types.setTypeParser(TIMESTAMPTZ, respell);
 types.setTypeParser(INT8, Number);
 
 /** Like psql, an address with no user means the system user. The driver would need `$USER` set. */

@@ -49,8 +49,9 @@ export interface Timeline {
 }
 
 function punchedPauses(work: Work): Pause[] {
+  if (!work.breaks?.length) return [];
   let paused = 0;
-  return breakSpans(work.breaks ?? [], work).map(({ start, end }) => {
+  return breakSpans(work.breaks, work).map(({ start, end }) => {
     const before = paused;
     paused += minutesBetween(start, end);
     return {

@@ -30,7 +30,7 @@ export function priceMinutes(minutes: number, hourlyRate: Big.BigSource, currenc
 /** Missing amounts add nothing. */
 export function sumMoney(amounts: Iterable<Money | null | undefined>, currency: string): Money {
   let total = new Big(0);
-  for (const amount of amounts) total = total.plus(amount ?? 0);
+  for (const amount of amounts) if (amount) total = total.plus(amount);
   return toMoney(total, currency);
 }
 

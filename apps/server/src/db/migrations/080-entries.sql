@@ -43,6 +43,7 @@ CREATE TABLE time_entries (
   reject_reason text,
   proposal jsonb,
   carried boolean NOT NULL,
+  -- The period that paid a carried entry. Any other validated entry is paid by locking its date.
   paid_period_id uuid,
   version integer NOT NULL,
 
@@ -74,7 +75,9 @@ BEGIN
       OLD.breaks, OLD.break_min, OLD.worked_min, OLD.cost, OLD.status) THEN
     RETURN NEW;
   END IF;
-  IF OLD.paid_period_id IS NOT NULL OR (NOT NEW.carried AND (
+  IF OLD.paid_period_id IS NOT NULL
+    OR (TG_OP = 'UPDATE' AND OLD.status = 'validated' AND NOT OLD.carried AND hold_date(OLD.work_date))
+    OR (NOT NEW.carried AND (
     hold_date(NEW.work_date)
     OR (TG_OP = 'UPDATE' AND NOT OLD.carried AND OLD.work_date <> NEW.work_date AND hold_date(OLD.work_date))
   )) THEN

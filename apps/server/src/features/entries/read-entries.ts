@@ -59,7 +59,7 @@ function present(actor: Actor, row: NamedRow): Entry {
     rejectReason: actor.role === 'kiosk' ? null : row.rejectReason,
     distanceM: greatestDistanceM(row),
     validatedBy: row.status === 'validated' ? row.decidedBy : null,
-    paid: row.paidPeriodId !== null,
+    paid: row.locked && row.status === 'validated',
     inLat: coordinate(row.inPosition?.lat),
     inLng: coordinate(row.inPosition?.lng),
     outLat: coordinate(row.outPosition?.lat),

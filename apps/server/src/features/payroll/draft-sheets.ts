@@ -2,9 +2,9 @@ import type { PayPeriod } from '@timesheet/core/api/pay-periods';
 import { groupBy } from '@timesheet/core/lists';
 import { toMoney } from '@timesheet/core/money/amounts';
 import { isNothing, payCounter, priceHours, stillDue } from '@timesheet/core/payroll/pay-lines';
-import type { PayLine, PaySheet } from '@timesheet/core/payroll/pay-sheet';
+import { paysEntry, type PayLine, type PaySheet } from '@timesheet/core/payroll/pay-sheet';
 import { datesOf } from '@timesheet/core/payroll/periods';
-import { covers, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
+import { covers, spanning, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/schema.generated';
 import type { Db } from '../../db/transaction';
@@ -29,7 +29,7 @@ export interface Draft {
   period: PayPeriod;
   /** The dates of later periods that were locked out of turn. */
   lockedLater: DateRange[];
-  /** A preview counts submitted entries too. A lock pays exactly the entries that it has stamped. */
+  /** A preview counts submitted entries too. A lock pays only those carried entries that it has stamped. */
   pays: 'submitted' | 'validated' | 'stamped';
 }
 
@@ -78,41 +78,32 @@ export function selectPayees(
 }
 
 function isDue({ period, pays }: Draft, entry: WorkedEntry): boolean {
-  if (pays === 'stamped') return entry.paidPeriodId === period.id;
+  if (pays === 'stamped' && entry.carried) return entry.paidPeriodId === period.id;
   const belongs = entry.workDate <= period.end && (entry.carried || entry.workDate >= period.start);
   return belongs && !entry.paidPeriodId && (entry.status === 'validated' || entry.status === pays);
-}
-
-interface Sources {
-  writer: SheetWriter;
-  /** The dates whose paid entries share a week with this period's. */
-  recounted: DateRange;
-  frozenByEntry: Map<string | undefined, PayLine[]>;
 }
 
 function entryLines(
   draft: Draft,
   work: PersonWork,
-  { writer, recounted, frozenByEntry }: Sources,
+  writer: SheetWriter,
+  frozenByEntry: Map<string | undefined, PayLine[]>,
 ): PayLine[] {
   const { period, reader } = draft;
   const { currency } = reader.rulebook;
   // Earlier validated hours count toward overtime whichever period pays them; later ones only once paid.
-  const known = work.entries.filter(
-    (entry) =>
-      entry.paidPeriodId !== null ||
-      isDue(draft, entry) ||
-      (entry.status === 'validated' && entry.workDate < period.start),
-  );
-  const absences = work.absences.filter(
-    ({ date }) => date <= period.end || draft.lockedLater.some((dates) => covers(dates, date)),
-  );
+  const isLockedLater = (date: LocalDate): boolean => draft.lockedLater.some((dates) => covers(dates, date));
+  const countsToo = ({ status, workDate, carried, paidPeriodId }: WorkedEntry): boolean =>
+    status === 'validated' && (workDate < period.start || (carried ? paidPeriodId !== null : isLockedLater(workDate)));
+  const known = work.entries.filter((entry) => isDue(draft, entry) || countsToo(entry));
+  const absences = work.absences.filter(({ date }) => date <= period.end || isLockedLater(date));
   const payOf = payCounter(known, absences, work.termsOn);
 
   return known.flatMap((entry): PayLine | [] => {
     const due = isDue(draft, entry);
-    if (!due && !(entry.paidPeriodId && covers(recounted, entry.workDate))) return [];
-    const pay = stillDue(payOf(entry), frozenByEntry.get(entry.id) ?? [], currency);
+    const frozen = frozenByEntry.get(entry.id) ?? [];
+    if (!due && !frozen.some(paysEntry)) return [];
+    const pay = stillDue(payOf(entry), frozen, currency);
     if (due)
       return writer.entryLine(entry.workDate < period.start ? 'carried' : 'entry', entry, pay);
     if (isNothing(pay)) return [];
@@ -130,13 +121,12 @@ function entryLines(
 async function draftSince(draft: Draft, since: LocalDate, people: Payee[]): Promise<PaySheet[]> {
   const { db, reader, period } = draft;
   const ids = people.map(({ id }) => id);
-  const recounted = sharingWeeks({ from: since, to: period.end }, reader.rulebook.weekStartsOn);
-  const frozenByEntry = groupBy(
-    await readFrozenLines(db, ids, recounted),
-    ({ entry }) => entry?.id,
-  );
+  const due = { from: since, to: period.end };
+  const frozen = await readFrozenLines(db, ids, sharingWeeks(due, reader.rulebook.weekStartsOn));
+  const frozenByEntry = groupBy(frozen, ({ entry }) => entry?.id);
+  const counted = spanning([due.from, due.to, ...frozen.map(({ date }) => date)]) ?? due;
   const corrections = groupBy(await readCorrections(db, period.id, ids), ({ userId }) => userId);
-  const works = await reader.read(people, recounted);
+  const works = await reader.read(people, counted);
   const writer = await sheetWriter(db, reader.rulebook, works, datesOf(period));
 
   return works.map((work) => {
@@ -147,7 +137,7 @@ async function draftSince(draft: Draft, since: LocalDate, people: Payee[]): Prom
         correction: { id, reason },
       }),
     );
-    const lines = [...entryLines(draft, work, { writer, recounted, frozenByEntry }), ...corrected];
+    const lines = [...entryLines(draft, work, writer, frozenByEntry), ...corrected];
     const unresolved = work.entries.filter(
       (entry) => !isCounted(entry) && covers(datesOf(period), entry.workDate),
     );

@@ -8,6 +8,7 @@ import { recordEvents } from '../../db/events';
 import { inBatches, isAnyOf } from '../../db/expressions';
 import { lockDates } from '../../db/locks';
 import type { Context } from '../../http/context';
+import { entryFilter } from '../entries/scope';
 import { peoplePerBatch } from '../labour/read-work';
 import { carryEntries } from './carry-entries';
 import { draftSheets, selectPayees, startDraft, type Draft, type Payee } from './draft-sheets';
@@ -16,28 +17,27 @@ import { reportProgress } from './lock-progress';
 import { getPeriod, takePeriod } from './periods';
 import { hasLines, totalsOf } from './read-sheets';
 
-/** Stamps first: a stamped entry cannot change, even a carried one on a date that the lock does not hold. */
-async function pay(draft: Draft, people: Payee[]): Promise<PayFigures[]> {
-  const { db, period } = draft;
-  const payees = byId(people);
+/**
+ * The period's own entries are paid by locking their dates. Carried ones lie on dates that the lock
+ * does not hold, so they are stamped before they are read: a stamped entry cannot change.
+ */
+async function stampCarried({ db, period }: Draft, people: Payee[]): Promise<void> {
   for (const [since, group] of groupBy(people, (person) => person.since)) {
+    const userIds = group.map(({ id }) => id);
     await db
       .updateTable('timeEntries')
       .set({ paidPeriodId: period.id })
-      .where(
-        isAnyOf(
-          'userId',
-          group.map(({ id }) => id),
-        ),
-      )
-      .where(
-        sql<boolean>`work_date BETWEEN ${since} AND ${period.end} AND (carried OR work_date >= ${period.start})`,
-      )
+      .where(isAnyOf('userId', userIds))
+      .where(sql<boolean>`carried AND work_date BETWEEN ${since} AND ${period.end}`)
       .where('status', '=', 'validated')
       .where('paidPeriodId', 'is', null)
       .execute();
   }
+}
 
+async function pay(draft: Draft, people: Payee[]): Promise<PayFigures[]> {
+  const { db, period } = draft;
+  const payees = byId(people);
   const sheets = (await draftSheets(draft, people)).filter(hasLines);
   await freezeSheets(
     db,
@@ -73,6 +73,7 @@ export async function lockPeriod(
 
   const draft = await startDraft(ctx, period, 'stamped');
   const people = await selectPayees(db, period).execute();
+  await stampCarried(draft, people);
   const figures: PayFigures[] = [];
   let done = 0;
   for (const batch of inBatches(people, peoplePerBatch(datesOf(period)))) {
@@ -108,25 +109,13 @@ export async function unlockPeriod(ctx: Context, id: string): Promise<PayPeriod>
     .set({ lockedAt: null, lockedBy: null, lockNumber: null, rulebook: null, totals: null })
     .where('id', '=', id)
     .execute();
-  const sheets = await db
-    .deleteFrom('paySheets')
-    .where('periodId', '=', id)
-    .returning('firstDate')
-    .execute();
-  const since = sheets.reduce(
-    (first, { firstDate }) => (firstDate < first ? firstDate : first),
-    period.start,
-  );
-  const entries = db.updateTable('timeEntries').where('workDate', '<=', period.end);
-  await entries
-    .set({ paidPeriodId: null })
-    .where('workDate', '>=', since)
-    .where('paidPeriodId', '=', id)
-    .execute();
-  await entries
+  await db.deleteFrom('paySheets').where('periodId', '=', id).execute();
+  const carried = db.updateTable('timeEntries').where(sql<boolean>`carried`);
+  await carried.set({ paidPeriodId: null }).where('paidPeriodId', '=', id).execute();
+  await carried
     .set({ carried: false })
-    .where('workDate', '>=', period.start)
-    .where(sql<boolean>`carried AND paid_period_id IS NULL`)
+    .where(entryFilter(datesOf(period)))
+    .where('paidPeriodId', 'is', null)
     .execute();
   return announceLock(ctx, period, 'period.unlocked');
 }

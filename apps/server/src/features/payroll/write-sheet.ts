@@ -23,6 +23,10 @@ function localTime(instant: Instant, zone: string): string {
   return `${date} ${time}`;
 }
 
+function idsIn(entries: WorkedEntry[], field: 'siteId' | 'missionId' | 'decidedBy'): string[] {
+  return unique(entries.map((entry) => entry[field])).filter((id) => id !== null);
+}
+
 async function entryDescriber(
   db: Db,
   entries: WorkedEntry[],
@@ -33,7 +37,7 @@ async function entryDescriber(
       .leftJoin('clients', 'clients.id', 'clientId')
       .leftJoin('segments', 'segments.id', 'segmentId')
       .select(['sites.id', 'sites.name', 'clients.name as client', 'segments.name as segment'])
-      .where(isAnyOf('sites.id', unique(entries.map(({ siteId }) => siteId))))
+      .where(isAnyOf('sites.id', idsIn(entries, 'siteId')))
       .execute(),
   );
   const missions = byId(
@@ -41,7 +45,7 @@ async function entryDescriber(
       .selectFrom('missions')
       .leftJoin('segments', 'segments.id', 'segmentId')
       .select(['missions.id', 'title', 'segments.name as segment'])
-      .where(isAnyOf('missions.id', unique(entries.flatMap(({ missionId }) => missionId ?? []))))
+      .where(isAnyOf('missions.id', idsIn(entries, 'missionId')))
       .execute(),
   );
   return (entry) => {
@@ -104,7 +108,7 @@ export async function sheetWriter(
   const entries = works.flatMap((work) => work.entries);
   const describe = await entryDescriber(db, entries);
   const absenceLinesOf = await readAbsenceLines(db, works, range);
-  const deciderIds = unique(entries.flatMap(({ decidedBy }) => decidedBy ?? []));
+  const deciderIds = idsIn(entries, 'decidedBy');
   const deciders = byId(
     await db.selectFrom('users').select(['id', 'name']).where(isAnyOf('id', deciderIds)).execute(),
   );
