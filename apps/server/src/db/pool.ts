@@ -4,7 +4,7 @@ import pg from 'pg';
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 
-/** Sessions are in UTC, so `2027-01-31 08:00:00.5+00` needs no `Date`, which costs ten times as much. */
+/** Sessions are in UTC, so `2027-01-31 08:00:00.5+00` needs no `Date`, which is slow in bulk. */
 function respell(timestamp: string): Instant {
   const milliseconds = timestamp.slice(20, -3).padEnd(3, '0').slice(0, 3);
   return `${timestamp.slice(0, 10)}T${timestamp.slice(11, 19)}.${milliseconds}Z`;

@@ -67,12 +67,16 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : String(value));
+
 export function wallClock(instant: Instant, zone: string): { date: LocalDate; time: LocalTime } {
   const epochMs = Date.parse(instant);
-  const local = toInstant(
-    epochMs + (steadyOffsetMs(epochMs, zone) ?? exactOffsetMs(epochMs, zone)),
-  );
-  return { date: local.slice(0, 10), time: local.slice(11, 16) };
+  const local = new Date(epochMs + (steadyOffsetMs(epochMs, zone) ?? exactOffsetMs(epochMs, zone)));
+  // Faster than cutting up `toISOString`, which counts when a month is exported.
+  return {
+    date: `${local.getUTCFullYear()}-${twoDigits(local.getUTCMonth() + 1)}-${twoDigits(local.getUTCDate())}`,
+    time: `${twoDigits(local.getUTCHours())}:${twoDigits(local.getUTCMinutes())}`,
+  };
 }
 
 /** The local date of an instant: today's date, or the work date of a start. */

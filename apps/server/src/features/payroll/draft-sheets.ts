@@ -118,7 +118,7 @@ function entryLines(
   });
 }
 
-async function draftSince(draft: Draft, since: LocalDate, people: Payee[]): Promise<PaySheet[]> {
+async function prepareSince(draft: Draft, since: LocalDate, people: Payee[]): Promise<() => PaySheet[]> {
   const { db, reader, period } = draft;
   const ids = people.map(({ id }) => id);
   const due = { from: since, to: period.end };
@@ -129,7 +129,7 @@ async function draftSince(draft: Draft, since: LocalDate, people: Payee[]): Prom
   const works = await reader.read(people, counted);
   const writer = await sheetWriter(db, reader.rulebook, works, datesOf(period));
 
-  return works.map((work) => {
+  const sheetOf = (work: PersonWork): PaySheet => {
     const corrected = (corrections.get(work.person.id) ?? []).map(
       ({ id, reason, ...hours }): PayLine => ({
         kind: 'correction',
@@ -142,15 +142,24 @@ async function draftSince(draft: Draft, since: LocalDate, people: Payee[]): Prom
       (entry) => !isCounted(entry) && covers(datesOf(period), entry.workDate),
     );
     return { ...writer.sheet(work, lines), toResolve: unresolved.length };
-  });
+  };
+  return () => works.map(sheetOf);
+}
+
+/** Does the reading for `draftSheets`, and returns the counting, which needs no database. */
+export async function prepareSheets(draft: Draft, people: Payee[]): Promise<() => PaySheet[]> {
+  const groups: (() => PaySheet[])[] = [];
+  // One person's old carried entry must not make everyone's history load.
+  for (const [since, group] of groupBy(people, (person) => person.since)) {
+    groups.push(await prepareSince(draft, since, group));
+  }
+  return () => {
+    const sheets = groupBy(groups.flatMap((count) => count()), ({ userId }) => userId);
+    return people.flatMap(({ id }) => sheets.get(id) ?? []);
+  };
 }
 
 /** What an open period would pay these people, in their order. */
 export async function draftSheets(draft: Draft, people: Payee[]): Promise<PaySheet[]> {
-  const sheets = new Map<string, PaySheet>();
-  // One person's old carried entry must not make everyone's history load.
-  for (const [since, group] of groupBy(people, (person) => person.since)) {
-    for (const sheet of await draftSince(draft, since, group)) sheets.set(sheet.userId, sheet);
-  }
-  return people.flatMap(({ id }) => sheets.get(id) ?? []);
+  return (await prepareSheets(draft, people))();
 }

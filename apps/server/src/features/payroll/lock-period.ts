@@ -1,6 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import type { PayPeriod } from '@timesheet/core/api/pay-periods';
 import { byId, groupBy } from '@timesheet/core/lists';
-import type { PayFigures } from '@timesheet/core/payroll/pay-sheet';
+import type { PayFigures, PaySheet } from '@timesheet/core/payroll/pay-sheet';
 import { datesOf } from '@timesheet/core/payroll/periods';
 import { ROLES } from '@timesheet/core/roles';
 import { sql } from 'kysely';
@@ -11,7 +12,7 @@ import type { Context } from '../../http/context';
 import { entryFilter } from '../entries/scope';
 import { peoplePerBatch } from '../labour/read-work';
 import { carryEntries } from './carry-entries';
-import { draftSheets, selectPayees, startDraft, type Draft, type Payee } from './draft-sheets';
+import { prepareSheets, selectPayees, startDraft, type Draft, type Payee } from './draft-sheets';
 import { freezeSheets } from './frozen-sheets';
 import { reportProgress } from './lock-progress';
 import { getPeriod, takePeriod } from './periods';
@@ -35,16 +36,24 @@ async function stampCarried({ db, period }: Draft, people: Payee[]): Promise<voi
   }
 }
 
+/** The database stores one batch while the next is being counted. */
 async function pay(draft: Draft, people: Payee[]): Promise<PayFigures[]> {
   const { db, period } = draft;
   const payees = byId(people);
-  const sheets = (await draftSheets(draft, people)).filter(hasLines);
-  await freezeSheets(
-    db,
-    period.id,
-    sheets.map((sheet) => ({ ...sheet, labourTerms: payees.get(sheet.userId)?.labourTerms })),
-  );
-  return sheets.map(({ figures }) => figures);
+  const freeze = (sheets: PaySheet[]): Promise<void> =>
+    freezeSheets(db, period.id, sheets.map((sheet) => ({ ...sheet, labourTerms: payees.get(sheet.userId)?.labourTerms })));
+
+  const figures: PayFigures[] = [];
+  let counted: PaySheet[] = [];
+  for (const batch of inBatches(people, peoplePerBatch(datesOf(period)))) {
+    const count = await prepareSheets(draft, batch);
+    const [, sheets] = await Promise.all([freeze(counted), setImmediate().then(count)]);
+    counted = sheets.filter(hasLines);
+    figures.push(...counted.map((sheet) => sheet.figures));
+    await reportProgress(db, period.id, (100 * figures.length) / people.length);
+  }
+  await freeze(counted);
+  return figures;
 }
 
 async function announceLock(
@@ -74,13 +83,7 @@ export async function lockPeriod(
   const draft = await startDraft(ctx, period, 'stamped');
   const people = await selectPayees(db, period).execute();
   await stampCarried(draft, people);
-  const figures: PayFigures[] = [];
-  let done = 0;
-  for (const batch of inBatches(people, peoplePerBatch(datesOf(period)))) {
-    figures.push(...(await pay(draft, batch)));
-    done += batch.length;
-    await reportProgress(db, id, (100 * done) / people.length);
-  }
+  const figures = await pay(draft, people);
 
   await db
     .updateTable('payPeriods')
