@@ -15,13 +15,17 @@ export function usePacedQuery<R extends Route>(
   isCostly: (answer: RouteOutput<R>) => boolean,
 ): UseQueryResult<RouteOutput<R>> {
   const [isResting, setResting] = useState(false);
-  const query = useApiQuery<Route>(route, input as RouteInput<Route>, { enabled: !isResting }) as UseQueryResult<RouteOutput<R>>;
+  const query = useApiQuery<Route>(route, input, { enabled: !isResting }) as UseQueryResult<RouteOutput<R>>;
   const restsUntil = query.data !== undefined && isCostly(query.data) ? query.dataUpdatedAt + REST_MS : 0;
 
+  const [restedFor, setRestedFor] = useState(restsUntil);
+  if (restsUntil !== restedFor) {
+    setRestedFor(restsUntil);
+    setResting(restsUntil > 0);
+  }
+
   useEffect(() => {
-    const left = restsUntil - Date.now();
-    setResting(left > 0);
-    const timer = setTimeout(() => setResting(false), Math.max(left, 0));
+    const timer = setTimeout(() => setResting(false), Math.max(restsUntil - Date.now(), 0));
     return () => clearTimeout(timer);
   }, [restsUntil]);
   return query;

@@ -10,7 +10,7 @@ import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 import { RuleSetFields } from './rule-sets';
 
-export const MAX_PERIOD_DAYS = 366;
+const MAX_PERIOD_DAYS = 366;
 const MAX_CORRECTION_MIN = 1000 * 60;
 
 const PeriodTotals = v.object({ ...PayFigures.entries, people: v.number() });

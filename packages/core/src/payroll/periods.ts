@@ -15,7 +15,7 @@ export function datesOf({ start, end }: PeriodDates): DateRange {
 const dayOfMonth = (date: LocalDate): number => Number(date.slice(8));
 const fifteenth = (date: LocalDate): LocalDate => `${date.slice(0, 8)}15`;
 
-export function periodEnd(start: LocalDate, frequency: Frequency): LocalDate {
+function periodEnd(start: LocalDate, frequency: Frequency): LocalDate {
   const monthEnd = monthOf(start).to;
   switch (frequency) {
     case 'weekly':
