@@ -20,7 +20,6 @@ import { fileName, startExport } from './start-export';
 import { WORDS } from './words';
 
 const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const FIGURE_WIDTH = 13;
 const EMPHASIS = { fontWeight: 'bold', backgroundColor: '#F2F3F6' } as const;
 
 interface Table {
@@ -74,7 +73,7 @@ function toSheet(
     stickyColumnsCount: 1,
     columns: [
       ...labels.map(({ width }) => ({ width })),
-      ...columns.map(() => ({ width: FIGURE_WIDTH })),
+      ...columns.map((column) => ({ width: 'amount' in column ? 18 : 14 })),
     ],
     data: [
       [{ type: String, value: heading, fontWeight: 'bold', fontSize: 13, height: 24 }],
@@ -108,9 +107,9 @@ export async function exportWorkbook(ctx: Context, periodId: string): Promise<Do
     rows: [],
   };
   const what = [
-    { title: words.date, width: 12 },
+    { title: words.date, width: 14 },
     { title: words.kind, width: 34 },
-    { title: words.reason, width: 36 },
+    { title: words.reason, width: 50 },
   ];
   const adjustments: Table = { name: words.adjustments, labels: [...who, ...what], rows: [] };
 
