@@ -15,8 +15,11 @@ export function usePacedQuery<R extends Route>(
   isCostly: (answer: RouteOutput<R>) => boolean,
 ): UseQueryResult<RouteOutput<R>> {
   const [isResting, setResting] = useState(false);
-  const query = useApiQuery<Route>(route, input, { enabled: !isResting }) as UseQueryResult<RouteOutput<R>>;
-  const restsUntil = query.data !== undefined && isCostly(query.data) ? query.dataUpdatedAt + REST_MS : 0;
+  const query = useApiQuery<Route>(route, input, { enabled: !isResting }) as UseQueryResult<
+    RouteOutput<R>
+  >;
+  const restsUntil =
+    query.data !== undefined && isCostly(query.data) ? query.dataUpdatedAt + REST_MS : 0;
 
   const [restedFor, setRestedFor] = useState(restsUntil);
   if (restsUntil !== restedFor) {

@@ -80,7 +80,11 @@ function PresetForm({
       if (!refusal) throw error;
       for (const gap of refusal.gaps) {
         const field = fieldOf(gap);
-        if (field) form.setError(field, { type: WORDED, message: t(form.getValues(field) ? 'notAccepted' : 'needed') });
+        if (field)
+          form.setError(field, {
+            type: WORDED,
+            message: t(form.getValues(field) ? 'notAccepted' : 'needed'),
+          });
       }
     }
   }

@@ -68,7 +68,12 @@ function Period({ period, onClose }: { period: PayPeriod; onClose: () => void })
   const [dialog, setDialog] = useState<'lock' | 'adjust' | null>(null);
   const params = { id: period.id };
   const checklist = useApiQuery(payPeriodRoutes.checklist, { params });
-  const review = usePacedQuery(payPeriodRoutes.totals, { params }, ({ totals }) => !period.locked && totals.people > COSTLY_FROM_PEOPLE).data;
+  const read = usePacedQuery(
+    payPeriodRoutes.totals,
+    { params },
+    ({ totals }) => !period.locked && totals.people > COSTLY_FROM_PEOPLE,
+  ).data;
+  const review = read && { ...read, totals: period.totals ?? read.totals };
   const remove = useApiMutation(payPeriodRoutes.remove, {
     onSuccess: onClose,
     onError: toastError,

@@ -5,12 +5,15 @@ import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { createCompany } from '../../../../../test/phone/company';
 import { createPhone } from '../../../../../test/phone/phone';
 
-const press = async (role, name) => fireEvent.press((await screen.findAllByRole(role, { name })).reverse()[0]);
+const press = async (role, name) =>
+  fireEvent.press((await screen.findAllByRole(role, { name })).reverse()[0]);
 
 test('a clerk reviews, locks and shares a period from a phone', async () => {
   const { admin, site, employee, addPerson } = await createCompany();
   const times = { clockIn: '2026-06-01T09:00:00Z', clockOut: '2026-06-01T17:00:00Z', breakMin: 60 };
-  const entry = await admin(entryRoutes.create, { body: { ...times, userId: employee.id, siteId: site.id, reason: 'No phone' } });
+  const entry = await admin(entryRoutes.create, {
+    body: { ...times, userId: employee.id, siteId: site.id, reason: 'No phone' },
+  });
   await admin(decisionRoutes.validate, { params: entry, body: { version: entry.version } });
   await admin(payPeriodRoutes.create, { body: { start: '2026-06-01', end: '2026-06-07' } });
 
@@ -27,5 +30,9 @@ test('a clerk reviews, locks and shares a period from a phone', async () => {
   await screen.findByRole('button', { name: 'Undo lock' });
   await press('button', 'Export');
   await press('menuitem', /Entries \(CSV\)/);
-  await waitFor(() => expect(phone.savedFiles).toMatchObject([{ name: 'payroll-entries-2026-06-01-to-2026-06-07.csv' }]));
+  await waitFor(() =>
+    expect(phone.savedFiles).toMatchObject([
+      { name: 'payroll-entries-2026-06-01-to-2026-06-07.csv' },
+    ]),
+  );
 });

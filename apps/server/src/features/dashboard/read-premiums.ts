@@ -1,4 +1,8 @@
-import { MAX_PREMIUM_ENTRIES, type Premiums, type ReportFilter } from '@timesheet/core/api/dashboard';
+import {
+  MAX_PREMIUM_ENTRIES,
+  type Premiums,
+  type ReportFilter,
+} from '@timesheet/core/api/dashboard';
 import { ApiError } from '@timesheet/core/api/error';
 import { overtimeMinutes } from '@timesheet/core/labour/categories';
 import { sumMoney } from '@timesheet/core/money/amounts';
@@ -11,7 +15,8 @@ import { entryFilter } from '../entries/scope';
 import { isCounted, peoplePerBatch, WORKER_COLUMNS, workReader } from '../labour/read-work';
 import { siteScope } from '../sites/scope';
 
-const placeOf = ({ siteId, missionId }: { siteId: string; missionId: string | null }): string => siteId + (missionId ?? '');
+const placeOf = ({ siteId, missionId }: { siteId: string; missionId: string | null }): string =>
+  siteId + (missionId ?? '');
 
 /** What the filtered entries earn on top of their base cost, counted among all of each person's hours. */
 export async function readPremiums(ctx: Context, filter: ReportFilter): Promise<Premiums> {
@@ -23,19 +28,34 @@ export async function readPremiums(ctx: Context, filter: ReportFilter): Promise<
     .where(entryFilter({ ...filter, status: 'counted' }))
     .groupBy(['userId', 'siteId', 'missionId'])
     .execute();
-  if (groups.reduce((sum, { count }) => sum + count, 0) > MAX_PREMIUM_ENTRIES) throw new ApiError('range_too_long');
+  if (groups.reduce((sum, { count }) => sum + count, 0) > MAX_PREMIUM_ENTRIES)
+    throw new ApiError('range_too_long');
 
   const places = new Set(groups.map(placeOf));
-  const people = await db.selectFrom('users').select(WORKER_COLUMNS).where(isAnyOf('id', groups.map(({ userId }) => userId))).execute();
+  const people = await db
+    .selectFrom('users')
+    .select(WORKER_COLUMNS)
+    .where(
+      isAnyOf(
+        'id',
+        groups.map(({ userId }) => userId),
+      ),
+    )
+    .execute();
   const reader = await workReader(ctx);
   const total = { premiumCost: sumMoney([], company.currency), overtimeMin: 0 };
   for (const batch of inBatches(people, peoplePerBatch(filter))) {
     const pay = (await reader.read(batch, filter)).flatMap(({ entries, absences, termsOn }) => {
       const counted = entries.filter(isCounted);
-      const asked = counted.filter((entry) => covers(filter, entry.workDate) && places.has(placeOf(entry)));
+      const asked = counted.filter(
+        (entry) => covers(filter, entry.workDate) && places.has(placeOf(entry)),
+      );
       return asked.map(payCounter(counted, absences, termsOn));
     });
-    total.premiumCost = sumMoney([total, ...pay].map(({ premiumCost }) => premiumCost), company.currency);
+    total.premiumCost = sumMoney(
+      [total, ...pay].map(({ premiumCost }) => premiumCost),
+      company.currency,
+    );
     for (const { minutes } of pay) total.overtimeMin += overtimeMinutes(minutes);
   }
   return total;

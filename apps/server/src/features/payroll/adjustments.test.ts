@@ -35,7 +35,9 @@ test('overtime counts the whole week, across sites and a period’s end', async 
   const siteId = (await firm.addSite()).id;
   await firm.validated(ann, '2026-08-01 08:00 18:00', { siteId });
   const premiumsFor = async (siteIds: string[]) =>
-    (await firm.addPerson('manager', { siteIds })).api(dashboardRoutes.premiums, { query: { from: july.start, to: august.end } });
+    (await firm.addPerson('manager', { siteIds })).api(dashboardRoutes.premiums, {
+      query: { from: july.start, to: august.end },
+    });
   expect(await premiumsFor([siteId])).toEqual({ premiumCost: '60.00', overtimeMin: 600 });
   expect(await premiumsFor([firm.site.id])).toEqual({ premiumCost: '0.00', overtimeMin: 0 });
 

@@ -92,9 +92,11 @@ function entryLines(
   const { period, reader } = draft;
   const { currency } = reader.rulebook;
   // Earlier validated hours count toward overtime whichever period pays them; later ones only once paid.
-  const isLockedLater = (date: LocalDate): boolean => draft.lockedLater.some((dates) => covers(dates, date));
+  const isLockedLater = (date: LocalDate): boolean =>
+    draft.lockedLater.some((dates) => covers(dates, date));
   const countsToo = ({ status, workDate, carried, paidPeriodId }: WorkedEntry): boolean =>
-    status === 'validated' && (workDate < period.start || (carried ? paidPeriodId !== null : isLockedLater(workDate)));
+    status === 'validated' &&
+    (workDate < period.start || (carried ? paidPeriodId !== null : isLockedLater(workDate)));
   const known = work.entries.filter((entry) => isDue(draft, entry) || countsToo(entry));
   const absences = work.absences.filter(({ date }) => date <= period.end || isLockedLater(date));
   const payOf = payCounter(known, absences, work.termsOn);
@@ -118,7 +120,11 @@ function entryLines(
   });
 }
 
-async function prepareSince(draft: Draft, since: LocalDate, people: Payee[]): Promise<() => PaySheet[]> {
+async function prepareSince(
+  draft: Draft,
+  since: LocalDate,
+  people: Payee[],
+): Promise<() => PaySheet[]> {
   const { db, reader, period } = draft;
   const ids = people.map(({ id }) => id);
   const due = { from: since, to: period.end };
@@ -154,7 +160,10 @@ export async function prepareSheets(draft: Draft, people: Payee[]): Promise<() =
     groups.push(await prepareSince(draft, since, group));
   }
   return () => {
-    const sheets = groupBy(groups.flatMap((count) => count()), ({ userId }) => userId);
+    const sheets = groupBy(
+      groups.flatMap((count) => count()),
+      ({ userId }) => userId,
+    );
     return people.flatMap(({ id }) => sheets.get(id) ?? []);
   };
 }

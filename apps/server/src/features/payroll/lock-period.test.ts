@@ -147,7 +147,11 @@ test('no side door changes a locked period: correcting, moving, adding, deciding
     firm.inDatabase((db) => db.updateTable('paySheets').set({ name: 'X' }).execute()),
   ).rejects.toThrow('not allowed');
   const reopening = firm.inDatabase((db) =>
-    db.updateTable('timeEntries').set({ carried: true, status: 'submitted' }).where('id', '=', paid.id).execute(),
+    db
+      .updateTable('timeEntries')
+      .set({ carried: true, status: 'submitted' })
+      .where('id', '=', paid.id)
+      .execute(),
   );
   await expect(reopening).rejects.toMatchObject({ constraint: 'period_locked' });
   expect(await totals()).toEqual(before);

@@ -41,7 +41,11 @@ async function pay(draft: Draft, people: Payee[]): Promise<PayFigures[]> {
   const { db, period } = draft;
   const payees = byId(people);
   const freeze = (sheets: PaySheet[]): Promise<void> =>
-    freezeSheets(db, period.id, sheets.map((sheet) => ({ ...sheet, labourTerms: payees.get(sheet.userId)?.labourTerms })));
+    freezeSheets(
+      db,
+      period.id,
+      sheets.map((sheet) => ({ ...sheet, labourTerms: payees.get(sheet.userId)?.labourTerms })),
+    );
 
   const figures: PayFigures[] = [];
   let counted: PaySheet[] = [];
