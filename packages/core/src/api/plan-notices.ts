@@ -23,7 +23,7 @@ export const PlanNotice = v.variant('kind', [
   v.object({
     kind: v.literal('schedule_changed'),
     ...Tally.entries,
-    /** The first few. */
+    /** A few of them, or none of a batch of new ones. */
     shifts: v.array(v.object({ ...ShiftLine.entries, effect: Effect })),
   }),
   v.object({

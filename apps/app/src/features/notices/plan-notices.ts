@@ -12,6 +12,8 @@ import type { NoticeWording } from './wording';
 const useText = defineText('plan-notices', {
   en: {
     schedule_changed: 'Your schedule has changed',
+    batch_one: '{{count}} new shift, {{dates}}',
+    batch_other: '{{count}} new shifts, {{dates}}',
     added: 'New: {{shift}}',
     changed: 'Changed to: {{shift}}',
     removed: 'Cancelled: {{shift}}',
@@ -26,6 +28,8 @@ const useText = defineText('plan-notices', {
   },
   fr: {
     schedule_changed: 'Votre planning a changé',
+    batch_one: '{{count}} nouveau créneau, {{dates}}',
+    batch_other: '{{count}} nouveaux créneaux, {{dates}}',
     added: 'Nouveau : {{shift}}',
     changed: 'Modifié : {{shift}}',
     removed: 'Annulé : {{shift}}',
@@ -51,7 +55,9 @@ export function usePlanNoticeWording(): (content: PlanNotice) => NoticeWording {
     switch (content.kind) {
       case 'schedule_changed': {
         const lines = content.shifts.map((shift) => t(shift.effect, { shift: describe(shift) }));
-        const count = content.added + content.changed + content.removed - lines.length;
+        const batch = content.shifts.some(({ effect }) => effect === 'added') ? 0 : content.added;
+        const count = content.added + content.changed + content.removed - lines.length - batch;
+        if (batch > 0) lines.unshift(t('batch', { count: batch, dates: format.range(content) }));
         if (count > 0) lines.push(t('more', { count }));
         return {
           icon: CalendarDays,

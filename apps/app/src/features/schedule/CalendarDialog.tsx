@@ -44,7 +44,7 @@ const useText = defineText('calendar-feed', {
     revoke: 'Désactiver',
     open: 'Ouvrir dans mon agenda',
     address: 'Adresse de l’agenda',
-    once: 'Collez-la dans « S’abonner » ou « À partir de l’URL ». Elle n’est affichée qu’une fois, et quiconque la possède voit vos créneaux.',
+    once: 'Collez-la dans «\u00a0S’abonner\u00a0» ou «\u00a0À partir de l’URL\u00a0». Elle n’est affichée qu’une fois, et quiconque la possède voit vos créneaux.',
     active: 'Votre flux d’agenda est actif. Une nouvelle adresse désactive l’ancienne.',
   },
 });

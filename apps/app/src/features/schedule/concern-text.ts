@@ -35,9 +35,9 @@ const useText = defineText('concerns', {
     dayOff: 'Cette personne n’est pas disponible le {{weekday}}.',
     onlyHours: 'Le {{weekday}}, cette personne n’est disponible que de {{from}} à {{to}}.',
     lacks: 'Sans {{name}}',
-    lacks_why: 'Cette mission exige « {{name}} », que cette personne n’a pas.',
+    lacks_why: 'Cette mission exige «\u00a0{{name}}\u00a0», que cette personne n’a pas.',
     expired: '{{name}} : validité dépassée',
-    expired_why: 'Cette mission exige « {{name}} », valable seulement jusqu’au {{date}}.',
+    expired_why: 'Cette mission exige «\u00a0{{name}}\u00a0», valable seulement jusqu’au {{date}}.',
   },
 });
 

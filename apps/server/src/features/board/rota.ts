@@ -4,7 +4,6 @@ import { MAX_PAGE_SIZE } from '@timesheet/core/api/paging';
 import type { Shift } from '@timesheet/core/api/shifts';
 import { createFormat, type Format } from '@timesheet/core/format';
 import { groupBy } from '@timesheet/core/lists';
-import { placeOf } from '@timesheet/core/shifts/place';
 import { sumPlanned } from '@timesheet/core/shifts/rules';
 import { datesIn, weekOf, type DateRange } from '@timesheet/core/time/dates';
 import type { Content } from 'pdfmake/interfaces';
@@ -47,7 +46,11 @@ function weekTable(
   const rows = [...groupBy(shifts, ({ userId, id }) => userId ?? id).values()];
   const describe = ({ start, end, timeZone, ...shift }: Shift): Content => [
     { text: format.timeRange(start, end, timeZone), bold: true },
-    { text: placeOf(shift), style: 'muted', fontSize: 7.5 },
+    {
+      text: [shift.missionTitle, shift.siteName].filter(Boolean).join('\n'),
+      style: 'muted',
+      fontSize: 7.5,
+    },
   ];
   const days = datesIn(week).map((date): PdfColumn<Shift[]> => ({
     title: format.date(date),

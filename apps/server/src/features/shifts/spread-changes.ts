@@ -12,6 +12,14 @@ import { lineOf, type References } from './references';
 import { scheduleMail } from './schedule-mail';
 
 const SHIFTS_PER_NOTICE = 7;
+const FEW_SHIFTS = 2;
+
+/** A notice counts a batch of new shifts, and keeps its lines for what changed or was cancelled. */
+function worthNaming<Line extends Pick<ShiftEffect, 'effect'>>(lines: Line[]): Line[] {
+  return lines
+    .filter(({ effect }) => effect !== 'added' || lines.length <= FEW_SHIFTS)
+    .slice(0, SHIFTS_PER_NOTICE);
+}
 
 function toEvents(effects: ShiftEffect[]): NewEvent[] {
   const groups = groupBy(
@@ -62,7 +70,7 @@ async function tellPeople(
     ctx,
     letters.map(({ userId, shifts, counts }) => ({
       userId,
-      content: { kind: 'schedule_changed', ...counts, shifts: shifts.slice(0, SHIFTS_PER_NOTICE) },
+      content: { kind: 'schedule_changed', ...counts, shifts: worthNaming(shifts) },
     })),
   );
   await queueMail(

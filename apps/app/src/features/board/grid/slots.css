@@ -148,3 +148,12 @@
 .board[data-unit='month'] .board-absence {
   padding: 0 3px;
 }
+
+@media (width < 1440px) {
+  .board[data-unit='week'] :is(.board-night svg, [aria-current] small) {
+    display: none;
+  }
+  .board-night {
+    padding: 0 2px;
+  }
+}
