@@ -60,7 +60,7 @@ function Tile({ mark, person, date, openId, onOpen }: DayCellProps & { mark: Day
         >
           {isPhone ? bareFigure : (worked ?? word)}
         </Text>
-        {icon && <Icon icon={icon} tone={tone} size={isPhone ? 16 : 13} />}
+        {icon && (isPhone || !!entry) && <Icon icon={icon} tone={tone} size={isPhone ? 16 : 13} />}
       </View>
       {!isPhone && (
         <Text tone={tone} variant="micro" weight="400" numberOfLines={1}>

@@ -76,7 +76,7 @@ export function EntryHistory({ entry }: { entry: Subject }): ReactNode {
 }
 
 const useStyles = makeStyles(({ color, space, isPhone }) => ({
-  when: { minWidth: isPhone ? 50 : 40 },
+  when: { minWidth: isPhone ? 54 : 44, paddingBottom: space.sm },
   rail: { alignItems: 'center', gap: space.xs, paddingTop: isPhone ? 6 : 5 },
   line: { flex: 1, width: 1, backgroundColor: color.border.default },
   spaced: { paddingBottom: space.md },
