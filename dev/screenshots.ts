@@ -19,29 +19,30 @@ interface Picture {
   name: string;
   role: Role;
   path: string;
+  /** Words that tell the screen has its data. */
+  shows: string;
   prepare?: (page: Page) => Promise<void>;
 }
 
 async function startTheShift(page: Page): Promise<void> {
+  await page.getByText('tasks to do').waitFor();
   await page.getByRole('button', { name: 'Clock in', exact: true }).click();
   await page.getByRole('checkbox').first().click();
   await page.getByText('pending sync').waitFor({ state: 'hidden' });
+  await page.clock.fastForward('02:44:00');
 }
 
+const openFlaggedEntry = (page: Page): Promise<void> => page.getByText('Off-site 500').click();
+
 const PICTURES: Picture[] = [
-  { name: 'schedule', role: 'manager', path: '/app/schedule' },
-  {
-    name: 'attendance',
-    role: 'manager',
-    path: '/app/attendance',
-    prepare: (page) => page.getByText(/Off-site 500/).click(),
-  },
-  { name: 'dashboard', role: 'admin', path: '/app/dashboard' },
-  { name: 'payroll', role: 'payroll', path: '/app/payroll' },
-  { name: 'client', role: 'client', path: '/app' },
-  { name: 'phone-home', role: 'employee', path: '/app' },
-  { name: 'phone-hours', role: 'employee', path: '/app/hours' },
-  { name: 'phone-on-shift', role: 'employee', path: '/app', prepare: startTheShift },
+  { name: 'schedule', role: 'manager', path: 'schedule', shows: 'Bastien Roux' },
+  { name: 'attendance', role: 'manager', path: 'attendance', shows: 'Clocked out', prepare: openFlaggedEntry },
+  { name: 'dashboard', role: 'admin', path: 'dashboard', shows: 'Order picking' },
+  { name: 'payroll', role: 'payroll', path: 'payroll', shows: 'Bastien Roux' },
+  { name: 'client', role: 'client', path: '', shows: 'Corbas Hub' },
+  { name: 'phone-home', role: 'employee', path: '', shows: 'tasks to do' },
+  { name: 'phone-hours', role: 'employee', path: 'hours', shows: 'Fix and resubmit' },
+  { name: 'phone-on-shift', role: 'employee', path: '', shows: '1 of 3', prepare: startTheShift },
 ];
 
 ensureWebBuild();
@@ -50,7 +51,7 @@ const server = await createDevServer(url, { webRoot: WEB_ROOT }, () => NOW);
 const baseURL = await server.listen({ host: LOOPBACK, port: 0 });
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 
-for (const { name, role, path, prepare } of PICTURES) {
+for (const { name, role, path, shows, prepare } of PICTURES) {
   const page = await browser.newPage({
     ...(role === 'employee' ? PHONE : DESKTOP),
     baseURL,
@@ -61,8 +62,10 @@ for (const { name, role, path, prepare } of PICTURES) {
   });
   await page.clock.setSystemTime(NOW);
   await page.request.get(`/dev/as/${role}`);
-  await page.goto(path, { waitUntil: 'networkidle' });
+  await page.goto(`/app/${path}`);
   await prepare?.(page);
+  await page.getByText(shows).first().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
   await page.mouse.move(0, 0);
   await page.waitForTimeout(2000);
   await page.screenshot({

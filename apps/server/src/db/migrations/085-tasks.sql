@@ -28,5 +28,3 @@ CREATE INDEX ON task_ticks (task_id);
 CALL isolate_by_company('task_ticks');
 
 CREATE INDEX ON shifts (mission_id, start_at) WHERE mission_id IS NOT NULL;
-CREATE INDEX ON time_entries (company_id, mission_id) INCLUDE (worked_min)
-  WHERE mission_id IS NOT NULL AND status IN ('submitted', 'validated');

@@ -28,6 +28,7 @@ CREATE TABLE month_sums (
   rebill_amount numeric NOT NULL,
   CONSTRAINT month_sums_key UNIQUE NULLS NOT DISTINCT (company_id, month, user_id, site_id, mission_id)
 ) WITH (fillfactor = 80);
+CREATE INDEX ON month_sums (mission_id) WHERE mission_id IS NOT NULL;
 CALL isolate_by_company('month_sums');
 
 CREATE FUNCTION update_month_sums() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -19,9 +19,7 @@ type MissionRow = Omit<MissionDetail, 'tasks'>;
 
 const progressOfMission = sql<MissionProgress>`(
   SELECT jsonb_build_object(
-    'workedMin', (
-      SELECT coalesce(sum(worked_min), 0) FROM time_entries
-      WHERE time_entries.mission_id = missions.id AND status IN ('submitted', 'validated')),
+    'workedMin', (SELECT coalesce(sum(worked_min), 0) FROM month_sums WHERE month_sums.mission_id = missions.id),
     'taskCount', count(*) FILTER (WHERE NOT repeats),
     'doneCount', count(*) FILTER (WHERE NOT repeats AND done),
     'repeatingCount', count(*) FILTER (WHERE repeats))
