@@ -36,7 +36,13 @@ const openFlaggedEntry = (page: Page): Promise<void> => page.getByText('Off-site
 
 const PICTURES: Picture[] = [
   { name: 'schedule', role: 'manager', path: 'schedule', shows: 'Bastien Roux' },
-  { name: 'attendance', role: 'manager', path: 'attendance', shows: 'Clocked out', prepare: openFlaggedEntry },
+  {
+    name: 'attendance',
+    role: 'manager',
+    path: 'attendance',
+    shows: 'Clocked out',
+    prepare: openFlaggedEntry,
+  },
   { name: 'dashboard', role: 'admin', path: 'dashboard', shows: 'Order picking' },
   { name: 'payroll', role: 'payroll', path: 'payroll', shows: 'Bastien Roux' },
   { name: 'client', role: 'client', path: '', shows: 'Corbas Hub' },
@@ -51,7 +57,7 @@ const server = await createDevServer(url, { webRoot: WEB_ROOT }, () => NOW);
 const baseURL = await server.listen({ host: LOOPBACK, port: 0 });
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 
-for (const { name, role, path, shows, prepare } of PICTURES) {
+async function take({ name, role, path, shows, prepare }: Picture): Promise<void> {
   const page = await browser.newPage({
     ...(role === 'employee' ? PHONE : DESKTOP),
     baseURL,
@@ -65,7 +71,10 @@ for (const { name, role, path, shows, prepare } of PICTURES) {
   await page.goto(`/app/${path}`);
   await prepare?.(page);
   await page.getByText(shows).first().waitFor();
-  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+  await page
+    .getByRole('progressbar', { name: 'Loading', exact: true })
+    .first()
+    .waitFor({ state: 'hidden' });
   await page.mouse.move(0, 0);
   await page.waitForTimeout(2000);
   await page.screenshot({
@@ -75,6 +84,10 @@ for (const { name, role, path, shows, prepare } of PICTURES) {
   await page.close();
 }
 
-await browser.close();
-await server.close();
-await dropDatabase(url);
+try {
+  for (const picture of PICTURES) await take(picture);
+} finally {
+  await browser.close();
+  await server.close();
+  await dropDatabase(url);
+}

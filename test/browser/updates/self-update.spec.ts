@@ -4,12 +4,23 @@ import { entryRoutes } from '@timesheet/core/api/entries';
 import { WEB_ROOT } from '../../../dev/web-build';
 import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
 
-test('a new release waits until the app is idle, and keeps an unsent punch', async ({ firm, open, startServer }, testInfo) => {
+test('a new release waits until the app is idle, and keeps an unsent punch', async ({
+  firm,
+  open,
+  startServer,
+}, testInfo) => {
   const webRoot = testInfo.outputPath('web');
   await cp(WEB_ROOT, webRoot, { recursive: true });
   const { url, database } = await startServer({ settings: { webRoot, logLevel: 'silent' } });
-  const page = await open(await firm.addPerson('employee'), '/app', { ...PHONE, ...ON_SITE, baseURL: url, serviceWorkers: 'allow' });
-  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+  const page = await open(await firm.addPerson('employee'), '/app', {
+    ...PHONE,
+    ...ON_SITE,
+    baseURL: url,
+    serviceWorkers: 'allow',
+  });
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
   await expect(page.getByText('No shift today')).toBeVisible();
   let reloads = 0;
   page.on('load', () => reloads++);
@@ -17,9 +28,12 @@ test('a new release waits until the app is idle, and keeps an unsent punch', asy
   const { inCompany } = database;
   database.inCompany = () => Promise.reject(new Error('The database is down'));
   await page.getByRole('button', { name: 'Clock in', exact: true }).click();
+  await page.getByRole('option', { name: 'Depot' }).click();
   await appendFile(join(webRoot, 'sw.js'), '\n// The next release');
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect.poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state)).toBe('installed');
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+    .toBe('installed');
   await page.clock.runFor('01:00');
   await expect(page.getByText('1 pending sync')).toBeVisible();
   expect(reloads).toBe(0);
@@ -31,5 +45,7 @@ test('a new release waits until the app is idle, and keeps an unsent punch', asy
   database.inCompany = inCompany;
   await page.reload();
   const entries = async () => (await firm.admin.api(entryRoutes.list, { query: {} })).items;
-  await expect.poll(entries).toMatchObject([{ status: 'open', clockIn: expect.stringContaining('T20:0') }]);
+  await expect
+    .poll(entries)
+    .toMatchObject([{ status: 'open', clockIn: expect.stringContaining('T20:0') }]);
 });

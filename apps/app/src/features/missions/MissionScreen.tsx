@@ -3,6 +3,7 @@ import type { Checklist } from '@timesheet/core/api/tasks';
 import { hasRole, PLANNERS } from '@timesheet/core/roles';
 import { dateIn } from '@timesheet/core/time/zones';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { useApiQuery } from '../../api/queries';
@@ -13,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { Menu } from '../../ui/Menu';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { useTheme } from '../../ui/theme';
 import { toastError } from '../../ui/toast';
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { SyncBadge } from '../sync/SyncBadge';
@@ -25,6 +27,7 @@ import { useMissionsText } from './text';
 
 function PlannerActions({ mission }: { mission: MissionDetail }): ReactNode {
   const t = useMissionsText();
+  const { isPhone } = useTheme();
   const [isEditing, setEditing] = useState(false);
   const update = useApiMutation(missionRoutes.update, { onError: toastError });
   const { id, active } = mission;
@@ -35,7 +38,7 @@ function PlannerActions({ mission }: { mission: MissionDetail }): ReactNode {
   };
   return (
     <>
-      <Button label={t('edit')} onPress={() => setEditing(true)} />
+      <Button icon={Pencil} iconOnly={isPhone} label={t('edit')} onPress={() => setEditing(true)} />
       <Menu iconOnly icon={Ellipsis} label={t('more')} items={[switchOver]} />
       {isEditing && <MissionDialog mission={mission} onClose={() => setEditing(false)} />}
     </>
