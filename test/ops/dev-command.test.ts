@@ -36,7 +36,9 @@ async function startDev(settings = {}) {
   };
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (text) => (dev.output += text));
-  onTestFinished(async () => void ((await dev.stillRunning())[0] && dev.pressCtrlC()));
+  onTestFinished(async () => {
+    if ((await dev.stillRunning())[0]) dev.pressCtrlC();
+  });
   return dev;
 }
 

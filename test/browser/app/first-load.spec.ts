@@ -11,7 +11,7 @@ test('an employee’s first load, typeface and data included, is under 450 kB gz
   page.on('response', (response) => bodies.push(response.body()));
   await page.goto('/app', { waitUntil: 'networkidle' });
   await expect(page.getByRole('button', { name: 'Clock in', exact: true })).toBeVisible();
-  await page.evaluate(async () => void (await document.fonts.load('1em "Inter Variable"')));
+  await page.evaluate(async () => (await document.fonts.load('1em "Inter Variable"')).length);
 
   const bytes = (await Promise.all(bodies)).reduce((sum, body) => sum + gzipSync(body).length, 0);
   expect(bytes).toBeGreaterThan(200_000);

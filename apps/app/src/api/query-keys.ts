@@ -1,4 +1,4 @@
-import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Route } from '@timesheet/core/api/route';
 import type { Topic } from '@timesheet/core/api/topics';
 
@@ -12,11 +12,6 @@ interface Read {
 
 export function queryKeyOf(route: Route, input: object = {}, shape: Read['shape'] = 'one'): [Read] {
   return [{ path: route.path, topics: route.topics, shape, input }];
-}
-
-/** Selects a route's cached reads, whatever their input: for optimistic updates. */
-export function readsOf(route: Route, shape: Read['shape']): QueryFilters {
-  return { queryKey: [{ path: route.path, shape }] };
 }
 
 function dependsOn(query: Query, topics: readonly Topic[]): boolean {

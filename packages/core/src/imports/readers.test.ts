@@ -287,7 +287,9 @@ describe('numbers', () => {
 });
 
 test('no text makes a reader throw', () => {
-  const scraps = fc.string({ unit: fc.constantFrom(...'0123456789 /-.,:h€T', 'mar', 'jan', 'pm') });
+  const scraps = fc.string({
+    unit: fc.constantFrom(...'0123456789 /-.,:h€T'.split(''), 'mar', 'jan', 'pm'),
+  });
   fc.assert(
     fc.property(fc.oneof(scraps, fc.string({ unit: 'binary' })), (text) => {
       for (const read of [readNumber, readTime, readTimeRanges, readDuration, splitDateTime]) {

@@ -78,7 +78,7 @@ export function MessagesScreen(): ReactNode {
               variant={isPhone ? 'primary' : 'secondary'}
             />
           }
-          toolbar={<SearchField value={search} onChange={setSearch} />}
+          toolbar={<SearchField wide value={search} onChange={setSearch} />}
         >
           <QueryState query={threads} empty={empty}>
             {(items) => (
