@@ -27,7 +27,7 @@ function DayHead({
     >
       <span>{isNarrow ? weekday.charAt(0).toUpperCase() : weekday}</span>
       <b>{Number(date.slice(8))}</b>
-      {isToday && <small className="board-end board-clip board-wide">{t('today')}</small>}
+      {isToday && <small className="board-end board-clip board-wide">{t('todayShort')}</small>}
     </div>
   );
 }
