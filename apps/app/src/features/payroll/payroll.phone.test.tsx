@@ -5,8 +5,9 @@ import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { createCompany } from '../../../../../test/phone/company';
 import { createPhone } from '../../../../../test/phone/phone';
 
+// An open dialog's button comes before the screen's pinned one of the same name.
 const press = async (role, name) =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).reverse()[0]);
+  fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
 
 test('a clerk reviews, locks and shares a period from a phone', async () => {
   const { admin, site, employee, addPerson } = await createCompany();
