@@ -7,7 +7,7 @@ import { localApi } from '../../dev/local-api';
 import { createMailbox } from '../../dev/mailbox';
 
 /** A Thursday evening. The clock stands still until a test sets `server.clock.now`. */
-const NOW = '2027-01-14T20:00:00.000Z';
+export const NOW = '2027-01-14T20:00:00.000Z';
 
 interface Overrides extends Partial<Pick<ServerOptions, 'mailer' | 'geocoder'>> {
   settings?: Partial<ServerOptions['settings']>;
@@ -15,7 +15,7 @@ interface Overrides extends Partial<Pick<ServerOptions, 'mailer' | 'geocoder'>> 
   databaseUrl?: string;
 }
 
-async function copyTemplate(): Promise<string> {
+export async function copyTemplate(): Promise<string> {
   const templateUrl = inject('templateUrl');
   const template = databaseName(templateUrl);
   const name = `${template}_${randomBytes(4).toString('hex')}`;

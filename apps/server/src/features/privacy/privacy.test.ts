@@ -15,13 +15,17 @@ import { seedDemo } from '../../../../../dev/demo/seed';
 import { problemOf, realAccounts } from '../../../../../test/support/accounts';
 import { createFirm } from '../../../../../test/support/firm';
 import { importer } from '../../../../../test/support/imports';
-import { startTestServer } from '../../../../../test/support/server';
+import { copyTemplate, NOW, startTestServer } from '../../../../../test/support/server';
+import { openDatabase } from '../../db/database';
 import { companyTables } from './catalogue';
 import { TABLE_POLICIES } from './tables';
 
 // The demo uses every feature, so these tests meet each new table with real rows in it.
-const server = await startTestServer();
-const companyId = await seedDemo(server.database, server.clock.now);
+const databaseUrl = await copyTemplate();
+const database = await openDatabase(databaseUrl);
+const companyId = await seedDemo(database, NOW).finally(() => database.close());
+// Started afterwards, or its job runner could take the mail that the seed waits for.
+const server = await startTestServer({ databaseUrl });
 const { signIn } = realAccounts(server);
 const admin = await signIn(emailOf('claire'), { password: PASSWORD });
 const amira = await signIn(emailOf('amira'), { password: PASSWORD });
