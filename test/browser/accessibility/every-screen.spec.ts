@@ -1,11 +1,32 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { accountRoutes } from '@timesheet/core/api/accounts';
+import { openDatabase } from '@timesheet/server/db/database';
+import { dropDatabase, ensureDatabase, scratchDatabaseUrl } from '../../../dev/database';
 import { emailOf, FACES, PASSWORD } from '../../../dev/demo/cast';
 import { seedDemo } from '../../../dev/demo/seed';
 import { localApi } from '../../../dev/local-api';
 import { seriousViolations } from '../support/axe';
-import { expect, PHONE, test } from '../support/fixtures';
+import { expect, PHONE, START, test as base } from '../support/fixtures';
+import { createRunningClock, startWebServer } from '../support/web-server';
+
+const test = base.extend({
+  server: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
+    async ({}, use) => {
+      const url = scratchDatabaseUrl();
+      await ensureDatabase(url);
+      const database = await openDatabase(url);
+      await seedDemo(database, START).finally(() => database.close());
+      // Started afterwards, or its job runner could take the mail that the seed waits for.
+      const server = await startWebServer(url, createRunningClock());
+      await use(server);
+      await server.close();
+      await dropDatabase(url);
+    },
+    { scope: 'worker', timeout: 300_000 },
+  ],
+});
 
 // Read as text, since the registry imports React Native. A new screen is checked without a word here.
 const registry = readFileSync(
@@ -75,16 +96,14 @@ async function check(page: Page, name: string) {
 
 // In turn, so that the demo agency is seeded once.
 test.describe.configure({ mode: 'default', timeout: 300_000 });
-let seeded: Promise<string> | undefined;
 
 for (const [role, { name, language, device }] of VISITS) {
   test(`axe finds no serious violation on any screen of the ${role} (${name})`, async ({
     server,
     open,
   }) => {
-    const companyId = await (seeded ??= seedDemo(server.database, server.clock.now));
     const person = await server.api(accountRoutes.signIn, {
-      body: { email: emailOf(FACES[role]), password: PASSWORD, companyId },
+      body: { email: emailOf(FACES[role]), password: PASSWORD },
     });
     await localApi(server.app, person.token)(accountRoutes.updateProfile, { body: { language } });
     const page = await open(person, '/app', device);

@@ -12,7 +12,7 @@ import { createRunningClock, startWebServer, type Overrides, type WebServer } fr
 export { expect };
 
 /** Every test starts on this Thursday evening, on the server and in its browsers. */
-const START = '2027-01-14T20:00:00.000Z';
+export const START = '2027-01-14T20:00:00.000Z';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true };
 
