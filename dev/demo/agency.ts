@@ -1,10 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
 import { accountRoutes } from '@timesheet/core/api/accounts';
 import { peopleRoutes, type NewPerson } from '@timesheet/core/api/people';
 import type { Instant } from '@timesheet/core/time/instants';
+import type { Database } from '@timesheet/server/db/database';
 import type { Server } from '@timesheet/server/server';
 import { localApi } from '../local-api';
-import type { Mailbox } from '../mailbox';
 import { COMPANY_NAME, emailOf, FACES, PASSWORD, PROFILES, ZONE, type PersonKey } from './cast';
 import type { Agency, DemoPerson } from './demo';
 import { seedMissions } from './missions';
@@ -13,7 +12,7 @@ import { weeklyMinutes } from './rota';
 
 export interface Stage {
   server: Server;
-  mailbox: Mailbox;
+  database: Database;
   clock: { now: Instant };
 }
 
@@ -32,12 +31,6 @@ function describePerson(key: PersonKey, { clients, sites }: Places): NewPerson {
   };
 }
 
-async function confirmAddress({ server, mailbox }: Stage): Promise<void> {
-  while (!mailbox.messages[0]) await setTimeout(20);
-  const code = /code=([\w-]+)/.exec(mailbox.messages[0].text)?.[1] ?? '';
-  await localApi(server)(accountRoutes.confirmEmail, { body: { code } });
-}
-
 /** Founds the agency at the stage's time, then moves the clock to `now` and signs everyone in. */
 export async function seedAgency(stage: Stage, now: Instant): Promise<Agency> {
   const visitor = localApi(stage.server);
@@ -53,7 +46,10 @@ export async function seedAgency(stage: Stage, now: Instant): Promise<Agency> {
   });
   const companyId = founder.company.id;
   const admin = localApi(stage.server, founder.token);
-  await confirmAddress(stage);
+  // Not through its mail, which any other server on this database might be the one to send.
+  await stage.database.inCompany(companyId, (db) =>
+    db.updateTable('companies').set({ emailConfirmed: true }).execute(),
+  );
   const places = await seedPlaces(admin);
   const missions = await seedMissions(admin, places);
 

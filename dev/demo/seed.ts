@@ -38,10 +38,9 @@ export async function seedDemo(database: Database, now = toInstant(Date.now())):
   const thisWeek = weekOf(today, 1);
   const firstDay = addDays(thisWeek.from, -7 * WEEKS_OF_HISTORY);
   const clock = { now: instantAt(addDays(firstDay, -14), '10:00', ZONE) };
-  const mailbox = createMailbox();
   const server = await createServer({
     database,
-    mailer: mailbox,
+    mailer: createMailbox(),
     geocoder: null,
     now: () => new Date(clock.now),
     settings: { jwtSecret: crypto.randomUUID(), publicUrl: 'http://demo.example' },
@@ -57,7 +56,7 @@ export async function seedDemo(database: Database, now = toInstant(Date.now())):
   }
 
   try {
-    const agency = await seedAgency({ server, mailbox, clock }, now);
+    const agency = await seedAgency({ server, database, clock }, now);
     for (const step of STEPS) await step({ ...agency, now, today, thisWeek, firstDay, play });
     return agency.companyId;
   } finally {

@@ -18,7 +18,6 @@ const test = base.extend({
       await ensureDatabase(url);
       const database = await openDatabase(url);
       await seedDemo(database, START).finally(() => database.close());
-      // Started afterwards, or its job runner could take the mail that the seed waits for.
       const server = await startWebServer(url, createRunningClock());
       await use(server);
       await server.close();

@@ -24,7 +24,6 @@ import { TABLE_POLICIES } from './tables';
 const databaseUrl = await copyTemplate();
 const database = await openDatabase(databaseUrl);
 const companyId = await seedDemo(database, NOW).finally(() => database.close());
-// Started afterwards, or its job runner could take the mail that the seed waits for.
 const server = await startTestServer({ databaseUrl });
 const { signIn } = realAccounts(server);
 const admin = await signIn(emailOf('claire'), { password: PASSWORD });
