@@ -5,7 +5,7 @@ import { ById, DateField, Id, Minutes, Reason, text, Weekdays } from './fields';
 import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 
-export const ABSENCE_KINDS = ['paid_leave', 'sick', 'unpaid'] as const;
+export const ABSENCE_KINDS = ['paid_leave', 'sick', 'unpaid', 'public_holiday'] as const;
 export type AbsenceKind = (typeof ABSENCE_KINDS)[number];
 
 const MAX_ABSENCE_DAYS = 3 * 366;

@@ -97,6 +97,7 @@ export const CORRECTABLE: PayCategory[] = [
   'holiday',
   'mealPremium',
   'paidLeave',
+  'holidayLeave',
   'sickLeave',
   'unpaidLeave',
 ];

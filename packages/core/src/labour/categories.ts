@@ -12,7 +12,8 @@ export const OVERLAPPING_CATEGORIES = [
   'paidBreak',
 ] as const;
 
-export const ABSENCE_CATEGORIES = ['paidLeave', 'sickLeave', 'unpaidLeave'] as const;
+const PAID_ABSENCES = ['paidLeave', 'holidayLeave'] as const;
+export const ABSENCE_CATEGORIES = [...PAID_ABSENCES, 'sickLeave', 'unpaidLeave'] as const;
 export type AbsenceCategory = (typeof ABSENCE_CATEGORIES)[number];
 
 export const NAMED_CATEGORIES = [
@@ -88,7 +89,15 @@ export function overtimeMinutes(minutes: PayMinutes): number {
   return minutesIn(minutes, categoriesIn(minutes).filter(isOvertime));
 }
 
-/** Every minute that is paid, once: regular, overtime and paid leave. */
+export function paidAbsenceMinutes(minutes: PayMinutes): number {
+  return minutesIn(minutes, PAID_ABSENCES);
+}
+
+export function isPaidAbsence(category: PayCategory): boolean {
+  return PAID_ABSENCES.some((paid) => paid === category);
+}
+
+/** Every minute that is paid, once: regular, overtime and paid absences. */
 export function paidMinutes(minutes: PayMinutes): number {
-  return minutesIn(minutes, ['regular', 'paidLeave']) + overtimeMinutes(minutes);
+  return minutesIn(minutes, ['regular', ...PAID_ABSENCES]) + overtimeMinutes(minutes);
 }

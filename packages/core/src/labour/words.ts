@@ -24,6 +24,7 @@ const CATEGORY_LABELS: Record<NamedCategory, Words> = {
   paidBreak: { en: 'Paid breaks', fr: 'Pauses payées' },
   mealPremium: { en: 'Meal premium', fr: 'Repas manqué' },
   paidLeave: { en: 'Paid leave', fr: 'Congé payé' },
+  holidayLeave: { en: 'Holiday off', fr: 'Férié chômé' },
   sickLeave: { en: 'Sick leave', fr: 'Maladie' },
   unpaidLeave: { en: 'Unpaid leave', fr: 'Sans solde' },
 };

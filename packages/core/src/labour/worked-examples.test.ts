@@ -89,7 +89,7 @@ describe.each(examples as Example[])('$id: $title', (example) => {
   const absences = (example.absences ?? []).map(({ date, type, min }): AbsenceDay => ({
     date,
     minutes: min,
-    category: type === 'paidLeave' ? type : 'otherLeave',
+    category: type === 'paidLeave' ? type : 'holidayLeave',
   }));
 
   test('is paid as expected', () => {

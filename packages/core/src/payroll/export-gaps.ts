@@ -1,5 +1,5 @@
 import type { ExportGap, Identifier, PresetSettings } from '../api/pay-exports';
-import { categoriesIn, inPayOrder, type PayCategory } from '../labour/categories';
+import { categoriesIn, inPayOrder, isPaidAbsence, type PayCategory } from '../labour/categories';
 import type { RuleSet } from '../labour/rule-set';
 import type { RuleSetName } from '../labour/rule-set-names';
 import { groupBy } from '../lists';
@@ -32,7 +32,7 @@ function codeGaps(
     const code = codes[category];
     if (columns.includes(category) || code === LEFT_OUT) return [];
     if (!payCode) return hasPremium(category) ? [{ kind: 'column', category }] : [];
-    const earns = category === 'regular' || category === 'paidLeave' || hasPremium(category);
+    const earns = category === 'regular' || isPaidAbsence(category) || hasPremium(category);
     return (code ? !payCode.test(code) : earns) ? [{ kind: 'code', category }] : [];
   });
 }

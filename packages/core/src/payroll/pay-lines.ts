@@ -11,6 +11,7 @@ import {
   subtractMinutes,
   sumMinutes,
   type PayCategory,
+  isPaidAbsence,
 } from '../labour/categories';
 import { countPay, type Pay } from '../labour/count-pay';
 import type { RuleSet } from '../labour/rule-set';
@@ -88,7 +89,7 @@ export function priceHours(
     workedMin: isWork ? minutes : 0,
     minutes: sumMinutes([{ [category]: minutes }]),
     hourlyCost,
-    cost: at(isWork || category === 'paidLeave' ? 100 : 0),
+    cost: at(isWork || isPaidAbsence(category) ? 100 : 0),
     premiumCost: at(premiumPercent(category, rules)),
   };
 }

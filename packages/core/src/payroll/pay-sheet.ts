@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { sumMinutes, type PayMinutes } from '../labour/categories';
+import { paidAbsenceMinutes, sumMinutes, type PayMinutes } from '../labour/categories';
 import { RULE_SET_NAMES } from '../labour/rule-set-names';
 import { unique } from '../lists';
 import { sumMoney, type Money } from '../money/amounts';
@@ -102,8 +102,8 @@ export function summarise(
     figures: {
       workedMin: lines.reduce((total, { workedMin }) => total + workedMin, 0),
       minutes: sumMinutes(lines.map(({ minutes }) => minutes)),
-      cost: sum(({ cost, minutes }) => (minutes.paidLeave ? null : cost)),
-      leaveCost: sum(({ cost, minutes }) => (minutes.paidLeave ? cost : null)),
+      cost: sum(({ cost, minutes }) => (paidAbsenceMinutes(minutes) ? null : cost)),
+      leaveCost: sum(({ cost, minutes }) => (paidAbsenceMinutes(minutes) ? cost : null)),
       premiumCost: sum(({ premiumCost }) => premiumCost),
       missingRate: lines.some(({ cost }) => cost === null),
     },

@@ -10,7 +10,6 @@ import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
-import { SegmentedField } from '../../ui/form/ChoiceFields';
 import { DateField } from '../../ui/form/DateField';
 import { FieldRow } from '../../ui/form/Field';
 import { FormDialog } from '../../ui/form/FormDialog';
@@ -80,7 +79,7 @@ export function AbsenceDialog({
       onClose={onClose}
     >
       {forOthers && <PersonField control={control} name="userId" label={t('person')} />}
-      <SegmentedField
+      <SelectField
         control={control}
         name="kind"
         label={t('kind')}

@@ -4,6 +4,7 @@ import { defineText } from '../../i18n/define-text';
 export const useAbsenceText = defineText('absences', {
   en: {
     paid_leave: 'Paid leave',
+    public_holiday: 'Paid public holiday',
     sick: 'Sick',
     unpaid: 'Unpaid',
     away: 'Away',
@@ -65,6 +66,7 @@ export const useAbsenceText = defineText('absences', {
   },
   fr: {
     paid_leave: 'Congé payé',
+    public_holiday: 'Férié chômé payé',
     sick: 'Maladie',
     unpaid: 'Sans solde',
     away: 'Absence',

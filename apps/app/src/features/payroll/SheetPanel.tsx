@@ -1,6 +1,11 @@
 import { payPeriodRoutes, type PayPeriod } from '@timesheet/core/api/pay-periods';
 import { timesheetRoutes } from '@timesheet/core/api/timesheets';
-import { categoriesIn, inPayOrder, paidMinutes } from '@timesheet/core/labour/categories';
+import {
+  categoriesIn,
+  inPayOrder,
+  paidAbsenceMinutes,
+  paidMinutes,
+} from '@timesheet/core/labour/categories';
 import { categoryLabel, RULE_SET_LABELS } from '@timesheet/core/labour/words';
 import type { PaySheet } from '@timesheet/core/payroll/pay-sheet';
 import { datesOf } from '@timesheet/core/payroll/periods';
@@ -38,7 +43,7 @@ function Figures({ sheet: { figures, rules } }: { sheet: PaySheet }): ReactNode 
       <Divider />
       <Fact label={t('paidHours')}>{format.hours(paidMinutes(minutes))}</Fact>
       <Fact label={t('baseCost')}>{money(cost)}</Fact>
-      {!!minutes.paidLeave && <Fact label={t('leaveCost')}>{money(leaveCost)}</Fact>}
+      {!!paidAbsenceMinutes(minutes) && <Fact label={t('leaveCost')}>{money(leaveCost)}</Fact>}
       <Fact label={t('premiumCost')}>{money(premiumCost)}</Fact>
     </Stack>
   );

@@ -2,7 +2,7 @@ CREATE TABLE absences (
   company_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL,
-  kind text NOT NULL CHECK (kind IN ('paid_leave', 'sick', 'unpaid')),
+  kind text NOT NULL CHECK (kind IN ('paid_leave', 'sick', 'unpaid', 'public_holiday')),
   from_date date NOT NULL,
   to_date date NOT NULL,
   -- The weekdays that count daily_min each. Monday is 1.

@@ -60,7 +60,7 @@ export async function readEarlierWeeks(
 }
 
 function neutralAbsences(absences: PersonWork['absences']): DatedMinutes[] {
-  return absences.filter(({ category }) => category !== 'unpaidLeave');
+  return absences.filter(({ category }) => category === 'paidLeave' || category === 'sickLeave');
 }
 
 /** The warnings on entries within `range`, and on weeks that start in it. `works` was read for that range. */

@@ -65,6 +65,7 @@ export interface WorkReader {
 
 const ABSENCE_CATEGORIES: Record<AbsenceKind, AbsenceCategory> = {
   paid_leave: 'paidLeave',
+  public_holiday: 'holidayLeave',
   sick: 'sickLeave',
   unpaid: 'unpaidLeave',
 };

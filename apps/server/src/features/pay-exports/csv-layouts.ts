@@ -1,4 +1,8 @@
-import { paidMinutes, type PayCategory } from '@timesheet/core/labour/categories';
+import {
+  paidAbsenceMinutes,
+  paidMinutes,
+  type PayCategory,
+} from '@timesheet/core/labour/categories';
 import { categoryLabel, RULE_SET_LABELS } from '@timesheet/core/labour/words';
 import type { Language } from '@timesheet/core/languages';
 import { decimalHours, type Money } from '@timesheet/core/money/amounts';
@@ -63,8 +67,11 @@ export function detailColumns(categories: PayCategory[], language: Language): Cs
     { title: words.segment, text: ({ line }) => line.entry?.segment ?? words.unassigned },
     { title: words.client, text: ({ line }) => line.entry?.client },
     { title: words.hourlyCost, figure: ({ line }) => line.hourlyCost },
-    { title: words.cost, figure: ({ line }) => (line.minutes.paidLeave ? 0 : line.cost) },
-    { title: words.leaveCost, figure: ({ line }) => (line.minutes.paidLeave ? line.cost : 0) },
+    { title: words.cost, figure: ({ line }) => (paidAbsenceMinutes(line.minutes) ? 0 : line.cost) },
+    {
+      title: words.leaveCost,
+      figure: ({ line }) => (paidAbsenceMinutes(line.minutes) ? line.cost : 0),
+    },
     { title: words.premiumCost, figure: ({ line }) => line.premiumCost },
     { title: words.rebilled, figure: ({ line }) => line.entry?.rebillAmount },
     { title: words.validator, text: validator },

@@ -5,6 +5,7 @@ import {
   inPayOrder,
   isOvertime,
   overtimeCategoriesOf,
+  paidAbsenceMinutes,
 } from '@timesheet/core/labour/categories';
 import { payCounter } from '@timesheet/core/payroll/pay-lines';
 import type { PaySheet } from '@timesheet/core/payroll/pay-sheet';
@@ -81,7 +82,7 @@ export async function getTimesheet(
     travelMin: minutes.travel ?? 0,
     paidBreakMin: minutes.paidBreak ?? 0,
     mealPremiumMin: minutes.mealPremium ?? 0,
-    paidAbsenceMin: minutes.paidLeave ?? 0,
+    paidAbsenceMin: paidAbsenceMinutes(minutes),
     sickMin: minutes.sickLeave ?? 0,
     unpaidAbsenceMin: minutes.unpaidLeave ?? 0,
     warnings: (await readWarnings(ctx, [work], range)).filter(({ workId }) =>
