@@ -67,7 +67,6 @@ export const ROUTES: Route[] = [
   securityRoutes,
   payExportRoutes,
   payPeriodRoutes,
-  rateRoutes,
   ruleSetRoutes,
   segmentRoutes,
   shiftRoutes,
