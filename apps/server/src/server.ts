@@ -5,6 +5,7 @@ import fastifyHelmet from '@fastify/helmet';
 import { notFound } from '@timesheet/core/api/error';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { FEATURES } from './features/all';
+import { parseBodies } from './http/bodies';
 import type { Services } from './http/context';
 import { sendError } from './http/errors';
 import { mount } from './http/mount';
@@ -43,11 +44,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   logRequests(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => notFound());
-  app.addContentTypeParser(
-    'application/octet-stream',
-    { parseAs: 'buffer' },
-    (_request, bytes, done) => done(null, bytes),
-  );
+  parseBodies(app);
   await app.register(fastifyCookie);
   await app.register(fastifyHelmet, securityHeaders(settings));
   await app.register(fastifyCompress, {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { OFFICE } from '../roles';
 import { daysBetween, type DateRange } from '../time/dates';
-import { DateField, placeFilter, QueryFlag, text } from './fields';
+import { DateField, datesInOrder, placeFilter, QueryFlag, text } from './fields';
 import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 
@@ -11,8 +11,7 @@ export function overRange<Input, Query extends DateRange>(
   query: v.GenericSchema<Input, Query>,
 ): v.GenericSchema<Input, Query> {
   return v.pipe(
-    query,
-    v.check(({ from, to }) => from <= to, 'end_before_start'),
+    datesInOrder(query),
     v.check(({ from, to }) => daysBetween(from, to) < MAX_REPORT_DAYS, 'range_too_long'),
   );
 }

@@ -8,6 +8,7 @@ import { EntryEvent, Proposal } from './entry-events';
 import {
   ById,
   DateField,
+  datesInOrder,
   Id,
   InstantField,
   Latitude,
@@ -129,7 +130,7 @@ export type ManualEntry = v.InferOutput<typeof ManualEntry>;
 /** `counted` is what totals count: submitted and validated. `unsettled` is all but validated. */
 const StatusFilter = v.picklist([...ENTRY_STATUSES, 'counted', 'unsettled']);
 
-const EntryFilter = v.object({
+export const EntryFilter = v.object({
   from: v.optional(DateField),
   to: v.optional(DateField),
   status: v.optional(StatusFilter),
@@ -163,12 +164,14 @@ export const entryRoutes = {
     summary: 'List entries by work date and clock-in',
     roles: ROLES,
     topics: ['entries'],
-    query: v.object({
-      ...EntryFilter.entries,
-      ...pageQuery,
-      order: v.optional(v.picklist(['asc', 'desc']), 'asc'),
-      warnings: v.optional(QueryFlag),
-    }),
+    query: datesInOrder(
+      v.object({
+        ...EntryFilter.entries,
+        ...pageQuery,
+        order: v.optional(v.picklist(['asc', 'desc']), 'asc'),
+        warnings: v.optional(QueryFlag),
+      }),
+    ),
     response: pageOf(Entry),
   }),
   summary: defineRoute({
@@ -177,7 +180,7 @@ export const entryRoutes = {
     summary: 'Count entries and their minutes by status, with and without flags',
     roles: ROLES,
     topics: ['entries'],
-    query: EntryFilter,
+    query: datesInOrder(EntryFilter),
     response: EntrySummary,
   }),
   get: defineRoute({

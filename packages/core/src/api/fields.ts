@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { normaliseRate } from '../money/amounts';
-import { isLocalDate } from '../time/dates';
+import { isLocalDate, type DateRange } from '../time/dates';
 import { toInstant } from '../time/instants';
 import { parseTime } from '../time/parse-time';
 import { isTimeZone } from '../time/zones';
@@ -38,6 +38,16 @@ export const Email = v.pipe(requiredText(254), v.toLowerCase(), v.rfcEmail('bad_
 export const Phone = v.pipe(text(40), v.regex(/^\+?[\d\s().-]{3,}$/, 'bad_phone'));
 
 export const DateField = v.pipe(v.string('required'), v.check(isLocalDate, 'bad_date'));
+
+/** Refuses swapped dates, whose empty answer would read as "nobody worked". */
+export function datesInOrder<Input, Query extends Partial<DateRange>>(
+  query: v.GenericSchema<Input, Query>,
+): v.GenericSchema<Input, Query> {
+  return v.pipe(
+    query,
+    v.check(({ from, to }) => !from || !to || from <= to, 'end_before_start'),
+  );
+}
 
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
 

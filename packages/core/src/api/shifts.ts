@@ -1,6 +1,16 @@
 import * as v from 'valibot';
 import { PLANNERS, ROLES } from '../roles';
-import { ById, DateField, Done, Id, InstantField, Minutes, text, Version } from './fields';
+import {
+  ById,
+  DateField,
+  datesInOrder,
+  Done,
+  Id,
+  InstantField,
+  Minutes,
+  text,
+  Version,
+} from './fields';
 import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 
@@ -52,15 +62,17 @@ export const shiftRoutes = {
     summary: 'List shifts in order of start. Cancelled ones come only when asked for by status',
     roles: ROLES,
     topics: ['shifts', 'sites', 'missions', 'people'],
-    query: v.object({
-      from: DateField,
-      to: DateField,
-      userId: v.optional(Id),
-      siteId: v.optional(Id),
-      missionId: v.optional(Id),
-      status: v.optional(ShiftStatus),
-      ...pageQuery,
-    }),
+    query: datesInOrder(
+      v.object({
+        from: DateField,
+        to: DateField,
+        userId: v.optional(Id),
+        siteId: v.optional(Id),
+        missionId: v.optional(Id),
+        status: v.optional(ShiftStatus),
+        ...pageQuery,
+      }),
+    ),
     response: pageOf(Shift),
   }),
   get: defineRoute({

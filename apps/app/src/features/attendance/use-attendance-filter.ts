@@ -1,4 +1,4 @@
-import { entryRoutes, type EntryFilter } from '@timesheet/core/api/entries';
+import { EntryFilter } from '@timesheet/core/api/entries';
 import { addDays } from '@timesheet/core/time/dates';
 import * as v from 'valibot';
 import { useParams, useSetParams, type Params } from '../../navigation/hooks';
@@ -7,7 +7,7 @@ import { useToday } from '../../session/use-today';
 export type View = NonNullable<EntryFilter['status']> | 'all';
 export type FilterName = keyof EntryFilter;
 
-const SCHEMAS = entryRoutes.summary.query.entries;
+const SCHEMAS = EntryFilter.entries;
 const NAMES = Object.keys(SCHEMAS) as FilterName[];
 /** Validated entries pile up for years, so their tab opens on the recent ones. */
 const RECENT_DAYS = 30;
