@@ -29,7 +29,7 @@ export function writePackage(folder: string): void {
     type,
     engines,
     overrides,
-    scripts: { start: 'node server.js' },
+    scripts: { start: root.scripts.start.replace('dist/', '') },
     dependencies: productionDependencies(),
   });
 

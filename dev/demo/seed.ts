@@ -19,7 +19,6 @@ import { seedShifts } from './shifts';
 const WEEKS_OF_HISTORY = 6;
 
 /** In order. Outside `demo.play`, the server's clock stands at `demo.now`. */
-// prettier-ignore
 const STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedShifts,
   seedEntries,

@@ -4,9 +4,4 @@ import { tickKind } from '../features/tasks/tick-kind';
 import type { RecordKind } from './record';
 
 /** Loaded at start-up, so that a record is sent without its screen: keep these files light. */
-// prettier-ignore
-export const RECORD_KINDS: readonly RecordKind[] = [
-  messageKind,
-  punchKind,
-  tickKind,
-];
+export const RECORD_KINDS: readonly RecordKind[] = [messageKind, punchKind, tickKind];

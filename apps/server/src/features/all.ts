@@ -32,29 +32,28 @@ import { system } from './system/routes';
 import { weekSheet } from './week-sheet/routes';
 import { timesheets } from './timesheets/routes';
 
-// prettier-ignore
 export const FEATURES: Feature[] = [
   absences,
   accounts,
+  activity,
   approvals,
   billing,
   board,
   calendar,
-  activity,
   clients,
   clock,
   company,
   dashboard,
   entries,
   imports,
-  missions,
-  notices,
   kiosks,
   labour,
   messages,
-  people,
+  missions,
+  notices,
   payExports,
   payroll,
+  people,
   privacy,
   rates,
   security,
@@ -64,6 +63,6 @@ export const FEATURES: Feature[] = [
   skills,
   staffing,
   system,
-  weekSheet,
   timesheets,
+  weekSheet,
 ];

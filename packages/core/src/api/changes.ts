@@ -9,12 +9,11 @@ import { StatementChange } from './statements';
 import { TaskChange } from './tasks';
 
 /** What an event can say. Each feature adds its own kinds. */
-// prettier-ignore
 export const Change = v.variant('type', [
   AccountChange,
   EntryChange,
-  PlanChange,
   PayrollChange,
+  PlanChange,
   RateChange,
   RulesChange,
   StatementChange,

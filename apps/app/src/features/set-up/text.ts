@@ -17,7 +17,8 @@ export const useSetUpText = defineText('set-up', {
     settings: 'Check your settings',
     settingsHint: '{{zone}} · {{currency}} · working-time rules: {{rules}}',
     confirm: 'Confirm your e-mail address',
-    confirmHint: 'Open the link sent to {{email}}. Until then, only 20 invites a day are e-mailed.',
+    confirmHint:
+      'Open the link sent to {{email}}. Until then, at most 20 invites and 20 schedule notices a day are e-mailed.',
     resend: 'Send it again',
     resent: 'A new link is on its way.',
   },
@@ -38,7 +39,7 @@ export const useSetUpText = defineText('set-up', {
     settingsHint: '{{zone}} · {{currency}} · règles du temps de travail : {{rules}}',
     confirm: 'Confirmez votre adresse e-mail',
     confirmHint:
-      'Ouvrez le lien envoyé à {{email}}. D’ici là, seules 20 invitations par jour partent par e-mail.',
+      'Ouvrez le lien envoyé à {{email}}. D’ici là, au plus 20 invitations et 20 avis de planning par jour partent par e-mail.',
     resend: 'Renvoyer le lien',
     resent: 'Un nouveau lien est en route.',
   },

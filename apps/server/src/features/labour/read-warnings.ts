@@ -20,7 +20,7 @@ import {
 import type { Books } from './rulebook';
 
 /**
- * Each person's weekly totals before a date, as far back as any of their averages reaches. Leave
+ * Each person's weekly totals before a date, as far back as their longest average reaches. Leave
  * and sickness count at their length, so that they do not lower an average.
  */
 export async function readEarlierWeeks(
