@@ -120,3 +120,13 @@ test('break minutes with no times count as meals taken in time', () => {
     ).mealPremium;
   expect([mealPremium(60), mealPremium(59)]).toEqual([undefined, 60]);
 });
+
+test('an entry of decades keeps every minute, without a warning for each of its weeks', () => {
+  const [start, end] = ['1970-01-01T00:00:00.000Z', '2026-06-01T17:00:00.000Z'];
+  const time = workedTime({ clockIn: start, clockOut: end });
+  const work = [{ id: 'a', start, end, timeZone: 'Europe/Paris', ...time }];
+  const terms = termsOf('france');
+  expect(paidMinutes(countPay(work, terms).get('a')?.minutes ?? {})).toBe(time.workedMin);
+  const warnings = checkWorkingTime(work, terms);
+  expect(warnings.filter(({ code }) => code === 'weekly_max')).toHaveLength(5);
+});

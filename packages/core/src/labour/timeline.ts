@@ -6,6 +6,7 @@ import { breakSpans } from '../entries/worked-time';
 import { minutesBetween } from '../time/instants';
 import {
   calendarFor,
+  DAY_MIN,
   isNight,
   minuteOf,
   weekOfDay,
@@ -73,14 +74,22 @@ function pausesOf(work: Work): Pause[] {
   return [...punched, { ...midway, minutes: unpunchedMin }].sort((a, b) => a.after - b.after);
 }
 
+/**
+ * A device whose clock was reset can punch an entry of decades, and cutting that day by day would
+ * hold up the server. Past this length, the rest of a stretch stays in one piece.
+ */
+const MAX_SLICED_MIN = 31 * DAY_MIN;
+
 function slice(stretches: Stretch[], calendar: Calendar, weekStartsOn: number): Slice[] {
   const slices: Slice[] = [];
   for (const { start, end } of stretches) {
     for (let from = start; from < end;) {
       const day = calendar.dayAt(from);
       let to = end;
-      for (const mark of [day.workdayStart, day.nightFrom, day.nightTo, day.end]) {
-        if (mark > from && mark < to) to = mark;
+      if (from - start < MAX_SLICED_MIN) {
+        for (const mark of [day.workdayStart, day.nightFrom, day.nightTo, day.end]) {
+          if (mark > from && mark < to) to = mark;
+        }
       }
       const workday = workdayAt(from, day);
       const week = weekOfDay(workday, weekStartsOn);
