@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { Modal, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { Backdrop, Sheet } from './Sheet';
 import { makeStyles, useTheme } from './theme';
+import { useIsCovered } from './use-is-covered';
 import { useReturnFocus } from './use-return-focus';
 
 const MAX_HEIGHT = 380;
@@ -51,7 +52,7 @@ function Anchored({ title, anchor, onClose, minWidth = 240, children }: PopoverP
     : { bottom: window.height - anchor.y };
   const maxHeight = Math.min(MAX_HEIGHT, (opensBelow ? roomBelow : anchor.y) - 2 * MARGIN);
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent aria-label={title} aria-hidden={useIsCovered()} onRequestClose={onClose}>
       <Backdrop onPress={onClose} />
       <View style={[useStyles().popover, { left, width, maxHeight }, edge]}>{children}</View>
     </Modal>

@@ -7,6 +7,7 @@ import { Row, Stack } from './Layout';
 import { Text, TextOrView } from './Text';
 import { makeStyles, useTheme } from './theme';
 import { RING_INSIDE } from './Touchable';
+import { useIsCovered } from './use-is-covered';
 import { useReturnFocus } from './use-return-focus';
 import { useKitText } from './words';
 
@@ -82,6 +83,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={useIsCovered()}
 
       onRequestClose={onClose}
     >
