@@ -60,7 +60,7 @@ test('4. punches made offline outlive a restart, show as pending, and reach the 
   await restart();
 
   expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: '1 pending sync' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '1 pending sync' })).toBeOnTheScreen();
   expect(await firm.entries()).toHaveLength(0);
   phone.setOnline(true);
   await screen.findByText('Waiting');
