@@ -3,7 +3,7 @@ import { MAX_IMPORT_MB, MAX_IMPORT_ROWS, type ImportKind } from '@timesheet/core
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Upload from 'lucide-react-native/icons/upload';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useDownload } from '../../api/use-download';
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
@@ -23,7 +23,7 @@ export function ChooseSource({ kind, flow }: { kind: ImportKind; flow: ImportFlo
   const format = useFormat();
   const language = useLanguage();
   const template = useDownload({ onError: toastError });
-  const [pasted, setPasted] = useState('');
+  const { pasted, setPasted } = flow;
 
   const choices = (
     <Stack gap="md" align="center">
@@ -64,7 +64,7 @@ export function ChooseSource({ kind, flow }: { kind: ImportKind; flow: ImportFlo
         />
         {pasted.trim() !== '' && (
           <Row justify="end">
-            <Button label={t('usePasted')} onPress={() => flow.openPasted(t('pasted'), pasted)} />
+            <Button label={t('usePasted')} onPress={() => flow.openPasted(t('pasted'))} />
           </Row>
         )}
       </Card>

@@ -24,9 +24,14 @@ export function ErrorsCard({ flow, review: { errors, errorCount } }: ReviewProps
     <>
       <Banner
         tone="danger"
-        title={t('errors', { count: errorCount, shown: total })}
-        message={t('errorsHint')}
-        action={<Button label={t('chooseAgain')} onPress={flow.pickFile} />}
+        title={t(flow.editPasted ? 'pastedErrors' : 'errors', { count: errorCount, shown: total })}
+        message={t(flow.editPasted ? 'pastedErrorsHint' : 'errorsHint')}
+        action={
+          <Button
+            label={t(flow.editPasted ? 'editPasted' : 'chooseAgain')}
+            onPress={flow.editPasted ?? flow.pickFile}
+          />
+        }
       />
       <Card
         flush

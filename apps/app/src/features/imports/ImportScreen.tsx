@@ -85,7 +85,10 @@ function KindImport({ kind, kinds }: { kind: ImportKind; kinds: ImportKind[] }):
 
   return (
     <Screen
-      title={titleOf(kind)}
+      // Each step starts at the top, where its errors and questions are.
+      key={stepOf(review)}
+      // On a phone, the full title leaves no room for the button beside it.
+      title={titleOf(isPhone && isChecking ? 'import' : kind)}
       subtitle={review && flow.name}
       narrow={!isChecking}
       toolbar={<Progress flow={flow} />}

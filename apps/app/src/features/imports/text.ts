@@ -56,6 +56,11 @@ export const useImportText = defineText('imports', {
       'Nothing is imported until every row is right. Fix the file and choose it again, or set the column to “Not used”.',
     errorList: 'Errors',
     chooseAgain: 'Choose it again',
+    pastedErrors_one: '{{shown}} error to fix in the cells',
+    pastedErrors_other: '{{shown}} errors to fix in the cells',
+    pastedErrorsHint:
+      'Nothing is imported until every row is right. Edit the cells, or set the column to “Not used”.',
+    editPasted: 'Edit the cells',
     row: 'Row',
     rowAndColumn: 'Row {{row}}, {{column}}',
     column: 'Column',
@@ -155,6 +160,11 @@ export const useImportText = defineText('imports', {
       'Rien n’est importé tant qu’une ligne est fausse. Corrigez le fichier et choisissez-le à nouveau, ou réglez la colonne sur « Non utilisée ».',
     errorList: 'Erreurs',
     chooseAgain: 'Le choisir à nouveau',
+    pastedErrors_one: '{{shown}} erreur à corriger dans les cellules',
+    pastedErrors_other: '{{shown}} erreurs à corriger dans les cellules',
+    pastedErrorsHint:
+      'Rien n’est importé tant qu’une ligne est fausse. Modifiez les cellules, ou réglez la colonne sur « Non utilisée ».',
+    editPasted: 'Modifier les cellules',
     row: 'Ligne',
     rowAndColumn: 'Ligne {{row}}, {{column}}',
     column: 'Colonne',

@@ -30,7 +30,12 @@ export interface ImportFlow {
   error: Error | null;
   pickFile: () => void;
   openFile: (file: ChosenFile) => void;
-  openPasted: (name: string, pasted: string) => void;
+  /** Kept during the review, so that a wrong cell can be put right in place. */
+  pasted: string;
+  setPasted: (pasted: string) => void;
+  openPasted: (name: string) => void;
+  /** Only while pasted cells, and not a file, are reviewed. */
+  editPasted?: () => void;
   answer: (changes: Answers) => void;
   confirm: () => void;
   reset: () => void;
@@ -52,6 +57,7 @@ export function useImport(kind: ImportKind): ImportFlow {
   const { files } = usePlatform();
   const [call, callAndRefresh] = [useApiClient(), useApi()];
   const [review, setReview] = useState<Review>();
+  const [pasted, setPasted] = useState('');
   const {
     mutate,
     reset,
@@ -81,6 +87,10 @@ export function useImport(kind: ImportKind): ImportFlow {
     bytes.length > MAX_IMPORT_BYTES
       ? toastError(tooLargeToImport())
       : open(name, { base64: fromByteArray(bytes) });
+  const leaveReview = (): void => {
+    setReview(undefined);
+    reset();
+  };
   const activity = attempt?.confirm ? 'saving' : 'checking';
 
   return {
@@ -92,14 +102,17 @@ export function useImport(kind: ImportKind): ImportFlow {
     // Systems disagree on the media type of a CSV file, and the server tells what it cannot read.
     pickFile: () => void files.pick(['*/*']).then((file) => file && openFile(file), toastError),
     openFile,
-    openPasted: (name, pasted) => open(name, { pasted }),
+    pasted,
+    setPasted,
+    openPasted: (name) => open(name, { pasted }),
+    editPasted: attempt && 'pasted' in attempt.source ? leaveReview : undefined,
     answer: (changes) =>
       attempt &&
       send({ ...attempt, answers: withChanges(attempt.answers, changes), confirm: false }),
     confirm: () => attempt && send({ ...attempt, confirm: true }),
     reset() {
-      setReview(undefined);
-      reset();
+      setPasted('');
+      leaveReview();
     },
   };
 }
