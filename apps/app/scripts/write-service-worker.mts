@@ -13,7 +13,7 @@ const { warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   navigateFallback: '/index.html',
   navigateFallbackAllowlist: [/^\/(app(\/.*)?)?(\?.*)?$/],
-  importScripts: ['/reminder-taps.js'],
+  importScripts: ['/api-bypass.js', '/reminder-taps.js'],
   clientsClaim: true,
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,
