@@ -15,7 +15,6 @@ export function blankEntry(
   start: Pick<EntryRow, 'id' | 'userId' | 'siteId' | 'workDate' | 'clockIn'>,
 ): EntryRow {
   return {
-    ...start,
     kind: 'work',
     missionId: null,
     shiftId: null,
@@ -48,6 +47,7 @@ export function blankEntry(
     carried: false,
     paidPeriodId: null,
     version: 0,
+    ...start,
   };
 }
 

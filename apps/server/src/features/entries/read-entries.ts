@@ -53,8 +53,8 @@ function present(actor: Actor, row: NamedRow): Entry {
   const seesMoney = actor.active && hasRole(actor, OFFICE) && hasSite(actor, row.siteId);
   const coordinate = (value: number | undefined): number | null | undefined =>
     actor.active && hasRole(actor, STAFF) ? (value ?? null) : undefined;
-  return {
-    ...row,
+  // In place: copying a row this wide costs as much as reading it.
+  return Object.assign(row, {
     note: (actor.role !== 'kiosk' && row.note?.value) || null,
     rejectReason: actor.role === 'kiosk' ? null : row.rejectReason,
     distanceM: greatestDistanceM(row),
@@ -66,7 +66,7 @@ function present(actor: Actor, row: NamedRow): Entry {
     outLng: coordinate(row.outPosition?.lng),
     cost: seesMoney ? row.cost : undefined,
     rebillAmount: seesMoney ? row.rebillAmount : undefined,
-  };
+  });
 }
 
 const selectOwn = prepare((db, { id, userId }: { id: string; userId: string }) =>
