@@ -5,7 +5,7 @@ import { ById, DateField, Id, Minutes, TimeField, Version, Weekdays } from './fi
 import { defineRoute } from './route';
 import { shiftFields } from './shifts';
 
-export const MAX_SHIFTS_AT_ONCE = 50_000;
+export const MAX_SHIFTS_AT_ONCE = 100_000;
 const MAX_EDITS_BYTES = 16 * 1024 * 1024;
 
 /** What a planner decides about a shift. */

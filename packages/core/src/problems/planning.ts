@@ -73,8 +73,8 @@ export const planningProblems = {
   },
   too_many_shifts: {
     status: 400,
-    en: 'That is more than 50,000 shifts at once. Choose fewer people, sites or dates.',
-    fr: 'Cela fait plus de 50 000 créneaux à la fois. Choisissez moins de personnes, de sites ou de dates.',
+    en: 'That is more than 100,000 shifts at once. Choose fewer people, sites or dates.',
+    fr: 'Cela fait plus de 100 000 créneaux à la fois. Choisissez moins de personnes, de sites ou de dates.',
   },
   rota_too_large: {
     status: 400,

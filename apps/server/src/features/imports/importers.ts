@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@timesheet/core/api/error';
+import { MAX_SHIFTS_AT_ONCE } from '@timesheet/core/api/plan';
 import type { Counts, Review } from '@timesheet/core/api/imports';
 import { clientCells, personCells, shiftCells, siteCells } from '@timesheet/core/imports/cells';
-import { MAX_IMPORT_ROWS, type ImportKind } from '@timesheet/core/imports/fields';
+import { type ImportKind } from '@timesheet/core/imports/fields';
 import { dateInTitle, readGrid, titleOf } from '@timesheet/core/imports/grid';
 import { planPeople } from '@timesheet/core/imports/plan-people';
 import { planClients, planSites } from '@timesheet/core/imports/plan-places';
@@ -114,7 +115,7 @@ const importShifts: Importer = async (ctx, { table, rows, reading, language, tod
     table.dayColumns.length > 0
       ? readGrid(table, rows, reading, today)
       : readList(rows, title, reading, dateInTitle(title, today));
-  if (slots.length > MAX_IMPORT_ROWS) throw new ApiError('too_many_shifts');
+  if (slots.length > MAX_SHIFTS_AT_ONCE) throw new ApiError('too_many_shifts');
 
   const [people, sites, missions] = await Promise.all([
     knownPeople(ctx, { staff: true }),

@@ -83,7 +83,7 @@ describe('repeating a shift', () => {
   it('refuses more than it can do at once', async () => {
     const { firm } = await createCrew(server);
     await expect(
-      repeat(firm, Array(300).fill(null), { until: '2027-12-31' }),
+      repeat(firm, Array(600).fill(null), { until: '2027-12-31' }),
     ).rejects.toMatchObject({ problem: 'too_many_shifts' });
     await expect(repeat(firm, [null], { until: '2999-01-01' })).rejects.toMatchObject({
       problem: 'range_too_long',
