@@ -1,5 +1,5 @@
 import { newAddress, realAccounts } from '../../support/accounts';
-import { choose, field, mainMenu, press, signIn } from '../support/accounts';
+import { choose, field, mainMenu, press, signIn, signOutFromMenu } from '../support/accounts';
 import { expect, PHONE, test } from '../support/fixtures';
 
 test('a temp with two agencies is told what is wrong, chooses a company, and signs out', async ({
@@ -27,8 +27,7 @@ test('a temp with two agencies is told what is wrong, chooses a company, and sig
   );
   expect(await page.evaluate('document.cookie')).toBe('');
 
-  await press(page, 'Ben Okoro, Account menu');
-  await press(page, 'Sign out');
+  await signOutFromMenu(page);
   await expect(field(page, 'Password')).toBeVisible();
   await expect.poll(() => page.context().cookies()).toEqual([]);
 });

@@ -18,4 +18,11 @@ export async function signIn(page: Page, login: string, password = PASSWORD) {
   await press(page, 'Sign in');
 }
 
+/** Scoped to the popover, which opens asynchronously above pages that have their own "Sign out". */
+export async function signOutFromMenu(page: Page) {
+  await page.getByRole('button', { name: 'Account menu' }).click();
+  const menu = page.getByRole('dialog', { name: 'Account menu' });
+  await menu.getByRole('button', { name: 'Sign out' }).click();
+}
+
 export const mainMenu = (page: Page) => page.getByRole('navigation', { name: 'Main menu' });
