@@ -46,6 +46,9 @@ export type NewSite = v.InferOutput<typeof NewSite>;
 const SiteChanges = v.partial(v.object({ ...NewSite.entries, active: v.boolean() }));
 export type SiteChanges = v.InferOutput<typeof SiteChanges>;
 
+const SiteQuery = v.object({ ...namedListQuery, clientId: v.optional(Id) });
+export type SiteQuery = v.InferOutput<typeof SiteQuery>;
+
 export const siteRoutes = {
   list: defineRoute({
     method: 'GET',
@@ -53,7 +56,7 @@ export const siteRoutes = {
     summary: 'List sites by name',
     roles: ROLES,
     topics: ['sites', 'clients', 'segments'],
-    query: v.object(namedListQuery),
+    query: SiteQuery,
     response: pageOf(Site),
   }),
   get: defineRoute({

@@ -50,6 +50,19 @@ test('search and order ignore case and accents, and a narrowed manager gets thei
   ]);
 });
 
+test('the list can be narrowed to one client’s sites', async () => {
+  const { id: clientId } = await firm.admin.api(clientRoutes.create, { body: { name: 'Norda' } });
+  await create({ name: 'Norda yard', clientId });
+  expect(await namesFor(firm.admin, { clientId })).toEqual(['Norda yard']);
+});
+
+test('the client filter does not tell an employee whose a site is', async () => {
+  const { id: clientId } = await firm.admin.api(clientRoutes.create, { body: { name: 'Alvea' } });
+  await create({ name: 'Alvea yard', clientId });
+  const employee = await firm.addPerson('employee');
+  expect(await namesFor(employee, { clientId })).toEqual(await namesFor(employee));
+});
+
 test('two segments cannot share a code, in any letter case', async () => {
   await firm.admin.api(segmentRoutes.create, { body: { name: 'Logistics', code: 'LOG' } });
   const twin = firm.admin.api(segmentRoutes.create, { body: { name: 'Logging', code: 'log' } });
