@@ -6,9 +6,11 @@ import type { Mailbox } from '../mailbox';
 import { renderDevPage } from './render-dev-page';
 
 export function serveDevPage(server: Server, mailbox: Mailbox, demoId: string): void {
-  server.get('/dev', { helmet: false }, (_request, reply) =>
-    reply.type('text/html; charset=utf-8').send(renderDevPage(mailbox.messages)),
-  );
+  server.get('/dev', (_request, reply) => {
+    // The app's policy would block this page's inline styles.
+    reply.raw.removeHeader('content-security-policy');
+    return reply.type('text/html; charset=utf-8').send(renderDevPage(mailbox.messages));
+  });
 
   for (const role of ROLES) {
     server.get(`/dev/as/${role}`, async (request, reply) => {

@@ -1,7 +1,6 @@
 import '@timesheet/core/time/zone-data';
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import { notFound } from '@timesheet/core/api/error';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { FEATURES } from './features/all';
@@ -11,7 +10,7 @@ import { sendError } from './http/errors';
 import { mount } from './http/mount';
 import { servePhoneUpdates } from './http/phone-updates';
 import { loggerOptions, logRequests } from './http/request-log';
-import { securityHeaders } from './http/security-headers';
+import { addSecurityHeaders } from './http/security-headers';
 import { createTokens } from './http/tokens';
 import { serveWebApp } from './http/web-app';
 import { sendMail } from './jobs/mail';
@@ -46,7 +45,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   app.setNotFoundHandler(() => notFound());
   parseBodies(app);
   await app.register(fastifyCookie);
-  await app.register(fastifyHelmet, securityHeaders(settings));
+  addSecurityHeaders(app, settings);
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     threshold: 4096,

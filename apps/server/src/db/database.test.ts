@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createFirm } from '../../../../test/support/firm';
 import { startTestServer } from '../../../../test/support/server';
+import { readInBatches } from './cursor';
 import { openDatabase } from './database';
+import { prepare } from './prepare';
 
 const server = await startTestServer();
 const [firm, other] = [await createFirm(server), await createFirm(server)];
@@ -46,6 +48,58 @@ test('a query builder is useless once its transaction has ended', async () => {
 test('a swallowed error is not reported as a commit', async () => {
   const work = firm.inDatabase((db) => sql`SELECT 1 / 0`.execute(db).catch(() => null));
   await expect(work).rejects.toThrow('rolled back');
+});
+
+const divide = prepare((db, { divisor }: { divisor: number }) =>
+  db.selectNoFrom(sql<number>`10 / ${divisor}::int`.as('quotient')),
+);
+
+test('prepared queries started together run in call order', async () => {
+  const writeSetting = prepare((db, { value }: { value: string }) =>
+    db.selectNoFrom(sql`set_config('app.test', ${value}, true)`.as('value')),
+  );
+  const readSetting = prepare((db) =>
+    db.selectNoFrom(sql`current_setting('app.test')`.as('settingValue')),
+  );
+  const [, rows] = await firm.inDatabase((db) =>
+    Promise.all([
+      writeSetting(db, { value: 'first' }),
+      readSetting(db, {}),
+      writeSetting(db, { value: 'second' }),
+    ]),
+  );
+  expect(rows).toEqual([{ settingValue: 'first' }]);
+});
+
+test('a query pipelined behind a failed one reports the original error', async () => {
+  const work = firm.inDatabase((db) =>
+    Promise.all([divide(db, { divisor: 0 }).catch(() => null), divide(db, { divisor: 2 })]),
+  );
+  await expect(work).rejects.toThrow('division by zero');
+});
+
+test('a query first prepared in a failed transaction works afterwards', async () => {
+  const selectOne = prepare((db) => db.selectNoFrom(sql`1`.as('one')));
+  const rows = await firm.inDatabase(async (db) => {
+    await sql`SAVEPOINT before_failure`.execute(db);
+    await Promise.allSettled([divide(db, { divisor: 0 }), selectOne(db, {}), selectOne(db, {})]);
+    await sql`ROLLBACK TO before_failure`.execute(db);
+    return selectOne(db, {});
+  });
+  expect(rows).toEqual([{ one: 1 }]);
+});
+
+test.each([
+  { rowCount: 0, expectedSizes: [] },
+  { rowCount: 1000, expectedSizes: [1000] },
+  { rowCount: 2001, expectedSizes: [1000, 1000, 1] },
+])('a cursor reads $rowCount rows in batches', async ({ rowCount, expectedSizes }) => {
+  const batchSizes: number[] = [];
+  await firm.inDatabase(async (db) => {
+    const query = db.selectFrom(sql`generate_series(1, ${rowCount}::int)`.as('series')).selectAll();
+    for await (const batch of readInBatches(db, query)) batchSizes.push(batch.length);
+  });
+  expect(batchSizes).toEqual(expectedSizes);
 });
 
 test('a table of company data without row-level security stops the start-up', async () => {

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { migrate } from './migrate';
 import { createPool, withDefaultUser } from './pool';
-import { transact, type Db } from './transaction';
+import { runTransaction, type Db } from './transaction';
 
 export interface Database {
   /** One transaction that sees, and writes to, a single company. A snapshot cannot write. */
@@ -90,13 +90,13 @@ function toDatabase(pool: pg.Pool, snapshotPool: pg.Pool, systemPool: pg.Pool): 
       // The advisory locks protect writers only if each statement sees the latest commits.
       const level = snapshot ? 'REPEATABLE READ READ ONLY' : 'READ COMMITTED';
       const company = pg.escapeLiteral(companyId);
-      return transact(
+      return runTransaction(
         snapshot ? snapshotPool : pool,
         `BEGIN ISOLATION LEVEL ${level}; SET LOCAL app.company = ${company}`,
         work,
       );
     },
-    acrossCompanies: (work) => transact(systemPool, 'BEGIN', work),
+    acrossCompanies: (work) => runTransaction(systemPool, 'BEGIN', work),
     systemPool,
     companyPool: pool,
     async close() {

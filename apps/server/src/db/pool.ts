@@ -25,13 +25,22 @@ export function withDefaultUser(address: string): string {
   return url.href;
 }
 
+const SESSION_SETTINGS = [
+  "SET TimeZone = 'UTC'",
+  "SET DateStyle = 'ISO'",
+  'SET jit = off',
+  // Cursors are always read to the end, so they are planned for total time.
+  'SET cursor_tuple_fraction = 1',
+];
+
 /** Every connection of the pool runs `setUp` once, before its first use. */
 export function createPool(address: string, max: number, setUp: string[]): pg.Pool {
-  const statements = ["SET TimeZone = 'UTC'", "SET DateStyle = 'ISO'", 'SET jit = off', ...setUp];
+  const statements = [...SESSION_SETTINGS, ...setUp];
   const pool = new pg.Pool({
     connectionString: withDefaultUser(address),
     max,
     types,
+    pipeline: true,
     keepAlive: true,
     connectionTimeoutMillis: 30_000,
     // oxlint-disable-next-line typescript/no-misused-promises -- the pool awaits it; its types lag

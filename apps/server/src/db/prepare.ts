@@ -1,27 +1,31 @@
 import type { Compilable, CompiledQuery } from 'kysely';
-import { nameStatement, type Db } from './transaction';
+import type { Db } from './transaction';
 
 class Placeholder {
   constructor(readonly name: string) {}
 }
 
+let statementCount = 0;
+
 /**
- * For the few queries on the way of every punch: built once, and planned once per connection.
- * `build` receives placeholders, not values, so it can put them in the query but not look at them.
+ * For the queries that every punch runs: compiled once, and planned once per connection.
+ * `build` receives placeholders, not values, so it can put them in the query but not read them.
+ * A prepared query is sent as it is called, so several in one `Promise.all` run in that order.
  */
 export function prepare<Args extends object, Row>(
   build: (db: Db, args: Args) => Compilable<Row>,
 ): (db: Db, args: Args) => Promise<Row[]> {
+  const name = `s${statementCount++}`;
   let compiled: CompiledQuery<Row> | undefined;
   return async (db, args) => {
     if (!compiled) {
-      const placeholders = Object.keys(args).map((name) => [name, new Placeholder(name)]);
+      const placeholders = Object.keys(args).map((key) => [key, new Placeholder(key)]);
       compiled = build(db, Object.fromEntries(placeholders) as Args).compile();
-      nameStatement(compiled.sql);
     }
-    const parameters = compiled.parameters.map((value) =>
+    const values = compiled.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+    const { rows } = await db.sendStatement({ name, text: compiled.sql, values });
+    return rows as Row[];
   };
 }

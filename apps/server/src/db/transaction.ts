@@ -1,59 +1,62 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type KyselyPlugin,
+  type PostgresPoolClient,
+} from 'kysely';
 import type pg from 'pg';
-import Cursor from 'pg-cursor';
+import { createPipeline, type SendStatement } from './pipeline';
 import type { DB } from './schema.generated';
 
 /** A query builder bound to one open transaction. */
-export type Db = Kysely<DB>;
+export type Db = Kysely<DB> & { sendStatement: SendStatement };
 
-const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+const camelCase = new CamelCasePlugin();
+/** Converts identifiers in queries only: the pipeline already returns camelCase rows. */
+const snakeCaseQueries: KyselyPlugin = {
+  transformQuery: (args) => camelCase.transformQuery(args),
+  transformResult: ({ result }) => Promise.resolve(result),
+};
 
-const statementNames = new Map<string, string>();
-
-/** A connection keeps the plan of a statement that has a name. */
-export function nameStatement(text: string): void {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+function createDb(sendStatement: SendStatement): Db {
+  const query = (text: string, values: unknown[]): unknown => sendStatement({ text, values });
+  const connection = { query, release: () => undefined } as PostgresPoolClient;
+  const dialect = new PostgresDialect({
+    pool: { connect: () => Promise.resolve(connection), end: () => Promise.resolve() },
+  });
+  return Object.assign(new Kysely<DB>({ dialect, plugins: [snakeCaseQueries] }), { sendStatement });
 }
 
-/** Kysely's own transactions would spend a round trip more: `begin` also sets the company. */
-export async function transact<Result>(
+/** Unlike in Kysely's transactions, `beginSql` shares a round trip with the first query of `work`. */
+export async function runTransaction<Result>(
   pool: pg.Pool,
-  begin: string,
+  beginSql: string,
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  let ended = false;
-  let latest: Promise<unknown> = Promise.resolve();
-  const send = (text: string | Cursor, values: unknown[]): unknown => {
-    // By now the connection may be serving another company.
-    if (ended) throw new Error('A query ran after its transaction had ended');
-    return typeof text === 'string'
-      ? client.query({ text, values, name: statementNames.get(text) })
-      : client.query(text);
-  };
-  // A connection takes one query at a time, so those started together wait their turn.
-  const query: typeof send = (text, values) => {
-    const sendThis = (): unknown => send(text, values);
-    return typeof text === 'string' ? (latest = latest.then(sendThis, sendThis)) : sendThis();
-  };
-  const connection = { query, release: () => undefined } as PostgresPoolClient;
-  const dialect = new PostgresDialect({
-    cursor: Cursor,
-    pool: { connect: () => Promise.resolve(connection), end: () => Promise.resolve() },
+  const sendStatement = createPipeline(client);
+  let hasEnded = false;
+  const db = createDb((statement) => {
+    // The connection may be serving another company by now.
+    if (hasEnded) throw new Error('A query ran after its transaction had ended');
+    return sendStatement(statement);
   });
 
-  let broken = false;
+  let isBroken = false;
   try {
-    await client.query(begin);
-    const result = await work(new Kysely<DB>({ dialect, plugins })).finally(() => (ended = true));
+    const runWork = async (): Promise<Result> => work(db);
+    const [, result] = await Promise.all([sendStatement({ text: beginSql }), runWork()]).finally(
+      () => (hasEnded = true),
+    );
     const { command } = await client.query('COMMIT');
-    // PostgreSQL answers a COMMIT that follows a swallowed error with a quiet ROLLBACK.
+    // PostgreSQL answers a COMMIT that follows a swallowed error with ROLLBACK, not with an error.
     if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => (broken = true));
+    await client.query('ROLLBACK').catch(() => (isBroken = true));
     throw error;
   } finally {
-    client.release(broken);
+    client.release(isBroken);
   }
 }

@@ -2,11 +2,12 @@ import { ApiError } from '@timesheet/core/api/error';
 import { isProblem } from '@timesheet/core/problems/catalogue';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { toCamelCase } from '../db/pipeline';
 
 /** A constraint named `problem` or `problem__field` is a rule, and is answered as that problem. */
 function fromConstraint({ constraint = '' }: pg.DatabaseError): ApiError {
   const [problem, column] = constraint.split('__');
-  const field = column?.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+  const field = column && toCamelCase(column);
   return isProblem(problem) ? new ApiError(problem, { field }) : new ApiError('internal');
 }
 

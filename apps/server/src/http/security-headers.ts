@@ -1,4 +1,5 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 const SELF = "'self'";
@@ -9,10 +10,11 @@ const EMPTY_STYLE = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
 const LOCAL_BYTES = ['blob:', 'data:'];
 
 /** Helmet's usual headers, and a policy under which only this server's own files run. */
-export function securityHeaders({ mapStyleUrl }: Settings): FastifyHelmetOptions {
+export function addSecurityHeaders(app: FastifyInstance, { mapStyleUrl }: Settings): void {
   // A map style names the hosts of its own tiles and fonts.
   const mapSources = mapStyleUrl ? [new URL(mapStyleUrl).origin, 'https:'] : [];
-  return {
+  // Built once: @fastify/helmet would parse the policy again for every request.
+  const setHeaders = helmet({
     frameguard: { action: 'deny' },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -30,5 +32,8 @@ export function securityHeaders({ mapStyleUrl }: Settings): FastifyHelmetOptions
         frameAncestors: [NONE],
       },
     },
-  };
+  });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

@@ -14,11 +14,13 @@ const selectSite = prepare((db, { id }: { id: string }) =>
   db.selectFrom('sites').select(['lat', 'lng', 'timeZone']).where('id', '=', id),
 );
 
-export async function findSite(db: Db, id: string): Promise<EntrySite> {
+export async function findOptionalSite(db: Db, id: string): Promise<EntrySite | undefined> {
   const [site] = await selectSite(db, { id });
-  return site
-    ? { position: toPosition(site.lat, site.lng), timeZone: site.timeZone }
-    : notFound('siteId');
+  return site && { position: toPosition(site.lat, site.lng), timeZone: site.timeZone };
+}
+
+export async function findSite(db: Db, id: string): Promise<EntrySite> {
+  return (await findOptionalSite(db, id)) ?? notFound('siteId');
 }
 
 /** Measures what is not yet measured: a distance outlives its coordinates and a moved pin. */

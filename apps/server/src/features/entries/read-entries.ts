@@ -1,8 +1,9 @@
 import type { Entry, EntryFilter, EntrySummary } from '@timesheet/core/api/entries';
 import { notFound } from '@timesheet/core/api/error';
 import type { Page, PageRequest } from '@timesheet/core/api/paging';
+import { only } from '@timesheet/core/lists';
 import { hasRole, OFFICE, STAFF } from '@timesheet/core/roles';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selection, type SelectQueryBuilder } from 'kysely';
 import { actorNameOf } from '../../db/events';
 import { paginate } from '../../db/paginate';
 import type { DB } from '../../db/schema.generated';
@@ -10,10 +11,41 @@ import { prepare } from '../../db/prepare';
 import type { Db } from '../../db/transaction';
 import type { Actor, Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
-import { entryIsLocked, greatestDistanceM, type EntryRow } from './entry-rows';
+import { entryIsLocked, greatestDistanceM } from './entry-rows';
 import { entryFilter, entryScope } from './scope';
 
-type NamedRow = EntryRow &
+const SHOWN_COLUMNS = [
+  'timeEntries.id',
+  'kind',
+  'userId',
+  'siteId',
+  'missionId',
+  'shiftId',
+  'plan',
+  'workDate',
+  'clockIn',
+  'clockOut',
+  'breaks',
+  'breakMin',
+  'breakSource',
+  'workedMin',
+  'timeEntries.note',
+  'inPosition',
+  'outPosition',
+  'inDistanceM',
+  'outDistanceM',
+  'cost',
+  'rebillAmount',
+  'flags',
+  'status',
+  'decidedBy',
+  'rejectReason',
+  'proposal',
+  'carried',
+  'timeEntries.version',
+] as const;
+
+type NamedRow = Selection<DB, 'timeEntries', (typeof SHOWN_COLUMNS)[number]> &
   Pick<
     Entry,
     | 'userName'
@@ -30,7 +62,7 @@ function selectEntries(db: Db): SelectQueryBuilder<DB, 'timeEntries' | 'sites', 
   return db
     .selectFrom('timeEntries')
     .innerJoin('sites', 'sites.id', 'timeEntries.siteId')
-    .selectAll('timeEntries')
+    .select(SHOWN_COLUMNS)
     .select([
       'sites.name as siteName',
       'sites.timeZone',
@@ -47,12 +79,13 @@ function selectEntries(db: Db): SelectQueryBuilder<DB, 'timeEntries' | 'sites', 
     ]);
 }
 
-/** The one place that decides which of an entry's fields an actor sees. */
-function present(actor: Actor, row: NamedRow): Entry {
-  // Someone who has left can still upload, and the answer must not be a way to look things up.
+/** The only function that decides which of an entry's fields an actor sees. */
+function presentEntry(actor: Actor, row: NamedRow): Entry {
+  // A deactivated user can still upload, and the response must not expose stored data to them.
   const seesMoney = actor.active && hasRole(actor, OFFICE) && hasSite(actor, row.siteId);
-  const coordinate = (value: number | undefined): number | null | undefined =>
-    actor.active && hasRole(actor, STAFF) ? (value ?? null) : undefined;
+  const seesPosition = actor.active && hasRole(actor, STAFF);
+  const showCoordinate = (value: number | undefined): number | null | undefined =>
+    seesPosition ? (value ?? null) : undefined;
   // In place: copying a row this wide costs as much as reading it.
   return Object.assign(row, {
     note: (actor.role !== 'kiosk' && row.note?.value) || null,
@@ -60,23 +93,25 @@ function present(actor: Actor, row: NamedRow): Entry {
     distanceM: greatestDistanceM(row),
     validatedBy: row.status === 'validated' ? row.decidedBy : null,
     paid: row.locked && row.status === 'validated',
-    inLat: coordinate(row.inPosition?.lat),
-    inLng: coordinate(row.inPosition?.lng),
-    outLat: coordinate(row.outPosition?.lat),
-    outLng: coordinate(row.outPosition?.lng),
+    inLat: showCoordinate(row.inPosition?.lat),
+    inLng: showCoordinate(row.inPosition?.lng),
+    outLat: showCoordinate(row.outPosition?.lat),
+    outLng: showCoordinate(row.outPosition?.lng),
     cost: seesMoney ? row.cost : undefined,
     rebillAmount: seesMoney ? row.rebillAmount : undefined,
   });
 }
 
-const selectOwn = prepare((db, { id, userId }: { id: string; userId: string }) =>
-  selectEntries(db).where('timeEntries.id', '=', id).where('timeEntries.userId', '=', userId),
+const selectById = prepare((db, { id }: { id: string }) =>
+  selectEntries(db).where('timeEntries.id', '=', id),
 );
 
+/** The response to a punch. It skips `entryScope`, so the caller must have run `checkAuthority`. */
+export async function getAuthorisedEntry({ db, actor }: Context, id: string): Promise<Entry> {
+  return presentEntry(actor, only(await selectById(db, { id })));
+}
+
 export async function getEntry(ctx: Context, id: string): Promise<Entry> {
-  // The answer to nearly every punch.
-  const [own] = await selectOwn(ctx.db, { id, userId: ctx.actor.id });
-  if (own && hasRole(ctx.actor, STAFF)) return present(ctx.actor, own);
   const [entry = notFound()] = await findEntries(ctx, sql`time_entries.id = ${id}`);
   return entry;
 }
@@ -91,7 +126,7 @@ export async function findEntries(
     .where(condition)
     .orderBy('timeEntries.clockIn')
     .execute();
-  return rows.map((row) => present(actor, row));
+  return rows.map((row) => presentEntry(actor, row));
 }
 
 export async function listEntries(
@@ -107,7 +142,7 @@ export async function listEntries(
     ],
     query,
   );
-  return { items: items.map((row) => present(actor, row)), nextCursor };
+  return { items: items.map((row) => presentEntry(actor, row)), nextCursor };
 }
 
 export async function summariseEntries(

@@ -15,15 +15,22 @@ import { holdDates, lockPeople } from '../../db/locks';
 import { prepare } from '../../db/prepare';
 import type { Context } from '../../http/context';
 import { blankEntry, entryEvent, isLocked, type EntryRow } from './entry-rows';
-import { findShiftLink, findSite, withDistances } from './place-and-plan';
+import {
+  findShiftLink,
+  findOptionalSite,
+  findSite,
+  withDistances,
+  type EntrySite,
+} from './place-and-plan';
 import { checkAuthority } from './punch-authority';
-import { getEntry } from './read-entries';
+import { getAuthorisedEntry } from './read-entries';
 import { saveEntry, saveMarks } from './save-entry';
 
 interface Upload extends PunchUpload {
   id: string;
   userId: string;
   punch: Punch;
+  site: EntrySite;
   afterDeactivation: boolean;
 }
 
@@ -62,12 +69,10 @@ function recordReception(
 }
 
 async function startEntry(ctx: Context, upload: Upload): Promise<void> {
-  const { id, userId, siteId, clockIn } = upload;
+  const { id, userId, siteId, site, clockIn } = upload;
   const shiftId = upload.kind === 'travel' ? null : upload.shiftId;
   const isClaim = upload.typed === 'entry';
-  const site = await findSite(ctx.db, siteId);
   const workDate = dateIn(clockIn, site.timeZone);
-  const lockedDates = await holdDates(ctx.db, [workDate]);
 
   const reception = receiveFirstUpload(upload.punch);
   const punched = {
@@ -76,7 +81,10 @@ async function startEntry(ctx: Context, upload: Upload): Promise<void> {
     kind: upload.kind ?? 'work',
     seen: reception.seen,
   };
-  const link = shiftId ? await findShiftLink(ctx.db, punched, shiftId) : null;
+  const [lockedDates, link] = await Promise.all([
+    holdDates(ctx.db, [workDate]),
+    shiftId ? findShiftLink(ctx.db, punched, shiftId) : null,
+  ]);
   const flags = changeFlags([], {
     stale_shift: !!shiftId && !link,
     claimed: isClaim,
@@ -84,13 +92,15 @@ async function startEntry(ctx: Context, upload: Upload): Promise<void> {
     no_location: ctx.company.locationEnabled && !isClaim && ctx.actor.role !== 'kiosk',
   });
   const entry = withArrival(ctx, { ...punched, ...link, flags }, upload, lockedDates.has(workDate));
-  await saveEntry(ctx, withDistances(entry, site));
-  await recordReception(ctx, entry, reception);
+  await Promise.all([
+    saveEntry(ctx, withDistances(entry, site)),
+    recordReception(ctx, entry, reception),
+  ]);
 }
 
 /** Returns a refusal, rather than throwing it, so that the refused time stays in the history. */
 async function mergeInto(ctx: Context, known: EntryRow, upload: Upload): Promise<ApiError | null> {
-  const site = await findSite(ctx.db, known.siteId);
+  const { site } = upload;
   const uploadedDate = dateIn(upload.clockIn, site.timeZone);
   const lockedDates = await holdDates(ctx.db, [known.workDate, uploadedDate]);
   const closedAndLocked = known.status !== 'open' && isLocked(known, lockedDates);
@@ -106,7 +116,7 @@ async function mergeInto(ctx: Context, known: EntryRow, upload: Upload): Promise
     flags: changeFlags(known.flags, { conflict: hasConflict || undefined }),
   };
   if (settled === 'everything') {
-    await saveMarks(ctx, flagged);
+    await Promise.all([saveMarks(ctx, flagged), recordReception(ctx, known, reception)]);
   } else {
     const workDate = merged.clockIn === known.clockIn ? known.workDate : uploadedDate;
     const afterLock = lockedDates.has(known.workDate) || lockedDates.has(workDate);
@@ -118,9 +128,11 @@ async function mergeInto(ctx: Context, known: EntryRow, upload: Upload): Promise
       upload,
       afterLock,
     );
-    await saveEntry(ctx, withDistances(entry, site), known);
+    await Promise.all([
+      saveEntry(ctx, withDistances(entry, site), known),
+      recordReception(ctx, known, reception),
+    ]);
   }
-  await recordReception(ctx, known, reception);
   return closedAndLocked && hasConflict ? new ApiError('period_locked') : null;
 }
 
@@ -140,14 +152,22 @@ export async function recordPunch(
     ...(!company.locationEnabled && { inPosition: null, outPosition: null }),
   };
 
-  await lockPeople(db, [userId]);
-  const [known] = await selectKnown(db, { id });
+  // Pipelined in this order, so the entry is read under the lock.
+  const [, [known], uploadedSite] = await Promise.all([
+    lockPeople(db, [userId]),
+    selectKnown(db, { id }),
+    findOptionalSite(db, body.siteId),
+  ]);
   const authority = await checkAuthority(ctx, { ...body, userId }, known);
-  const upload = { ...body, ...authority, id, userId, punch };
+  if (known && known.userId !== userId) notFound();
+  // A correction may have moved the entry to another site.
+  const wasMoved = known && known.siteId !== body.siteId;
+  const site = wasMoved ? await findSite(db, known.siteId) : (uploadedSite ?? notFound('siteId'));
+
+  const upload = { ...body, ...authority, id, userId, punch, site };
   if (!known) {
     await startEntry(ctx, upload);
-    return getEntry(ctx, id);
+    return getAuthorisedEntry(ctx, id);
   }
-  if (known.userId !== userId) notFound();
-  return (await mergeInto(ctx, known, upload)) ?? getEntry(ctx, id);
+  return (await mergeInto(ctx, known, upload)) ?? getAuthorisedEntry(ctx, id);
 }

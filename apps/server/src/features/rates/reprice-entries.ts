@@ -3,6 +3,7 @@ import { unique } from '@timesheet/core/lists';
 import { priceMinutes, type Money } from '@timesheet/core/money/amounts';
 import { OFFICE } from '@timesheet/core/roles';
 import { sql, type Expression } from 'kysely';
+import { readInBatches } from '../../db/cursor';
 import { inBatches, jsonb } from '../../db/expressions';
 import type { CompanyContext } from '../../http/context';
 import { entryIsLocked } from '../entries/entry-rows';
@@ -65,16 +66,17 @@ export async function repriceEntries(
       hourlyCostOn(workDate, userId).as('dueCost'),
       billRateUnlessBilled.as('dueBillRate'),
     ])
-    .where(which)
-    .stream(1000);
+    .where(which);
 
   const repriced = [];
-  for await (const { locked, dueCost, dueBillRate, ...entry } of entries) {
-    const rates = { hourlyCost: dueCost, billRate: entry.kind === 'work' ? dueBillRate : null };
-    const next = { ...entry, ...priceEntry(entry.workedMin, rates, company.currency) };
-    if (locked && entry.billRate) continue;
-    if (locked) Object.assign(next, { hourlyCost: entry.hourlyCost, cost: entry.cost });
-    if (!isDeepStrictEqual(next, entry)) repriced.push(next);
+  for await (const batch of readInBatches(db, entries)) {
+    for (const { locked, dueCost, dueBillRate, ...entry } of batch) {
+      const rates = { hourlyCost: dueCost, billRate: entry.kind === 'work' ? dueBillRate : null };
+      const next = { ...entry, ...priceEntry(entry.workedMin, rates, company.currency) };
+      if (locked && entry.billRate) continue;
+      if (locked) Object.assign(next, { hourlyCost: entry.hourlyCost, cost: entry.cost });
+      if (!isDeepStrictEqual(next, entry)) repriced.push(next);
+    }
   }
 
   for (const batch of inBatches(repriced)) {
