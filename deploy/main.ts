@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { openDatabase } from '@timesheet/server/db/database';
 import { createServer, type ServerOptions } from '@timesheet/server/server';
 import type { PhoneUpdates } from '@timesheet/server/settings';
+import { createScriptRunner } from '@timesheet/server/subprocess/script-runner';
 import { serveMetrics } from './metrics';
 import { createNominatim } from './nominatim';
 import { readSettings, type Environment } from './settings';
@@ -36,6 +37,9 @@ async function start(env: Environment): Promise<void> {
   const server = await createServer({
     ...outsideServices(env),
     database,
+    scripts: createScriptRunner((name) => [
+      fileURLToPath(new URL(`scripts/${name}.js`, import.meta.url)),
+    ]),
     now: () => new Date(),
     settings: {
       jwtSecret: env.JWT_SECRET,

@@ -7,6 +7,7 @@ import { setting } from './environment';
 import { createGazetteer } from './gazetteer/gazetteer';
 import { createMailbox } from './mailbox';
 import { serveDevPage } from './page/serve-dev-page';
+import { sourceScripts } from './source-scripts';
 
 /** The demo is noted only once it is whole, so a seeding that was cut short starts afresh. */
 async function seedOnce(url: string, database: Database, now: Date): Promise<string> {
@@ -35,6 +36,7 @@ export async function createDevServer(
     database,
     mailer: mailbox,
     geocoder: createGazetteer(),
+    scripts: sourceScripts,
     now,
     settings: {
       jwtSecret: 'for development only, where anyone may sign in as anyone',

@@ -1,7 +1,7 @@
-// Writes dist/: the server in one file, its migrations, the web app, and the list of what to install.
+// Writes dist/: the server in one file, its scripts and migrations, the web app, and what to install.
 import { cp, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { PROJECT_ROOT } from '../environment';
 import { ensureWebBuild, WEB_ROOT } from '../web-build';
 import { productionDependencies, writePackage } from './package';
@@ -18,15 +18,19 @@ const webFiles = (await readdir(DIST, { recursive: true })).filter((file) =>
 );
 await Promise.all(webFiles.map((file) => precompress(join(DIST, file))));
 
-await build({
+const nodeOptions: BuildOptions = {
   absWorkingDir: PROJECT_ROOT,
-  entryPoints: ['deploy/main.ts'],
-  outfile: join(DIST, 'server.js'),
   bundle: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
   external: Object.keys(productionDependencies()),
+};
+await build({ ...nodeOptions, entryPoints: ['deploy/main.ts'], outfile: join(DIST, 'server.js') });
+await build({
+  ...nodeOptions,
+  entryPoints: ['apps/server/src/subprocess/scripts/*.ts'],
+  outdir: join(DIST, 'scripts'),
 });
 await cp(join(PROJECT_ROOT, 'apps/server/src/db/migrations'), join(DIST, 'migrations'), {
   recursive: true,

@@ -4,6 +4,7 @@ import { dateIn, instantAt } from '@timesheet/core/time/zones';
 import type { Database } from '@timesheet/server/db/database';
 import { createServer } from '@timesheet/server/server';
 import { createMailbox } from '../mailbox';
+import { sourceScripts } from '../source-scripts';
 import { seedAgency } from './agency';
 import { ZONE } from './cast';
 import type { Deed, Demo } from './demo';
@@ -41,6 +42,7 @@ export async function seedDemo(database: Database, now = toInstant(Date.now())):
     database,
     mailer: createMailbox(),
     geocoder: null,
+    scripts: sourceScripts,
     now: () => new Date(clock.now),
     settings: { jwtSecret: crypto.randomUUID(), publicUrl: 'http://demo.example' },
   });

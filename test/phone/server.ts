@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { openDatabase } from '@timesheet/server/db/database';
 import { createServer } from '@timesheet/server/server';
 import { dropDatabase, ensureDatabase, scratchDatabaseUrl } from '../../dev/database';
+import { sourceScripts } from '../../dev/source-scripts';
 
 const url = scratchDatabaseUrl();
 await ensureDatabase(url);
@@ -11,6 +12,7 @@ const app = await createServer({
   database,
   mailer: null,
   geocoder: null,
+  scripts: sourceScripts,
   now: () => new Date(),
   settings: { jwtSecret: randomBytes(32).toString('hex') },
 });

@@ -23,6 +23,7 @@ import { createSqlStore } from '../../apps/app/src/platform/native/sql-store';
 import { openStore } from '../../apps/app/src/platform/web/store';
 import { dropDatabase, openDevDatabase, scratchDatabaseUrl } from '../../dev/database';
 import { localApi } from '../../dev/local-api';
+import { sourceScripts } from '../../dev/source-scripts';
 import { version } from '../../package.json';
 import { openSqliteHandle } from '../support/sqlite-handle';
 import { dumpIndexedDb, FIXTURES, loginOf, NOW, offline, outboxOn, sessionsOn } from './devices';
@@ -37,6 +38,7 @@ const server = await createServer({
   database,
   mailer: null,
   geocoder: null,
+  scripts: sourceScripts,
   now: () => new Date(NOW),
   settings: { jwtSecret: randomUUID() },
 });

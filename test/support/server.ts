@@ -5,6 +5,7 @@ import { afterAll, inject } from 'vitest';
 import { databaseName, dropDatabase, runSql, withDatabaseName } from '../../dev/database';
 import { localApi } from '../../dev/local-api';
 import { createMailbox } from '../../dev/mailbox';
+import { sourceScripts } from '../../dev/source-scripts';
 
 /** A Thursday evening. The clock stands still until a test sets `server.clock.now`. */
 export const NOW = '2027-01-14T20:00:00.000Z';
@@ -44,6 +45,7 @@ export async function startTestServer(overrides: Overrides = {}) {
     database,
     mailer: mailbox,
     geocoder: null,
+    scripts: sourceScripts,
     now,
     ...overrides,
     settings,

@@ -19,7 +19,10 @@ import { openHintBus } from './realtime/hint-bus';
 import { serveLiveSocket } from './realtime/live-socket';
 
 export type Server = FastifyInstance;
-export type ServerOptions = Pick<Services, 'database' | 'mailer' | 'geocoder' | 'now' | 'settings'>;
+export type ServerOptions = Pick<
+  Services,
+  'database' | 'mailer' | 'geocoder' | 'scripts' | 'now' | 'settings'
+>;
 
 const MAX_BODY_BYTES = 1024 * 1024;
 

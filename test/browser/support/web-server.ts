@@ -4,6 +4,7 @@ import { freePort, LOOPBACK } from '../../../dev/free-port';
 import { createGazetteer } from '../../../dev/gazetteer/gazetteer';
 import { localApi } from '../../../dev/local-api';
 import { createMailbox } from '../../../dev/mailbox';
+import { sourceScripts } from '../../../dev/source-scripts';
 import { WEB_ROOT } from '../../../dev/web-build';
 
 export interface Overrides extends Partial<Pick<ServerOptions, 'mailer' | 'geocoder'>> {
@@ -41,7 +42,7 @@ export async function startWebServer(
     ...overrides.settings,
   };
   const standIns = { mailer: mailbox, geocoder: createGazetteer(), ...overrides };
-  const app = await createServer({ ...standIns, database, now, settings });
+  const app = await createServer({ ...standIns, database, scripts: sourceScripts, now, settings });
   await app.listen({ host: LOOPBACK, port });
 
   async function close() {

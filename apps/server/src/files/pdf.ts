@@ -1,35 +1,13 @@
-import { createRequire } from 'node:module';
 import type { Language } from '@timesheet/core/languages';
-import type * as PdfMake from 'pdfmake';
-import type { Content, CustomTableLayout, TableCell, TFontDictionary } from 'pdfmake/interfaces';
+import type { Content, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
+import type { Download } from '../http/download';
 
 export const PDF_TYPE = 'application/pdf';
 
 const INK = '#141927';
 const MUTED = '#60687B';
-const RULE = '#DDE0E7';
 const TINT = '#F2F3F6';
 const MARGIN = 36;
-
-const RULED: CustomTableLayout = {
-  hLineWidth: (line) => (line === 0 ? 0 : 0.5),
-  vLineWidth: () => 0,
-  hLineColor: () => RULE,
-  paddingTop: () => 3.5,
-  paddingBottom: () => 3.5,
-};
-
-/** Loaded on first use, since most processes never draw a page. It may read its fonts and nothing else. */
-function loadPdfMake(): typeof PdfMake {
-  const require = createRequire(import.meta.url);
-  const pdfMake = require('pdfmake') as typeof PdfMake;
-  const fonts = require('pdfmake/fonts/Roboto') as TFontDictionary;
-  pdfMake.setFonts(fonts);
-  pdfMake.setTableLayouts({ ruled: RULED });
-  pdfMake.setUrlAccessPolicy(() => false);
-  pdfMake.setLocalAccessPolicy((path) => Object.values(fonts.Roboto ?? {}).includes(path));
-  return pdfMake;
-}
 
 export interface PdfColumn<Row> {
   title: string;
@@ -54,9 +32,10 @@ export function pdfTable<Row>(columns: readonly PdfColumn<Row>[], rows: readonly
   return { table: { headerRows: 1, dontBreakRows: true, widths, body }, layout: 'ruled' };
 }
 
-/** French figures are grouped by a narrow space, which the font lacks. */
-function withPlainSpaces(content: Content[]): Content[] {
-  return JSON.parse(JSON.stringify(content).replaceAll('\u202f', '\u00a0')) as Content[];
+/** The input of `scripts/render-pdf.ts`. */
+export interface PdfInput {
+  definition: TDocumentDefinitions;
+  footer: { text: string; sideMargin: number };
 }
 
 interface PdfDocument {
@@ -71,7 +50,8 @@ interface PdfDocument {
   content: Content[];
 }
 
-export function renderPdf({
+/** Rendered after the request's transaction, so a queued file holds no database connection. */
+export function createPdfBody({
   companyName,
   title,
   subtitle,
@@ -79,14 +59,14 @@ export function renderPdf({
   landscape,
   handOut,
   content,
-}: PdfDocument): Promise<Buffer> {
+}: PdfDocument): Download['body'] {
   const heading: Content[] = [
     { text: companyName, style: 'muted', fontSize: 10 },
     { text: title, fontSize: 18, bold: true, margin: [0, 4, 0, 2] },
     { text: subtitle, style: 'muted', fontSize: 10, marginBottom: 14 },
   ];
-  return loadPdfMake()
-    .createPdf({
+  const input: PdfInput = {
+    definition: {
       info: { title: `${title} · ${subtitle}`, author: companyName },
       language,
       pageOrientation: landscape ? 'landscape' : 'portrait',
@@ -98,16 +78,17 @@ export function renderPdf({
         columnTitle: { color: MUTED, bold: true, fontSize: 8, fillColor: TINT },
         total: { bold: true, fillColor: TINT },
       },
-      content: [...(handOut ? [] : heading), ...withPlainSpaces(content)],
-      footer: (page, pages) => ({
-        columns: [
-          `${title} · ${subtitle}`,
-          { text: `${page} / ${pages}`, alignment: 'right', width: 60 },
-        ],
-        style: 'muted',
-        fontSize: 7.5,
-        margin: [MARGIN, 12, MARGIN, 0],
-      }),
-    })
-    .getBuffer();
+      content: [...(handOut ? [] : heading), ...content],
+    },
+    footer: { text: `${title} · ${subtitle}`, sideMargin: MARGIN },
+  };
+  // French figures are grouped by a narrow no-break space, which the font lacks.
+  const json = JSON.stringify(input).replaceAll('\u202f', '\u00a0');
+  return async (sink, { scripts }) => {
+    sink.end(await scripts.run('render-pdf', json));
+  };
+}
+
+export function renderPdf(document: PdfDocument): Promise<Download['body']> {
+  return Promise.resolve(createPdfBody(document));
 }

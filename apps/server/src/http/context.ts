@@ -12,6 +12,7 @@ import type { Mailer } from '../ports/mailer';
 import type { HintBus } from '../realtime/hint-bus';
 import type { Audience, Hint } from '../realtime/hints';
 import type { Settings } from '../settings';
+import type { ScriptRunner } from '../subprocess/script-runner';
 import type { Tokens } from './tokens';
 
 export interface Services {
@@ -19,6 +20,7 @@ export interface Services {
   /** Null when mail is off. */
   mailer: Mailer | null;
   geocoder: Geocoder | null;
+  scripts: ScriptRunner;
   now: () => Date;
   settings: Settings;
   tokens: Tokens;

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type { Db } from '../db/transaction';
-import type { CompanyContext } from './context';
+import type { CompanyContext, Services } from './context';
 
 const STALLED_READER_MS = 60_000;
 
@@ -12,7 +12,8 @@ type Chunks = AsyncIterable<string | Uint8Array>;
 export interface Download {
   name: string;
   type: string;
-  body: string | Uint8Array | ((sink: PassThrough) => Promise<void>);
+  /** A function runs once the request's transaction has committed. */
+  body: string | Uint8Array | ((sink: PassThrough, services: Services) => Promise<void>);
 }
 
 /**
@@ -29,13 +30,17 @@ export function streamed(
     });
 }
 
-export function sendDownload(reply: FastifyReply, { name, type, body }: Download): FastifyReply {
+export function sendDownload(
+  services: Services,
+  reply: FastifyReply,
+  { name, type, body }: Download,
+): FastifyReply {
   reply.type(type).header('content-disposition', contentDisposition(name));
   if (typeof body !== 'function') return reply.send(body);
 
   const sink = new PassThrough();
   // A reader that stops reading would otherwise keep a database connection for good.
   reply.request.socket.setTimeout?.(STALLED_READER_MS);
-  body(sink).catch((error: unknown) => sink.destroy(error as Error));
+  body(sink, services).catch((error: unknown) => sink.destroy(error as Error));
   return reply.send(sink);
 }

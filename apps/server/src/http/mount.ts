@@ -46,7 +46,7 @@ export function mount(app: FastifyInstance, services: Services, handler: Handler
       const answer = await run(services, handler, { request, reply });
       if (answer instanceof ApiError) throw answer;
       return response === 'file'
-        ? sendDownload(reply, answer as Download)
+        ? sendDownload(services, reply, answer as Download)
         : v.parse(response, answer);
     },
   });

@@ -5,7 +5,7 @@ import type { Language } from '@timesheet/core/languages';
 import { sql } from 'kysely';
 import type { Content } from 'pdfmake/interfaces';
 import type { Db } from '../../db/transaction';
-import { PDF_TYPE, pdfTable, renderPdf } from '../../files/pdf';
+import { createPdfBody, PDF_TYPE, pdfTable } from '../../files/pdf';
 import type { Context } from '../../http/context';
 import type { Download } from '../../http/download';
 import { getStatement } from './read-statements';
@@ -119,7 +119,7 @@ export async function statementPdf(ctx: Context, id: string): Promise<Download> 
       ]
     : [];
 
-  const body = await renderPdf({
+  const body = createPdfBody({
     language,
     companyName: statement.companyName,
     title: `${words.statement} ${number}${statement.voidedAt ? ` (${words.void})` : ''}`,

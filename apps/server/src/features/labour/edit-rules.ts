@@ -6,7 +6,7 @@ import { STATUTORY_RULES } from '@timesheet/core/labour/statutory-rules';
 import * as v from 'valibot';
 import { recordEvents } from '../../db/events';
 import type { Context } from '../../http/context';
-import { holidayRegions } from './holidays';
+import { listHolidayRegions } from './holidays';
 import { loadRulebook } from './rulebook';
 
 export async function getRuleSet(ctx: Context, name: RuleSetName): Promise<RuleSetRecord> {
@@ -21,8 +21,10 @@ export async function saveRuleSet(
   rules: RuleSet | null,
 ): Promise<RuleSetRecord> {
   const region = rules?.holidayRegion;
-  if (region && !holidayRegions('en').some(({ code }) => code === region)) {
-    throw new ApiError('bad_region', { field: 'holidayRegion' });
+  if (region) {
+    const regions = await listHolidayRegions(ctx.services.scripts, ctx.actor.language);
+    if (!regions.some(({ code }) => code === region))
+      throw new ApiError('bad_region', { field: 'holidayRegion' });
   }
   await (rules
     ? ctx.db

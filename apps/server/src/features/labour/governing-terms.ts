@@ -9,8 +9,7 @@ import { getOrAdd, groupBy, unique } from '@timesheet/core/lists';
 import type { TermsOn } from '@timesheet/core/payroll/pay-lines';
 import { weekOf, widen, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
 import { isAnyOf } from '../../db/expressions';
-import type { Db } from '../../db/transaction';
-import { termsIn, type TermsFor } from './rulebook';
+import { termsIn, type Books, type TermsFor } from './rulebook';
 
 type Person = OwnRules & { id: string };
 type ReadTerms = (
@@ -18,8 +17,9 @@ type ReadTerms = (
   range: DateRange,
 ) => Promise<(person: Person) => TermsOn>;
 
-export function termsReader(db: Db, today: Rulebook): ReadTerms {
-  const termsToday = termsIn(today);
+export function termsReader(ctx: Books, today: Rulebook): ReadTerms {
+  const { db } = ctx;
+  const termsToday = termsIn(ctx, today);
   const termsByPeriod = new Map<string, TermsFor>();
   const weeks = new Map<LocalDate, DateRange>();
 
@@ -34,7 +34,7 @@ export function termsReader(db: Db, today: Rulebook): ReadTerms {
     for (const { id, rulebook } of periods) {
       termsByPeriod.set(
         id,
-        !rulebook || isDeepStrictEqual(rulebook, today) ? termsToday : termsIn(rulebook),
+        !rulebook || isDeepStrictEqual(rulebook, today) ? termsToday : termsIn(ctx, rulebook),
       );
     }
   }

@@ -111,7 +111,7 @@ function readEntries(db: Db, userIds: string[], { from, to }: DateRange): Promis
 
 export async function workReader(ctx: Books): Promise<WorkReader> {
   const rulebook = await loadRulebook(ctx);
-  const readTerms = termsReader(ctx.db, rulebook);
+  const readTerms = termsReader(ctx, rulebook);
   return {
     rulebook,
     async read(people, range) {

@@ -2,7 +2,7 @@ import { ruleSetRoutes } from '@timesheet/core/api/rule-sets';
 import { onePage } from '../../db/paginate';
 import { implement, type Feature } from '../../http/feature';
 import { getPersonRules, getRuleSet, saveRuleSet, setPersonRules } from './edit-rules';
-import { holidayRegions, publicHolidays } from './holidays';
+import { listHolidayRegions, listPublicHolidays } from './holidays';
 
 export const labour: Feature = {
   handlers: [
@@ -13,11 +13,11 @@ export const labour: Feature = {
     implement(ruleSetRoutes.setForPerson, (ctx, { params, body }) =>
       setPersonRules(ctx, params.id, body),
     ),
-    implement(ruleSetRoutes.regions, ({ actor }) =>
-      Promise.resolve(onePage(holidayRegions(actor.language))),
+    implement(ruleSetRoutes.regions, async ({ actor, services }) =>
+      onePage(await listHolidayRegions(services.scripts, actor.language)),
     ),
-    implement(ruleSetRoutes.holidays, ({ actor }, { query }) =>
-      Promise.resolve(onePage(publicHolidays(query.region, query.year, actor.language))),
+    implement(ruleSetRoutes.holidays, async ({ actor, services }, { query }) =>
+      onePage(await listPublicHolidays(services.scripts, query.region, query.year, actor.language)),
     ),
   ],
 };

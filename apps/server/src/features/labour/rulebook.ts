@@ -3,9 +3,9 @@ import { STATUTORY_RULES } from '@timesheet/core/labour/statutory-rules';
 import type { Terms } from '@timesheet/core/labour/work';
 import { getOrAdd } from '@timesheet/core/lists';
 import type { CompanyContext } from '../../http/context';
-import { holidayTest } from './holidays';
+import { createHolidayPredicate } from './holidays';
 
-export type Books = Pick<CompanyContext, 'db' | 'company'>;
+export type Books = Pick<CompanyContext, 'db' | 'company' | 'services'>;
 export type TermsFor = (person: OwnRules) => Terms;
 
 export async function loadRulebook({ db, company }: Books): Promise<Rulebook> {
@@ -22,16 +22,25 @@ export async function loadRulebook({ db, company }: Books): Promise<Rulebook> {
 }
 
 /** People with the same rules get the same object, so that their weeks are counted once. */
-export function termsIn({ companyRules, sets, weekStartsOn, currency }: Rulebook): TermsFor {
+export function termsIn(
+  { services }: Books,
+  { companyRules, sets, weekStartsOn, currency }: Rulebook,
+): TermsFor {
   const known = new Map<string, Terms>();
   return ({ rules: ownSet, labourTerms }) =>
     getOrAdd(known, `${ownSet ?? companyRules} ${JSON.stringify(labourTerms)}`, () => {
       const rules = sets[ownSet ?? companyRules];
-      return { ...labourTerms, rules, weekStartsOn, currency, isHoliday: holidayTest(rules) };
+      return {
+        ...labourTerms,
+        rules,
+        weekStartsOn,
+        currency,
+        isHoliday: createHolidayPredicate(services.scripts, rules),
+      };
     });
 }
 
 /** Gives the rules that govern a person now. */
 export async function loadTerms(ctx: Books): Promise<TermsFor> {
-  return termsIn(await loadRulebook(ctx));
+  return termsIn(ctx, await loadRulebook(ctx));
 }

@@ -61,6 +61,6 @@ export async function exportCsv(
   return {
     name: fileName(await startExport(ctx, periodId), `payroll-${options.layout}`, 'csv'),
     type: CSV_TYPE,
-    body: streamed(ctx, (db) => writeCsv({ db, company: ctx.company }, periodId, options)),
+    body: streamed(ctx, (db) => writeCsv({ ...ctx, db }, periodId, options)),
   };
 }

@@ -10,7 +10,8 @@ import {
 } from '@timesheet/core/payroll/pay-sheet';
 import { datesOf } from '@timesheet/core/payroll/periods';
 import { LINE_KIND_LABELS } from '@timesheet/core/payroll/words';
-import writeExcelFile, { type CellObject, type Sheet } from 'write-excel-file/node';
+import type { CellObject, Sheet } from 'write-excel-file/node';
+import { createWorkbookBody, WORKBOOK_TYPE } from '../../files/workbook';
 import type { Context } from '../../http/context';
 import type { Download } from '../../http/download';
 import { rulebookOf } from '../payroll/periods';
@@ -19,7 +20,6 @@ import { figureColumns, type FigureColumn } from './csv-layouts';
 import { fileName, startExport } from './start-export';
 import { WORDS } from './words';
 
-const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const EMPHASIS = { fontWeight: 'bold', backgroundColor: '#F2F3F6' } as const;
 
 interface Table {
@@ -36,13 +36,11 @@ interface Setting {
 
 /** Hours are stored unrounded, so that a sum made in the spreadsheet matches the total. */
 function figureCell(column: FigureColumn, figures: PayFigures, language: Language): CellObject {
-  if ('minutes' in column)
-    return { type: Number, value: column.minutes(figures) / 60, format: '#,##0.00' };
-  if (figures.missingRate)
-    return { type: String, value: WORDS[language].missingRate, align: 'right' };
+  if ('minutes' in column) return { value: column.minutes(figures) / 60, format: '#,##0.00' };
+  if (figures.missingRate) return { value: WORDS[language].missingRate, align: 'right' };
   const amount = column.amount(figures);
   const decimals = /\.\d+$/.exec(amount)?.[0].replace(/\d/g, '0') ?? '';
-  return { type: Number, value: Number(amount), format: `#,##0${decimals}` };
+  return { value: Number(amount), format: `#,##0${decimals}` };
 }
 
 function toSheet(
@@ -62,7 +60,7 @@ function toSheet(
     missingRate: false,
   };
   const cellsOf = (row: Table['rows'][number]): CellObject[] => [
-    ...labels.map((_label, index) => ({ type: String, value: row.labels[index] ?? '' })),
+    ...labels.map((_label, index) => ({ value: row.labels[index] ?? '' })),
     ...columns.map((column) => figureCell(column, row.figures, language)),
   ];
   const header = { ...EMPHASIS, wrap: true, height: 32, alignVertical: 'center' } as const;
@@ -76,7 +74,7 @@ function toSheet(
       ...columns.map((column) => ({ width: 'amount' in column ? 18 : 14 })),
     ],
     data: [
-      [{ type: String, value: heading, fontWeight: 'bold', fontSize: 13, height: 24 }],
+      [{ value: heading, fontWeight: 'bold', fontSize: 13, height: 24 }],
       [
         ...labels.map(({ title }) => ({ ...header, value: title })),
         ...columns.map(({ title }) => ({ ...header, value: title, align: 'right' as const })),
@@ -132,13 +130,11 @@ export async function exportWorkbook(ctx: Context, periodId: string): Promise<Do
   const dates = createFormat(language, company, company.timeZone).range(datesOf(period), 'year');
   const heading = [company.name, dates, !period.locked && words.draft].filter(Boolean).join(' · ');
   const tables = adjustments.rows.length > 0 ? [summary, adjustments] : [summary];
-  const workbook = writeExcelFile(
-    tables.map((table) => toSheet(table, { heading, language, currency })),
-    { fontFamily: 'Calibri', fontSize: 11 },
-  );
   return {
     name: fileName(period, 'payroll-summary', 'xlsx'),
     type: WORKBOOK_TYPE,
-    body: await workbook.toBuffer(),
+    body: createWorkbookBody(
+      tables.map((table) => toSheet(table, { heading, language, currency })),
+    ),
   };
 }
