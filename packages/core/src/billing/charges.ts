@@ -38,7 +38,7 @@ interface Account {
   calendar: Calendar;
 }
 
-function netOf(charges: Charge[]): Charge[] {
+function mergeCharges(charges: Charge[]): Charge[] {
   const net = new Map<string, Charge>();
   for (const charge of charges) {
     const { entryId, userId, siteId, missionId, workDate, kind, percent, billRate } = charge;
@@ -46,7 +46,7 @@ function netOf(charges: Charge[]): Charge[] {
     getOrAdd(net, Object.values(what).join(), () => ({ ...what, minutes: 0 })).minutes +=
       charge.minutes;
   }
-  return [...net.values()].filter(({ minutes }) => minutes !== 0);
+  return [...net.values()];
 }
 
 /**
@@ -62,7 +62,8 @@ export function outstandingCharges({
   calendar,
 }: Account): { charges: Charge[]; unpricedMin: number } {
   const billedByEntry = groupBy(billed, ({ entryId }) => entryId);
-  const due: Charge[] = [];
+  const dueFirstTime: Charge[] = [];
+  const dueAgain: Charge[] = [];
   let unpricedMin = 0;
 
   for (const work of groupBy(validated, ({ userId }) => userId).values()) {
@@ -84,19 +85,23 @@ export function outstandingCharges({
         { kind: 'hours', percent: 100, minutes: workedMin },
         ...(extras.get(entryId) ?? []),
       ];
-      due.push(
-        ...shares.map((share) => ({
+      const due = earlier.length > 0 ? dueAgain : dueFirstTime;
+      for (const { kind, percent, minutes } of shares) {
+        due.push({
           entryId,
           userId,
           siteId,
           missionId,
           workDate,
           billRate,
-          ...share,
-        })),
-      );
+          kind,
+          percent,
+          minutes,
+        });
+      }
     }
   }
   const takenBack = billed.map((charge) => ({ ...charge, minutes: -charge.minutes }));
-  return { charges: netOf([...due, ...takenBack]), unpricedMin };
+  const charges = [...dueFirstTime, ...mergeCharges([...dueAgain, ...takenBack])];
+  return { charges: charges.filter(({ minutes }) => minutes !== 0), unpricedMin };
 }

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { getOrAdd } from '../lists';
-import { normaliseRate, priceMinutes, sumMoney, toMoney, type Money } from '../money/amounts';
+import { normaliseRate, priceMinutes, subtractMoney, sumMoney, type Money } from '../money/amounts';
 import { covers, type DateRange } from '../time/dates';
 import type { Charge } from './charges';
 import type { Share } from './surcharges';
@@ -11,31 +11,47 @@ export interface Line extends Share, Pick<Charge, 'userId' | 'siteId' | 'mission
   /** The price of an hour on this line: for a surcharge, its percentage of the bill rate. */
   rate: Money;
   amount: Money;
-  /** Each with its part of the amount, so that the parts add up to it exactly. */
-  charges: (Charge & { amount: Money })[];
+  charges: Charge[];
 }
 
 /** A line is priced from its total minutes, so that the client can check it with a calculator. */
 export function linesOf(charges: readonly Charge[], range: DateRange, currency: string): Line[] {
-  const lines = new Map<string, Line>();
+  const lines = new Map<string, Omit<Line, 'amount'>>();
   for (const charge of charges) {
     const { userId, siteId, missionId, kind, percent, billRate } = charge;
-    const adjustment = charge.minutes < 0 || !covers(range, charge.workDate);
-    const what = { userId, siteId, missionId, kind, percent, adjustment };
-    const key = [...Object.values(what), billRate, charge.minutes < 0].join();
+    const isCredit = charge.minutes < 0;
+    const adjustment = isCredit || !covers(range, charge.workDate);
+    const key = [userId, siteId, missionId, kind, percent, billRate, adjustment, isCredit].join();
     const line = getOrAdd(lines, key, () => ({
-      ...what,
+      userId,
+      siteId,
+      missionId,
+      kind,
+      percent,
+      adjustment,
       rate: normaliseRate(new Big(billRate).times(percent).div(100)),
       minutes: 0,
-      amount: '0',
       charges: [],
     }));
-    const before = line.amount;
     line.minutes += charge.minutes;
-    line.amount = priceMinutes(line.minutes, line.rate, currency);
-    line.charges.push({ ...charge, amount: toMoney(new Big(line.amount).minus(before), currency) });
+    line.charges.push(charge);
   }
-  return [...lines.values()];
+  return [...lines.values()].map((line) => ({
+    ...line,
+    amount: priceMinutes(line.minutes, line.rate, currency),
+  }));
+}
+
+/** Each charge's amount: the rise in the rounded running total, so they add up to the line's exactly. */
+export function allocateAmount({ charges, rate }: Line, currency: string): Money[] {
+  let runningMinutes = 0;
+  let runningAmount: Money = '0';
+  return charges.map(({ minutes }) => {
+    const previousAmount = runningAmount;
+    runningMinutes += minutes;
+    runningAmount = priceMinutes(runningMinutes, rate, currency);
+    return subtractMoney(runningAmount, previousAmount, currency);
+  });
 }
 
 /** Surcharges describe minutes that the hours already count, so only their amounts are added. */

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { toMoney, type Money } from '../money/amounts';
+import { subtractMoney, toMoney, type Money } from '../money/amounts';
 import type { Terms } from './work';
 
 /** What one entry earns in one week beyond its base cost, in minutes times percent. */
@@ -46,6 +46,6 @@ export function priceWeek(
       .plus(ownRate.times(otherPoints));
     const before = given;
     given = toMoney(points.div(POINTS_AN_HOUR), currency);
-    return toMoney(new Big(given).minus(before), currency);
+    return subtractMoney(given, before, currency);
   });
 }

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { getOrAdd } from '../lists';
 
 /** A decimal string such as `"140.00"`. Money is never a float. */
 export type Money = string;
@@ -22,9 +23,21 @@ export function toMoney(amount: Big.BigSource, currency: string): Money {
   return new Big(amount).round(digits, Big.roundHalfUp).toFixed(digits);
 }
 
+// A big.js constructor has its own precision, by default 20 decimals.
+const constructorsByCurrency = new Map<string, Big.BigConstructor>();
+
+/** Rounds the exact quotient half up to the currency's minor unit, and computes no further digits. */
+export function divideToMoney(dividend: Big, divisor: number, currency: string): Money {
+  const digits = minorDigits(currency);
+  const CurrencyBig = getOrAdd(constructorsByCurrency, currency, () =>
+    Object.assign(Big(), { DP: digits, RM: Big.roundHalfUp }),
+  );
+  return new CurrencyBig(dividend).div(divisor).toFixed(digits);
+}
+
 /** Multiplies before dividing and rounds once: going through hours mis-rounds one row in 100. */
 export function priceMinutes(minutes: number, hourlyRate: Big.BigSource, currency: string): Money {
-  return toMoney(new Big(hourlyRate).times(minutes).div(60), currency);
+  return divideToMoney(new Big(hourlyRate).times(minutes), 60, currency);
 }
 
 /** Missing amounts add nothing. */
@@ -32,6 +45,10 @@ export function sumMoney(amounts: Iterable<Money | null | undefined>, currency: 
   let total = new Big(0);
   for (const amount of amounts) if (amount) total = total.plus(amount);
   return toMoney(total, currency);
+}
+
+export function subtractMoney(minuend: Money, subtrahend: Money, currency: string): Money {
+  return toMoney(new Big(minuend).minus(subtrahend), currency);
 }
 
 /** One spelling per rate: at least two decimals, and no zero after them. */

@@ -17,7 +17,7 @@ import { countPay, type Pay } from '../labour/count-pay';
 import type { RuleSet } from '../labour/rule-set';
 import type { AbsenceDay, Terms, Work } from '../labour/work';
 import { getOrAdd } from '../lists';
-import { priceMinutes, sumMoney, toMoney, type Money } from '../money/amounts';
+import { priceMinutes, subtractMoney, sumMoney, toMoney, type Money } from '../money/amounts';
 import type { LocalDate } from '../time/dates';
 import type { PayLine } from './pay-sheet';
 
@@ -48,7 +48,7 @@ export function stillDue(pay: Pay, frozen: readonly PayLine[], currency: string)
   );
   return {
     minutes: subtractMinutes(pay.minutes, sumMinutes(frozen.map(({ minutes }) => minutes))),
-    premiumCost: pay.premiumCost && toMoney(new Big(pay.premiumCost).minus(paid), currency),
+    premiumCost: pay.premiumCost && subtractMoney(pay.premiumCost, paid, currency),
   };
 }
 

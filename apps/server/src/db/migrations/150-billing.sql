@@ -98,7 +98,7 @@ CREATE TABLE billed_entries (
   work_date date NOT NULL,
   minutes integer NOT NULL,
   amount numeric NOT NULL,
-  PRIMARY KEY (company_id, entry_id, client_id),
+  PRIMARY KEY (company_id, client_id, entry_id),
   FOREIGN KEY (company_id, client_id) REFERENCES clients
 );
 CALL isolate_by_company('billed_entries');

@@ -10,15 +10,13 @@ import { isAnyOf } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
 import { loadTerms } from '../labour/rulebook';
-import { readLedger, type ValidatedEntry } from './ledger';
-import { findUnbilled, type Unbilled } from './unbilled-entries';
+import { readLedger, type Ledger } from './ledger';
+import { findUnbilled } from './unbilled-entries';
 
 export interface FullDraft extends Draft {
   surcharges: Surcharges;
   lines: Line[];
-  validated: ValidatedEntry[];
-  unbilled: Unbilled[];
-  provisionalIds: string[];
+  ledger: Ledger;
 }
 
 async function countWaiting(db: Db, { from, to }: DateRange): Promise<Map<string, number>> {
@@ -45,14 +43,19 @@ export async function* draftStatements(
     .execute();
   if (clientIds && clients.length < unique(clientIds).length) notFound('clientId');
   const calendar = (await loadTerms(ctx))({ rules: null, labourTerms: {} });
-  const unbilledByClient = await findUnbilled(db, range, clientIds);
+  const getUnbilled = await findUnbilled(db, range, clientIds);
   const waiting = await countWaiting(db, range);
 
   for (const client of clients) {
     const surcharges = client.surcharges ?? NO_SURCHARGES;
-    const unbilled = unbilledByClient.get(client.id) ?? [];
-    const ledger = await readLedger(ctx, { id: client.id, surcharges }, unbilled);
-    const { charges, unpricedMin } = outstandingCharges({ ...ledger, surcharges, calendar });
+    const ledger = await readLedger(ctx, { id: client.id, surcharges }, getUnbilled(client.id));
+    const entryIds = new Set(ledger.dueEntries.map(({ entryId }) => entryId));
+    const { charges, unpricedMin } = outstandingCharges({
+      ...ledger,
+      entryIds,
+      surcharges,
+      calendar,
+    });
     const lines = linesOf(charges, range, company.currency);
     yield {
       ...totalsOf(lines, company.currency),
@@ -65,21 +68,14 @@ export async function* draftStatements(
       waitingCount: waiting.get(client.id) ?? 0,
       surcharges,
       lines,
-      validated: ledger.validated,
-      provisionalIds: ledger.provisionalIds,
-      unbilled,
+      ledger,
     };
   }
 }
 
 export async function listDrafts(ctx: Context, range: DateRange): Promise<Draft[]> {
   const drafts: Draft[] = [];
-  for await (const {
-    lines,
-    validated: _validated,
-    unbilled: _unbilled,
-    ...draft
-  } of draftStatements(ctx, range)) {
+  for await (const { lines, ledger: _ledger, ...draft } of draftStatements(ctx, range)) {
     if (lines.length + draft.unpricedMin + draft.waitingCount > 0) drafts.push(draft);
   }
   return drafts;

@@ -1,63 +1,18 @@
 import { ApiError } from '@timesheet/core/api/error';
 import type { Order } from '@timesheet/core/api/statements';
-import { byId, unique } from '@timesheet/core/lists';
+import { unique } from '@timesheet/core/lists';
 import type { DateRange } from '@timesheet/core/time/dates';
-import { dateIn, wallClock } from '@timesheet/core/time/zones';
+import { dateIn } from '@timesheet/core/time/zones';
 import { sql } from 'kysely';
 import { recordEvents } from '../../db/events';
-import { inBatches, isAnyOf, jsonb } from '../../db/expressions';
 import { takeTurn } from '../../db/locks';
-import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
-import { lookAgainAt, markBilled } from './billed-entries';
-import { draftStatements, nameLines, type FullDraft } from './draft-statements';
-import type { ValidatedEntry } from './ledger';
+import { markBilled } from './billed-entries';
+import { draftStatements, type FullDraft } from './draft-statements';
 import { announceStatement } from './read-statements';
+import { storeLines } from './store-lines';
 
-function detailOf({
-  start,
-  end,
-  timeZone,
-  breakMin,
-  validatorId,
-  validatorName,
-}: ValidatedEntry): object {
-  const times = `${wallClock(start, timeZone).time}–${wallClock(end, timeZone).time}`;
-  return { times, breakMin, validatorId, validatorName };
-}
-
-async function storeLines(db: Db, statementId: string, draft: FullDraft): Promise<void> {
-  const entries = byId(draft.validated);
-  const lines = (await nameLines(db, draft.lines)).map((line, position) => ({ ...line, position }));
-  const charges = lines.flatMap(({ position, ...line }) =>
-    line.charges.map((charge) => {
-      const entry = entries.get(charge.entryId);
-      return { ...charge, position, ...(entry && detailOf(entry)) };
-    }),
-  );
-
-  for (const batch of inBatches(lines.map((line) => ({ ...line, charges: undefined })))) {
-    await sql`
-      INSERT INTO statement_lines (statement_id, position, user_id, site_id, mission_id, person_name,
-        site_name, mission_title, kind, percent, adjustment, minutes, rate, amount)
-      SELECT ${statementId}, * FROM jsonb_to_recordset(${jsonb(batch)}) AS (
-        position integer, "userId" uuid, "siteId" uuid, "missionId" uuid, "personName" text,
-        "siteName" text, "missionTitle" text, kind text, percent integer, adjustment boolean,
-        minutes integer, rate numeric, amount numeric)`.execute(db);
-  }
-  for (const batch of inBatches(charges)) {
-    await sql`
-      INSERT INTO statement_charges (statement_id, position, entry_id, work_date, bill_rate, minutes,
-        amount, times, break_min, validator_id, validator_name)
-      SELECT ${statementId}, * FROM jsonb_to_recordset(${jsonb(batch)}) AS (
-        position integer, "entryId" uuid, "workDate" date, "billRate" numeric, minutes integer,
-        amount numeric, times text, "breakMin" integer, "validatorId" uuid, "validatorName" text)`.execute(
-      db,
-    );
-  }
-}
-
-async function issue(ctx: Context, range: DateRange, draft: FullDraft): Promise<string> {
+async function issueStatement(ctx: Context, range: DateRange, draft: FullDraft): Promise<string> {
   const { db, company, now } = ctx;
   const { clientId, clientName, orderReference, surcharges, billedMin, total } = draft;
   const siteIds = unique(draft.lines.map(({ siteId }) => siteId));
@@ -82,9 +37,8 @@ async function issue(ctx: Context, range: DateRange, draft: FullDraft): Promise<
     })
     .returning(['id', 'number'])
     .executeTakeFirstOrThrow();
-  await storeLines(db, id, draft);
-  await markBilled(db, { id, clientId }, draft.unbilled);
-  await lookAgainAt(db, clientId, isAnyOf('entryId', draft.provisionalIds));
+  await storeLines(ctx, id, draft);
+  await markBilled(db, { id, clientId }, draft.ledger.dueEntries);
   await recordEvents(ctx, [{ change: { type: 'statement.issued', number, clientName } }]);
   announceStatement(ctx, siteIds);
   return id;
@@ -106,7 +60,7 @@ export async function issueStatements(
       throw new ApiError('bill_rate_missing', { values: { client: draft.clientName } });
     if (draft.isEmpty) continue;
     if (Number(expectedTotal) !== Number(draft.total)) throw new ApiError('stale_version');
-    ids.push(await issue(ctx, range, { ...draft, orderReference }));
+    ids.push(await issueStatement(ctx, range, { ...draft, orderReference }));
   }
   if (ids.length === 0) throw new ApiError('nothing_to_bill');
   return ids;

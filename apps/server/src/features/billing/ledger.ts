@@ -1,93 +1,113 @@
 import type { Billable, BilledCharge } from '@timesheet/core/billing/charges';
 import { hasOvertime, type Surcharges } from '@timesheet/core/billing/surcharges';
-import { byId, getOrAdd, groupBy, unique } from '@timesheet/core/lists';
-import { addDays, weekOf, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
+import { groupBy, unique } from '@timesheet/core/lists';
+import {
+  addDays,
+  covers,
+  datesIn,
+  weekOf,
+  type DateRange,
+  type LocalDate,
+} from '@timesheet/core/time/dates';
 import { dateIn } from '@timesheet/core/time/zones';
 import { sql } from 'kysely';
-import { isAnyOf, jsonb } from '../../db/expressions';
+import { isAnyOf } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
 import type { CompanyContext } from '../../http/context';
+import { STALE_VERSION, type EntryVersion } from './billed-entries';
 import type { Unbilled } from './unbilled-entries';
 
 export interface ValidatedEntry extends Billable {
   validatorId: string | null;
   validatorName: string | null;
-  isBilled: boolean;
+  version: number;
+  /** Null if it was never billed to this client. */
+  billedVersion: number | null;
 }
 
-interface Ledger {
-  entryIds: Set<string>;
+export interface Ledger {
+  /** The entries to bring up to date, each with the version to record as billed. */
+  dueEntries: EntryVersion[];
   validated: ValidatedEntry[];
   billed: BilledCharge[];
-  /** Entries whose overtime rests on hours that stay unbilled, and could change unnoticed. */
-  provisionalIds: string[];
 }
 
-interface Span {
-  userId: string;
-  first: LocalDate;
-  last: LocalDate;
-}
-
-/** The dates whose overtime is bound up with an entry's, night shifts at a week's ends included. */
-function weeksAround(date: LocalDate, weekStartsOn: number): DateRange {
+/** The dates whose overtime is counted with that of `date`, night shifts at a week's ends included. */
+function getOvertimeRange(date: LocalDate, weekStartsOn: number): DateRange {
   return {
     from: addDays(weekOf(date, weekStartsOn).from, -1),
     to: weekOf(addDays(date, 1), weekStartsOn).to,
   };
 }
 
-/** Joins ranges that come in order into runs that do not overlap. */
-function toSpans(userId: string, ranges: DateRange[]): Span[] {
-  const spans: Span[] = [];
-  for (const { from, to } of ranges) {
-    const previous = spans.at(-1);
-    if (previous && from <= previous.last) previous.last = to;
-    else spans.push({ userId, first: from, last: to });
-  }
-  return spans;
+/**
+ * The unchanged, billed entries whose surcharges can be altered by the same person's `changes`.
+ * `lastAffectedDates` maps the date of a change to the last date that it affects.
+ */
+function findAffectedEntries(
+  validated: ValidatedEntry[],
+  changes: { userId: string; workDate: LocalDate }[],
+  lastAffectedDates: Map<LocalDate, LocalDate>,
+): ValidatedEntry[] {
+  const changesByUser = groupBy(changes, ({ userId }) => userId);
+  const isAffected = (entry: ValidatedEntry, from: LocalDate): boolean =>
+    covers({ from, to: lastAffectedDates.get(from) ?? from }, entry.workDate);
+  return validated
+    .filter(({ version, billedVersion }) => version === billedVersion)
+    .filter((entry) =>
+      changesByUser.get(entry.userId)?.some(({ workDate }) => isAffected(entry, workDate)),
+    );
 }
 
-function restingOnUnbilled(
+/** The due entries whose overtime depends on hours that stay unbilled, and so could change unnoticed. */
+function findProvisionalIds(
   validated: ValidatedEntry[],
-  entryIds: Set<string>,
+  dueEntries: EntryVersion[],
   weekStartsOn: number,
 ): string[] {
-  const leftOut = groupBy(
-    validated.filter(({ id, isBilled }) => !isBilled && !entryIds.has(id)),
+  const dueIds = new Set(dueEntries.map(({ entryId }) => entryId));
+  const excludedByUser = groupBy(
+    validated.filter(({ id, billedVersion }) => billedVersion === null && !dueIds.has(id)),
     ({ userId }) => userId,
   );
-  const precedes = (earlier: Billable, entry: Billable): boolean =>
-    earlier.start < entry.start &&
-    dateIn(earlier.end, earlier.timeZone) >= weekOf(entry.workDate, weekStartsOn).from;
+  const isEarlierInWeek = (other: Billable, entry: Billable): boolean =>
+    other.start < entry.start &&
+    dateIn(other.end, other.timeZone) >= weekOf(entry.workDate, weekStartsOn).from;
   return validated
-    .filter(
-      (entry) =>
-        entryIds.has(entry.id) &&
-        leftOut.get(entry.userId)?.some((other) => precedes(other, entry)),
+    .filter(({ id }) => dueIds.has(id))
+    .filter((entry) =>
+      excludedByUser.get(entry.userId)?.some((other) => isEarlierInWeek(other, entry)),
     )
     .map(({ id }) => id);
 }
 
-async function readValidated(db: Db, clientId: string, spans: Span[]): Promise<ValidatedEntry[]> {
+/**
+ * `billed_version` is a subquery, since issuing fills its table faster than the statistics follow:
+ * a join would be planned for a single row, and rescan the client's rows for every entry.
+ */
+async function readValidatedEntries(
+  db: Db,
+  clientId: string,
+  dates: LocalDate[],
+): Promise<ValidatedEntry[]> {
   const { rows } = await sql<ValidatedEntry>`
-    SELECT entry.id, user_id, site_id, mission_id, work_date, clock_in AS start, clock_out AS end,
-      sites.time_zone, worked_min, break_min, breaks, bill_rate, decided_by AS validator_id,
-      (SELECT name FROM users WHERE id = decided_by) AS validator_name,
-      billed.entry_id IS NOT NULL AS is_billed
-    FROM jsonb_to_recordset(${jsonb(spans)}) AS span ("userId" uuid, first date, last date)
-    JOIN time_entries AS entry ON user_id = span."userId" AND work_date BETWEEN first AND last
-    JOIN sites ON sites.id = site_id
-    LEFT JOIN (SELECT entry_id FROM billed_entries WHERE client_id = ${clientId}) AS billed ON entry_id = entry.id
-    WHERE sites.client_id = ${clientId} AND status = 'validated' AND kind = 'work'`.execute(db);
+    SELECT entry.id, entry.version, user_id, site_id, mission_id, work_date, clock_in AS start,
+      clock_out AS end, sites.time_zone, worked_min, break_min, breaks, bill_rate,
+      decided_by AS validator_id, (SELECT name FROM users WHERE id = decided_by) AS validator_name,
+      (SELECT version FROM billed_entries WHERE client_id = ${clientId} AND entry_id = entry.id) AS billed_version
+    FROM time_entries AS entry JOIN sites ON sites.id = site_id
+    WHERE sites.client_id = ${clientId} AND work_date = ANY (${dates}::date[])
+      AND status = 'validated' AND kind = 'work'
+    ORDER BY clock_in`.execute(db);
   return rows;
 }
 
-async function readBilled(
+async function readBilledCharges(
   db: Db,
   statements: { id: string; surcharges: Surcharges }[],
   entryIds: string[],
 ): Promise<BilledCharge[]> {
+  if (entryIds.length === 0) return [];
   const charges = await db
     .selectFrom('statementCharges as charge')
     .innerJoin('statementLines as line', (join) =>
@@ -105,14 +125,20 @@ async function readBilled(
   );
 }
 
+function toEntryVersion({ id, version, workDate }: ValidatedEntry): EntryVersion {
+  return { entryId: id, version, workDate };
+}
+
 /** What is validated and what is billed around a client's unbilled entries. */
 export async function readLedger(
-  { db, company }: CompanyContext,
+  { db, company: { weekStartsOn } }: CompanyContext,
   client: { id: string; surcharges: Surcharges },
-  unbilled: Unbilled[],
+  { dates, changedEntries }: Unbilled,
 ): Promise<Ledger> {
-  if (unbilled.length === 0)
-    return { entryIds: new Set(), validated: [], billed: [], provisionalIds: [] };
+  const changedDates = changedEntries.flatMap(({ workDate, billedDate }) => [workDate, billedDate]);
+  const dueDates = unique([...dates, ...changedDates]);
+  if (dueDates.length === 0) return { dueEntries: [], validated: [], billed: [] };
+
   const statements = await db
     .selectFrom('statements')
     .select(['id', 'surcharges'])
@@ -121,38 +147,38 @@ export async function readLedger(
     .orderBy('number')
     .execute();
   const countsOvertime = [client, ...statements].some(({ surcharges }) => hasOvertime(surcharges));
-  const reaches = new Map<LocalDate, DateRange>();
-  const reachOf = (date: LocalDate): DateRange =>
-    getOrAdd(reaches, date, () =>
-      countsOvertime ? weeksAround(date, company.weekStartsOn) : { from: date, to: date },
-    );
+  const getRelatedRange = (date: LocalDate): DateRange =>
+    countsOvertime ? getOvertimeRange(date, weekStartsOn) : { from: date, to: date };
+  const relatedDates = unique(dueDates.map(getRelatedRange).flatMap(datesIn));
+  const validated = await readValidatedEntries(db, client.id, relatedDates);
 
-  const people = byId(
-    [...groupBy(unbilled, ({ userId }) => userId)].map(([id, entries]) => ({
-      id,
-      dates: unique(
-        entries.flatMap(({ workDate, billedDate }) => [workDate, billedDate ?? workDate]),
-      ),
-    })),
+  const unbilledDates = new Set(dates);
+  const newEntries = validated.filter(
+    ({ billedVersion, workDate }) => billedVersion === null && unbilledDates.has(workDate),
   );
-  const spans = [...people.values()].flatMap(({ id, dates }) =>
-    toSpans(id, dates.toSorted().map(reachOf)),
-  );
-  const validated = await readValidated(db, client.id, spans);
-  const follows = ({ userId, workDate }: Billable): boolean =>
-    !!people.get(userId)?.dates.some((date) => date <= workDate && workDate <= reachOf(date).to);
-  const affected = validated
-    .filter((entry) => entry.isBilled && follows(entry))
-    .map(({ id }) => id);
-  const changed = unbilled.filter(({ billedDate }) => billedDate).map(({ entryId }) => entryId);
-
-  const entryIds = new Set([...unbilled.map(({ entryId }) => entryId), ...affected]);
-  return {
-    entryIds,
-    provisionalIds: countsOvertime
-      ? restingOnUnbilled(validated, entryIds, company.weekStartsOn)
-      : [],
+  const affectedEntries = findAffectedEntries(
     validated,
-    billed: await readBilled(db, statements, [...changed, ...affected]),
+    [
+      ...newEntries,
+      ...changedEntries,
+      ...changedEntries.map(({ userId, billedDate }) => ({ userId, workDate: billedDate })),
+    ],
+    new Map(dueDates.map((date) => [date, getRelatedRange(date).to])),
+  );
+  const rebilledEntries = [...changedEntries, ...affectedEntries.map(toEntryVersion)];
+  const dueEntries = [...newEntries.map(toEntryVersion), ...rebilledEntries];
+  const provisionalIds = new Set(
+    countsOvertime ? findProvisionalIds(validated, dueEntries, weekStartsOn) : [],
+  );
+  return {
+    dueEntries: dueEntries.map((entry) =>
+      provisionalIds.has(entry.entryId) ? { ...entry, version: STALE_VERSION } : entry,
+    ),
+    validated,
+    billed: await readBilledCharges(
+      db,
+      statements,
+      rebilledEntries.map(({ entryId }) => entryId),
+    ),
   };
 }

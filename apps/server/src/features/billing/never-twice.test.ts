@@ -66,10 +66,15 @@ async function createAgency() {
   const validate = async (entry) =>
     expect(['accepted', 'entry_overlap']).toContain(await problemOf(firm.validate(entry)));
 
+  // Entries with equal times are listed by id, so random ids would give one seed several histories.
+  let entryCount = 0;
+  const createEntryId = () => `00000000-0000-4000-8000-${String(++entryCount).padStart(12, '0')}`;
+
   const actions = {
     work: async ({ worker, client, day: date, minutes }) =>
       validate(
         await firm.punch(workers[worker], {
+          id: createEntryId(),
           siteId: clients[client].site.id,
           ...times(date, minutes),
         }),
