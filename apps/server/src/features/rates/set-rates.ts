@@ -6,7 +6,7 @@ import { addDays, type LocalDate } from '@timesheet/core/time/dates';
 import { dateIn } from '@timesheet/core/time/zones';
 import { sql } from 'kysely';
 import { recordEvents } from '../../db/events';
-import { inBatches, isAnyOf } from '../../db/expressions';
+import { isAnyOf, jsonb } from '../../db/expressions';
 import { holdDates, lockPrices } from '../../db/locks';
 import type { Context } from '../../http/context';
 import { repriceEntries } from './reprice-entries';
@@ -66,6 +66,35 @@ async function realChanges(ctx: Context, rates: NewRate[]): Promise<DatedRate[]>
   });
 }
 
+async function upsertRates({ db }: Context, rates: DatedRate[]): Promise<void> {
+  await db
+    .insertInto('rates')
+    .columns(['kind', 'userId', 'clientId', 'missionId', 'effectiveFrom', 'amount'])
+    .expression(
+      sql`SELECT * FROM jsonb_to_recordset(${jsonb(rates)}) AS (
+        kind text, "userId" uuid, "clientId" uuid, "missionId" uuid, "effectiveFrom" date, amount numeric)`,
+    )
+    .onConflict((conflict) =>
+      conflict.constraint('one_rate_a_day').doUpdateSet({ amount: sql`excluded.amount` }),
+    )
+    .execute();
+}
+
+/** The company's punches wait for this, so it reads only the entries that `changes` can affect. */
+async function repriceAffectedEntries(ctx: Context, changes: DatedRate[]): Promise<void> {
+  const userIds = idsOf(changes, 'userId');
+  // The subquery hides the number of ids. For 1,000 new users PostgreSQL would scan every entry.
+  const isOfUsers = sql`time_entries.user_id = ANY (ARRAY(SELECT unnest(${userIds}::uuid[])))`;
+  const clientWideChanges = changes.filter(({ userId }) => !userId);
+  const clientIds = idsOf(clientWideChanges, 'clientId');
+  const dates = changes.flatMap(({ effectiveFrom }) => effectiveFrom ?? []).sort();
+  const coversThePast = dates.length < changes.length;
+  const isInRange = coversThePast ? sql`true` : sql`time_entries.work_date >= ${dates[0]}`;
+  if (userIds.length > 0) await repriceEntries(ctx, sql`${isOfUsers} AND ${isInRange}`);
+  if (clientIds.length > 0)
+    await repriceEntries(ctx, sql`${isAnyOf('sites.clientId', clientIds)} AND ${isInRange}`);
+}
+
 /** Sets rates from a date, by default today, and reprices the entries that can still change. */
 export async function setRates(ctx: Context, rates: NewRate[]): Promise<void> {
   if (rates.length === 0) return;
@@ -79,15 +108,7 @@ export async function setRates(ctx: Context, rates: NewRate[]): Promise<void> {
   );
   if (locked.size > 0) throw new ApiError('period_locked', { field: 'effectiveFrom' });
 
-  for (const batch of inBatches(changes)) {
-    await db
-      .insertInto('rates')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict.constraint('one_rate_a_day').doUpdateSet({ amount: sql`excluded.amount` }),
-      )
-      .execute();
-  }
+  await upsertRates(ctx, changes);
   await recordEvents(
     ctx,
     changes.map(({ userId, missionId, ...rate }) => ({
@@ -96,10 +117,6 @@ export async function setRates(ctx: Context, rates: NewRate[]): Promise<void> {
       change: { type: 'rate.changed', ...rate },
     })),
   );
-  await repriceEntries(
-    ctx,
-    sql`(${isAnyOf('timeEntries.userId', idsOf(changes, 'userId'))}
-      OR ${isAnyOf('sites.clientId', idsOf(changes, 'clientId'))})`,
-  );
+  await repriceAffectedEntries(ctx, changes);
   ctx.announce('rates');
 }
