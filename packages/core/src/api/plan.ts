@@ -65,6 +65,8 @@ const Outcome = v.object({
   /** How many shifts were, or in a preview would be, saved or removed. */
   count: v.number(),
   skipped: v.array(Skipped),
+  /** E-mails not sent because the company's address is unconfirmed and they exceed its daily cap. */
+  unsentMailCount: v.number(),
   /** The edits that take the action back. Empty in a preview. */
   undo: v.array(v.object({ ...ShiftEdit.entries, values: v.nullable(ShiftValues) })),
 });

@@ -80,7 +80,12 @@ export function isBusy(concerns: Concern[]): boolean {
   return concerns.some(({ kind }) => kind === 'busy');
 }
 
-const toConcern = (warning: LabourWarning): Concern => ({ kind: 'working_time', warning });
+type WorkingTimeConcern = Extract<Concern, { kind: 'working_time' }>;
+
+const toConcern = (warning: LabourWarning): WorkingTimeConcern => ({
+  kind: 'working_time',
+  warning,
+});
 
 /** Everything against the person taking the job: the fit, and the limits that it breaks or worsens. */
 export function concernsOfTaking(profile: Profile, job: Job): Concern[] {
@@ -96,9 +101,16 @@ export function concernsOfTaking(profile: Profile, job: Job): Concern[] {
   return [...fit, ...caused.map(toConcern)];
 }
 
+/** The limits that the job breaks on its own, whatever else its person works. */
+export function getInherentConcerns(job: Job, terms: Terms): WorkingTimeConcern[] {
+  return checkWorkingTime([job], terms).map(toConcern);
+}
+
 /** A limit that the shift breaks for anyone, such as too short a break, was its planner's choice. */
 export function mayClaim(profile: Profile, job: Job): boolean {
-  const inherent = new Set(checkWorkingTime([job], profile.terms).map(({ code }) => code));
+  const inherent = new Set(
+    getInherentConcerns(job, profile.terms).map(({ warning }) => warning.code),
+  );
   return concernsOfTaking(profile, job).every(
     (concern) => concern.kind === 'working_time' && inherent.has(concern.warning.code),
   );

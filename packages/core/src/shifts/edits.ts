@@ -1,5 +1,6 @@
 import type { DatedValues, PlanShift, ShiftEdit, ShiftValues } from '../api/plan';
 import { byId } from '../lists';
+import { covers, type DateRange } from '../time/dates';
 import { dateIn } from '../time/zones';
 import { plannedMinutes } from './rules';
 
@@ -29,19 +30,47 @@ export function sameValues(a: ShiftValues, b: ShiftValues): boolean {
 }
 
 export function dated(values: ShiftValues, zone: string): DatedValues {
-  return {
-    ...valuesOf(values),
-    workDate: dateIn(values.start, zone),
-    plannedMin: plannedMinutes(values),
-  };
+  const { userId, siteId, missionId, start, end, breakMin, note } = values;
+  const workDate = dateIn(start, zone);
+  const plannedMin = plannedMinutes(values);
+  return { userId, siteId, missionId, start, end, breakMin, note, workDate, plannedMin };
 }
 
 export function datedValuesOf(shift: DatedValues): DatedValues {
   return { workDate: shift.workDate, plannedMin: shift.plannedMin, ...valuesOf(shift) };
 }
 
+/** Lists each field because object spread is several times slower, and a week can hold 50,000 shifts. */
+export function createPlanShift(
+  identity: Pick<PlanShift, 'id' | 'version' | 'seriesId'>,
+  state: PlanShift['state'],
+  values: DatedValues,
+  was: DatedValues | null = null,
+): PlanShift {
+  return {
+    id: identity.id,
+    version: identity.version,
+    seriesId: identity.seriesId,
+    state,
+    userId: values.userId,
+    siteId: values.siteId,
+    missionId: values.missionId,
+    start: values.start,
+    end: values.end,
+    breakMin: values.breakMin,
+    note: values.note,
+    workDate: values.workDate,
+    plannedMin: values.plannedMin,
+    was: was && datedValuesOf(was),
+  };
+}
+
 export function isInPlan({ state }: PlanShift): boolean {
   return state !== 'removed' && state !== 'cancelled';
+}
+
+export function isPlannedWithin(range: DateRange, shift: PlanShift): boolean {
+  return isInPlan(shift) && covers(range, shift.workDate);
 }
 
 export function isUnpublished({ state }: PlanShift): boolean {
@@ -75,23 +104,14 @@ export function applyEdit(
     // A draft that an undo brings back must not reuse a version that another planner may hold.
     version: (before?.version ?? edit.restores ?? 0) + 1,
     seriesId: before?.seriesId ?? edit.seriesId ?? null,
-    was: null,
   };
-  if (!edit.values) {
-    return (
-      published && {
-        ...datedValuesOf(published),
-        ...identity,
-        state: publish ? 'cancelled' : 'removed',
-      }
-    );
-  }
-  const shift = { ...dated(edit.values, zone), ...identity };
-  if (publish || (published && sameValues(published, shift)))
-    return { ...shift, state: 'published' };
-  return published
-    ? { ...shift, state: 'changed', was: datedValuesOf(published) }
-    : { ...shift, state: 'draft' };
+  if (!edit.values)
+    return published && createPlanShift(identity, publish ? 'cancelled' : 'removed', published);
+
+  const values = dated(edit.values, zone);
+  if (publish || (published && sameValues(published, values)))
+    return createPlanShift(identity, 'published', values);
+  return createPlanShift(identity, published ? 'changed' : 'draft', values, published);
 }
 
 /** The edit that puts the plan back as it was. */

@@ -3,19 +3,23 @@ import type { Effect, Tally } from '../api/plan-notices';
 import type { DateRange } from '../time/dates';
 import { asPublished, sameValues, type Transition } from './edits';
 
-export interface ShiftEffect extends DatedValues {
+export interface ShiftEffect {
   id: string;
   effect: Effect;
+  shift: DatedValues;
 }
 
-/** What staff notice of an edit. A shift that changes hands is removed for one and added for another. */
-export function effectsOf({ id, before, after }: Transition): ShiftEffect[] {
-  const [old, next] = [asPublished(before), asPublished(after)];
-  const as = (effect: Effect, shift: DatedValues | null): ShiftEffect[] =>
-    shift ? [{ ...shift, id, effect }] : [];
-  if (old && next && old.userId === next.userId)
-    return sameValues(old, next) ? [] : as('changed', next);
-  return [...as('removed', old), ...as('added', next)];
+/** What staff notice of an edit. A reassigned shift is removed for one user and added for another. */
+export function getEffects({ id, before, after }: Transition): ShiftEffect[] {
+  const previous = asPublished(before);
+  const next = asPublished(after);
+  if (previous && next && previous.userId === next.userId)
+    return sameValues(previous, next) ? [] : [{ id, effect: 'changed', shift: next }];
+
+  const effects: ShiftEffect[] = [];
+  if (previous) effects.push({ id, effect: 'removed', shift: previous });
+  if (next) effects.push({ id, effect: 'added', shift: next });
+  return effects;
 }
 
 /** From the first work date to the last, for a list that is not empty. */
@@ -27,8 +31,9 @@ export function rangeOf(shifts: { workDate: string }[]): DateRange {
   };
 }
 
-export function tally(effects: ShiftEffect[]): Tally {
-  const counts = { added: 0, changed: 0, removed: 0 };
+export function countEffects(effects: ShiftEffect[]): Tally {
+  const { from, to } = rangeOf(effects.map(({ shift }) => shift));
+  const counts = { from, to, added: 0, changed: 0, removed: 0 };
   for (const { effect } of effects) counts[effect] += 1;
-  return { ...rangeOf(effects), ...counts };
+  return counts;
 }

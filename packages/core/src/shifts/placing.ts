@@ -25,13 +25,9 @@ export interface Move extends Partial<Pick<ShiftValues, 'userId' | 'siteId'>> {
 export function moveShift(shift: ShiftValues, move: Move, zoneOf: ZoneOf): ShiftValues {
   const { days, userId = shift.userId, siteId = shift.siteId } = move;
   const { date, startTime, endTime } = wallTimes(shift, zoneOf(shift.siteId));
-  return {
-    ...valuesOf(shift),
-    ...spanAt(addDays(date, days), startTime, endTime, zoneOf(siteId)),
-    userId,
-    siteId,
-    missionId: siteId === shift.siteId ? shift.missionId : null,
-  };
+  const { start, end } = spanAt(addDays(date, days), startTime, endTime, zoneOf(siteId));
+  const missionId = siteId === shift.siteId ? shift.missionId : null;
+  return { userId, siteId, missionId, start, end, breakMin: shift.breakMin, note: shift.note };
 }
 
 export function repeatDates(repeat: {

@@ -1,21 +1,21 @@
 import type { Candidate } from '../api/staffing';
-import { covers, weekOf } from '../time/dates';
+import { covers, type DateRange } from '../time/dates';
 import { absenceMinutes } from './absences';
-import type { Job, Profile } from './concerns';
+import type { Profile } from './concerns';
 
 /** From this many recent shifts, a person knows the site. */
 const REGULAR_FROM = 5;
 
-/** The minutes of the job's week that other shifts and approved absences leave in the contract. */
-export function contractLeft(
+/** The contract minutes in `week` that approved absences and jobs other than `jobId` leave. */
+export function getContractLeftMin(
   person: Profile & { contractMin: number | null },
-  job: Job,
+  week: DateRange,
+  jobId: string,
 ): number | null {
   if (person.contractMin === null) return null;
-  const week = weekOf(job.workDate, person.terms.weekStartsOn);
   const used = [
     ...person.jobs
-      .filter(({ id, workDate }) => id !== job.id && covers(week, workDate))
+      .filter(({ id, workDate }) => id !== jobId && covers(week, workDate))
       .map(({ workedMin }) => workedMin),
     ...person.absences
       .filter(({ status }) => status === 'approved')
@@ -41,6 +41,11 @@ function ranksOf(
   ];
 }
 
+function compareRanks(a: number[], b: number[]): number {
+  const index = a.findIndex((rank, position) => rank !== b[position]);
+  return index === -1 ? 0 : (a[index] ?? 0) - (b[index] ?? 0);
+}
+
 /** Fewest concerns first, then room in the contract, then knowing the site, then the lowest cost. */
 export function rankCandidates<Person extends Candidate>(
   people: Person[],
@@ -48,6 +53,6 @@ export function rankCandidates<Person extends Candidate>(
 ): Person[] {
   return people
     .map((person) => ({ person, ranks: ranksOf(person, plannedMin) }))
-    .sort((a, b) => a.ranks.map((rank, index) => rank - (b.ranks[index] ?? 0)).find(Boolean) ?? 0)
+    .sort((a, b) => compareRanks(a.ranks, b.ranks))
     .map(({ person }) => person);
 }

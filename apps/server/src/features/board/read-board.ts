@@ -2,12 +2,12 @@ import type { Board, BoardQuery } from '@timesheet/core/api/board';
 import { notFound } from '@timesheet/core/api/error';
 import type { PlanShift } from '@timesheet/core/api/plan';
 import { byId, unique } from '@timesheet/core/lists';
-import { isInPlan } from '@timesheet/core/shifts/edits';
+import { isPlannedWithin } from '@timesheet/core/shifts/edits';
 import { covers } from '@timesheet/core/time/dates';
 import { sql } from 'kysely';
 import { equalsIfGiven, isAnyOf, matches } from '../../db/expressions';
 import type { Actor, Context } from '../../http/context';
-import { isUnpublishedRow, placedOn, readPlan } from '../shifts/plan-rows';
+import { isUnpublishedRow, placedOn, readPlan } from '../shifts/read-plan';
 import { shiftScope } from '../shifts/scope';
 import { hasUnseenChanges } from '../shifts/seen';
 import { hasSite, siteScope } from '../sites/scope';
@@ -69,40 +69,46 @@ async function readPlaces(
   };
 }
 
-export async function readBoard(ctx: Context, query: BoardQuery): Promise<Board> {
-  const { db, actor } = ctx;
-  if (query.siteId && !hasSite(actor, query.siteId)) notFound('siteId');
-  const candidates = await choosePeople(ctx, query);
-  const chosen = byId(candidates.slice(0, MAX_PEOPLE));
-  const people = await readMembers(ctx, query, isAnyOf('id', [...chosen.keys()]));
-  const { members, shifts: assigned } = await withWork(ctx, query, people);
-  const open = await readPlan(db, placedOn(query), sql`user_id IS NULL`);
-
-  const everywhere = [...byId([...assigned, ...open]).values()];
-  const shifts = everywhere
-    .flatMap((shift) => asSeenBy(actor, shift))
-    .filter(({ workDate, was }) => covers(query, workDate) || (was && covers(query, was.workDate)));
+async function countUnpublished({ db, actor }: Context): Promise<number> {
   const { count } = await db
     .selectFrom('shifts')
     .select(db.fn.countAll<number>().as('count'))
     .where(isUnpublishedRow)
     .where(siteScope(actor, 'siteId'))
     .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function readBoard(ctx: Context, query: BoardQuery): Promise<Board> {
+  const { db, actor } = ctx;
+  if (query.siteId && !hasSite(actor, query.siteId)) notFound('siteId');
+  const candidates = await choosePeople(ctx, query);
+  const chosen = byId(candidates.slice(0, MAX_PEOPLE));
+  const people = await readMembers(ctx, query, isAnyOf('id', [...chosen.keys()]));
+  const [{ members, shifts: assigned }, open, unpublishedCount] = await Promise.all([
+    withWork(ctx, query, people),
+    readPlan(db, placedOn(query), sql`user_id IS NULL`),
+    countUnpublished(ctx),
+  ]);
+
+  const everywhere = [...byId([...assigned, ...open]).values()];
+  const shifts = everywhere
+    .flatMap((shift) => asSeenBy(actor, shift))
+    .filter(({ workDate, was }) => covers(query, workDate) || (was && covers(query, was.workDate)));
 
   return {
     ...(await readPlaces(ctx, shifts)),
     ...reviewPlan(members, new Set(shifts.map(({ id }) => id)), ctx.now),
     shifts,
-    people: members.map((member) => ({
-      ...member,
-      unseen: member.inScope && chosen.get(member.id)?.unseen === true,
-    })),
+    people: members.map(({ id, name, contractMin, isOffice, limits, rates, inScope }) => {
+      const unseen = inScope && chosen.get(id)?.unseen === true;
+      return { id, name, contractMin, isOffice, limits, rates, unseen };
+    }),
     truncated: candidates.length > MAX_PEOPLE,
     elsewhere: everywhere.filter(
       (shift) =>
         shift.userId &&
-        isInPlan(shift) &&
-        covers(query, shift.workDate) &&
+        isPlannedWithin(query, shift) &&
         !hasSite(actor, (shift.was ?? shift).siteId),
     ),
     absences: members.flatMap(({ absences, inScope }) =>
@@ -110,6 +116,6 @@ export async function readBoard(ctx: Context, query: BoardQuery): Promise<Board>
         .filter(({ from, to }) => from <= query.to && to >= query.from)
         .map(({ kind, ...absence }) => (inScope ? { ...absence, kind } : absence)),
     ),
-    unpublishedCount: count,
+    unpublishedCount,
   };
 }

@@ -4,13 +4,13 @@ import type { Person } from '@timesheet/core/api/people';
 import type { PlanShift } from '@timesheet/core/api/plan';
 import type { Site } from '@timesheet/core/api/sites';
 import type { Named } from '@timesheet/core/imports/directory';
-import { isInPlan } from '@timesheet/core/shifts/edits';
-import { covers, type DateRange } from '@timesheet/core/time/dates';
+import { isPlannedWithin } from '@timesheet/core/shifts/edits';
+import type { DateRange } from '@timesheet/core/time/dates';
 import type { Context } from '../../http/context';
 import { listClients } from '../clients/read-clients';
 import { missionScope } from '../missions/scope';
 import { listPeople } from '../people/read-people';
-import { placedOn, readPlan } from '../shifts/plan-rows';
+import { placedOn, readPlan } from '../shifts/read-plan';
 import { listSites } from '../sites/read-sites';
 import { hasSite } from '../sites/scope';
 
@@ -42,7 +42,5 @@ export function knownMissions({ db, actor }: Context): Promise<(Named & { siteId
 
 export async function knownShifts({ db, actor }: Context, range: DateRange): Promise<PlanShift[]> {
   const shifts = await readPlan(db, placedOn(range));
-  return shifts.filter(
-    (shift) => isInPlan(shift) && covers(range, shift.workDate) && hasSite(actor, shift.siteId),
-  );
+  return shifts.filter((shift) => isPlannedWithin(range, shift) && hasSite(actor, shift.siteId));
 }

@@ -10,19 +10,20 @@ import {
   type ShiftEdit,
 } from '@timesheet/core/api/plan';
 import { groupBy } from '@timesheet/core/lists';
-import { isInPlan } from '@timesheet/core/shifts/edits';
+import { isPlannedWithin } from '@timesheet/core/shifts/edits';
 import { moveShift, repeatDates } from '@timesheet/core/shifts/placing';
 import { checkShiftTimes } from '@timesheet/core/shifts/rules';
 import { covers, daysBetween, weekOf, type DateRange } from '@timesheet/core/time/dates';
 import { spanAt } from '@timesheet/core/time/zones';
 import { equalsIfGiven } from '../../db/expressions';
+import { mapInBatches } from '../../event-loop';
 import type { Context } from '../../http/context';
 import { readAbsencesOn } from '../absences/absence-days';
 import { getSite } from '../sites/read-sites';
 import { toError } from './check-edit';
-import { placedOn } from './plan-rows';
+import { placedOn, readOwnPlan } from './read-plan';
 import { readReferences } from './references';
-import { readOwnPlan, saveMany } from './save-many';
+import { saveMany } from './save-many';
 import { lockPlan } from './save-shifts';
 
 const MAX_REPEAT_DAYS = 366;
@@ -97,15 +98,14 @@ export async function copyWeek(
   if (!preview) await lockPlan(ctx.db);
   const readWeek = async (week: DateRange): Promise<PlanShift[]> =>
     (await readOwnPlan(ctx, placedOn(week))).filter(
-      (shift) =>
-        isInPlan(shift) && covers(week, shift.workDate) && (!siteId || shift.siteId === siteId),
+      (shift) => isPlannedWithin(week, shift) && (!siteId || shift.siteId === siteId),
     );
   const sourceWeek = weekOf(from, ctx.company.weekStartsOn);
   const targetWeek = weekOf(to, ctx.company.weekStartsOn);
   const days = daysBetween(sourceWeek.from, targetWeek.from);
   const source = await readWeek(sourceWeek);
   const { zoneOf } = await readReferences(ctx, source);
-  const edits = source.map((shift) => ({
+  const edits = await mapInBatches(source, (shift) => ({
     id: randomUUID(),
     values: moveShift(shift, { days }, zoneOf),
   }));

@@ -5,8 +5,9 @@ import { followChange } from '@timesheet/core/shifts/placing';
 import { equalsIfGiven } from '../../db/expressions';
 import type { Context } from '../../http/context';
 import { checkEdit, toError } from './check-edit';
+import { readOwnPlan } from './read-plan';
 import { readReferences } from './references';
-import { readOwnPlan, saveMany } from './save-many';
+import { saveMany } from './save-many';
 import { takeShift } from './save-one';
 
 export async function editFollowing(

@@ -1,5 +1,4 @@
 import type { ShiftValues } from '@timesheet/core/api/plan';
-import type { ShiftLine } from '@timesheet/core/api/plan-notices';
 import type { Language } from '@timesheet/core/languages';
 import { byId, unique } from '@timesheet/core/lists';
 import type { ZoneOf } from '@timesheet/core/shifts/placing';
@@ -25,24 +24,24 @@ export async function readReferences(
   { db, company }: CompanyContext,
   shifts: Links[],
 ): Promise<References> {
-  const named = (link: keyof Links): string[] =>
-    unique(shifts.flatMap((shift) => shift[link] ?? []));
+  const collectIds = (link: keyof Links): string[] =>
+    unique(shifts.map((shift) => shift[link])).filter((id) => id !== null);
   const people = await db
     .selectFrom('users')
     .select(['id', 'name', 'language', 'active', emailOnceInvited.as('email')])
-    .where(isAnyOf('id', named('userId')))
+    .where(isAnyOf('id', collectIds('userId')))
     .where('role', '<>', 'client')
     .execute();
   const missions = await db
     .selectFrom('missions')
     .select(['id', 'siteId', 'active'])
-    .where(isAnyOf('id', named('missionId')))
+    .where(isAnyOf('id', collectIds('missionId')))
     .execute();
   const sites = byId(
     await db
       .selectFrom('sites')
       .select(['id', 'name', 'timeZone', 'active'])
-      .where(isAnyOf('id', named('siteId')))
+      .where(isAnyOf('id', collectIds('siteId')))
       .execute(),
   );
   return {
@@ -51,11 +50,4 @@ export async function readReferences(
     sites,
     zoneOf: (siteId) => sites.get(siteId)?.timeZone ?? company.timeZone,
   };
-}
-
-export function lineOf(
-  { start, end, siteId }: ShiftValues,
-  { sites, zoneOf }: References,
-): ShiftLine {
-  return { start, end, timeZone: zoneOf(siteId), siteName: sites.get(siteId)?.name ?? '' };
 }

@@ -40,7 +40,7 @@ it('keeps a change from staff until it is published', async () => {
     shifts: [{ state: 'changed', userId: ben.id, was: { userId: ana.id } }, { state: 'removed' }],
   });
 
-  expect(await publish(manager)).toEqual({ count: 2, skipped: [] });
+  expect(await publish(manager)).toEqual({ count: 2, skipped: [], unsentMailCount: 0 });
   expect(await shiftsSeenBy(firm.admin)).toMatchObject([
     { id: moved.id, userName: 'Ben', workDate: '2027-01-19' },
   ]);
@@ -84,6 +84,21 @@ it('lets two people swap shifts of the same time', async () => {
   expect(await shiftsSeenBy(ben, { userId: ben.id })).toMatchObject([{ id: first.id }]);
 });
 
+it('saves a swap whose two edits fall in different write batches', async () => {
+  const { firm, manager, ana, ben } = await createCrew(server);
+  const [first, second] = [await planShift(firm, ana, MONDAY), await planShift(firm, ben, MONDAY)];
+  const openShifts = Array.from({ length: 1000 }, () => ({
+    id: crypto.randomUUID(),
+    values: shiftValues(firm, null, TUESDAY),
+  }));
+  const edits = [
+    { ...first, values: shiftValues(firm, ben, MONDAY) },
+    ...openShifts,
+    { ...second, values: shiftValues(firm, ana, MONDAY) },
+  ];
+  expect(await edit(manager, edits, true)).toMatchObject({ count: 1002 });
+});
+
 it('drafts into a place that a change frees, but never publishes the draft without that change', async () => {
   const { firm, manager, ana } = await createCrew(server);
   const old = await planShift(firm, ana, MONDAY);
@@ -95,7 +110,7 @@ it('drafts into a place that a change frees, but never publishes the draft witho
     count: 0,
     skipped: [{ problem: 'shift_overlaps_published', userName: 'Ana' }],
   });
-  expect(await publish(manager)).toEqual({ count: 2, skipped: [] });
+  expect(await publish(manager)).toEqual({ count: 2, skipped: [], unsentMailCount: 0 });
 });
 
 it('takes an action back with the edits that it answered', async () => {
@@ -142,7 +157,7 @@ it('publishes only the sites of a narrowed manager', async () => {
   const { firm, ana } = await createCrew(server);
   const narrowed = await firm.addPerson('manager', { siteIds: [(await firm.addSite()).id] });
   const draft = await planShift(firm, ana, MONDAY, { status: 'planned' });
-  expect(await publish(narrowed)).toEqual({ count: 0, skipped: [] });
-  expect(await publish(narrowed, [draft])).toEqual({ count: 0, skipped: [] });
+  expect(await publish(narrowed)).toEqual({ count: 0, skipped: [], unsentMailCount: 0 });
+  expect(await publish(narrowed, [draft])).toEqual({ count: 0, skipped: [], unsentMailCount: 0 });
   await expect(edit(narrowed, [{ ...draft, values: null }])).rejects.toMatchObject({ status: 404 });
 });

@@ -8,7 +8,7 @@ import { isAnyOf } from '../../db/expressions';
 import type { Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
 import { toError } from './check-edit';
-import { readPlan } from './plan-rows';
+import { readPlan } from './read-plan';
 import { readSavedShift } from './read-shifts';
 import { lockPlan, saveShifts } from './save-shifts';
 

@@ -5,20 +5,24 @@ import {
   type ShiftEdit,
   type ShiftValues,
 } from '@timesheet/core/api/plan';
-import { byId, unique } from '@timesheet/core/lists';
+import { unique } from '@timesheet/core/lists';
 import type { Problem } from '@timesheet/core/problems/catalogue';
 import { applyEdit, asPublished, type Transition } from '@timesheet/core/shifts/edits';
-import { rangeOf } from '@timesheet/core/shifts/effects';
+import { getEffects, rangeOf } from '@timesheet/core/shifts/effects';
 import { findOverlaps } from '@timesheet/core/shifts/overlaps';
 import { widen } from '@timesheet/core/time/dates';
+import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import { takeTurn } from '../../db/locks';
 import type { Db } from '../../db/transaction';
+import { mapInBatches } from '../../event-loop';
 import type { Context } from '../../http/context';
 import { checkEdit, type Fault } from './check-edit';
-import { placedOn, readPlan, writePlan } from './plan-rows';
+import { notifyStaff } from './notify-staff';
+import { propagateChanges } from './propagate-changes';
+import { placedOn, readPlan, readPlanByIds } from './read-plan';
 import { readReferences, type References } from './references';
-import { spreadChanges } from './spread-changes';
+import { writePlan } from './write-plan';
 
 export interface SaveOptions {
   publish: boolean;
@@ -35,6 +39,7 @@ export interface SaveResult {
   saved: Transition[];
   refused: (Fault & { index: number; values: ShiftValues | null })[];
   references: References;
+  unsentMailCount: number;
 }
 
 /** One writer of a company's plan at a time. Take it before reading what an edit depends on. */
@@ -45,60 +50,63 @@ export function lockPlan(db: Db): Promise<void> {
 /** A night shift, or a site in a distant zone, can meet a shift of another work date. */
 const OVERLAP_REACH_DAYS = 2;
 
-async function readNeighbours(db: Db, shifts: PlanShift[]): Promise<PlanShift[]> {
-  const userIds = unique(shifts.flatMap(({ userId }) => userId ?? []));
+/** The stored shifts that `transitions` leave unchanged and could overlap. */
+async function readNeighbours(db: Db, transitions: Transition[]): Promise<PlanShift[]> {
+  const shifts = transitions.map(({ after }) => after).filter((shift) => shift !== null);
+  const userIds = unique(shifts.map(({ userId }) => userId)).filter((id) => id !== null);
   if (userIds.length === 0) return [];
-  return readPlan(db, placedOn(widen(rangeOf(shifts), OVERLAP_REACH_DAYS), userIds));
+  const changedIds = transitions.filter(({ before }) => before).map(({ id }) => id);
+  return readPlan(
+    db,
+    placedOn(widen(rangeOf(shifts), OVERLAP_REACH_DAYS), userIds),
+    sql`NOT ${isAnyOf('id', changedIds)}`,
+  );
 }
 
 /** The one way to write shifts: the form, the board, bulk actions, claims and imports all end here. */
 export async function saveShifts(
   ctx: Context,
   edits: ShiftEdit[],
-  options: SaveOptions,
+  { publish, preview, skipRefused, veto }: SaveOptions,
 ): Promise<SaveResult> {
   const { db, actor } = ctx;
   const ids = edits.map(({ id }) => id);
   if (ids.length > MAX_SHIFTS_AT_ONCE) throw new ApiError('too_many_shifts');
-  if (unique(ids).length < ids.length) throw new ApiError('invalid', { field: 'edits' });
-  if (!options.preview) await lockPlan(db);
+  if (new Set(ids).size < ids.length) throw new ApiError('invalid', { field: 'edits' });
+  if (!preview) await lockPlan(db);
 
-  const stored = byId(await readPlan(db, isAnyOf('id', ids)));
+  const stored = await readPlanByIds(db, ids);
   const references = await readReferences(ctx, [
-    ...edits.flatMap(({ values }) => values ?? []),
-    ...[...stored.values()].map((shift) => shift.was ?? shift),
+    ...edits.map(({ values }) => values).filter((values) => values !== null),
+    ...Array.from(stored.values(), (shift) => shift.was ?? shift),
   ]);
 
   const faults = new Map<string, Fault>();
-  const sound = edits.flatMap((edit): Transition | [] => {
+  const refuseEdit = (id: string, fault: Fault): undefined => void faults.set(id, fault);
+  const checked = await mapInBatches(edits, (edit): Transition | undefined => {
     const before = stored.get(edit.id) ?? null;
-    let fault = checkEdit(actor, edit, before, references);
-    if (!fault) {
-      const zone = references.zoneOf(edit.values?.siteId ?? '');
-      const after = applyEdit(before, edit, { publish: options.publish, zone });
-      const problem = after && options.veto?.(after);
-      if (!problem) return { id: edit.id, before, after };
-      fault = { problem };
-    }
-    faults.set(edit.id, fault);
-    return [];
+    const fault = checkEdit(actor, edit, before, references);
+    if (fault) return refuseEdit(edit.id, fault);
+    const zone = references.zoneOf(edit.values?.siteId ?? '');
+    const after = applyEdit(before, edit, { publish, zone });
+    const problem = after && veto?.(after);
+    return problem ? refuseEdit(edit.id, { problem }) : { id: edit.id, before, after };
   });
+  const valid = checked.filter((transition) => transition !== undefined);
+  const neighbours = await readNeighbours(db, valid);
+  for (const [id, problem] of findOverlaps(valid, neighbours)) refuseEdit(id, { problem });
 
-  const neighbours = await readNeighbours(
-    db,
-    sound.flatMap(({ after }) => after ?? []),
-  );
-  const untouched = neighbours.filter(({ id }) => !stored.has(id) || faults.has(id));
-  for (const [id, problem] of findOverlaps(sound, untouched)) faults.set(id, { problem });
-
-  const saved = sound.filter(({ id }) => !faults.has(id));
-  if (saved.length > 0 && !options.preview && (options.skipRefused || faults.size === 0)) {
+  const saved = valid.filter(({ id }) => !faults.has(id));
+  let unsentMailCount = 0;
+  if (saved.length > 0 && !preview && (skipRefused || faults.size === 0)) {
     await writePlan(db, saved);
-    await spreadChanges(ctx, saved, references);
+    const effects = saved.flatMap(getEffects);
+    await propagateChanges(ctx, saved, effects);
+    unsentMailCount = await notifyStaff(ctx, effects, references);
   }
   const refused = edits.flatMap(({ id, values }, index) => {
     const fault = faults.get(id);
-    return fault ? { ...fault, index, values: values ?? asPublished(stored.get(id) ?? null) } : [];
+    return fault ? { index, values: values ?? asPublished(stored.get(id) ?? null), ...fault } : [];
   });
-  return { saved, refused, references };
+  return { saved, refused, references, unsentMailCount };
 }

@@ -1,6 +1,6 @@
 import type { Shift } from '@timesheet/core/api/shifts';
 import type { Vacancy } from '@timesheet/core/api/staffing';
-import { groupBy } from '@timesheet/core/lists';
+import { byId, groupBy } from '@timesheet/core/lists';
 import { mayClaim } from '@timesheet/core/shifts/concerns';
 import { rangeOf } from '@timesheet/core/shifts/effects';
 import { addDays } from '@timesheet/core/time/dates';
@@ -10,7 +10,7 @@ import { equalsIfGiven } from '../../db/expressions';
 import type { Context } from '../../http/context';
 import { selectShifts } from '../shifts/read-shifts';
 import { siteScope } from '../sites/scope';
-import { asJobs, readMembers, withWork } from './roster';
+import { readJobs, readMembers, withWork } from './roster';
 
 const HORIZON_DAYS = 12 * 7;
 
@@ -45,7 +45,9 @@ export async function claimable(ctx: Context, shifts: Vacancy[]): Promise<Vacanc
   const range = rangeOf(shifts);
   const self = await readMembers(ctx, range, equalsIfGiven('id', ctx.actor.id));
   const [profile] = (await withWork(ctx, range, self)).members;
-  return profile ? (await asJobs(ctx, shifts)).filter((job) => mayClaim(profile, job)) : [];
+  if (!profile) return [];
+  const allowedJobs = byId((await readJobs(ctx, shifts)).filter((job) => mayClaim(profile, job)));
+  return shifts.filter(({ id }) => allowedJobs.has(id));
 }
 
 /** Open shifts of one place and time are as good as each other, so they are listed and claimed as one. */
