@@ -17,14 +17,26 @@ function refuse(problem: Problem, field: keyof PersonRow, index: number): never 
   throw new ApiError(problem, { field, index });
 }
 
-function checkClientRoles({ company }: Context, edits: PersonEdit[]): void {
+/** Someone who has not joined can still be planned, clocked by a leader, and added to a thread. */
+async function hasStaffRecords(db: Db, userId: string): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT FROM time_entries WHERE user_id = ${userId}
+    UNION ALL SELECT FROM shifts WHERE user_id = ${userId}
+    UNION ALL SELECT FROM thread_members WHERE user_id = ${userId}
+    LIMIT 1`.execute(db);
+  return rows.length > 0;
+}
+
+async function checkClientRoles({ db, company }: Context, edits: PersonEdit[]): Promise<void> {
   for (const [index, { before, after }] of edits.entries()) {
     if (after.role !== 'client') continue;
     if (!after.clientId) refuse('client_required', 'clientId', index);
     if (before?.role === 'client') continue;
     if (company.mode !== 'agency') refuse('agency_mode_required', 'role', index);
     // They would take their threads and their hours with them.
-    if (before?.joined) refuse('staff_cannot_become_client', 'role', index);
+    if (before && (before.joined || (await hasStaffRecords(db, before.id)))) {
+      refuse('staff_cannot_become_client', 'role', index);
+    }
   }
 }
 
@@ -73,7 +85,7 @@ async function checkUnique(
 export async function checkPeople(ctx: Context, edits: PersonEdit[]): Promise<void> {
   const rows = edits.map(({ after }) => after);
   await checkClientsAndSites(ctx.db, rows);
-  checkClientRoles(ctx, edits);
+  await checkClientRoles(ctx, edits);
   await checkUnique(ctx.db, rows, 'email', 'email_taken');
   await checkUnique(ctx.db, rows, 'payrollNumber', 'payroll_number_taken');
 }

@@ -1,10 +1,12 @@
 import { accountRoutes } from '@timesheet/core/api/accounts';
 import { clientRoutes } from '@timesheet/core/api/clients';
+import { messageRoutes } from '@timesheet/core/api/messages';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { rateRoutes } from '@timesheet/core/api/rates';
 import { expect, test } from 'vitest';
 import { problemOf } from '../../../../../test/support/accounts';
 import { createFirm } from '../../../../../test/support/firm';
+import { planShift } from '../../../../../test/support/planning';
 import { startTestServer } from '../../../../../test/support/server';
 
 const server = await startTestServer();
@@ -110,6 +112,31 @@ test('a client user needs a client and agency mode, and is never made from a mem
     clientId: null,
     siteIds: null,
   });
+});
+
+test.each([
+  ['hours', (firm, { id }) => firm.punch(firm.admin, { userId: id, clockIn: server.clock.now })],
+  ['a shift', (firm, person) => planShift(firm, person, '2027-01-18 09:00 17:00')],
+  [
+    'a team thread',
+    ({ admin }, { id }) =>
+      admin.api(messageRoutes.createTeam, { body: { title: 'Crew', memberIds: [id] } }),
+  ],
+])(
+  'someone who has not joined but has %s cannot become a client user',
+  async (_name, addRecord) => {
+    const firm = await createFirm(server);
+    const person = await add(firm);
+    await addRecord(firm, person);
+    const asClient = { role: 'client', clientId: (await addClient(firm)).id };
+    expect(await problemOf(change(firm, person, asClient))).toBe('staff_cannot_become_client');
+  },
+);
+
+test('someone added as staff by mistake can become a client user', async () => {
+  const firm = await createFirm(server);
+  const asClient = { role: 'client', clientId: (await addClient(firm)).id };
+  expect(await change(firm, await add(firm), asClient)).toMatchObject(asClient);
 });
 
 test('a narrowed manager sees all the staff, but costs and client users only at their sites', async () => {
