@@ -3,6 +3,7 @@ import { privacyRoutes } from '@timesheet/core/api/privacy';
 import type { PasswordProof } from '@timesheet/core/api/security';
 import { sql } from 'kysely';
 import { recordEvents } from '../../db/events';
+import { lockPeople, takeTurn } from '../../db/locks';
 import type { Context } from '../../http/context';
 import { assertOwnPassword } from '../accounts/passwords';
 import { getPerson } from '../people/read-people';
@@ -19,6 +20,10 @@ export async function anonymisePerson(
   proof: PasswordProof,
 ): Promise<void> {
   const { actor, company, now, services } = ctx;
+  // A period being locked, or a statement being issued, would commit the name after the scrub.
+  await takeTurn(ctx.db, 'payroll');
+  await takeTurn(ctx.db, 'statements');
+  await lockPeople(ctx.db, [id]);
   const person = await getPerson(ctx, id);
   if (person.anonymised) throw new ApiError('person_anonymised');
   if (person.active) throw new ApiError('person_still_active');
