@@ -10,13 +10,14 @@ export interface Job<Payload = never> {
   run: (services: Services, payload: Payload) => Promise<void>;
 }
 
-/** The job runs only if the transaction commits. */
+/** The job runs only if the transaction commits. A lower `priority` runs first. */
 export async function enqueue<Payload>(
   db: Db,
   job: Job<Payload>,
   payloads: Payload[],
+  priority = 0,
 ): Promise<void> {
-  const specs = payloads.map((payload) => ({ identifier: job.name, payload }));
+  const specs = payloads.map((payload) => ({ identifier: job.name, payload, priority }));
   await sql`
     SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
       SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)))`.execute(

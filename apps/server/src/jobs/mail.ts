@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { spend } from '../db/throttle';
 import type { CompanyContext } from '../http/context';
 import type { Mail } from '../ports/mailer';
@@ -11,8 +12,34 @@ export const sendMail: Job<Mail> = {
   },
 };
 
+/**
+ * A mail that has used all its attempts, such as one to a mistyped address, would otherwise keep
+ * its recipient and text in the queue, and the `jobs_failing` metric above 0.
+ */
+export const deleteFailedMail: Job = {
+  name: 'delete_failed_mail',
+  schedule: '25 3 * * *',
+  async run({ database }) {
+    await database.acrossCompanies((db) =>
+      sql`
+        SELECT count(*) FROM graphile_worker.complete_jobs(ARRAY(
+          SELECT id FROM graphile_worker.jobs
+          WHERE task_identifier = ${sendMail.name} AND attempts >= max_attempts))`.execute(db),
+    );
+  },
+};
+
+type MailKind = 'account' | 'invites' | 'notices';
+
 /** Anyone can sign up, so a stranger must not be able to send much through this server. */
-const DAILY_CAPS_UNTIL_CONFIRMED = { invites: 20, account: 10, notices: 20 };
+const DAILY_CAPS_UNTIL_CONFIRMED: Record<MailKind, number> = {
+  account: 10,
+  invites: 20,
+  notices: 20,
+};
+
+/** A reset link expires in an hour, so it must not queue behind 10,000 schedule mails. */
+const JOB_PRIORITIES: Record<MailKind, number> = { account: 0, invites: 1, notices: 2 };
 
 /**
  * Sends once the transaction has committed, and again later if SMTP is down. Sends none and answers
@@ -21,7 +48,7 @@ const DAILY_CAPS_UNTIL_CONFIRMED = { invites: 20, account: 10, notices: 20 };
 export async function queueMail(
   ctx: CompanyContext,
   mails: Mail[],
-  kind: keyof typeof DAILY_CAPS_UNTIL_CONFIRMED = 'notices',
+  kind: MailKind = 'notices',
 ): Promise<boolean> {
   if (!ctx.services.mailer) return false;
   if (mails.length === 0) return true;
@@ -32,6 +59,6 @@ export async function queueMail(
     windowMin: 24 * 60,
   };
   if (!emailConfirmed && !(await spend(ctx, cap, mails.length))) return false;
-  await enqueue(ctx.db, sendMail, mails);
+  await enqueue(ctx.db, sendMail, mails, JOB_PRIORITIES[kind]);
   return true;
 }

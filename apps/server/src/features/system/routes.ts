@@ -2,6 +2,7 @@ import { ApiError } from '@timesheet/core/api/error';
 import { systemRoutes } from '@timesheet/core/api/system';
 import { ROUTES } from '@timesheet/core/api/table';
 import { implement, type Feature } from '../../http/feature';
+import { deleteFailedMail } from '../../jobs/mail';
 import { openApiDocument } from './openapi';
 
 let document: Record<string, unknown> | undefined;
@@ -16,4 +17,5 @@ export const system: Feature = {
     ),
     implement(systemRoutes.openApi, () => Promise.resolve((document ??= openApiDocument(ROUTES)))),
   ],
+  jobs: [deleteFailedMail],
 };
