@@ -45,7 +45,14 @@ export function membersOf(
     .execute();
 }
 
-export async function announceToMembers(ctx: Context, threadId: string): Promise<void> {
-  const members = await membersOf(ctx, threadId);
-  ctx.announce('messages', { userIds: members.map(({ id }) => id) });
+export async function announceToMembers(
+  { db, announce }: Context,
+  threadId: string,
+): Promise<void> {
+  const members = await db
+    .selectFrom('threadMembers')
+    .select('userId')
+    .where('threadId', '=', threadId)
+    .execute();
+  announce('messages', { userIds: members.map(({ userId }) => userId) });
 }

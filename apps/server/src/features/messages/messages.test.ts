@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { clientRoutes } from '@timesheet/core/api/clients';
 import { MAX_ATTACHMENT_BYTES, messageRoutes } from '@timesheet/core/api/messages';
+import { peopleRoutes } from '@timesheet/core/api/people';
 import { expect, test } from 'vitest';
 import { createFirm } from '../../../../../test/support/firm';
 import { startTestServer } from '../../../../../test/support/server';
@@ -29,6 +30,15 @@ test('two people who write at once, with repeats, share one thread and each mess
   expect((await bob.api(messageRoutes.threads, { query: {} })).items).toMatchObject([
     { id: ana.id, kind: 'direct', title: ana.name, unread: 1 },
   ]);
+});
+
+test('after its recipient is deactivated, a repeat succeeds and a new message is refused', async () => {
+  const [ana, bob] = await people('manager', 'employee');
+  const sent = await send(ana, bob, 'Hello');
+  await firm.admin.api(peopleRoutes.update, { params: bob, body: { active: false } });
+
+  expect(await send(ana, bob, 'Hello', sent.id)).toEqual(sent);
+  await expect(send(ana, bob, 'Are you there?')).rejects.toMatchObject({ status: 404 });
 });
 
 test('unread counts follow what was read, and not what one sent', async () => {
@@ -60,6 +70,14 @@ test('only members read or write a team thread, admins included', async () => {
     [{ body: 'Gate B is shut' }],
     0,
   ]);
+});
+
+test('someone who leaves a team can no longer read it', async () => {
+  const [ana, bob] = await people('manager', 'employee');
+  const crew = await team(ana, [bob]);
+  await bob.api(messageRoutes.leaveTeam, { params: crew });
+
+  await expect(read(bob, crew)).rejects.toMatchObject({ status: 404 });
 });
 
 test('an attachment reaches members only, as a download that cannot open as a page', async () => {

@@ -1,5 +1,5 @@
 import { messageRoutes } from '@timesheet/core/api/messages';
-import { implement, type Feature } from '../../http/feature';
+import { done, implement, type Feature } from '../../http/feature';
 import { getContact, listContacts } from './contacts';
 import { listMessages, markRead, readAttachment } from './read-messages';
 import { countUnread, getThread, listThreads } from './read-threads';
@@ -21,14 +21,10 @@ export const messages: Feature = {
       await updateTeam(ctx, params.id, body);
       return getThread(ctx, params.id);
     }),
-    implement(messageRoutes.leaveTeam, async (ctx, { params }) => {
-      await leaveTeam(ctx, params.id);
-      return {};
-    }),
-    implement(messageRoutes.markRead, async (ctx, { params, body }) => {
-      await markRead(ctx, params.id, body.number);
-      return {};
-    }),
+    implement(messageRoutes.leaveTeam, (ctx, { params }) => done(leaveTeam(ctx, params.id))),
+    implement(messageRoutes.markRead, (ctx, { params, body }) =>
+      done(markRead(ctx, params.id, body.number)),
+    ),
 
     implement(messageRoutes.list, (ctx, { params, query }) => listMessages(ctx, params.id, query)),
     implement(messageRoutes.attachment, (ctx, { params }) =>

@@ -17,6 +17,7 @@ const COLUMNS = ['id', 'number', 'senderId', 'sentAt', 'body', 'attachmentType']
 /** Two people who write to each other at the same moment get one thread. */
 async function openDirectThread(ctx: Context, otherId: string): Promise<string> {
   const { db, actor, now } = ctx;
+  await getContact(ctx, otherId);
   const { id: threadId } = await db
     .insertInto('threads')
     .values({ pair: [actor.id, otherId].sort(), createdBy: actor.id, activeAt: now })
@@ -43,7 +44,6 @@ export async function sendMessage(
 ): Promise<Message> {
   const { db, actor, now } = ctx;
   const membership = await findMembership(ctx, knownAs);
-  if (!membership?.title) await getContact(ctx, knownAs);
   const threadId = membership?.threadId ?? (await openDirectThread(ctx, knownAs));
 
   // Senders take turns on the thread's row, so numbers have no gaps and a repeat sees the first.
@@ -54,6 +54,8 @@ export async function sendMessage(
     .where('id', '=', message.id)
     .executeTakeFirst();
   if (known) return known.senderId === actor.id ? { ...known, senderName: actor.name } : notFound();
+  // Checked after the repeat, which must succeed even if the recipient has since been deactivated.
+  if (membership && !membership.title) await getContact(ctx, knownAs);
 
   const { number } = await db
     .updateTable('threads')
