@@ -4,9 +4,13 @@ import type { Actor } from '../../http/context';
 import { entryScope } from '../entries/scope';
 import { siteScope } from '../sites/scope';
 
-/** An event's type is `subject.verb`. */
+/**
+ * An event's type is `subject.verb`. The planner has statistics for a prefix match; without them it
+ * expects few rows, and sorts all of a site's events instead of reading one page from an index.
+ */
 function isAbout(...subjects: string[]): RawBuilder<boolean> {
-  return sql`split_part(events.type, '.', 1) IN (${sql.join(subjects.map((subject) => sql.lit(subject)))})`;
+  const matches = subjects.map((subject) => sql`events.type ^@ ${sql.lit(`${subject}.`)}`);
+  return sql`(${sql.join(matches, sql` OR `)})`;
 }
 
 const isFieldWork = isAbout('entry', 'plan', 'task');
