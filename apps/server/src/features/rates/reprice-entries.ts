@@ -66,14 +66,14 @@ export async function repriceEntries(
       hourlyCostOn(workDate, userId).as('dueCost'),
       billRateUnlessBilled.as('dueBillRate'),
     ])
-    .where(which);
+    .where(which)
+    .where(sql<boolean>`(time_entries.bill_rate IS NULL OR NOT ${entryIsLocked})`);
 
   const repriced = [];
   for await (const batch of readInBatches(db, entries)) {
     for (const { locked, dueCost, dueBillRate, ...entry } of batch) {
       const rates = { hourlyCost: dueCost, billRate: entry.kind === 'work' ? dueBillRate : null };
       const next = { ...entry, ...priceEntry(entry.workedMin, rates, company.currency) };
-      if (locked && entry.billRate) continue;
       if (locked) Object.assign(next, { hourlyCost: entry.hourlyCost, cost: entry.cost });
       if (!isDeepStrictEqual(next, entry)) repriced.push(next);
     }
