@@ -4,8 +4,7 @@ import { enqueue, type Job } from '../../jobs/job';
 import { queueMail } from '../../jobs/mail';
 import { issueCodes, withCode } from './codes';
 import { codeMails } from './mails';
-import { getAccount } from './sessions';
-import { findAccounts } from './sign-in';
+import { findAccounts, getAccount } from './read-account';
 
 /** Answers false when nothing went out, as when someone tries to flood a stranger's inbox. */
 export async function mailCode(

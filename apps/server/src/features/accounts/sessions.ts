@@ -2,11 +2,11 @@ import type { Account, Service, Session, SignedIn } from '@timesheet/core/api/ac
 import { ApiError } from '@timesheet/core/api/error';
 import { addMinutes, type Instant } from '@timesheet/core/time/instants';
 import { sql, type Expression } from 'kysely';
-import { clientAccessIsOn, mustSetUpTwoStep, twoStepEnabled } from '../../http/authenticate';
 import type { CompanyContext, Context, Services } from '../../http/context';
 import { setSessionCookie, tokenOf } from '../../http/credentials';
 import type { Http } from '../../http/feature';
 import { TOKEN_LIFETIME_S } from '../../http/tokens';
+import { getAccount } from './read-account';
 
 const MAX_USER_AGENT_LENGTH = 300;
 /** However much it is used, a session is not renewed beyond this. */
@@ -23,29 +23,6 @@ export function describeService({ settings, mailer, geocoder }: Services): Servi
     mapStyleUrl: settings.mapStyleUrl ?? null,
     publicUrl: settings.publicUrl ?? null,
   };
-}
-
-export function getAccount(
-  { db }: CompanyContext,
-  userId: string,
-): Promise<Account & { admitted: boolean }> {
-  return db
-    .selectFrom('users')
-    .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select([
-      'users.id',
-      'companyId',
-      'users.name',
-      'role',
-      'active',
-      'email',
-      'signInName',
-      'phone',
-    ])
-    .select(['language', 'clientId', 'siteIds', clientAccessIsOn.as('admitted')])
-    .select([twoStepEnabled.as('twoStepEnabled'), mustSetUpTwoStep.as('mustSetUpTwoStep')])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
 }
 
 function signToken({ services }: CompanyContext, user: Account, sid: string): Promise<string> {

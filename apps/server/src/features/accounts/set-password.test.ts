@@ -1,7 +1,7 @@
 import { accountRoutes } from '@timesheet/core/api/accounts';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { addMinutes } from '@timesheet/core/time/instants';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   newAddress,
   PASSWORD,
@@ -51,10 +51,9 @@ test('asking for resets tells nothing about an address, and cannot flood it', as
   const [{ user }, stranger] = [await signUp(), newAddress()];
   for (let n = 0; n < 6; n++)
     expect(await askForReset(user.email)).toEqual(await askForReset(stranger));
-  await vi.waitFor(async () => {
-    const jobs = await server.database.systemPool.query('SELECT FROM graphile_worker.jobs');
-    expect(jobs.rowCount).toBe(0);
-  }, 20_000);
+  await expect
+    .poll(() => server.database.systemPool.query('SELECT FROM graphile_worker.jobs'))
+    .toMatchObject({ rowCount: 0 });
   const resets = server.mailbox.messages.filter(({ subject }) => subject.startsWith('Reset'));
   expect(resets.map(({ to }) => to)).toEqual([user.email, user.email, user.email]);
 });

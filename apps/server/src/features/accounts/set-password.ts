@@ -12,7 +12,8 @@ import { assertSecondFactor } from '../security/second-factor';
 import { withCode } from './codes';
 import { warningMails } from './mails';
 import { assertOwnPassword, hashNewPassword } from './passwords';
-import { endOtherSessions, endSessions, getAccount, startSession } from './sessions';
+import { getAccount } from './read-account';
+import { endOtherSessions, endSessions, startSession } from './sessions';
 
 const EVENT_TYPES = {
   invite: 'account.joined',

@@ -1,47 +1,13 @@
 import type { SignedIn, SignIn } from '@timesheet/core/api/accounts';
 import { ApiError } from '@timesheet/core/api/error';
-import type { NotNull } from 'kysely';
-import { equalsIfGiven } from '../../db/expressions';
 import { isUsedUp, spend } from '../../db/throttle';
 import { withCompany, type Services } from '../../http/context';
 import type { Http } from '../../http/feature';
 import { assertSecondFactor } from '../security/second-factor';
 import { guess, withCounters, wrongGuesses } from './guesses';
 import { withPassword } from './passwords';
+import { findAccounts, type Candidate } from './read-account';
 import { startSession } from './sessions';
-
-interface Candidate {
-  id: string;
-  companyId: string;
-  companyName: string;
-  active: boolean;
-  passwordHash: string;
-}
-
-/** Each costs a hash. The oldest companies come first, so that new sign-ups cannot crowd one out. */
-const MAX_ACCOUNTS_PER_LOGIN = 20;
-
-/** The accounts, in any company, that sign in with this address or sign-in name. */
-export function findAccounts(
-  services: Services,
-  login: string,
-  companyId?: string,
-): Promise<Candidate[]> {
-  return services.database.acrossCompanies((db) =>
-    db
-      .selectFrom('users')
-      .innerJoin('companies', 'companies.id', 'users.companyId')
-      .select(['users.id', 'companyId', 'companies.name as companyName', 'active', 'passwordHash'])
-      .where(login.includes('@') ? 'email' : 'signInName', '=', login)
-      .where('passwordHash', 'is not', null)
-      .where(equalsIfGiven('companyId', companyId))
-      .orderBy('active', 'desc')
-      .orderBy('companies.createdAt')
-      .limit(MAX_ACCOUNTS_PER_LOGIN)
-      .$narrowType<{ passwordHash: NotNull }>()
-      .execute(),
-  );
-}
 
 /**
  * Failures count per account and network address, so that neither a stranger elsewhere nor a

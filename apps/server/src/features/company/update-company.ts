@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { recordEvents } from '../../db/events';
 import { lockPrices } from '../../db/locks';
 import { COMPANY_COLUMNS, type Context } from '../../http/context';
-import { getAccount } from '../accounts/sessions';
+import { getAccount } from '../accounts/read-account';
 import { repriceEntries } from '../rates/reprice-entries';
 
 const SETTINGS = v.keyof(CompanyChanges).options;

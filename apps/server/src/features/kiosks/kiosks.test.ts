@@ -105,6 +105,18 @@ test('a kiosk holds its site’s people with a PIN, and no rate, contact detail,
   );
 });
 
+test('an admin sees which of a site’s people still need a PIN', async () => {
+  const { firm, api, worker } = await setUp();
+  const planned = await firm.addPerson('employee', { name: 'Ana' });
+  await planShift(firm, planned, '2027-01-15 09:00 17:00');
+
+  const { items } = await api(kioskRoutes.people, { params: firm.site, query: {} });
+  expect(items).toEqual([
+    { id: planned.id, name: planned.name, hasPin: false },
+    { id: worker.id, name: worker.name, hasPin: true },
+  ]);
+});
+
 test('a PIN signs nobody in, and one that is easy to guess is refused', async () => {
   const { api, firm } = await setUp();
   const email = `${crypto.randomUUID()}@example.com`;

@@ -21,7 +21,7 @@ export async function issuePairingCode(
     .returning('revokedAt')
     .executeTakeFirst();
   if ((kiosk ?? notFound()).revokedAt) throw new ApiError('wrong_status');
-  announce('kiosks', { roles: ['admin'] });
+  announce('kiosks');
   return issued;
 }
 
@@ -39,7 +39,7 @@ export async function pairKiosk(services: Services, code: string): Promise<Kiosk
 
   const token = await signKioskToken(services, kiosk);
   return withActor(services, token, kioskRoutes.state, (ctx) => {
-    ctx.announce('kiosks', { roles: ['admin'] });
+    ctx.announce('kiosks');
     return readKioskState(ctx);
   });
 }
@@ -52,5 +52,5 @@ export async function revokeKiosk({ db, now, announce }: Context, id: string): P
     .returning('id')
     .executeTakeFirst();
   if (!revoked) notFound();
-  announce('kiosks', { roles: ['admin'] });
+  announce('kiosks');
 }

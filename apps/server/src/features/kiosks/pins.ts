@@ -1,28 +1,10 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { isTooSimplePin, PIN_LENGTH } from '@timesheet/core/api/kiosks';
 import { hashPin } from '@timesheet/core/clock/pin';
-import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
-import type { DB } from '../../db/schema.generated';
+import { sql } from 'kysely';
 import type { Context } from '../../http/context';
-import { worksAt } from '../clock/read-roster';
 import { findSite } from '../entries/place-and-plan';
 import { findWorker } from '../entries/punch-authority';
-
-type KioskPeople = SelectQueryBuilder<
-  Omit<DB, 'kioskPins'> & { kioskPins: Nullable<DB['kioskPins']> },
-  'users' | 'kioskPins',
-  { id: string; name: string; sortName: string; pinHash: string | null }
->;
-
-/** A kiosk may stand at a client's gate, so it knows that site's people and no others. */
-export function selectKioskPeople(ctx: Context, siteId: string): KioskPeople {
-  return ctx.db
-    .selectFrom('users')
-    .leftJoin('kioskPins', 'kioskPins.userId', 'users.id')
-    .select(['id', 'name', 'sortName', 'pinHash'])
-    .where('active', '=', true)
-    .where(sql<boolean>`(${worksAt(ctx, siteId)} OR ${siteId} = ANY(kiosk_pins.site_ids))`);
-}
 
 export async function setPin(
   { db, announce }: Context,
@@ -41,7 +23,7 @@ export async function setPin(
       conflict.columns(['companyId', 'userId']).doUpdateSet({ pinHash, siteIds: allSiteIds }),
     )
     .execute();
-  announce('kiosks', { roles: ['admin'] });
+  announce('kiosks');
 }
 
 function randomPin(): string {

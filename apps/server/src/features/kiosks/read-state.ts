@@ -1,7 +1,7 @@
 import type { KioskState } from '@timesheet/core/api/kiosks';
 import type { Context, Services } from '../../http/context';
 import { readRoster } from '../clock/read-roster';
-import { selectKioskPeople } from './pins';
+import { selectKioskPeople } from './kiosk-people';
 
 export function signKioskToken(
   { tokens }: Services,

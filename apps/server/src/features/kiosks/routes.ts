@@ -1,11 +1,9 @@
 import { kioskRoutes } from '@timesheet/core/api/kiosks';
-import { sql } from 'kysely';
-import { matches } from '../../db/expressions';
 import { byName, paginate } from '../../db/paginate';
 import { done, implement, type Feature } from '../../http/feature';
-import { findSite } from '../entries/place-and-plan';
+import { listKioskPeople } from './kiosk-people';
 import { issuePairingCode, pairKiosk, revokeKiosk } from './pairing';
-import { issuePin, selectKioskPeople, setPin } from './pins';
+import { issuePin, setPin } from './pins';
 import { readKioskState } from './read-state';
 
 export const kiosks: Feature = {
@@ -28,13 +26,9 @@ export const kiosks: Feature = {
     }),
     implement(kioskRoutes.newCode, (ctx, { params }) => issuePairingCode(ctx, params.id)),
     implement(kioskRoutes.revoke, (ctx, { params }) => done(revokeKiosk(ctx, params.id))),
-    implement(kioskRoutes.people, async (ctx, { params, query }) => {
-      await findSite(ctx.db, params.id);
-      const people = selectKioskPeople(ctx, params.id)
-        .select(sql<boolean>`pin_hash IS NOT NULL`.as('hasPin'))
-        .where(matches('sortName', query.search));
-      return paginate(people, byName('users'), query);
-    }),
+    implement(kioskRoutes.people, (ctx, { params, query }) =>
+      listKioskPeople(ctx, params.id, query),
+    ),
     implement(kioskRoutes.issuePin, async (ctx, { params, body }) => ({
       pin: await issuePin(ctx, params.id, body.siteId),
     })),

@@ -12,7 +12,8 @@ import { queueMail } from '../../jobs/mail';
 import { hashCode, randomCode } from '../accounts/codes';
 import { warningMails } from '../accounts/mails';
 import { assertOwnPassword } from '../accounts/passwords';
-import { endOtherSessions, getAccount } from '../accounts/sessions';
+import { getAccount } from '../accounts/read-account';
+import { endOtherSessions } from '../accounts/sessions';
 import { assertCodeFits, findFactor } from './second-factor';
 
 const RECOVERY_CODE_COUNT = 8;

@@ -1,11 +1,8 @@
-import { notFound } from '@timesheet/core/api/error';
 import type { NamedListRequest, Page } from '@timesheet/core/api/paging';
 import type { HeldSkill, Skill } from '@timesheet/core/api/skills';
 import { isAnyOf, matches } from '../../db/expressions';
 import { byName, paginate } from '../../db/paginate';
 import type { Db } from '../../db/transaction';
-import type { Context } from '../../http/context';
-import { siteScope } from '../sites/scope';
 
 export function listSkills(db: Db, query: NamedListRequest): Promise<Page<Skill>> {
   const skills = db
@@ -39,13 +36,4 @@ export function readRequiredSkills(
     .where(isAnyOf('missionId', missionIds))
     .orderBy('sortName')
     .execute();
-}
-
-export async function assertOwnMission({ db, actor }: Context, id: string): Promise<void> {
-  const mission = db
-    .selectFrom('missions')
-    .select('id')
-    .where('id', '=', id)
-    .where(siteScope(actor, 'siteId'));
-  if (!(await mission.executeTakeFirst())) notFound();
 }

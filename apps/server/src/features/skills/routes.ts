@@ -2,7 +2,8 @@ import { skillRoutes } from '@timesheet/core/api/skills';
 import { onePage } from '../../db/paginate';
 import { done, implement, type Feature } from '../../http/feature';
 import { findOwnPerson } from '../absences/scope';
-import { assertOwnMission, listSkills, readHeldSkills, readRequiredSkills } from './read-skills';
+import { findMission } from '../missions/read-missions';
+import { listSkills, readHeldSkills, readRequiredSkills } from './read-skills';
 import { grantSkill, requireSkill, revokeSkill, waiveSkill } from './save-skills';
 
 export const skills: Feature = {
@@ -17,7 +18,7 @@ export const skills: Feature = {
       done(revokeSkill(ctx, params.id, params.skillId)),
     ),
     implement(skillRoutes.ofMission, async (ctx, { params }) => {
-      await assertOwnMission(ctx, params.id);
+      await findMission(ctx, params.id);
       return onePage(await readRequiredSkills(ctx.db, [params.id]));
     }),
     implement(skillRoutes.require, (ctx, { params, body }) =>

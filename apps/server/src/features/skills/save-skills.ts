@@ -5,7 +5,7 @@ import { takeTurn } from '../../db/locks';
 import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
 import { findOwnPerson } from '../absences/scope';
-import { assertOwnMission } from './read-skills';
+import { findMission } from '../missions/read-missions';
 
 async function findOrAdd(db: Db, name: string): Promise<Skill> {
   await takeTurn(db, 'skills');
@@ -66,7 +66,7 @@ export async function revokeSkill(ctx: Context, userId: string, skillId: string)
 }
 
 export async function requireSkill(ctx: Context, missionId: string, name: string): Promise<Skill> {
-  await assertOwnMission(ctx, missionId);
+  await findMission(ctx, missionId);
   const skill = await findOrAdd(ctx.db, name);
   await ctx.db
     .insertInto('missionSkills')
@@ -78,7 +78,7 @@ export async function requireSkill(ctx: Context, missionId: string, name: string
 }
 
 export async function waiveSkill(ctx: Context, missionId: string, skillId: string): Promise<void> {
-  await assertOwnMission(ctx, missionId);
+  await findMission(ctx, missionId);
   await release(
     ctx.db,
     skillId,
