@@ -26,6 +26,15 @@ it('serves a person’s own published shifts, with their reminder, to whoever ha
   expect(lines.filter((line) => line === 'END:VEVENT')).toHaveLength(1);
 });
 
+it('changes the reminder without changing the address', async () => {
+  const { firm, ana } = await createCrew(server);
+  await planShift(firm, ana, '2027-01-18 09:00 17:00');
+  const { path } = await ana.api(calendarRoutes.create, { body: { reminderMin: 30 } });
+  await ana.api(calendarRoutes.update, { body: { reminderMin: 60 } });
+
+  expect((await server.app.inject(path)).body).toContain('TRIGGER:-PT1H');
+});
+
 it('ends an address when it is replaced, revoked, or its person is deactivated', async () => {
   const { firm, ana } = await createCrew(server);
   const newAddress = async () =>

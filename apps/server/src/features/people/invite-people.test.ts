@@ -112,6 +112,19 @@ test('"invite all" reaches those who were never invited, once', async () => {
   expect(await admin.api(peopleRoutes.inviteAll)).toEqual({ mailed: 0, toHandOver: [] });
 });
 
+test('"invite all again" replaces the codes of those who have not joined', async () => {
+  const admin = await signUp();
+  await join(admin);
+  await add(admin, {});
+  const first = await invite(admin, { email: undefined });
+
+  expect(await admin.api(peopleRoutes.inviteAllAgain)).toMatchObject({
+    mailed: 0,
+    toHandOver: [{ user: { id: first.user.id } }],
+  });
+  expect(await problemOf(accept(first.code))).toBe('bad_code');
+});
+
 test('a company mails 20 invites a day until an admin has confirmed their address', async () => {
   const admin = await signUp();
   const invites = await Promise.all(Array.from({ length: 22 }, () => invite(admin)));
