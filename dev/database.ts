@@ -57,8 +57,15 @@ export async function openDevDatabase(url: string): Promise<Database> {
 }
 
 export async function dropDatabase(url: string): Promise<void> {
-  const statement = `drop database if exists ${quotedName(url)} with (force)`;
-  await runSql(withDatabaseName(url, 'postgres'), statement);
+  const serverUrl = withDatabaseName(url, 'postgres');
+  const statement = `drop database if exists ${quotedName(url)}`;
+  try {
+    await runSql(serverUrl, `${statement} with (force)`);
+  } catch (error) {
+    if (codeOf(error) !== NO_PRIVILEGE) throw error;
+    // FORCE refuses a plain owner while autovacuum is connected, whereas a plain DROP cancels it.
+    await runSql(serverUrl, statement);
+  }
 }
 
 /** Runs SQL on a connection of its own, outside the product's pool and company scope. */
