@@ -37,9 +37,11 @@ export async function openFrontDoor(
   door.on('upgrade', (request, socket: Socket, head) => {
     proxy.ws(request, socket, routeOf(request), head).catch(() => socket.destroy());
   });
-  await once(door.listen(address), 'listening').catch(() => {
+  try {
+    await once(door.listen(address), 'listening');
+  } catch {
     throw new SetupError(
       `Port ${address.port} is taken or not allowed: stop what uses it, or put another in .env as PORT.`,
     );
-  });
+  }
 }

@@ -1,8 +1,8 @@
-import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { spawnChild, stopChildrenOnExit } from './child-processes';
 import { databaseUrl, dropDatabase, ensureDatabase, openDevDatabase } from './database';
 import { PROJECT_ROOT, setting } from './environment';
 import { APP_ROOT, EXPO_CLI, EXPO_ENVIRONMENT } from './expo';
@@ -20,16 +20,13 @@ function lanAddress(): string {
   throw new SetupError('This computer is on no network: connect it, or leave out --lan.');
 }
 
-/** The child ends when this process does, and the other way round. */
-function runAlongside(args: string[], cwd: string, env: NodeJS.ProcessEnv = {}): void {
-  const child = spawn(process.execPath, args, {
-    cwd,
-    env: { ...process.env, ...env },
-    // Metro's banner names its own port, which is not the address to open.
-    stdio: ['ignore', cwd === APP_ROOT ? 'ignore' : 'inherit', 'inherit'],
-  });
-  child.on('exit', (code) => process.exit(code ?? 0));
-  process.on('exit', () => child.kill());
+function parseOptions(): { lan?: boolean; reset?: boolean } {
+  const flag = { type: 'boolean' } as const;
+  try {
+    return parseArgs({ options: { lan: flag, reset: flag } }).values;
+  } catch {
+    throw new SetupError('Usage: npm run dev -- [--lan] [--reset]');
+  }
 }
 
 async function firstAnswer(url: string): Promise<string> {
@@ -46,8 +43,7 @@ async function firstBundle(metro: string): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  const flag = { type: 'boolean' } as const;
-  const { lan, reset } = parseArgs({ options: { lan: flag, reset: flag } }).values;
+  const { lan, reset } = parseOptions();
   const port = Number(setting('PORT') ?? 3000);
   const address = `http://${lan ? lanAddress() : LOOPBACK}:${port}`;
   const [apiPort, metroPort] = await Promise.all([freePort(), freePort()]);
@@ -59,21 +55,26 @@ async function main(): Promise<void> {
   await (await openDevDatabase(databaseUrl())).close();
 
   console.log('Bundling the app; the first time takes a minute…');
-  runAlongside([EXPO_CLI, 'start', '--localhost', '--port', `${metroPort}`], APP_ROOT, {
-    ...EXPO_ENVIRONMENT,
-    EXPO_PACKAGER_PROXY_URL: address,
-    EXPO_PUBLIC_SERVER_URL: address,
+  spawnChild([EXPO_CLI, 'start', '--localhost', '--port', `${metroPort}`], {
+    cwd: APP_ROOT,
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      EXPO_PACKAGER_PROXY_URL: address,
+      EXPO_PUBLIC_SERVER_URL: address,
+    },
+    // Metro's banner names its own port, which is not the address to open.
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
-  runAlongside(
-    [TSX_CLI, 'watch', '--clear-screen=false', 'dev/api.ts', `${apiPort}`, address],
-    PROJECT_ROOT,
-  );
+  spawnChild([TSX_CLI, 'watch', '--clear-screen=false', 'dev/api.ts', `${apiPort}`, address], {
+    cwd: PROJECT_ROOT,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
   await Promise.all([firstBundle(behind.metro), firstAnswer(`${behind.api}/health`)]);
   console.log(`\n  Ready: ${address}/dev\n`);
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
-
+stopChildrenOnExit();
 await main().catch((error: unknown) => {
   console.error(error instanceof SetupError ? error.message : error);
   process.exit(1);
