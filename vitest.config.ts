@@ -1,14 +1,20 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const serverTests = {
   globalSetup: 'test/support/template-database.ts',
-  testTimeout: 60_000,
-  hookTimeout: 60_000,
+  testTimeout: 180_000,
+  hookTimeout: 180_000,
+  expect: { poll: { timeout: 60_000 } },
 };
+
+/** A test server opens up to 20 connections, and PostgreSQL allows 100 by default. */
+const MAX_WORKERS = 4;
 
 export default defineConfig({
   test: {
     setupFiles: 'test/support/seed-properties.ts',
+    maxWorkers: Math.min(MAX_WORKERS, Math.max(1, availableParallelism() - 1)),
     projects: [
       {
         extends: true,

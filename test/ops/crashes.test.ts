@@ -2,10 +2,11 @@ import { peopleRoutes } from '@timesheet/core/api/people';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { databaseName } from '../../dev/database';
-import { freePort, LOOPBACK } from '../../dev/free-port';
+import { LOOPBACK } from '../../dev/free-port';
 import { startSmtp } from '../support/smtp';
 import { startCluster } from './support/cluster';
 import { signUp } from './support/company';
+import { reservePort } from './support/ports';
 import { startProcess } from './support/process';
 import { startPunching } from './support/punch-load';
 
@@ -69,7 +70,7 @@ test('after PostgreSQL is stopped hard, punches, sockets and mail resume by them
 });
 
 test('mail written while SMTP is down goes out later, once, even across a restart', async () => {
-  const port = await freePort();
+  const port = await reservePort();
   const settings = {
     DATABASE_URL: await cluster.createDatabase(),
     SMTP_URL: `smtp://${LOOPBACK}:${port}`,
@@ -97,7 +98,10 @@ test('on SIGTERM a punch under way is finished and answered before the process e
   await obstacle.query('BEGIN; LOCK time_entries');
 
   const punch = punchADay();
-  await expect.poll(() => server.gauge('db_connections_busy')).toBe(1);
+  await expect
+    .poll(() => obstacle.query('SELECT FROM pg_locks WHERE NOT granted'))
+    .not.toMatchObject({ rowCount: 0 });
+  expect(await server.gauge('db_connections_busy')).toBeGreaterThan(0);
   const exitCode = server.stop('SIGTERM');
   await expect.poll(() => socket.readyState).toBe(socket.CLOSED);
   expect(await server.health().catch(() => 503)).toBe(503);

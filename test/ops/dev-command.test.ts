@@ -4,8 +4,9 @@ import { ROLES } from '@timesheet/core/roles';
 import { expect, onTestFinished, test } from 'vitest';
 import { withDatabaseName } from '../../dev/database';
 import { PROJECT_ROOT } from '../../dev/environment';
-import { freePort, LOOPBACK } from '../../dev/free-port';
+import { LOOPBACK } from '../../dev/free-port';
 import { run, startCluster } from './support/cluster';
+import { reservePort } from './support/ports';
 
 const cluster = await startCluster();
 const DATABASE_URL = await cluster.createDatabase();
@@ -16,7 +17,7 @@ async function startDev(settings = {}) {
     ...process.env,
     NODE_ENV: undefined,
     DATABASE_URL,
-    PORT: await freePort(),
+    PORT: await reservePort(),
     ...settings,
   };
   const child = spawn('npm', ['run', '--silent', 'dev'], {
@@ -43,7 +44,11 @@ async function startDev(settings = {}) {
 }
 
 test.each([
-  ['no PostgreSQL', { DATABASE_URL: `postgres://${LOOPBACK}:${await freePort()}/x` }, 'start it'],
+  [
+    'no PostgreSQL',
+    { DATABASE_URL: `postgres://${LOOPBACK}:${await reservePort()}/x` },
+    'start it',
+  ],
   [
     'a refused login',
     { DATABASE_URL: DATABASE_URL.replace('//firm', '//nobody') },
@@ -52,6 +57,7 @@ test.each([
   ['a missing privilege', { DATABASE_URL: withDatabaseName(DATABASE_URL, 'new') }, 'CREATEDB'],
   ['someone else’s database', { DATABASE_URL: withDatabaseName(DATABASE_URL, 'postgres') }, 'owns'],
   ['a port taken', { PORT: new URL(DATABASE_URL).port }, 'is taken'],
+  ['a port that is no number', { PORT: 'http' }, 'put another in .env'],
 ])('with %s it says what to do in one sentence', async (_case, settings, advice) => {
   const dev = await startDev(settings);
   expect(await dev.exit).toEqual([1, null]);
@@ -76,6 +82,9 @@ test('it prints one address, opens the demo as each role, and Ctrl-C leaves noth
   }
 
   expect((await dev.stillRunning()).length).toBeGreaterThan(3);
+  dev.output = '';
   dev.pressCtrlC();
+  await dev.exit;
   await expect.poll(dev.stillRunning).toEqual([]);
+  expect(dev.output).toBe('');
 });

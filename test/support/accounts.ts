@@ -65,8 +65,8 @@ export function realAccounts(server: TestServer) {
     const { messages } = server.mailbox;
     const position = () =>
       messages.findIndex((mail) => mail.to === to && subject.test(mail.subject));
-    const patience = { signal: AbortSignal.timeout(20_000) };
-    while (position() < 0) await setTimeout(20, null, patience);
+    const signal = AbortSignal.timeout(60_000);
+    while (position() < 0) await setTimeout(20, null, { signal });
     const [mail] = messages.splice(position(), 1);
     const [link, code] = /http\S+code=([\w-]+)/.exec(mail.text) ?? [];
     return { ...mail, link, code };

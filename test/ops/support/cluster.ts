@@ -7,9 +7,10 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll } from 'vitest';
 import { runSql } from '../../../dev/database';
-import { freePort, LOOPBACK } from '../../../dev/free-port';
+import { LOOPBACK } from '../../../dev/free-port';
 import { findProgram } from '../../../dev/programs';
 import { SetupError } from '../../../dev/setup-error';
+import { reservePort } from './ports';
 
 export const run = promisify(execFile);
 
@@ -27,7 +28,7 @@ export function postgresPrograms(): string {
 /** Call at the top of a test file: a PostgreSQL of its own, to stop and break, removed afterwards. */
 export async function startCluster() {
   const folder = await mkdtemp(join(tmpdir(), 'timesheet-cluster-'));
-  const port = await freePort();
+  const port = await reservePort();
   // PostgreSQL refuses to run as root.
   const user = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
   if (user) await chown(folder, NOBODY, NOBODY);

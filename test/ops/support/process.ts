@@ -7,14 +7,15 @@ import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import { createApiClient } from '../../../apps/app/src/api/client';
 import { PROJECT_ROOT } from '../../../dev/environment';
-import { freePort, LOOPBACK } from '../../../dev/free-port';
+import { LOOPBACK } from '../../../dev/free-port';
+import { reservePort } from './ports';
 
 export const JWT_SECRET = 'a-secret-for-tests-of-at-least-32-characters';
 export const PUBLIC_URL = 'https://time.example.com';
 
 /** The built server as a process of its own, killed after the test. Rejects if it does not start. */
 export async function startProcess(settings: object, folder = join(PROJECT_ROOT, 'dist')) {
-  const [PORT, METRICS_PORT] = await Promise.all([freePort(), freePort()]);
+  const [PORT, METRICS_PORT] = await Promise.all([reservePort(), reservePort()]);
   const env = { JWT_SECRET, PUBLIC_URL, PORT, METRICS_PORT, ...settings };
   const child = spawn(process.execPath, ['server.js'], { cwd: folder, env });
   const exitCode = once(child, 'close').then(([code]) => code);

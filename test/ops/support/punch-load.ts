@@ -32,10 +32,7 @@ export async function startPunching(servers: ServerProcess[]) {
     }
   }
 
-  async function work(name: string) {
-    const person = await servers[0].as(token)(peopleRoutes.create, {
-      body: { name, role: 'employee' },
-    });
+  async function punchRepeatedly(person: { id: string }) {
     for (let hour = 0; !state.isEnding; hour++) {
       const id = randomUUID();
       const clockIn = addMinutes('2025-01-01T00:00:00Z', hour * 60);
@@ -47,7 +44,14 @@ export async function startPunching(servers: ServerProcess[]) {
     }
   }
 
-  const crew = Promise.all(Array.from({ length: CREW_SIZE }, (_, index) => work(`Temp ${index}`)));
+  const people = await Promise.all(
+    Array.from({ length: CREW_SIZE }, (_, index) =>
+      servers[0].as(token)(peopleRoutes.create, {
+        body: { name: `Temp ${index}`, role: 'employee' },
+      }),
+    ),
+  );
+  const crew = Promise.all(people.map(punchRepeatedly));
   return {
     token,
     state,

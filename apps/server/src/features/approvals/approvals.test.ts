@@ -27,9 +27,7 @@ async function agency(columns = {}) {
 }
 
 const jobsHaveRun = () =>
-  expect
-    .poll(() => runSql(server.databaseUrl, 'SELECT FROM graphile_worker.jobs'), { timeout: 30_000 })
-    .toEqual([]);
+  expect.poll(() => runSql(server.databaseUrl, 'SELECT FROM graphile_worker.jobs')).toEqual([]);
 const mailsTo = ({ email }) => server.mailbox.messages.filter(({ to }) => to === email);
 
 test('a client’s week holds its own hours and plans, and the shifts that got no punch', async () => {

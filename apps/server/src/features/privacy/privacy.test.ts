@@ -9,7 +9,7 @@ import { privacyRoutes } from '@timesheet/core/api/privacy';
 import { parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { COMPANY_NAME, emailOf, PASSWORD } from '../../../../../dev/demo/cast';
 import { seedDemo } from '../../../../../dev/demo/seed';
 import { problemOf, realAccounts } from '../../../../../test/support/accounts';
@@ -223,9 +223,6 @@ test('closing the company shuts everyone out at once, then erases every row of i
   await expect(signIn(emailOf('claire'), { password: PASSWORD })).rejects.toMatchObject({
     status: 401,
   });
-  await vi.waitFor(async () => expect(Object.keys(await dump(companyId))).toEqual([]), {
-    timeout: 20_000,
-    interval: 500,
-  });
+  await expect.poll(async () => Object.keys(await dump(companyId)), { interval: 500 }).toEqual([]);
   expect(await dump(neighbour.id)).toEqual(nextDoor);
 });
