@@ -86,8 +86,36 @@ function presentEntry(actor: Actor, row: NamedRow): Entry {
   const seesPosition = actor.active && hasRole(actor, STAFF);
   const showCoordinate = (value: number | undefined): number | null | undefined =>
     seesPosition ? (value ?? null) : undefined;
-  // In place: copying a row this wide costs as much as reading it.
-  return Object.assign(row, {
+  return {
+    id: row.id,
+    kind: row.kind,
+    userId: row.userId,
+    userName: row.userName,
+    siteId: row.siteId,
+    siteName: row.siteName,
+    timeZone: row.timeZone,
+    radiusM: row.radiusM,
+    missionId: row.missionId,
+    missionTitle: row.missionTitle,
+    shiftId: row.shiftId,
+    plan: row.plan,
+    workDate: row.workDate,
+    clockIn: row.clockIn,
+    clockOut: row.clockOut,
+    breaks: row.breaks,
+    breakMin: row.breakMin,
+    breakSource: row.breakSource,
+    workedMin: row.workedMin,
+    inDistanceM: row.inDistanceM,
+    outDistanceM: row.outDistanceM,
+    status: row.status,
+    flags: row.flags,
+    version: row.version,
+    proposal: row.proposal,
+    deciderName: row.deciderName,
+    punchedByName: row.punchedByName,
+    locked: row.locked,
+    carried: row.carried,
     note: (actor.role !== 'kiosk' && row.note?.value) || null,
     rejectReason: actor.role === 'kiosk' ? null : row.rejectReason,
     distanceM: greatestDistanceM(row),
@@ -99,7 +127,7 @@ function presentEntry(actor: Actor, row: NamedRow): Entry {
     outLng: showCoordinate(row.outPosition?.lng),
     cost: seesMoney ? row.cost : undefined,
     rebillAmount: seesMoney ? row.rebillAmount : undefined,
-  });
+  };
 }
 
 const selectById = prepare((db, { id }: { id: string }) =>

@@ -82,6 +82,13 @@ test('a kiosk punches at its site alone, under its own name, and needs no locati
   expect(await problemOf(punch({ kind: 'travel' }))).toBe('forbidden');
 });
 
+test('a kiosk cannot read or close a travel entry at its site', async () => {
+  const { firm, worker, kiosk } = await setUp();
+  const { id, clockIn } = await firm.punch(worker, { kind: 'travel', clockIn: at('07:00') });
+  const upload = firm.punch(kiosk, { id, userId: worker.id, clockIn, clockOut: at('08:00') });
+  expect(await problemOf(upload)).toBe('not_found');
+});
+
 test('a kiosk holds its site’s people with a PIN, and no rate, contact detail, note or position', async () => {
   const { firm, api, worker, kiosk, pin } = await setUp();
   await api(peopleRoutes.update, { params: worker, body: { hourlyCost: '21.37' } });
