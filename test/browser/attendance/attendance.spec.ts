@@ -1,6 +1,7 @@
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { addClient } from '../../support/billing';
 import { choose, field, press } from '../support/accounts';
+import { submitDialog } from '../support/dialog';
 import { expect, test } from '../support/fixtures';
 
 const staff = (firm, ...names) =>
@@ -40,6 +41,8 @@ test('flagged entries come first, and one tap or all at once can be undone', asy
     await expect(panel).toContainText('Hana Sato');
 
     await page.getByRole('tab', { name: 'Validated' }).click();
+    await expect(people).toHaveText([/Amira.*Validated/]);
+    await expect(page).not.toHaveURL(/entry=/);
     await row(page, /Amira/).click();
     await expect(page).toHaveURL(/entry=/);
     await page.reload();
@@ -59,7 +62,7 @@ test('a manager closes a forgotten entry, and later settles the conflict with th
   await press(page, 'Close entry');
   await field(page, 'Clock-out').fill('16');
   await field(page, 'Reason').fill('Forgot to clock out');
-  await press(page, 'Save');
+  await submitDialog(page, 'Close entry');
   await page.getByRole('tab', { name: 'To validate' }).click();
   await expect(row(page, /Amira/)).toContainText('7.00 h');
   await press(page, 'Validate');
@@ -74,7 +77,7 @@ test('a manager closes a forgotten entry, and later settles the conflict with th
   await press(page, 'Edit');
   await field(page, 'Clock-out').fill('7 pm');
   await field(page, 'Reason').fill('Her phone was right');
-  await press(page, 'Save');
+  await submitDialog(page, 'Correct entry');
   await expect(panel).toContainText('10:00 = 10.00 h');
   expect((await amira.api(entryRoutes.get, { params: { id } })).flags).not.toContain('conflict');
 });
@@ -94,10 +97,46 @@ test('hours typed by a manager are in the site’s zone, and may end the next da
   await field(page, 'Clock-out').fill('6h30');
   await field(page, 'Reason').fill('Phone lost');
   await expect(page.getByRole('dialog')).toContainText(/GST|GMT\+4/);
-  await press(page, 'Save');
+  await submitDialog(page, 'Add entry');
 
   await expect(row(page, /Amira/)).toContainText(/22:00–06:30.\+1 (GST|GMT\+4).*8\.50.h.*Manual/);
   expect((await amira.api(entryRoutes.list, { query: {} })).items).toMatchObject([
     { clockIn: '2027-01-12T18:00:00.000Z' },
   ]);
+});
+
+const WORKDAY = { clockIn: '2027-01-13T09:00:00Z', clockOut: '2027-01-13T17:00:00Z' };
+
+test('the Planned and Break columns stay visible beside the entry panel', async ({
+  firm,
+  open,
+}) => {
+  const entry = await firm.punch(await firm.addPerson('employee'), WORKDAY);
+  const page = await open(firm.admin, `/app/attendance?entry=${entry.id}`);
+
+  await expect(page.getByRole('complementary')).toBeVisible();
+  for (const name of ['Planned', 'Break']) {
+    await expect(page.getByRole('columnheader', { name })).toBeVisible();
+  }
+  await expect(page.getByRole('row').getByRole('button', { name: 'Validate' })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('the entry panel’s shortcuts are inactive while another screen covers it', async ({
+  firm,
+  open,
+}) => {
+  const entry = await firm.punch(await firm.addPerson('employee'), WORKDAY);
+  const page = await open(firm.admin, `/app/attendance?entry=${entry.id}`);
+  const validateButton = page.getByRole('button', { name: 'Validate 8.00 h' });
+  await expect(validateButton).toBeVisible();
+  await press(page, 'Fill from the plan');
+  await expect(page.getByText('Nothing to fill')).toBeVisible();
+
+  await page.keyboard.press('r');
+  await press(page, 'Back');
+
+  await expect(validateButton).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -15,6 +15,7 @@ import { Columns, Stack } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { useTheme } from '../../ui/theme';
 import { StatementRow } from '../billing/StatementList';
 import { RightNowCard, useRightNow } from '../dashboard/RightNowCard';
 import { useApprovalsText } from './text';
@@ -67,16 +68,18 @@ function LatestStatements(): ReactNode {
 export function ClientHome(): ReactNode {
   const t = useApprovalsText();
   const format = useFormat();
+  const { isPhone } = useTheme();
   const [name = ''] = useSession().user.name.split(' ');
   return (
     <Screen title={t('hello', { name })} subtitle={format.date(useToday(), 'long')}>
       <Columns shares={[1, 1]}>
         <Stack>
           <WaitingWeeks />
+          {!isPhone && <LatestStatements />}
         </Stack>
         <Stack>
           <RightNowCard query={useRightNow({})} />
-          <LatestStatements />
+          {isPhone && <LatestStatements />}
         </Stack>
       </Columns>
     </Screen>

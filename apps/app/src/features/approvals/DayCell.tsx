@@ -1,9 +1,12 @@
 import type { PersonWeek } from '@timesheet/core/api/approvals';
 import type { Entry } from '@timesheet/core/api/entries';
+import { hasRole, PLANNERS } from '@timesheet/core/roles';
 import type { LocalDate } from '@timesheet/core/time/dates';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
+import { useGo } from '../../navigation/hooks';
+import { useSession } from '../../session/session';
 import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
@@ -26,6 +29,8 @@ function Tile({ mark, person, date, openId, onOpen }: DayCellProps & { mark: Day
   const t = useApprovalsText();
   const flagText = useFlagText();
   const format = useFormat();
+  const go = useGo();
+  const { user } = useSession();
   const { entry, standing, plannedMin } = mark;
   const { tone, icon } = LOOKS[standing];
   const word = useStandingText()(standing);
@@ -40,6 +45,9 @@ function Tile({ mark, person, date, openId, onOpen }: DayCellProps & { mark: Day
     .join(', ');
   const shownMin = worked ? entry?.workedMin : standing === 'planned' && plannedMin;
   const bareFigure = typeof shownMin === 'number' ? format.number(shownMin / 60, 2) : '–';
+
+  const isClockedIn = entry?.status === 'open';
+  const headline = isClockedIn ? format.time(entry.clockIn, entry.timeZone) : (worked ?? word);
 
   const frame = [
     styles.tile,
@@ -58,25 +66,33 @@ function Tile({ mark, person, date, openId, onOpen }: DayCellProps & { mark: Day
           tabular
           numberOfLines={1}
         >
-          {isPhone ? bareFigure : (worked ?? word)}
+          {isPhone ? bareFigure : headline}
         </Text>
         {icon && (isPhone || !!entry) && <Icon icon={icon} tone={tone} size={isPhone ? 16 : 13} />}
       </View>
       {!isPhone && (
         <Text tone={tone} variant="micro" weight="400" numberOfLines={1}>
-          {flags ?? against ?? word}
+          {isClockedIn ? word : (flags ?? against ?? word)}
         </Text>
       )}
     </>
   );
-  return entry ? (
-    <Touchable aria-label={label} onPress={() => onOpen(entry)} style={frame}>
+  const canFill = standing === 'noPunch' && hasRole(user, PLANNERS);
+  if (!entry && !canFill) {
+    return (
+      <View accessible role="img" aria-label={label} style={frame}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => (entry ? onOpen(entry) : go('weekSheet', { date, search: person.name }))}
+      style={frame}
+    >
       {content}
     </Touchable>
-  ) : (
-    <View accessible role="img" aria-label={label} style={frame}>
-      {content}
-    </View>
   );
 }
 

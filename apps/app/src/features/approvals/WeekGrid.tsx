@@ -47,9 +47,11 @@ function WeekTotal({ person: { entries, shifts } }: { person: PersonWeek }): Rea
       <Text variant="strong" tabular>
         {format.hours(workedMin)}
       </Text>
-      <Text variant="caption" tone="muted" tabular>
-        {t('ofPlanned', { hours: format.hours(plannedMin) })}
-      </Text>
+      {plannedMin > 0 && (
+        <Text variant="caption" tone="muted" tabular>
+          {t('ofPlanned', { hours: format.hours(plannedMin) })}
+        </Text>
+      )}
     </Stack>
   );
 }

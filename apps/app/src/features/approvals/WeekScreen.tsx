@@ -22,6 +22,7 @@ import { useTheme } from '../../ui/theme';
 import { DecisionsProvider } from '../attendance/DecisionsProvider';
 import { EntryPanel } from '../attendance/EntryPanel';
 import { tally } from '../attendance/tally';
+import { useAttendanceText } from '../attendance/text';
 import { useOpenEntry } from '../attendance/use-open-entry';
 import { ValidateCleanButton } from '../attendance/ValidateCleanButton';
 import { ClientFilter } from '../clients/ClientFilter';
@@ -53,6 +54,7 @@ function WeekFilters(): ReactNode {
 
 export function WeekScreen(): ReactNode {
   const t = useApprovalsText();
+  const attendanceText = useAttendanceText();
   const format = useFormat();
   const go = useGo();
   const { isPhone } = useTheme();
@@ -81,6 +83,19 @@ export function WeekScreen(): ReactNode {
       onChange={({ from }) => set({ date: from, entry: undefined })}
     />
   );
+  const reviewButton = flagged > 0 && (
+    <Button
+      icon={TriangleAlert}
+      label={t('reviewFlagged', { count: flagged })}
+      onPress={() => go('attendance', { ...filter, flagged: 'true' })}
+    />
+  );
+  const validateButton = count > flagged && hasRole(user, VALIDATORS) && (
+    <ValidateCleanButton filter={filter} count={count - flagged} shown={entries} />
+  );
+  const filterCount = [siteId, clientId, search].filter(Boolean).length;
+  const clearFilters = (): void =>
+    set({ siteId: undefined, clientId: undefined, search: undefined });
 
   return (
     <DecisionsProvider onDecided={opened.moveOn}>
@@ -92,26 +107,15 @@ export function WeekScreen(): ReactNode {
           isPhone ? (
             <>
               {stepper}
-              <Filters count={[siteId, clientId, search].filter(Boolean).length}>
+              <Filters count={filterCount}>
                 <WeekFilters />
               </Filters>
             </>
           ) : (
-            flagged > 0 && (
-              <Button
-                icon={TriangleAlert}
-                label={t('reviewFlagged', { count: flagged })}
-                onPress={() => go('attendance', { ...filter, flagged: 'true' })}
-              />
-            )
+            reviewButton
           )
         }
-        primary={
-          count > flagged &&
-          hasRole(user, VALIDATORS) && (
-            <ValidateCleanButton filter={filter} count={count - flagged} shown={entries} />
-          )
-        }
+        primary={validateButton || (isPhone && reviewButton)}
         toolbar={
           !isPhone && (
             <>
@@ -130,7 +134,16 @@ export function WeekScreen(): ReactNode {
         <QueryState
           query={people}
           empty={
-            <EmptyState icon={CalendarCheck} title={t('emptyWeek')} message={t('emptyWeekHint')} />
+            <EmptyState
+              icon={CalendarCheck}
+              title={t('emptyWeek')}
+              message={t('emptyWeekHint')}
+              action={
+                filterCount > 0 && (
+                  <Button label={attendanceText('clearFilters')} onPress={clearFilters} />
+                )
+              }
+            />
           }
         >
           {(rows) => (

@@ -1,12 +1,9 @@
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { hasRole, PLANNERS, VALIDATORS } from '@timesheet/core/roles';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
-import { useGo } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -17,12 +14,11 @@ import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Tabs, type Choice } from '../../ui/Tabs';
 import { useTheme } from '../../ui/theme';
-import { WeekSheetButton } from '../week-sheet/WeekSheetButton';
-import { AddEntryDialog } from './AddEntryDialog';
 import { DecisionsProvider } from './DecisionsProvider';
 import { EntryPanel } from './EntryPanel';
 import { EntryTable } from './EntryTable';
 import { ActiveFilters, FilterControls } from './Filters';
+import { HeaderActions } from './HeaderActions';
 import { tally } from './tally';
 import { useAttendanceText } from './text';
 import { useAttendanceFilter, type AttendanceFilter, type View } from './use-attendance-filter';
@@ -71,8 +67,6 @@ export function AttendanceScreen(): ReactNode {
   const format = useFormat();
   const { user } = useSession();
   const { isPhone } = useTheme();
-  const go = useGo();
-  const [isAdding, setAdding] = useState(false);
   const filter = useAttendanceFilter();
   const { view, asked, query } = filter;
   const list = useEntryList(query);
@@ -110,22 +104,7 @@ export function AttendanceScreen(): ReactNode {
         scroll={false}
         actions={
           <>
-            {hasRole(user, PLANNERS) && <WeekSheetButton siteId={asked.siteId} />}
-            {hasRole(user, PLANNERS) && (
-              <Button
-                iconOnly={isPhone}
-                icon={Plus}
-                label={t('add')}
-                onPress={() => setAdding(true)}
-              />
-            )}
-            {!isPhone && !opened.id && (
-              <Button
-                icon={CalendarCheck}
-                label={t('byWeek')}
-                onPress={() => go('week', { siteId: asked.siteId, date: asked.from })}
-              />
-            )}
+            <HeaderActions filter={asked} />
             {isPhone && (
               <Filters count={Object.keys(asked).length}>
                 <FilterControls filter={filter} />
@@ -166,7 +145,6 @@ export function AttendanceScreen(): ReactNode {
           )}
         </QueryState>
       </Screen>
-      {isAdding && <AddEntryDialog onClose={() => setAdding(false)} />}
     </DecisionsProvider>
   );
 }

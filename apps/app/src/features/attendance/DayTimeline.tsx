@@ -1,6 +1,14 @@
 import type { Entry } from '@timesheet/core/api/entries';
+import { LONG_ENTRY_MIN } from '@timesheet/core/entries/assess';
 import { breakSpans } from '@timesheet/core/entries/worked-time';
-import { earliest, latest, msBetween, toInstant, type Span } from '@timesheet/core/time/instants';
+import {
+  addMinutes,
+  earliest,
+  latest,
+  msBetween,
+  toInstant,
+  type Span,
+} from '@timesheet/core/time/instants';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useFormat } from '../../i18n/format';
@@ -24,7 +32,9 @@ export function DayTimeline({ entry }: { entry: Entry }): ReactNode {
   const t = useEntriesText();
   const format = useFormat();
   const { plan, clockIn, clockOut, timeZone } = entry;
-  const clocked = { start: clockIn, end: clockOut ?? toInstant(Date.now()) };
+  // Capped, because an entry left open for days would shrink the planned bar to nothing.
+  const openEnd = earliest(toInstant(Date.now()), addMinutes(clockIn, LONG_ENTRY_MIN));
+  const clocked = { start: clockIn, end: clockOut ?? openEnd };
   const day = {
     start: earliest(clocked.start, (plan ?? clocked).start),
     end: latest(clocked.end, (plan ?? clocked).end),

@@ -15,7 +15,7 @@ import { useDecisionText } from './decision-text';
 const RADIUS = 26;
 const CENTRE = RADIUS + 2;
 /** To scale up to here: a punch in another town would leave the drawing. */
-const FURTHEST = 2.2 * RADIUS;
+const FURTHEST = 1.7 * RADIUS;
 
 /** Where the punches were made, against the site's radius. */
 export function DistanceCard({ entry }: { entry: Entry }): ReactNode {

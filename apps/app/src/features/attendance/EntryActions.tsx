@@ -3,10 +3,12 @@ import { LONG_ENTRY_MIN } from '@timesheet/core/entries/assess';
 import { minutesBetween, toInstant } from '@timesheet/core/time/instants';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useSession } from '../../session/session';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Layout';
 import { useTheme } from '../../ui/theme';
@@ -15,8 +17,8 @@ import { useEntriesText } from '../entries/text';
 import { useDecisionText } from './decision-text';
 import { useDecisions } from './use-decisions';
 
-/** Why there is nothing to decide. */
-function Standing({ entry }: { entry: Entry }): ReactNode {
+/** Explains why the user cannot validate or reject `entry`. */
+export function DecisionStatus({ entry }: { entry: Entry }): ReactNode {
   const t = useDecisionText();
   const words = useEntriesText();
   const { user } = useSession();
@@ -29,6 +31,34 @@ function Standing({ entry }: { entry: Entry }): ReactNode {
   return <EntryStatusChip status={status} />;
 }
 
+/** The row actions as icon buttons, for a narrow table. */
+export function DecisionIcons({ entry }: { entry: Entry }): ReactNode {
+  const t = useDecisionText();
+  const { rightsOn, validate, ask, isBusy } = useDecisions();
+  const rights = rightsOn(entry);
+  if (entry.status === 'open' && rights.correct) {
+    return <IconButton icon={Pencil} label={t('close')} onPress={() => ask('correct', entry)} />;
+  }
+  if (!rights.decide) return null;
+  return (
+    <Row gap="xs">
+      <IconButton
+        variant="ghost"
+        icon={X}
+        label={t('reject')}
+        onPress={() => ask('reject', entry)}
+      />
+      <IconButton
+        variant="successOutline"
+        icon={Check}
+        label={t('validate')}
+        loading={isBusy(entry)}
+        onPress={() => validate(entry)}
+      />
+    </Row>
+  );
+}
+
 /** An entry's buttons in a list. */
 export function EntryActions({ entry }: { entry: Entry }): ReactNode {
   const t = useDecisionText();
@@ -38,7 +68,7 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
   if (!may.decide) {
     return (
       <Row wrap justify={isPhone ? 'between' : 'end'} gap="xs">
-        <Standing entry={entry} />
+        <DecisionStatus entry={entry} />
         {entry.status === 'open' && may.correct && (
           <Button label={t('close')} onPress={() => ask('correct', entry)} />
         )}

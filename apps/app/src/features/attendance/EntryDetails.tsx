@@ -1,15 +1,18 @@
 import type { Entry } from '@timesheet/core/api/entries';
+import { hasRole, PAYROLL } from '@timesheet/core/roles';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
+import { useGo } from '../../navigation/hooks';
+import { useSession } from '../../session/session';
 import { Avatar } from '../../ui/Avatar';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { Chip, Dot } from '../../ui/Chip';
 import { Row, Stack } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
+import { capitalised, Text } from '../../ui/Text';
 import { hueOf, makeStyles, useTheme } from '../../ui/theme';
 import { EntryArithmetic } from '../entries/EntryArithmetic';
 import { FlagChip } from '../entries/EntryFlags';
@@ -76,6 +79,8 @@ function Figures({ entry: { workedMin, cost, rebillAmount } }: { entry: Entry })
 function Standing({ entry }: { entry: Entry }): ReactNode {
   const t = useDecisionText();
   const words = useEntriesText();
+  const go = useGo();
+  const canCarry = hasRole(useSession().user, PAYROLL) && !entry.paid;
   return (
     <Stack gap="sm">
       <Row wrap>
@@ -87,7 +92,13 @@ function Standing({ entry }: { entry: Entry }): ReactNode {
       </Row>
       {entry.rejectReason !== null && <Text>{entry.rejectReason}</Text>}
       <ProposedTimes entry={entry} />
-      {entry.locked && <Banner icon={Lock} message={t(entry.paid ? 'paidHint' : 'lockedHint')} />}
+      {entry.locked && (
+        <Banner
+          icon={Lock}
+          message={t(entry.paid ? 'paidHint' : 'lockedHint')}
+          action={canCarry && <Button label={t('openPayroll')} onPress={() => go('payroll')} />}
+        />
+      )}
     </Stack>
   );
 }
@@ -124,7 +135,7 @@ export function EntryDetails({ entry }: { entry: Entry }): ReactNode {
         <Standing entry={entry} />
       )}
       <Section
-        title={format.date(entry.workDate)}
+        title={capitalised(format.date(entry.workDate))}
         action={!!difference && t('vsPlan', { difference: format.signedMinutes(difference) })}
       >
         <DayTimeline entry={entry} />

@@ -1,16 +1,15 @@
 import { entryRoutes, type Entry } from '@timesheet/core/api/entries';
 import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { DetailPanel } from '../../ui/DetailPanel';
 import { QueryState } from '../../ui/QueryState';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useShortcuts } from '../../ui/use-shortcuts';
+import { PanelStepper } from '../entries/PanelStepper';
 import { useDecisionText } from './decision-text';
 import { EntryDetails } from './EntryDetails';
 import { useDecisions } from './use-decisions';
@@ -27,13 +26,13 @@ function PanelActions({ entry }: { entry: Entry }): ReactNode {
 
   return (
     <>
-      {may.decide && <Button variant="dangerOutline" label={t('reject')} onPress={reject} />}
+      {may.decide && <Button grow variant="dangerOutline" label={t('reject')} onPress={reject} />}
       {may.reopen && (
         <Button grow label={t('reopen')} loading={busy} onPress={() => reopen(entry)} />
       )}
       {may.correct && (
         <Button
-          grow={!may.decide || undefined}
+          grow
           label={t(entry.clockOut ? 'edit' : 'close')}
           onPress={() => ask('correct', entry)}
         />
@@ -73,9 +72,7 @@ export function EntryPanel({
   const alone = useApiQuery(entryRoutes.get, { params: { id } }, { enabled: !listed });
   const entry = listed ?? alone.data;
   const close = (): void => open(undefined);
-  const goUp = previous && (() => open(previous));
-  const goDown = next && (() => open(next));
-  useShortcuts({ ArrowUp: goUp, k: goUp, ArrowDown: goDown, j: goDown, Escape: close });
+  useShortcuts({ Escape: close });
   // A phone shows one sheet at a time.
   if (isPhone && isAsking) return null;
 
@@ -85,22 +82,10 @@ export function EntryPanel({
       title={listed ? t('position', { position, total: Math.max(total, position) }) : t('entry')}
       onClose={close}
       actions={
-        <>
-          <IconButton
-            variant="ghost"
-            icon={ChevronUp}
-            label={t('previous')}
-            disabled={!goUp}
-            onPress={goUp}
-          />
-          <IconButton
-            variant="ghost"
-            icon={ChevronDown}
-            label={t('next')}
-            disabled={!goDown}
-            onPress={goDown}
-          />
-        </>
+        <PanelStepper
+          previous={{ label: t('previous'), onPress: previous && (() => open(previous)) }}
+          next={{ label: t('next'), onPress: next && (() => open(next)) }}
+        />
       }
       footer={may && (may.decide || may.reopen || may.correct) && <PanelActions entry={entry} />}
     >

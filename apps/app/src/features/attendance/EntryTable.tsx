@@ -11,13 +11,16 @@ import { useTheme } from '../../ui/theme';
 import { EntryFlags } from '../entries/EntryFlags';
 import { useEntriesText } from '../entries/text';
 import { differenceOf } from './difference';
-import { EntryActions } from './EntryActions';
+import { DecisionIcons, DecisionStatus, EntryActions } from './EntryActions';
 import { EntryCard } from './EntryCard';
 import { tally } from './tally';
 import { useAttendanceText } from './text';
+import { useDecisions } from './use-decisions';
 
-/** Below this, the columns that the detail panel repeats give way to the buttons. */
-const ROOM_FOR_EVERY_COLUMN = 1040;
+/** Below this table width, in px, the row buttons show only their icons. */
+const MIN_WIDTH_FOR_BUTTON_LABELS = 1040;
+/** Below this table width, in px, the Break and Distance columns are hidden. */
+const MIN_WIDTH_FOR_ALL_COLUMNS = 900;
 
 function Who({ entry }: { entry: Entry }): ReactNode {
   return (
@@ -43,9 +46,12 @@ function Difference({ entry }: { entry: Entry }): ReactNode {
   );
 }
 
-function Remarks({ entry }: { entry: Entry }): ReactNode {
+/** `withStatus` adds the status chip, which does not fit the compact actions column. */
+function Remarks({ entry, withStatus }: { entry: Entry; withStatus: boolean }): ReactNode {
+  const { rightsOn } = useDecisions();
   return (
     <Row wrap gap="xs">
+      {withStatus && !rightsOn(entry).decide && <DecisionStatus entry={entry} />}
       <EntryFlags entry={entry} />
       {entry.rejectReason !== null && (
         <Text variant="caption" tone="secondary" numberOfLines={2}>
@@ -56,10 +62,12 @@ function Remarks({ entry }: { entry: Entry }): ReactNode {
   );
 }
 
-function useColumns(isRoomy: boolean): (Column<Entry> | false)[] {
+function useColumns(tableWidth: number): (Column<Entry> | false)[] {
   const t = useAttendanceText();
   const words = useEntriesText();
   const format = useFormat();
+  const hasAllColumns = tableWidth >= MIN_WIDTH_FOR_ALL_COLUMNS;
+  const isCompact = tableWidth < MIN_WIDTH_FOR_BUTTON_LABELS;
   const quiet = (figure: string): ReactNode => (
     <Text tabular tone="muted">
       {figure}
@@ -74,7 +82,7 @@ function useColumns(isRoomy: boolean): (Column<Entry> | false)[] {
 
   return [
     { title: t('person'), flex: 1.6, render: (entry) => <Who entry={entry} /> },
-    isRoomy && {
+    {
       title: words('planned'),
       width: 118,
       render: (entry) =>
@@ -90,40 +98,45 @@ function useColumns(isRoomy: boolean): (Column<Entry> | false)[] {
       render: ({ clockIn, clockOut, timeZone }) =>
         firm(format.timeRange(clockIn, clockOut, timeZone)),
     },
-    isRoomy && {
+    hasAllColumns && {
       title: words('break'),
-      width: 68,
+      width: 64,
       align: 'right',
       render: ({ clockOut, breakMin }) => quiet(clockOut ? format.minutes(breakMin) : '–'),
     },
     {
       title: words('worked'),
-      width: 72,
+      width: 68,
       align: 'right',
       render: ({ clockOut, workedMin }) => firm(clockOut ? format.hours(workedMin) : '–'),
     },
     {
       title: t('difference'),
-      width: 84,
+      width: 80,
       align: 'right',
       render: (entry) => <Difference entry={entry} />,
     },
-    {
+    hasAllColumns && {
       title: t('distance'),
-      width: 76,
+      width: 68,
       align: 'right',
       render: ({ distanceM, flags }) =>
         flags.includes('off_site')
           ? firm(format.distance(distanceM), 'warning')
           : quiet(format.distance(distanceM)),
     },
-    { title: t('flags'), flex: 1.6, render: (entry) => <Remarks entry={entry} /> },
+    {
+      title: t('flags'),
+      flex: 1.6,
+      render: (entry) => <Remarks entry={entry} withStatus={isCompact} />,
+    },
     {
       title: t('actions'),
       hideTitle: true,
-      width: 168,
+      width: isCompact ? 76 : 168,
       align: 'right',
-      render: (entry) => <EntryActions entry={entry} />,
+      render: (entry) =>
+        isCompact ? <DecisionIcons entry={entry} /> : <EntryActions entry={entry} />,
     },
   ];
 }
@@ -147,7 +160,8 @@ export function EntryTable({
   const t = useAttendanceText();
   const format = useFormat();
   const { layout } = useTheme();
-  const room = useWindowDimensions().width - layout.sidebar - (openId ? layout.detailPanel : 0);
+  const tableWidth =
+    useWindowDimensions().width - layout.sidebar - (openId ? layout.detailPanel : 0);
 
   function groupOf({ flags, workDate }: Entry): Group {
     if (!waiting) return { title: format.date(workDate, 'long') };
@@ -162,7 +176,7 @@ export function EntryTable({
   return (
     <DataTable
       label={t('entries')}
-      columns={useColumns(room >= ROOM_FOR_EVERY_COLUMN)}
+      columns={useColumns(tableWidth)}
       rows={entries}
       keyOf={({ id }) => id}
       groupOf={groupOf}

@@ -2,9 +2,7 @@ import { decisionRoutes } from '@timesheet/core/api/decisions';
 import type { Entry } from '@timesheet/core/api/entries';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
-import { FormDialog } from '../../ui/form/FormDialog';
-import { TextField } from '../../ui/form/TextField';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { ReasonDialog } from '../entries/ReasonDialog';
 import { useEntriesText } from '../entries/text';
 import { useDecisionText } from './decision-text';
 
@@ -13,26 +11,16 @@ export function KeepDialog({ entry, onClose }: { entry: Entry; onClose: () => vo
   const t = useDecisionText();
   const words = useEntriesText();
   const dismiss = useApiMutation(decisionRoutes.dismissConflict);
-  const form = useSchemaForm(decisionRoutes.dismissConflict.body, {
-    version: entry.version,
-    reason: '',
-  });
   return (
-    <FormDialog
+    <ReasonDialog
       title={t('keepTitle')}
       subtitle={entry.userName}
-      form={form}
+      hint={words('reasonHint')}
       submitLabel={t('keep')}
-      onSubmit={(body) => dismiss.mutateAsync({ params: { id: entry.id }, body })}
+      onSubmit={({ reason }) =>
+        dismiss.mutateAsync({ params: { id: entry.id }, body: { version: entry.version, reason } })
+      }
       onClose={onClose}
-    >
-      <TextField
-        control={form.control}
-        name="reason"
-        label={words('reason')}
-        hint={words('reasonHint')}
-        autoFocus
-      />
-    </FormDialog>
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Entry } from '@timesheet/core/api/entries';
 import { useParams, useSetParams } from '../../navigation/hooks';
 
@@ -15,7 +16,9 @@ export interface OpenEntry {
 
 /** Which entry of a list shows its details, kept in the URL. */
 export function useOpenEntry(entries: Entry[] = []): OpenEntry {
-  const { entry: id } = useParams<'entry'>();
+  const params = useParams<'entry'>();
+  // A covered screen stays mounted: its panel must not keep its shortcuts or its modal active.
+  const id = useIsFocused() ? params.entry : undefined;
   const setParams = useSetParams<'entry'>();
   const index = entries.findIndex((entry) => entry.id === id);
   const open: OpenEntry['open'] = (entry) => setParams({ entry: entry?.id });

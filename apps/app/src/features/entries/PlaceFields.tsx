@@ -39,7 +39,7 @@ export function PlaceFields({ entry }: { entry?: Entry }): ReactNode {
         known={entry && [{ value: entry.siteId, label: entry.siteName }]}
         onChange={() => setValue('missionId', null)}
       />
-      {!!siteId && (
+      {!!siteId && (missions.hasAny || !!entry?.missionId) && (
         <SelectField
           {...missions}
           control={control}

@@ -8,76 +8,107 @@ import { useParams, useSetParams } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
 import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/EmptyState';
+import { Filters } from '../../ui/Filters';
 import { Row } from '../../ui/Layout';
 import { PeriodStepper } from '../../ui/PeriodStepper';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { useTheme } from '../../ui/theme';
 import { toast, toastError } from '../../ui/toast';
+import { useKitText } from '../../ui/words';
 import { SiteFilter } from '../sites/SiteFilter';
 import { LineDialog } from './LineDialog';
 import { SheetTable } from './SheetTable';
 import { useWeekSheetText } from './text';
+import { useRowSelection } from './use-row-selection';
 import { useSheetLines, type SheetLine } from './use-sheet-lines';
+
+type Param = 'date' | 'siteId' | 'search';
 
 function WeekSheet({ week }: { week: DateRange }): ReactNode {
   const t = useWeekSheetText();
-  const { siteId } = useParams<'siteId'>();
-  const setParams = useSetParams<'date' | 'siteId'>();
-  const [search, setSearch] = useState('');
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
+  const kitText = useKitText();
+  const { isPhone } = useTheme();
+  const { siteId, search = '' } = useParams<Param>();
+  const setParams = useSetParams<Param>();
   const [editing, setEditing] = useState<{ name: string; line: SheetLine } | null>(null);
-  const { linesOf, change, forget } = useSheetLines();
+  const { linesOf, hasChanges, change, forget } = useSheetLines();
   const sheet = useApiPages(
     weekSheetRoutes.read,
     { query: { from: week.from, siteId, search } },
     { keepPrevious: true },
   );
+  const selection = useRowSelection(sheet.data ?? []);
   const fill = useApiMutation(weekSheetRoutes.fill, {
     onError: toastError,
     onSuccess({ added }, { body }) {
       toast(t('saved', { count: added }));
       forget(new Set(body.entries.map(({ userId }) => userId)));
-      setTicked(new Set());
+      selection.setIds(new Set());
     },
   });
 
-  const entries = (sheet.data ?? [])
-    .filter(({ id }) => ticked.has(id))
+  const entries = selection.rows
     .flatMap(linesOf)
     .filter(({ isAbsent }) => !isAbsent)
     .map((line) => ({ ...line, reason: t('reason') }));
   const save = (validate: boolean) => (): void => fill.mutate({ body: { entries, validate } });
 
+  /** Changing `date` remounts this component, which discards the edited lines. */
+  async function changeWeek({ from }: DateRange): Promise<void> {
+    const question = {
+      title: kitText('discardTitle'),
+      message: kitText('discardMessage'),
+      confirmLabel: kitText('discard'),
+      cancelLabel: kitText('keepEditing'),
+      danger: true,
+    };
+    if (!hasChanges || (await confirm(question))) setParams({ date: from });
+  }
+
+  /** A row holds only the filtered site's shifts, so a selection is valid for one `siteId`. */
+  function changeSite(id: string | undefined): void {
+    selection.setIds(new Set());
+    setParams({ siteId: id });
+  }
+
+  const filters = (
+    <Filters count={[siteId, search].filter(Boolean).length}>
+      <SiteFilter value={siteId} onChange={changeSite} />
+      <SearchField value={search} onChange={(text) => setParams({ search: text || undefined })} />
+    </Filters>
+  );
+  const selectedCount = selection.rows.length;
   return (
     <Screen
       scroll={false}
       title={t('title')}
+      subtitle={selectedCount > 0 ? t('selected', { count: selectedCount }) : undefined}
+      actions={isPhone && filters}
       toolbar={
         <>
-          <PeriodStepper
-            unit="week"
-            value={week}
-            onChange={({ from }) => setParams({ date: from })}
-          />
-          <SiteFilter value={siteId} onChange={(id) => setParams({ siteId: id ?? undefined })} />
-          <SearchField value={search} onChange={setSearch} />
+          <PeriodStepper unit="week" value={week} onChange={(next) => void changeWeek(next)} />
+          {!isPhone && filters}
         </>
       }
       primary={
-        <Row>
-          {entries.length > 0 && (
-            <Button label={t('save')} disabled={fill.isPending} onPress={save(false)} />
-          )}
-          <Button
-            variant="primary"
-            label={t('saveAndValidate')}
-            disabledReason={entries.length === 0 && t('tickFirst')}
-            loading={fill.isPending}
-            onPress={save(true)}
-          />
-        </Row>
+        (selectedCount > 0 || !!sheet.data?.length) && (
+          <Row>
+            {entries.length > 0 && (
+              <Button label={t('save')} disabled={fill.isPending} onPress={save(false)} />
+            )}
+            <Button
+              variant="primary"
+              label={t('saveAndValidate')}
+              disabledReason={entries.length === 0 && t('tickFirst')}
+              loading={fill.isPending}
+              onPress={save(true)}
+            />
+          </Row>
+        )
       }
     >
       <QueryState
@@ -89,7 +120,11 @@ function WeekSheet({ week }: { week: DateRange }): ReactNode {
             week={week}
             rows={rows}
             linesOf={linesOf}
-            selection={{ keys: ticked, onChange: setTicked, labelOf: ({ name }) => name }}
+            selection={{
+              keys: selection.ids,
+              onChange: selection.setIds,
+              labelOf: ({ name }) => name,
+            }}
             onEdit={({ name }, line) => setEditing({ name, line })}
             onEndReached={sheet.loadMore}
           />
@@ -101,7 +136,7 @@ function WeekSheet({ week }: { week: DateRange }): ReactNode {
           week={week}
           onChange={(line) => {
             change(line);
-            setTicked(new Set([...ticked, line.userId]));
+            selection.setIds(new Set([...selection.ids, line.userId]));
           }}
           onClose={() => setEditing(null)}
         />

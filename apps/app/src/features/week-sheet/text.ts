@@ -10,6 +10,8 @@ export const useWeekSheetText = defineText('week-sheet', {
     emptyHint:
       'This lists the shifts that have ended with no hours, such as those of staff with no phone.',
     tickFirst: 'Tick the people to fill',
+    selected_one: '{{count}} person ticked',
+    selected_other: '{{count}} people ticked',
     save: 'Save',
     saveAndValidate: 'Save and validate',
     saved_one: '{{count}} entry added.',
@@ -29,6 +31,8 @@ export const useWeekSheetText = defineText('week-sheet', {
     emptyHint:
       'Vous trouverez ici les créneaux terminés sans heures, comme ceux du personnel sans téléphone.',
     tickFirst: 'Cochez les personnes à remplir',
+    selected_one: '{{count}} personne cochée',
+    selected_other: '{{count}} personnes cochées',
     save: 'Enregistrer',
     saveAndValidate: 'Enregistrer et valider',
     saved_one: '{{count}} pointage ajouté.',

@@ -31,6 +31,7 @@ export function minutesOf(line: SheetLine): number {
 
 interface SheetLines {
   linesOf: (row: SheetRow) => SheetLine[];
+  hasChanges: boolean;
   change: (line: SheetLine) => void;
   forget: (userIds: ReadonlySet<string>) => void;
 }
@@ -46,6 +47,7 @@ export function useSheetLines(): SheetLines {
           .map((shift) => lineOf(row.id, shift)),
         ...changes.filter(({ userId }) => userId === row.id),
       ].sort((a, b) => a.clockIn.localeCompare(b.clockIn)),
+    hasChanges: changes.length > 0,
     change: (line) => setChanges((before) => [...before.filter(({ id }) => id !== line.id), line]),
     forget: (userIds) =>
       setChanges((before) => before.filter(({ userId }) => !userIds.has(userId))),
