@@ -1,4 +1,5 @@
 import { createPayrollFirm } from '../../support/payroll';
+import { submitDialog } from '../support/dialog';
 import { expect, test } from '../support/fixtures';
 
 test('an admin chooses and edits rules, and sees them in attendance, payroll and the dashboard', async ({
@@ -38,10 +39,10 @@ test('an admin chooses and edits rules, and sees them in attendance, payroll and
   await page.goto(`/app/people/${bob.id}`);
   await page.getByRole('button', { name: 'Choose rules' }).click();
   await choose('No rules');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await submitDialog(page, 'Working-time rules');
 
   await page.goto('/app/attendance');
+  await expect(page.getByRole('row', { name: /Ann Lee/ })).toContainText('Day too long');
   await expect(page.getByRole('row', { name: /Bob Roy/ })).not.toContainText('Day too long');
   await page.getByText('Day too long').click();
   await expect(page.getByText('11 h of work in one day; the limit is 10 h.')).toBeVisible();

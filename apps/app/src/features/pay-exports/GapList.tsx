@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Stack } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
-import { PayrollNumberDialog } from './PayrollNumberDialog';
+import { PayrollNumbersDialog } from './PayrollNumbersDialog';
 import { useExportText } from './text';
 
 export interface Gaps {
@@ -17,6 +17,10 @@ export interface Gaps {
 }
 
 type PersonGap = Extract<ExportGap, { userId: string }>;
+
+function isNumberGap(gap: ExportGap): gap is PersonGap {
+  return gap.kind === 'payroll_number' || gap.kind === 'shared_number';
+}
 
 /** The field that shows a gap. The other gaps are listed. */
 export function fieldOf(gap: ExportGap): FieldPath<PresetSettings> | null {
@@ -28,35 +32,40 @@ export function GapList({ gaps, gapCount }: Gaps): ReactNode {
   const t = useExportText();
   const format = useFormat();
   const language = useLanguage();
-  const [fixing, setFixing] = useState<PersonGap | null>(null);
-  const [fixed, setFixed] = useState<ExportGap[]>([]);
-  const listed = gaps.filter((gap) => !fieldOf(gap) && !fixed.includes(gap));
-  if (listed.length === 0) return null;
+  const [isEditing, setEditing] = useState(false);
+  const [fixedGaps, setFixedGaps] = useState<ExportGap[]>([]);
+  const listedGaps = gaps.filter((gap) => !fieldOf(gap) && !fixedGaps.includes(gap));
+  const numberGaps = listedGaps.filter(isNumberGap);
+  if (listedGaps.length === 0) return null;
 
-  const row = (gap: ExportGap): ReactNode => (
-    <ListRow
-      key={gaps.indexOf(gap)}
-      title={describeGap(gap, language)}
-      actions={
-        (gap.kind === 'payroll_number' || gap.kind === 'shared_number') && (
-          <Button label={t('fix')} onPress={() => setFixing(gap)} />
-        )
-      }
-    />
-  );
+  function markFixed(userId: string): void {
+    setFixedGaps((fixed) => [...fixed, ...numberGaps.filter((gap) => gap.userId === userId)]);
+  }
+
   return (
     <Stack role="alert">
-      <Card flush tone="danger" title={t('notWritten')}>
-        {listed.map(row)}
+      <Card
+        flush
+        tone="danger"
+        title={t('notWritten')}
+        action={
+          numberGaps.length > 0 && (
+            <Button label={t('setNumbers')} onPress={() => setEditing(true)} />
+          )
+        }
+      >
+        {listedGaps.map((gap) => (
+          <ListRow key={gaps.indexOf(gap)} title={describeGap(gap, language)} />
+        ))}
         {gapCount > gaps.length && (
           <ListRow title={t('moreGaps', { figure: format.number(gapCount - gaps.length) })} />
         )}
       </Card>
-      {fixing && (
-        <PayrollNumberDialog
-          person={fixing}
-          onSaved={() => setFixed([...fixed, fixing])}
-          onClose={() => setFixing(null)}
+      {isEditing && (
+        <PayrollNumbersDialog
+          people={numberGaps}
+          onSaved={markFixed}
+          onClose={() => setEditing(false)}
         />
       )}
     </Stack>

@@ -129,7 +129,7 @@ export function PayrollFileDialog({ period, onClose }: DialogProps): ReactNode {
     { persist: false },
   );
   return (
-    <Dialog title={t('softwareTitle')} onClose={onClose}>
+    <Dialog size="large" title={t('softwareTitle')} onClose={onClose}>
       <Field label={t('program')}>
         <Select
           look="field"

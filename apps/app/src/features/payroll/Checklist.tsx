@@ -17,6 +17,7 @@ import { makeStyles, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useCheckText } from './check-text';
 import { FindingsDialog, useFindingFacts } from './FindingsDialog';
+import { MissingNumbersDialog } from './MissingNumbersDialog';
 
 const FIX_LABELS = {
   submitted: 'viewEntries',
@@ -106,6 +107,7 @@ export function Checklist({
     />
   ));
   const shown = results.find(({ check }) => check === listed);
+  const closeDialog = (): void => setListed(null);
 
   const progress = (
     <Row>
@@ -128,8 +130,11 @@ export function Checklist({
           </Card>
         )
       ) : (
-        <Card flush title={t('title')} subtitle={t('hint')} action={progress}>
+        <Card flush title={t('title')} subtitle={isPhone ? undefined : t('hint')} action={progress}>
           {rows}
+          {failed.length === 0 && isPhone && (
+            <ListRow leading={<Icon icon={CheckIcon} tone="success" />} title={t('allDone')} />
+          )}
           {passed.length > 0 && !isPhone && (
             <Row wrap style={styles.passed}>
               {passed.map(({ check }) => (
@@ -144,7 +149,11 @@ export function Checklist({
           )}
         </Card>
       )}
-      {shown && <FindingsDialog period={period} result={shown} onClose={() => setListed(null)} />}
+      {listed === 'no_payroll_number' ? (
+        <MissingNumbersDialog periodId={period.id} onClose={closeDialog} />
+      ) : (
+        shown && <FindingsDialog period={period} result={shown} onClose={closeDialog} />
+      )}
     </>
   );
 }

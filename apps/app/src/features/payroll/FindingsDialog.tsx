@@ -6,7 +6,7 @@ import {
   type PayPeriod,
 } from '@timesheet/core/api/pay-periods';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { useApiPages } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
@@ -22,7 +22,6 @@ import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { useKitText } from '../../ui/words';
 import { EntryStatusChip } from '../entries/EntryStatusChip';
-import { PayrollNumberDialog } from '../pay-exports/PayrollNumberDialog';
 import { useCheckText } from './check-text';
 
 const HINTS: Partial<Record<Check, 'noPunchHint' | 'noRateHint' | 'unpaidHint' | 'noPeriodHint'>> =
@@ -62,29 +61,21 @@ export function FindingsDialog({
   const go = useGo();
   const factsOf = useFindingFacts();
   const isAdmin = useSession().user.role === 'admin';
-  const [numbering, setNumbering] = useState<Finding | null>(null);
   const findings = useApiPages(payPeriodRoutes.findings, { params: { id, check }, query: {} });
   const carry = useApiMutation(payPeriodRoutes.carry, { onError: toastError });
   const canBeCarried = ({ carried }: Finding): boolean => check === 'unpaid' && !carried;
-  const hint = HINTS[check];
+  const canCarryAny =
+    check === 'unpaid' && (findings.hasNextPage || !!findings.data?.some(canBeCarried));
+  const hint = check === 'unpaid' && !canCarryAny ? 'carriedHint' : HINTS[check];
 
-  function goToFix({ id: entry, userId, siteId, date, status }: Finding): void {
+  function goToFix({ id: entry, userId, name, siteId, date, status }: Finding): void {
     onClose();
     if (!date || !siteId) go('person', { id: userId });
     else if (status) go('attendance', { status, userId, from: date, to: date, entry });
-    else go(isAdmin ? 'weekSheet' : 'schedule', { date, siteId });
+    else go(isAdmin ? 'weekSheet' : 'schedule', { date, siteId, search: name });
   }
 
   function row(finding: Finding): ReactNode {
-    if (check === 'no_payroll_number') {
-      return (
-        <ListRow
-          key={finding.id}
-          title={finding.name}
-          actions={<Button label={t('addNumber')} onPress={() => setNumbering(finding)} />}
-        />
-      );
-    }
     return (
       <ListRow
         key={finding.id}
@@ -109,8 +100,7 @@ export function FindingsDialog({
       title={count > 0 ? t(check, { count, figure: format.number(count) }) : t(`${check}.done`)}
       onClose={onClose}
       footer={
-        check === 'unpaid' &&
-        (findings.hasNextPage || findings.data?.some(canBeCarried)) && (
+        canCarryAny && (
           <Button
             variant="primary"
             label={t('carryAll')}
@@ -127,7 +117,6 @@ export function FindingsDialog({
       {findings.hasNextPage && (
         <Button variant="link" label={kit('showMore')} onPress={findings.loadMore} />
       )}
-      {numbering && <PayrollNumberDialog person={numbering} onClose={() => setNumbering(null)} />}
     </Dialog>
   );
 }

@@ -17,8 +17,8 @@ import { Stack } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
-import { toast } from '../../ui/toast';
 import { Checkbox } from '../../ui/Toggles';
+import { useKitText } from '../../ui/words';
 import { usePayrollText } from './text';
 
 function LockProgress({ id }: { id: string }): ReactNode {
@@ -52,17 +52,13 @@ interface LockDialogProps {
 export function LockDialog({ period, checks, onClose }: LockDialogProps): ReactNode {
   const t = usePayrollText();
   const format = useFormat();
+  const kitText = useKitText();
   const errorText = useErrorText();
   const language = useLanguage();
   const today = useToday();
   const { rules } = useSession().company;
   const [carry, setCarry] = useState(true);
-  const lock = useApiMutation(payPeriodRoutes.lock, {
-    onSuccess() {
-      toast(t('lockedToast'));
-      onClose();
-    },
-  });
+  const lock = useApiMutation(payPeriodRoutes.lock, { onSuccess: onClose });
   const left = checks
     .filter(({ check }) => check === 'submitted' || check === 'rejected' || check === 'open')
     .reduce((sum, { count }) => sum + count, 0);
@@ -73,7 +69,9 @@ export function LockDialog({ period, checks, onClose }: LockDialogProps): ReactN
       onClose={onClose}
       footer={
         <>
-          {!lock.isPending && <Button variant="ghost" label={t('cancel')} onPress={onClose} />}
+          {!lock.isPending && (
+            <Button variant="ghost" label={kitText('cancel')} onPress={onClose} />
+          )}
           <Button
             variant="primary"
             icon={Lock}

@@ -32,6 +32,11 @@ function PeriodRow({
   const { currency } = useSession().company;
   const { locked, start, end, totals } = period;
   const facts = [usePeriodLength()(period), totals && format.money(totalCost(totals, currency))];
+  // The list has year headings, and `format.range` appends a year to a range that spans two.
+  const spansTwoYears = start.slice(0, 4) !== end.slice(0, 4);
+  const dates = spansTwoYears
+    ? `${format.date(start, 'short')} – ${format.date(end, 'short')}`
+    : format.range(datesOf(period));
   const isDue = !locked && end < today;
   const running = start > today ? 'upcoming' : 'inProgress';
 
@@ -39,7 +44,7 @@ function PeriodRow({
     <Touchable aria-current={isOpen} onPress={onPress} style={[styles.row, isOpen && styles.open]}>
       <Row justify="between">
         <Text weight="500" tone={isOpen ? 'brand' : 'primary'}>
-          {format.range(datesOf(period))}
+          {dates}
         </Text>
         <Row gap="xs">
           {locked && <Icon icon={Lock} size={size.smallIcon} tone="muted" />}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { payPeriodRoutes, type PayPeriod } from '@timesheet/core/api/pay-periods';
 import { datesOf } from '@timesheet/core/payroll/periods';
 import Diff from 'lucide-react-native/icons/diff';
@@ -10,64 +11,39 @@ import { useApiQuery } from '../../api/queries';
 import { usePacedQuery } from '../../api/use-paced-query';
 import { useFormat } from '../../i18n/format';
 import { useParams, useSetParams } from '../../navigation/hooks';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Menu } from '../../ui/Menu';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
-import { toast, toastError } from '../../ui/toast';
+import { toastError } from '../../ui/toast';
 import { ExportMenu } from '../pay-exports/ExportMenu';
 import { AdjustmentDialog } from './AdjustmentDialog';
 import { Checklist } from './Checklist';
 import { LockDialog } from './LockDialog';
+import { LockNotice } from './LockNotice';
 import { ReviewCard } from './ReviewCard';
 import { SheetPanel } from './SheetPanel';
 import { usePayrollText } from './text';
 import { usePeriodLength } from './use-period-length';
+import { usePeriodPeople } from './use-period-people';
 
 const COSTLY_FROM_PEOPLE = 500;
-
-function LockNotice({
-  period: { id, lockedAt, lockedByName, exportedAt },
-}: {
-  period: PayPeriod;
-}): ReactNode {
-  const t = usePayrollText();
-  const format = useFormat();
-  const unlock = useApiMutation(payPeriodRoutes.unlock, {
-    onSuccess: () => toast(t('unlockedToast')),
-    onError: toastError,
-  });
-  if (!lockedAt) return null;
-  return (
-    <Banner
-      icon={Lock}
-      title={t('lockedBy', { name: lockedByName ?? '', when: format.dateTime(lockedAt) })}
-      message={t(exportedAt ? 'finalHint' : 'undoHint')}
-      action={
-        !exportedAt && (
-          <Button
-            label={t('unlock')}
-            loading={unlock.isPending}
-            onPress={() => unlock.mutate({ params: { id } })}
-          />
-        )
-      }
-    />
-  );
-}
 
 function Period({ period, onClose }: { period: PayPeriod; onClose: () => void }): ReactNode {
   const t = usePayrollText();
   const format = useFormat();
   const { isPhone } = useTheme();
+  // On a phone the panel is a modal, which would cover a screen opened from it.
+  const isFocused = useIsFocused();
   const { person } = useParams<'person'>();
   const setParams = useSetParams<'person'>();
   const [dialog, setDialog] = useState<'lock' | 'adjust' | null>(null);
   const params = { id: period.id };
   const checklist = useApiQuery(payPeriodRoutes.checklist, { params });
+  const list = usePeriodPeople(period.id);
+  const openPerson = (userId?: string): void => setParams({ person: userId });
   const read = usePacedQuery(
     payPeriodRoutes.totals,
     { params },
@@ -125,11 +101,14 @@ function Period({ period, onClose }: { period: PayPeriod; onClose: () => void })
         )
       }
       detail={
+        isFocused &&
         person && (
           <SheetPanel
             period={period}
             userId={person}
-            onClose={() => setParams({ person: undefined })}
+            people={list.people.data ?? []}
+            onOpen={openPerson}
+            onClose={() => openPerson()}
           />
         )
       }
@@ -141,9 +120,10 @@ function Period({ period, onClose }: { period: PayPeriod; onClose: () => void })
       <ReviewCard
         period={period}
         review={review}
+        list={list}
         toValidate={checks.find(({ check }) => check === 'submitted')?.count ?? 0}
         openId={person}
-        onOpen={(userId) => setParams({ person: userId })}
+        onOpen={openPerson}
       />
       {dialog === 'lock' && (
         <LockDialog period={period} checks={checks} onClose={() => setDialog(null)} />

@@ -1,15 +1,10 @@
-import {
-  payPeriodRoutes,
-  type PayPeriod,
-  type PeriodReview,
-} from '@timesheet/core/api/pay-periods';
+import type { PayPeriod, PeriodReview } from '@timesheet/core/api/pay-periods';
 import { OVERLAPPING_CATEGORIES } from '@timesheet/core/labour/categories';
 import type { OvertimeTier } from '@timesheet/core/labour/rule-set';
 import { RULE_SET_LABELS } from '@timesheet/core/labour/words';
 import { totalCost } from '@timesheet/core/payroll/pay-sheet';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactNode } from 'react';
-import { useApiPages } from '../../api/queries';
+import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { useSession } from '../../session/session';
@@ -22,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { ReviewTable } from './ReviewTable';
 import { usePayrollText } from './text';
+import type { PeriodPeople } from './use-period-people';
 
 const SEARCH_FROM_PEOPLE = 30;
 
@@ -32,11 +28,11 @@ function CostSum({ totals }: Pick<PeriodReview, 'totals'>): ReactNode {
   const parts = [
     t('base', { amount: format.money(totals.cost) }),
     Number(totals.leaveCost) !== 0 && t('leave', { amount: format.money(totals.leaveCost) }),
-    t('premiums', { amount: format.money(totals.premiumCost) }),
-  ];
+    Number(totals.premiumCost) !== 0 && t('premiums', { amount: format.money(totals.premiumCost) }),
+  ].filter(Boolean);
   return (
     <Text variant="caption" tone="muted" tabular>
-      {`${parts.filter(Boolean).join(' + ')} = `}
+      {parts.length > 1 && `${parts.join(' + ')} = `}
       <Text weight="600" tone="primary">
         {format.money(totalCost(totals, currency))}
       </Text>
@@ -83,6 +79,7 @@ interface ReviewCardProps {
   period: PayPeriod;
   /** Undefined while the whole period is being added up, which takes longer than one page of it. */
   review: PeriodReview | undefined;
+  list: PeriodPeople;
   toValidate: number;
   openId: string | undefined;
   onOpen: (userId: string) => void;
@@ -91,6 +88,7 @@ interface ReviewCardProps {
 export function ReviewCard({
   period,
   review,
+  list: { people, search, setSearch },
   toValidate,
   openId,
   onOpen,
@@ -98,12 +96,6 @@ export function ReviewCard({
   const t = usePayrollText();
   const format = useFormat();
   const styles = useStyles();
-  const [search, setSearch] = useState('');
-  const people = useApiPages(
-    payPeriodRoutes.people,
-    { params: { id: period.id }, query: { search } },
-    { keepPrevious: true, persist: !search },
-  );
   const empty = search ? (
     <EmptyState title={t('noMatch')} />
   ) : (

@@ -48,11 +48,9 @@ export function SheetLine({ period, line, warnings }: SheetLineProps): ReactNode
   const format = useFormat();
   const language = useLanguage();
   const { entry, correction, minutes, workedMin } = line;
-  const split = inPayOrder(categoriesIn(minutes))
-    .filter((category) => category !== 'regular' || minutes.regular !== workedMin)
-    .map(
-      (category) => `${categoryLabel(category, language)} ${format.hours(minutes[category] ?? 0)}`,
-    );
+  const split = inPayOrder(categoriesIn(minutes)).filter(
+    (category) => category !== 'regular' || minutes.regular !== workedMin,
+  );
 
   return (
     <>
@@ -72,9 +70,18 @@ export function SheetLine({ period, line, warnings }: SheetLineProps): ReactNode
           {entry?.site ?? correction?.reason}
         </TextOrView>
         {split.length > 0 && (
-          <Text variant="caption" tone="secondary">
-            {split.join(' · ')}
-          </Text>
+          <Stack gap="none">
+            {split.map((category) => (
+              <Row key={category} justify="between">
+                <Text variant="caption" tone="secondary">
+                  {categoryLabel(category, language)}
+                </Text>
+                <Text variant="caption" tone="secondary" tabular>
+                  {format.hours(minutes[category] ?? 0)}
+                </Text>
+              </Row>
+            ))}
+          </Stack>
         )}
         {entry?.validatorId === null && <Chip tone="warning" label={t('waiting')} />}
         {isAdjustment(line) && (

@@ -7,7 +7,7 @@ import {
   paidMinutes,
 } from '@timesheet/core/labour/categories';
 import { categoryLabel, RULE_SET_LABELS } from '@timesheet/core/labour/words';
-import type { PaySheet } from '@timesheet/core/payroll/pay-sheet';
+import { totalCost, type PaySheet, type PaySummary } from '@timesheet/core/payroll/pay-sheet';
 import { datesOf } from '@timesheet/core/payroll/periods';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
@@ -15,6 +15,8 @@ import { useApiQuery } from '../../api/queries';
 import { useDownload } from '../../api/use-download';
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
+import { useGo } from '../../navigation/hooks';
+import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { DetailPanel } from '../../ui/DetailPanel';
@@ -22,6 +24,8 @@ import { Divider, Stack } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { toastError } from '../../ui/toast';
+import { useShortcuts } from '../../ui/use-shortcuts';
+import { PanelStepper } from '../entries/PanelStepper';
 import { AdjustmentDialog } from './AdjustmentDialog';
 import { SheetLine } from './SheetLine';
 import { usePayrollText } from './text';
@@ -30,6 +34,7 @@ function Figures({ sheet: { figures, rules } }: { sheet: PaySheet }): ReactNode 
   const t = usePayrollText();
   const format = useFormat();
   const language = useLanguage();
+  const { currency } = useSession().company;
   const { minutes, cost, leaveCost, premiumCost, missingRate } = figures;
   const money = (amount: string): string => (missingRate ? t('noRate') : format.money(amount));
   return (
@@ -45,6 +50,7 @@ function Figures({ sheet: { figures, rules } }: { sheet: PaySheet }): ReactNode 
       <Fact label={t('baseCost')}>{money(cost)}</Fact>
       {!!paidAbsenceMinutes(minutes) && <Fact label={t('leaveCost')}>{money(leaveCost)}</Fact>}
       <Fact label={t('premiumCost')}>{money(premiumCost)}</Fact>
+      <Fact label={t('totalCost')}>{money(totalCost(figures, currency))}</Fact>
     </Stack>
   );
 }
@@ -52,22 +58,46 @@ function Figures({ sheet: { figures, rules } }: { sheet: PaySheet }): ReactNode 
 interface SheetPanelProps {
   period: PayPeriod;
   userId: string;
+  /** The loaded rows of the review, in order. */
+  people: PaySummary[];
+  onOpen: (userId: string) => void;
   onClose: () => void;
 }
 
-export function SheetPanel({ period, userId, onClose }: SheetPanelProps): ReactNode {
+export function SheetPanel({
+  period,
+  userId,
+  people,
+  onOpen,
+  onClose,
+}: SheetPanelProps): ReactNode {
   const t = usePayrollText();
+  const go = useGo();
   const [isAdjusting, setAdjusting] = useState(false);
   const params = { id: period.id, userId };
   const query = useApiQuery(payPeriodRoutes.sheet, { params });
   const warnings = useApiQuery(timesheetRoutes.get, { params: { userId }, query: datesOf(period) })
     .data?.warnings;
   const { download, isPending } = useDownload({ onError: toastError });
+  const index = people.findIndex((person) => person.userId === userId);
+  const previous = people[index - 1];
+  const next = people[index + 1];
+  useShortcuts({ Escape: onClose });
+  const openEntries = (): void => go('attendance', { ...datesOf(period), status: 'all', userId });
 
   return (
     <DetailPanel
       title={query.data?.name ?? t('person')}
       onClose={onClose}
+      actions={
+        <PanelStepper
+          previous={{
+            label: t('previousPerson'),
+            onPress: previous && (() => onOpen(previous.userId)),
+          }}
+          next={{ label: t('nextPerson'), onPress: next && (() => onOpen(next.userId)) }}
+        />
+      }
       footer={
         <>
           {!period.locked && <Button grow label={t('adjust')} onPress={() => setAdjusting(true)} />}
@@ -85,7 +115,10 @@ export function SheetPanel({ period, userId, onClose }: SheetPanelProps): ReactN
         {(sheet) => (
           <>
             <Figures sheet={sheet} />
-            <Section title={t('lines')}>
+            <Section
+              title={t('lines')}
+              action={<Button variant="link" label={t('viewEntries')} onPress={openEntries} />}
+            >
               {sheet.lines.map((line) => (
                 <SheetLine
                   key={line.entry?.id ?? line.correction?.id ?? line.date}

@@ -37,11 +37,11 @@ export const useCheckText = defineText('payrollChecks', {
     viewShifts: 'View shifts',
     viewPeople: 'View people',
     addNumbers: 'Add numbers',
-    addNumber: 'Add number',
     noPunchHint: 'If the shift was worked, a manager can enter its hours.',
     noRateHint: 'An admin can set an hourly cost on the person’s page.',
     unpaidHint:
       'Carry an entry so that it can be corrected and validated. The next period locked then pays it.',
+    carriedHint: 'Once validated, a carried entry is paid by the next period that you lock.',
     noPeriodHint: 'No period covers these dates. Create one, or these hours will not be paid.',
     carry: 'Carry',
     carryAll: 'Carry all',
@@ -84,11 +84,12 @@ export const useCheckText = defineText('payrollChecks', {
     viewShifts: 'Voir les créneaux',
     viewPeople: 'Voir les personnes',
     addNumbers: 'Saisir les matricules',
-    addNumber: 'Saisir',
     noPunchHint: 'Si le créneau a été travaillé, un responsable peut en saisir les heures.',
     noRateHint: 'Un administrateur peut fixer le coût horaire sur la fiche de la personne.',
     unpaidHint:
       'Reportez un pointage pour qu’il puisse être corrigé et validé. La prochaine période verrouillée le paiera.',
+    carriedHint:
+      'Une fois validé, un pointage reporté est payé par la prochaine période verrouillée.',
     noPeriodHint:
       'Aucune période ne couvre ces dates. Créez-en une, sinon ces heures ne seront pas payées.',
     carry: 'Reporter',

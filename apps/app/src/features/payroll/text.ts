@@ -43,8 +43,6 @@ export const usePayrollText = defineText('payroll', {
     carryLeftHint:
       'Carried entries can still be corrected and validated. Otherwise they stay read-only and are listed as unpaid.',
     locking: 'Locking… {{percent}}',
-    cancel: 'Cancel',
-    lockedToast: 'Period locked',
     lockedBy: 'Locked by {{name}}, {{when}}',
     undoHint: 'You can undo this until its export is first downloaded.',
     finalHint:
@@ -86,6 +84,10 @@ export const usePayrollText = defineText('payroll', {
     baseCost: 'Base cost',
     leaveCost: 'Leave cost',
     premiumCost: 'Premiums',
+    totalCost: 'Total cost',
+    viewEntries: 'View entries',
+    previousPerson: 'Previous person',
+    nextPerson: 'Next person',
     lines: 'Day by day',
     waiting: 'To validate',
     pdf: 'PDF timesheet',
@@ -147,8 +149,6 @@ export const usePayrollText = defineText('payroll', {
     carryLeftHint:
       'Un pointage reporté peut encore être corrigé et validé. Sinon, il reste en lecture seule, signalé comme non payé.',
     locking: 'Verrouillage… {{percent}}',
-    cancel: 'Annuler',
-    lockedToast: 'Période verrouillée',
     lockedBy: 'Verrouillée par {{name}}, {{when}}',
     undoHint: 'Vous pouvez annuler jusqu’au premier téléchargement de son export.',
     finalHint:
@@ -190,6 +190,10 @@ export const usePayrollText = defineText('payroll', {
     baseCost: 'Coût de base',
     leaveCost: 'Coût des congés',
     premiumCost: 'Majorations',
+    totalCost: 'Coût total',
+    viewEntries: 'Voir les pointages',
+    previousPerson: 'Personne précédente',
+    nextPerson: 'Personne suivante',
     lines: 'Jour par jour',
     waiting: 'À valider',
     pdf: 'Relevé PDF',

@@ -17,6 +17,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { capitalised } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { useKitText } from '../../ui/words';
 
@@ -54,7 +55,7 @@ function PdfRow({ dates, hours, fetchWith }: PdfRowProps): ReactNode {
   const { download, isPending } = useDownload({ onError: toastError });
   return (
     <ListRow
-      title={dates}
+      title={capitalised(dates)}
       subtitle={hours}
       actions={
         <Button
