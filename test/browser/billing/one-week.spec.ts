@@ -4,6 +4,7 @@ import { addClient, LAST_WEEK } from '../../support/billing';
 import { pdfText } from '../../support/pdf';
 import { planShift } from '../../support/planning';
 import { choose, field, press } from '../support/accounts';
+import { submitDialog } from '../support/dialog';
 import { downloadFrom } from '../support/download';
 import { FIELD_PHONE, goOffline, restart } from '../support/field';
 import { expect, PHONE, test } from '../support/fixtures';
@@ -54,7 +55,7 @@ test('a week goes from offline punches, through the client’s validation, to an
     await desk.getByRole('group', { name: 'In a week' }).getByRole('button').click();
     await field(desk, 'Above').fill('35');
     await field(desk, 'Surcharge').fill('25');
-    await press(desk, 'Save');
+    await submitDialog(desk, 'Billing terms');
     await expect(desk.getByText('Over 35.00 h a week')).toBeVisible();
     await desk.getByRole('link', { name: 'Billing' }).click();
     await desk.getByRole('tab', { name: 'Validations' }).click();
@@ -71,7 +72,7 @@ test('a week goes from offline punches, through the client’s validation, to an
     await press(theirs, 'Reject');
     await press(theirs, 'Left earlier');
     await field(theirs, 'Clock-out').fill('15');
-    await press(theirs, 'Reject');
+    await submitDialog(theirs, 'Reject entry', 'Reject');
     await press(theirs, 'Validate 4 without flags');
 
     await phone.goto('/app/hours?date=2027-01-22');
@@ -149,7 +150,7 @@ test('a wrong statement is voided, repriced with a person’s own rate, reissued
   await press(page, 'More actions');
   await page.getByRole('menuitem', { name: 'Void statement' }).click();
   await field(page, 'Reason').fill('Wrong rate');
-  await press(page, 'Void statement');
+  await submitDialog(page, 'Void statement', 'Void statement');
   await expect(page.getByRole('main')).toContainText('Wrong rate');
 
   await page.goto(`/app/clients/${client.id}`);
@@ -158,13 +159,13 @@ test('a wrong statement is voided, repriced with a person’s own rate, reissued
   await choose(page, 'Person', 'Amira Haddad');
   await field(page, 'Rate').fill('35,5');
   await page.getByLabel('From', { exact: true }).fill('2027-01-01');
-  await press(page, 'Save');
+  await submitDialog(page, 'Add a special rate');
   await expect(page.getByRole('group', { name: 'Special rates' })).toContainText('€35.50/h');
 
   await page.getByRole('link', { name: 'Billing' }).click();
   await press(page, 'Issue 2 statements');
   await expect(page.getByText('€444.00 for 4 – 10 Jan 2027')).toBeVisible();
-  await press(page, 'Issue 2 statements');
+  await submitDialog(page, 'Issue 2 statements', 'Issue 2 statements');
   await expect(page.getByRole('row', { name: /ST-/ })).toHaveText([
     /00003.*€160/,
     /00002.*€284/,

@@ -6,6 +6,7 @@ import { useApiMutation } from '../../api/mutations';
 import { useApiList } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { useGo } from '../../navigation/hooks';
+import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { DataTable } from '../../ui/DataTable';
@@ -21,7 +22,6 @@ function RemindButton({ client }: { client: ClientBacklog }): ReactNode {
     onSuccess: ({ sent }) => toast(t('sent', { count: sent })),
     onError: toastError,
   });
-  if (!client.hasUsers) return <Chip label={t('noUsers')} />;
   return (
     <Button
       icon={Mail}
@@ -32,14 +32,31 @@ function RemindButton({ client }: { client: ClientBacklog }): ReactNode {
   );
 }
 
-export function ClientBacklogTable(): ReactNode {
+/** Replaces the reminder for a client with no user account. Only an admin can invite one. */
+function InviteButton({ clientId }: { clientId: string }): ReactNode {
+  const t = useApprovalsText();
+  const go = useGo();
+  if (useSession().user.role !== 'admin') return <Chip label={t('noUsers')} />;
+  return (
+    <Button
+      label={t('inviteUser')}
+      onPress={() => go('client', { id: clientId, invite: 'true' })}
+    />
+  );
+}
+
+export function ClientBacklogTable({ filterClientId }: { filterClientId?: string }): ReactNode {
   const t = useApprovalsText();
   const words = useAttendanceText();
   const format = useFormat();
   const go = useGo();
+  const backlog = useApiList(approvalRoutes.backlog);
+  const rows = backlog.data?.filter(
+    ({ clientId }) => !filterClientId || clientId === filterClientId,
+  );
   return (
     <QueryState
-      query={useApiList(approvalRoutes.backlog)}
+      query={{ ...backlog, data: rows }}
       empty={
         <EmptyState icon={CircleCheck} title={t('allValidated')} message={t('noBacklogHint')} />
       }
@@ -75,7 +92,12 @@ export function ClientBacklogTable(): ReactNode {
               hideTitle: true,
               width: 160,
               align: 'right',
-              render: (client) => <RemindButton key={client.clientId} client={client} />,
+              render: (client) =>
+                client.hasUsers ? (
+                  <RemindButton key={client.clientId} client={client} />
+                ) : (
+                  <InviteButton clientId={client.clientId} />
+                ),
             },
           ]}
         />

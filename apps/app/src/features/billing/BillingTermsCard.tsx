@@ -1,4 +1,5 @@
 import { billingRoutes, BillingTerms } from '@timesheet/core/api/billing';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useApiMutation } from '../../api/mutations';
@@ -15,6 +16,7 @@ import { Row } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { OvertimeTiers } from '../labour/TierList';
 import { useTermsText } from './terms-text';
 import { useBillingText } from './text';
@@ -109,6 +111,7 @@ export function BillingTermsCard({
   isAdmin: boolean;
 }): ReactNode {
   const t = useTermsText();
+  const { isPhone } = useTheme();
   const go = useGo();
   const query = useApiQuery(billingRoutes.terms, { params: { id: clientId } });
   const [edited, setEdited] = useState<BillingTerms>();
@@ -116,7 +119,15 @@ export function BillingTermsCard({
     <Card
       title={t('terms')}
       action={
-        isAdmin && query.data && <Button label={t('edit')} onPress={() => setEdited(query.data)} />
+        isAdmin &&
+        query.data && (
+          <Button
+            icon={Pencil}
+            iconOnly={isPhone}
+            label={t('edit')}
+            onPress={() => setEdited(query.data)}
+          />
+        )
       }
     >
       <QueryState query={query}>{(terms) => <TermsSummary terms={terms} />}</QueryState>

@@ -1,77 +1,16 @@
-import { statementRoutes, type Draft } from '@timesheet/core/api/statements';
-import { sumMoney } from '@timesheet/core/money/amounts';
-import type { DateRange } from '@timesheet/core/time/dates';
+import type { Draft } from '@timesheet/core/api/statements';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { useApiMutation } from '../../api/mutations';
-import { useApiList } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { useGo } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
-import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
-import { confirm } from '../../ui/confirm';
 import { DataTable } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
-import { toast, toastError } from '../../ui/toast';
+import { sumDrafts, useDrafts, type DraftFilter } from './drafts';
 import { useBillingText } from './text';
-
-export const isIssuable = (draft: Draft): boolean => !draft.isEmpty && draft.unpricedMin === 0;
-
-function useTotal(): (drafts: Draft[]) => string {
-  const format = useFormat();
-  const { currency } = useSession().company;
-  return (drafts) =>
-    format.money(
-      sumMoney(
-        drafts.map(({ total }) => total),
-        currency,
-      ),
-    );
-}
-
-export function IssueAllButton({
-  dates,
-  onIssued,
-}: {
-  dates: DateRange;
-  onIssued: () => void;
-}): ReactNode {
-  const t = useBillingText();
-  const format = useFormat();
-  const totalOf = useTotal();
-  const ready = useApiList(statementRoutes.drafts, { query: dates }).data?.filter(isIssuable) ?? [];
-  const issue = useApiMutation(statementRoutes.issue, {
-    onSuccess({ items }) {
-      toast(t('issued', { count: items.length }));
-      onIssued();
-    },
-    onError: toastError,
-  });
-  if (ready.length === 0) return null;
-
-  const label = t('issueAll', { count: ready.length });
-  async function issueAll(): Promise<void> {
-    const message = t('issueAllHint', {
-      total: totalOf(ready),
-      dates: format.range(dates, 'year'),
-    });
-    if (!(await confirm({ title: label, message, confirmLabel: label }))) return;
-    const clients = ready.map(({ clientId, total }) => ({ clientId, expectedTotal: total }));
-    issue.mutate({ body: { ...dates, clients } });
-  }
-  return (
-    <Button
-      variant="primary"
-      icon={ReceiptText}
-      label={label}
-      loading={issue.isPending}
-      onPress={() => void issueAll()}
-    />
-  );
-}
 
 function Notes({
   draft: { unpricedMin, waitingCount, hasAdjustments },
@@ -98,22 +37,19 @@ export function NothingToBill(): ReactNode {
   );
 }
 
-export function DraftList({ dates }: { dates: DateRange }): ReactNode {
+export function DraftList({ filter }: { filter: DraftFilter }): ReactNode {
   const t = useBillingText();
   const format = useFormat();
   const go = useGo();
-  const totalOf = useTotal();
+  const { currency } = useSession().company;
   return (
-    <QueryState
-      query={useApiList(statementRoutes.drafts, { query: dates })}
-      empty={<NothingToBill />}
-    >
+    <QueryState query={useDrafts(filter)} empty={<NothingToBill />}>
       {(drafts) => (
         <DataTable
           label={t('drafts')}
           rows={drafts}
           keyOf={({ clientId }) => clientId}
-          onRowPress={({ clientId }) => go('statementDraft', { id: clientId, ...dates })}
+          onRowPress={({ clientId }) => go('statementDraft', { id: clientId, ...filter.dates })}
           columns={[
             {
               title: t('client'),
@@ -144,7 +80,7 @@ export function DraftList({ dates }: { dates: DateRange }): ReactNode {
               width: 130,
               align: 'right',
               render: ({ total }) => format.money(total),
-              footer: totalOf(drafts),
+              footer: format.money(sumDrafts(drafts, currency)),
             },
           ]}
         />

@@ -6,15 +6,17 @@ import { useApiMutation } from '../../api/mutations';
 import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { useGo, useParams, useReplace } from '../../navigation/hooks';
+import { useSession } from '../../session/session';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { FormDialog } from '../../ui/form/FormDialog';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Stack } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
-import { isIssuable, NothingToBill } from './DraftList';
+import { NothingToBill } from './DraftList';
+import { isIssuable } from './drafts';
+import { FactStrip } from './FactStrip';
 import { LinesTable } from './LinesTable';
 import { useBillingText } from './text';
 import { useBillingDates } from './use-billing-dates';
@@ -31,14 +33,18 @@ function Warnings({
   const t = useBillingText();
   const format = useFormat();
   const go = useGo();
-  if (unpricedMin + waitingCount === 0) return null;
+  const isAdmin = useSession().user.role === 'admin';
   return (
-    <Stack padding="md" gap="sm">
+    <>
       {unpricedMin > 0 && (
         <Banner
           tone="danger"
           message={t('unpricedHint', { hours: format.hours(unpricedMin) })}
-          action={<Button label={t('setRate')} onPress={() => go('client', { id: clientId })} />}
+          action={
+            isAdmin && (
+              <Button label={t('setRate')} onPress={() => go('client', { id: clientId })} />
+            )
+          }
         />
       )}
       {waitingCount > 0 && (
@@ -51,7 +57,7 @@ function Warnings({
           }
         />
       )}
-    </Stack>
+    </>
   );
 }
 
@@ -101,7 +107,7 @@ export function DraftScreen(): ReactNode {
     <Screen
       scroll={false}
       title={data?.clientName ?? t('statement')}
-      subtitle={`${t('preview')} · ${format.range(dates, 'year')}`}
+      subtitle={t('preview')}
       primary={
         data &&
         isIssuable(data) && (
@@ -112,7 +118,16 @@ export function DraftScreen(): ReactNode {
       <QueryState query={preview}>
         {(draft) => (
           <>
-            <Warnings draft={draft} dates={dates} />
+            <FactStrip
+              facts={[
+                [t('dates'), format.range(dates, 'year')],
+                [t('orderReference'), draft.orderReference || '–'],
+                [t('hours'), format.hours(draft.billedMin)],
+                [t('beforeTax'), format.money(draft.total)],
+              ]}
+            >
+              <Warnings draft={draft} dates={dates} />
+            </FactStrip>
             {draft.isEmpty ? <NothingToBill /> : <LinesTable {...draft} />}
           </>
         )}

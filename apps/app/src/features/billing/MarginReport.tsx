@@ -4,7 +4,9 @@ import {
   type Margin,
   type MarginRow,
 } from '@timesheet/core/api/billing';
+import { fold } from '@timesheet/core/imports/text';
 import type { DateRange } from '@timesheet/core/time/dates';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
@@ -16,6 +18,7 @@ import { Row } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
 import { Segmented } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
+import { useKitText } from '../../ui/words';
 import { FactStrip } from './FactStrip';
 import { useBillingText } from './text';
 
@@ -24,15 +27,18 @@ const ENTRY_FILTERS = { client: 'clientId', mission: 'missionId', person: 'userI
 export function MarginReport({
   dates,
   clientId,
+  search,
 }: {
   dates: DateRange;
   clientId: string | undefined;
+  search: string;
 }): ReactNode {
   const t = useBillingText();
+  const kitText = useKitText();
   const format = useFormat();
   const go = useGo();
   const params = useParams<'by'>();
-  const set = useSetParams<'by'>();
+  const set = useSetParams<'by' | 'search'>();
   const by = MARGIN_GROUPINGS.find((name) => name === params.by) ?? 'client';
   const report = useApiQuery(billingRoutes.margin, { query: { ...dates, by, clientId } });
 
@@ -69,9 +75,14 @@ export function MarginReport({
       [ENTRY_FILTERS[by]]: id ?? undefined,
     });
 
+  if (report.data?.rows.length === 0)
+    return <EmptyState icon={ReceiptText} title={t('noMargin')} message={t('nothingToBillHint')} />;
+  const searchTerm = fold(search.trim());
+  const rows = report.data?.rows.filter(({ name }) => fold(name ?? '').includes(searchTerm)) ?? [];
+
   return (
     <QueryState query={report}>
-      {({ total, rows }) => (
+      {({ total }) => (
         <>
           <FactStrip
             facts={[
@@ -92,7 +103,7 @@ export function MarginReport({
                 label={t('groupBy')}
                 options={MARGIN_GROUPINGS.map((value) => ({ value, label: t(value) }))}
                 value={by}
-                onChange={(name) => set({ by: name })}
+                onChange={(name) => set({ by: name, search: undefined })}
               />
               <Text variant="micro" weight="400" tone="muted">
                 {t('marginHint')}
@@ -100,7 +111,7 @@ export function MarginReport({
             </Row>
           </FactStrip>
           {rows.length === 0 ? (
-            <EmptyState title={t('noMargin')} />
+            <EmptyState title={kitText('noMatch')} />
           ) : (
             <DataTable
               label={t('margin')}

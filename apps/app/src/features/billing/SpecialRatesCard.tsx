@@ -1,5 +1,6 @@
 import { billingRoutes, NewSpecialRate, type SpecialRate } from '@timesheet/core/api/billing';
 import { missionRoutes } from '@timesheet/core/api/missions';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,14 +21,17 @@ import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Segmented } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { toastError } from '../../ui/toast';
 import { useSearchedOptions } from '../../ui/use-searched-options';
+import { useKitText } from '../../ui/words';
 import { usePersonOptions } from '../people/use-person-options';
 import { RateField } from '../rates/RateField';
 import { useTermsText } from './terms-text';
 import { useBillingText } from './text';
 
 const SUBJECTS = ['mission', 'person'] as const;
+const PAGE_SIZE = 25;
 
 function SpecialRateDialog({
   clientId,
@@ -123,6 +127,9 @@ export function SpecialRatesCard({
   isAdmin: boolean;
 }): ReactNode {
   const t = useTermsText();
+  const kitText = useKitText();
+  const { isPhone } = useTheme();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [isAdding, setAdding] = useState(false);
   const rates = useApiList(billingRoutes.specialRates, { params: { id: clientId } });
   const none = (
@@ -135,11 +142,31 @@ export function SpecialRatesCard({
       <Card
         flush
         title={t('specialRates')}
-        action={isAdmin && <Button label={t('addRate')} onPress={() => setAdding(true)} />}
+        action={
+          isAdmin && (
+            <Button
+              icon={Plus}
+              iconOnly={isPhone}
+              label={t('addRate')}
+              onPress={() => setAdding(true)}
+            />
+          )
+        }
       >
         <QueryState query={rates} empty={none}>
-          {(items) => items.map((rate) => <RateRow key={rate.id} rate={rate} isAdmin={isAdmin} />)}
+          {(items) =>
+            items
+              .slice(0, visibleCount)
+              .map((rate) => <RateRow key={rate.id} rate={rate} isAdmin={isAdmin} />)
+          }
         </QueryState>
+        {(rates.data?.length ?? 0) > visibleCount && (
+          <Button
+            variant="link"
+            label={kitText('showMore')}
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
       </Card>
       {isAdding && <SpecialRateDialog clientId={clientId} onClose={() => setAdding(false)} />}
     </>

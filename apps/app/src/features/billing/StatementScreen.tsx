@@ -8,16 +8,14 @@ import { useApiQuery } from '../../api/queries';
 import { useDownload } from '../../api/use-download';
 import { useErrorText } from '../../i18n/error-text';
 import { useFormat } from '../../i18n/format';
-import { useParams } from '../../navigation/hooks';
+import { useGo, useParams } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { FormDialog } from '../../ui/form/FormDialog';
-import { TextField } from '../../ui/form/TextField';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Menu } from '../../ui/Menu';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { ReasonDialog } from '../entries/ReasonDialog';
 import { FactStrip } from './FactStrip';
 import { LinesTable } from './LinesTable';
 import { useBillingText } from './text';
@@ -32,25 +30,16 @@ function VoidDialog({
 }): ReactNode {
   const t = useBillingText();
   const makeVoid = useApiMutation(statementRoutes.void);
-  const form = useSchemaForm(statementRoutes.void.body, { reason: '' });
   return (
-    <FormDialog
+    <ReasonDialog
       title={t('void')}
       subtitle={`${statementNumber(statement.number)} · ${statement.clientName}`}
-      form={form}
+      hint={t('voidHint')}
       submitLabel={t('void')}
       submitVariant="danger"
       onSubmit={(body) => makeVoid.mutateAsync({ params: { id: statement.id }, body })}
       onClose={onClose}
-    >
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('reason')}
-        hint={t('voidHint')}
-        autoFocus
-      />
-    </FormDialog>
+    />
   );
 }
 
@@ -58,6 +47,7 @@ export function StatementScreen(): ReactNode {
   const t = useBillingText();
   const format = useFormat();
   const errorText = useErrorText();
+  const go = useGo();
   const { user } = useSession();
   const params = { id: useParams<'id'>().id ?? '' };
   const query = useApiQuery(statementRoutes.get, { params });
@@ -66,6 +56,8 @@ export function StatementScreen(): ReactNode {
   const close = (): void => setDialog(null);
   const { data } = query;
   const manages = hasRole(user, PAYROLL) && !data?.voidedAt;
+  const openDraft = ({ clientId, from, to }: Statement): void =>
+    go('statementDraft', { id: clientId, from, to });
 
   return (
     <Screen
@@ -109,7 +101,16 @@ export function StatementScreen(): ReactNode {
               ]}
             >
               {statement.voidReason !== null && (
-                <Banner tone="danger" title={t('isVoid')} message={statement.voidReason} />
+                <Banner
+                  tone="danger"
+                  title={t('isVoid')}
+                  message={statement.voidReason}
+                  action={
+                    hasRole(user, PAYROLL) && (
+                      <Button label={t('reissue')} onPress={() => openDraft(statement)} />
+                    )
+                  }
+                />
               )}
               {error && <Banner tone="danger" message={errorText(error)} />}
             </FactStrip>

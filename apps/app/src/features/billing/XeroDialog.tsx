@@ -1,4 +1,4 @@
-import { statementRoutes, XeroOptions } from '@timesheet/core/api/statements';
+import { MAX_XERO_INVOICES, statementRoutes, XeroOptions } from '@timesheet/core/api/statements';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
@@ -83,7 +83,9 @@ export function XeroButton(): ReactNode {
   const t = useBillingText();
   const { isPhone } = useTheme();
   const [isOpen, setOpen] = useState(false);
-  const statements = useApiPages(statementRoutes.list, { query: {} }).data ?? [];
+  const statements =
+    useApiPages(statementRoutes.list, { query: { limit: MAX_XERO_INVOICES } }, { persist: false })
+      .data ?? [];
   const [last] = statements;
   const first = statements.findLast(({ issuedOn }) => issuedOn === last?.issuedOn);
   if (!first || !last) return null;

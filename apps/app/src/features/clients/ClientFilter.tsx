@@ -1,13 +1,8 @@
 import Building from 'lucide-react-native/icons/building';
 import type { ReactNode } from 'react';
-import { defineText } from '../../i18n/define-text';
 import { Select } from '../../ui/Select';
+import { useClientsText } from './text';
 import { useClientOptions } from './use-client-options';
-
-const useText = defineText('client-filter', {
-  en: { client: 'Client', all: 'All clients' },
-  fr: { client: 'Client', all: 'Tous les clients' },
-});
 
 interface ClientFilterProps {
   value: string | undefined;
@@ -15,7 +10,7 @@ interface ClientFilterProps {
 }
 
 export function ClientFilter({ value, onChange }: ClientFilterProps): ReactNode {
-  const t = useText();
+  const t = useClientsText();
   const choose = (clientId: string | null): void => onChange(clientId ?? undefined);
   return (
     <Select

@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { useApiList, useApiQuery } from '../../api/queries';
-import { useGo, useParams } from '../../navigation/hooks';
+import { useGo, useParams, useSetParams } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -59,14 +59,10 @@ function BillRateCard({ client, isAdmin }: CardProps): ReactNode {
 function SitesCard({ client }: Pick<CardProps, 'client'>): ReactNode {
   const t = useClientsText();
   const go = useGo();
-  const all = useApiList(siteRoutes.list, { query: {} });
-  const own = {
-    ...all,
-    data: all.data?.filter(({ clientId, active }) => active && clientId === client.id),
-  };
+  const query = useApiList(siteRoutes.list, { query: { clientId: client.id, active: true } });
   return (
     <Card flush title={t('sites')}>
-      <QueryState query={own} empty={<NoneYet message={t('noSites')} />}>
+      <QueryState query={query} empty={<NoneYet message={t('noSites')} />}>
         {(sites) =>
           sites.map(({ id, name, address }) => (
             <ListRow
@@ -85,7 +81,9 @@ function SitesCard({ client }: Pick<CardProps, 'client'>): ReactNode {
 
 function UsersCard({ client, isAdmin }: CardProps): ReactNode {
   const t = useClientsText();
-  const [isInviting, setInviting] = useState(false);
+  // A URL parameter, so that Billing can link to the open dialog.
+  const isInviting = useParams<'invite'>().invite !== undefined && isAdmin;
+  const setParams = useSetParams<'invite'>();
   const [inviteDialog, showInvite] = useInviteOutcome();
   const users = useApiList(peopleRoutes.list, { query: { clientId: client.id, active: true } });
   return (
@@ -95,7 +93,9 @@ function UsersCard({ client, isAdmin }: CardProps): ReactNode {
         title={t('users')}
         action={
           isAdmin &&
-          client.active && <Button label={t('inviteUser')} onPress={() => setInviting(true)} />
+          client.active && (
+            <Button label={t('inviteUser')} onPress={() => setParams({ invite: 'true' })} />
+          )
         }
       >
         <QueryState query={users} empty={<NoneYet message={t('noUsers')} />}>
@@ -110,7 +110,7 @@ function UsersCard({ client, isAdmin }: CardProps): ReactNode {
         <PersonDialog
           person={{ role: 'client', clientId: client.id, clientName: client.name }}
           onInvited={showInvite}
-          onClose={() => setInviting(false)}
+          onClose={() => setParams({ invite: undefined })}
         />
       ) : (
         inviteDialog

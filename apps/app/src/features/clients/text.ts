@@ -3,6 +3,8 @@ import { defineText } from '../../i18n/define-text';
 export const useClientsText = defineText('clients', {
   en: {
     title: 'Clients',
+    client: 'Client',
+    all: 'All clients',
     add: 'Add a client',
     edit: 'Edit',
     editTitle: 'Edit the client',
@@ -27,6 +29,8 @@ export const useClientsText = defineText('clients', {
   },
   fr: {
     title: 'Clients',
+    client: 'Client',
+    all: 'Tous les clients',
     add: 'Ajouter un client',
     edit: 'Modifier',
     editTitle: 'Modifier le client',
