@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { segmentRoutes } from '@timesheet/core/api/segments';
 import { planShift } from '../../support/planning';
+import { downloadFrom } from '../support/download';
 import { expect, PHONE, test } from '../support/fixtures';
 
 const at = (day: number, time: string) => `2027-01-${day}T${time}:00Z`;
@@ -47,14 +47,14 @@ test('the dashboard starts at zero, follows the day live, and leads to the entri
   await page.getByRole('option', { name: 'Yard' }).click();
   await expect(tile(/^Cost/)).toContainText('€180');
   await page.getByRole('tab', { name: 'By person' }).click();
+  await expect(page).toHaveURL(/by=person/);
   await page.reload();
   await expect(page.getByRole('row', { name: /Amira/ })).toContainText(/9\.00.h.*100%.*€180\.00/);
   await expect(page.getByRole('row', { name: /Bastien/ })).toBeHidden();
 
-  const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export' }).click();
-  await page.getByRole('menuitem', { name: 'By segment' }).click();
-  expect(await readFile(await (await download).path(), 'utf8')).toContain('Docks,8.00,9.00,');
+  const { bytes } = await downloadFrom(page.getByRole('menuitem', { name: 'By segment' }));
+  expect(bytes.toString()).toContain('Docks,8.00,9.00,');
 
   await page.goto('/app/dashboard');
   await page
@@ -96,4 +96,30 @@ test('Home leads a manager to what awaits them, and Activity tells who did what'
   await expect(events).toHaveCount(2);
   await page.getByRole('tab', { name: 'Punches' }).click();
   await expect(events).toHaveText([/Amira clocked in and out/]);
+});
+
+test('a company with no client or segment has no dashboard tab for them', async ({
+  firm,
+  open,
+}) => {
+  const page = await open(firm.admin, '/app/dashboard');
+  await expect(page.getByRole('group', { name: 'Cumulative cost' })).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveText(['Overview', 'By person', 'By site']);
+
+  await firm.admin.api(segmentRoutes.create, { body: { name: 'Docks', code: 'D' } });
+  await expect(page.getByRole('tab')).toHaveText([
+    'Overview',
+    'By person',
+    'By site',
+    'By segment',
+  ]);
+});
+
+test('a company with no segment sees its cost by site', async ({ firm, open }) => {
+  const amira = await firm.addPerson('employee');
+  await firm.admin.api(peopleRoutes.update, { params: amira, body: { hourlyCost: '20' } });
+  await firm.punch(amira, { clockIn: at(12, '09:00'), clockOut: at(12, '11:00') });
+
+  const page = await open(firm.admin, '/app/dashboard');
+  await expect(page.getByRole('group', { name: 'Cost by site' })).toContainText('Depot€40');
 });

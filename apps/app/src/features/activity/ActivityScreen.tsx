@@ -1,88 +1,28 @@
 import { ACTIVITY_KINDS, activityRoutes, type Activity } from '@timesheet/core/api/activity';
 import { isLocalDate, weekOf } from '@timesheet/core/time/dates';
-import { dateIn } from '@timesheet/core/time/zones';
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import type { ReactNode } from 'react';
 import { useApiPages } from '../../api/queries';
-import { useFormat } from '../../i18n/format';
 import { useParams, useSetParams, type Params } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
 import { Button } from '../../ui/Button';
-import { DataTable } from '../../ui/DataTable';
 import { DateRangePicker } from '../../ui/DateRangePicker';
 import { EmptyState } from '../../ui/EmptyState';
 import { Filters } from '../../ui/Filters';
-import { Row } from '../../ui/Layout';
-import { ListRow } from '../../ui/ListRow';
 import { knownOption } from '../../ui/OptionList';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
 import { Tabs } from '../../ui/Tabs';
-import { Text } from '../../ui/Text';
 import { useMissionOptions } from '../missions/use-mission-options';
 import { usePersonOptions } from '../people/use-person-options';
 import { SiteFilter } from '../sites/SiteFilter';
-import { EventMark, Sentence, useOpenEvent } from './EventParts';
+import { EventTable } from './EventTable';
 import { useActivityText } from './text';
-import { useDescribe } from './use-describe';
 
 const FILTERS = ['siteId', 'clientId', 'segmentId', 'missionId', 'userId', 'from', 'to'] as const;
 type Name = (typeof FILTERS)[number] | 'kind';
-
-function EventTable({
-  events,
-  isAudit,
-  onEndReached,
-}: {
-  events: Activity[];
-  isAudit: boolean;
-  onEndReached: () => void;
-}): ReactNode {
-  const t = useActivityText();
-  const format = useFormat();
-  const describe = useDescribe();
-  const openEvent = useOpenEvent();
-  const { timeZone } = useSession().company;
-  const open = isAudit ? undefined : openEvent;
-  const placeOf = ({ siteName, missionTitle }: Activity): string[] =>
-    [siteName ?? [], missionTitle ?? []].flat();
-  const muted = (parts: string[]): ReactNode => <Text tone="muted">{parts.join(' · ')}</Text>;
-  const sentence = (event: Activity): ReactNode => (
-    <Row>
-      <EventMark change={event.change} />
-      <Sentence {...describe(event)} />
-    </Row>
-  );
-  return (
-    <DataTable
-      label={t('title')}
-      rows={events}
-      keyOf={({ id }) => String(id)}
-      groupOf={({ at }) => ({ title: format.date(dateIn(at, timeZone), 'long') })}
-      onRowPress={open}
-      onEndReached={onEndReached}
-      columns={[
-        { title: t('when'), width: 104, render: ({ at }) => muted([format.time(at)]) },
-        { title: t('what'), flex: 3, render: sentence },
-        { title: t('details'), flex: 3, render: (event) => muted(describe(event).details) },
-        !isAudit && { title: t('where'), flex: 2, render: (event) => muted(placeOf(event)) },
-      ]}
-      renderRow={(event) => {
-        const { details, ...words } = describe(event);
-        return (
-          <ListRow
-            leading={<EventMark change={event.change} />}
-            title={<Sentence {...words} />}
-            subtitle={[format.time(event.at), ...details, ...placeOf(event)].join(' · ')}
-            onPress={open && (() => open(event))}
-          />
-        );
-      }}
-    />
-  );
-}
 
 function ActivityFilters({
   params,
@@ -95,6 +35,7 @@ function ActivityFilters({
   const set = useSetParams<Name>();
   const today = useToday();
   const { weekStartsOn } = useSession().company;
+  const missions = useMissionOptions(params.siteId);
   const { from = '', to = '' } = params;
   const range = isLocalDate(from) && isLocalDate(to) ? { from, to } : null;
   const count = FILTERS.filter((name) => name !== 'to' && params[name]).length;
@@ -118,14 +59,16 @@ function ActivityFilters({
         value={params.siteId}
         onChange={(siteId) => set({ siteId, missionId: undefined })}
       />
-      <Select
-        {...useMissionOptions(params.siteId)}
-        label={t('mission')}
-        noneLabel={t('everyMission')}
-        known={knownOption(latest?.missionId, latest?.missionTitle)}
-        value={params.missionId}
-        onChange={(id) => set({ missionId: id ?? undefined })}
-      />
+      {(missions.hasAny || !!params.missionId) && (
+        <Select
+          {...missions}
+          label={t('mission')}
+          noneLabel={t('everyMission')}
+          known={knownOption(latest?.missionId, latest?.missionTitle)}
+          value={params.missionId}
+          onChange={(id) => set({ missionId: id ?? undefined })}
+        />
+      )}
       <Select
         {...usePersonOptions({ staff: true })}
         label={t('person')}

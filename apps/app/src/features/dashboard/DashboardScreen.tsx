@@ -15,12 +15,13 @@ import { PeriodChoice, PlaceFilters, UnitChoice } from './Controls';
 import { Overview } from './Overview';
 import { Statistics } from './Statistics';
 import { useDashboardText } from './text';
+import { useDimensions } from './use-dimensions';
 import { useReportParams } from './use-report-params';
 
 function ExportMenu({ filter }: { filter: ReportFilter }): ReactNode {
   const t = useDashboardText();
   const { download, isPending } = useDownload({ onError: toastError });
-  const items = DIMENSIONS.map((by) => ({
+  const items = useDimensions().map((by) => ({
     label: `${t(`by_${by}`)} (CSV)`,
     onPress: (): void => download(dashboardRoutes.statisticsFile, { query: { ...filter, by } }),
   }));
@@ -45,7 +46,7 @@ export function DashboardScreen(): ReactNode {
 
   const views = [
     { value: 'overview', label: t('overview') },
-    ...DIMENSIONS.map((value) => ({ value, label: t(`by_${value}`) })),
+    ...useDimensions().map((value) => ({ value, label: t(`by_${value}`) })),
   ];
   const tabs = (
     <Tabs

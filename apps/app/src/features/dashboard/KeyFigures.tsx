@@ -23,7 +23,7 @@ import { useOpenEntries } from './use-report-params';
 interface TileProps {
   title: string;
   figure: string;
-  against?: string;
+  against?: string | false;
   mark?: ReactNode;
   note?: string | false;
   onPress: () => void;
@@ -92,7 +92,9 @@ function ClockedInTile({
     <Tile
       title={t('clockedInNow')}
       figure={now ? format.number(clockedIn) : '–'}
-      against={now && t('ofExpected', { count: expected, figure: format.number(expected) })}
+      against={
+        expected > 0 && t('ofExpected', { count: expected, figure: format.number(expected) })
+      }
       mark={bar}
       note={awaited > 0 && t('withNoPunch', { count: awaited })}
       onPress={onPress}
@@ -167,8 +169,8 @@ export function KeyFigures({ filter, totals, now }: KeyFiguresProps): ReactNode 
         <Tile
           title={t('onTime')}
           figure={onTime === null ? '–' : format.percent(onTime)}
-          against={t('ofStarts', { count: totals.plannedEntries })}
-          note={t('lateStarts', { count: totals.lateEntries })}
+          against={onTime !== null && t('ofStarts', { count: totals.plannedEntries })}
+          note={onTime === null ? t('noStarts') : t('lateStarts', { count: totals.lateEntries })}
           onPress={() => openEntries({ flag: 'late' })}
         />
       )}

@@ -8,11 +8,11 @@ import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Layout';
 import { useTheme } from '../../ui/theme';
 import { ActivityCard } from '../activity/ActivityCard';
+import { CostBreakdownCard, SiteCostCard } from './CostBreakdownCard';
 import { CostCard } from './CostCard';
 import { KeyFigures } from './KeyFigures';
 import { MissionsCard } from './MissionsCard';
 import { RightNowCard, useRightNow } from './RightNowCard';
-import { SegmentsCard } from './SegmentsCard';
 import { useDashboardText } from './text';
 import type { ReportParams } from './use-report-params';
 
@@ -33,6 +33,7 @@ export function Overview({
 }: ReportParams & { totals: Dashboard }): ReactNode {
   const now = useRightNow(place);
   const { isPhone } = useTheme();
+  const hasSegments = totals.segments.some(({ id }) => id !== null);
   return (
     <>
       <MissingCosts count={totals.unpricedEntries} />
@@ -43,11 +44,16 @@ export function Overview({
         <RightNowCard query={now} style={!isPhone && StyleSheet.absoluteFill} />
       </Columns>
       <Columns shares={[1.08, 1.08, 1]}>
-        <SegmentsCard
-          filter={filter}
-          segments={totals.segments}
-          onViewAll={() => set({ by: 'segment' })}
-        />
+        {hasSegments ? (
+          <CostBreakdownCard
+            by="segment"
+            filter={filter}
+            rows={totals.segments}
+            onViewAll={() => set({ by: 'segment' })}
+          />
+        ) : (
+          <SiteCostCard filter={filter} onViewAll={() => set({ by: 'site' })} />
+        )}
         <MissionsCard place={place} />
         <ActivityCard place={place} />
       </Columns>

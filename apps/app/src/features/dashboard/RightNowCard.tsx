@@ -15,6 +15,7 @@ import { useFormat } from '../../i18n/format';
 import { useGo } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, Dot } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -56,8 +57,8 @@ function PersonLine({
         shape={isIn ? 'round' : 'ring'}
         color={isIn ? color.success.solid : color.warning.text}
       />
-      <Row grow wrap justify="between" style={styles.words}>
-        <Text tone="secondary">
+      <Row grow wrap={!isIn} justify="between" style={styles.words}>
+        <Text tone="secondary" grow={isIn}>
           {person.userName} {!isIn && when}
         </Text>
         {isIn ? when : <Chip tone="warning" label={t('noPunch')} />}
@@ -86,7 +87,7 @@ function SiteGroup({
           {site.name}
           {'  '}
           <Text variant="caption" tone="muted">
-            {site.clientName}
+            {user.role !== 'client' && site.clientName}
           </Text>
         </Text>
         <Text variant="caption" tone="muted" tabular>
@@ -151,6 +152,7 @@ export function RightNowCard({
   const t = useDashboardText();
   const styles = useStyles();
   const { color } = useTheme();
+  const go = useGo();
   const isLive = useOnline() && !query.isError;
   const [replacedShift, setReplacedShift] = useState<string>();
   const status = (
@@ -172,9 +174,11 @@ export function RightNowCard({
           <SiteGroup key={site.id} site={site} onReplace={setReplacedShift} />
         ))}
         {unlisted > 0 && (
-          <Text variant="caption" tone="muted" style={styles.more}>
-            {t('unlisted', { count: unlisted })}
-          </Text>
+          <Button
+            variant="link"
+            label={t('unlisted', { count: unlisted })}
+            onPress={() => go('attendance', { status: 'open' })}
+          />
         )}
       </ScrollView>
     );
@@ -209,5 +213,4 @@ const useStyles = makeStyles(({ color, space, size, isPhone }) => ({
     paddingVertical: isPhone ? space.xs : 1,
   },
   words: { rowGap: space.xxs },
-  more: { padding: space.lg },
 }));

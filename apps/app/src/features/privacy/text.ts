@@ -4,7 +4,7 @@ export const usePrivacyText = defineText('privacy', {
   en: {
     title: 'Company data',
     import: 'Bring data in',
-    importHint: 'People, sites, clients and shifts, from a spreadsheet.',
+    importHint: 'People, sites, shifts and more, from a spreadsheet.',
     importAction: 'Import',
     archive: 'Take everything with you',
     archiveHint:
@@ -41,7 +41,7 @@ export const usePrivacyText = defineText('privacy', {
   fr: {
     title: 'Données de l’entreprise',
     import: 'Reprendre des données',
-    importHint: 'Personnes, sites, clients et créneaux, depuis un tableur.',
+    importHint: 'Personnes, sites, créneaux et plus encore, depuis un tableur.',
     importAction: 'Importer',
     archive: 'Tout emporter',
     archiveHint:

@@ -11,6 +11,7 @@ import { Chip } from '../../ui/Chip';
 import { ButtonRow, Stack } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
+import { useKitText } from '../../ui/words';
 import { PasswordProofDialog } from './ProofDialog';
 import { useSecurityText } from './text';
 
@@ -40,6 +41,7 @@ function DeviceRow({
 
 export function DevicesCard(): ReactNode {
   const t = useSecurityText();
+  const kitText = useKitText();
   const devices = useApiPages(securityRoutes.devices, { query: { limit: 20 } }, { persist: false });
   const signOut = useApiMutation(securityRoutes.signOutDevices);
   const [leaving, setLeaving] = useState<{ title: string; deviceId?: string }>();
@@ -59,7 +61,7 @@ export function DevicesCard(): ReactNode {
           }
         </QueryState>
         {devices.hasNextPage && (
-          <Button variant="link" label={t('showMore')} onPress={devices.loadMore} />
+          <Button variant="link" label={kitText('showMore')} onPress={devices.loadMore} />
         )}
         {hasOthers && (
           <Stack padding="lg">

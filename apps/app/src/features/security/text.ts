@@ -42,7 +42,6 @@ export const useSecurityText = defineText('security', {
     signOut: 'Sign out',
     signOutOthers: 'Sign out the others',
     signOutHint: 'Hours not yet sent stay on a device until you sign in on it again.',
-    showMore: 'Show more',
   },
   fr: {
     title: 'Mon compte',
@@ -86,6 +85,5 @@ export const useSecurityText = defineText('security', {
     signOutOthers: 'Déconnecter les autres',
     signOutHint:
       'Les heures non envoyées restent sur un appareil jusqu’à ce que vous vous y reconnectiez.',
-    showMore: 'Afficher plus',
   },
 });

@@ -1,12 +1,14 @@
-import type { Dashboard, ReportFilter } from '@timesheet/core/api/dashboard';
+import { dashboardRoutes, type Dashboard, type ReportFilter } from '@timesheet/core/api/dashboard';
 import { deviation, forecastToDate } from '@timesheet/core/dashboard/figures';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Layout';
+import { QueryState } from '../../ui/QueryState';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -15,20 +17,27 @@ import { useOpenEntries } from './use-report-params';
 
 const MAX_BARS = 5;
 
-interface SegmentsCardProps {
+type CostRow = Dashboard['segments'][number];
+
+interface CostBreakdownCardProps {
+  by: 'segment' | 'site';
   filter: ReportFilter;
-  segments: Dashboard['segments'];
+  /** Largest first. */
+  rows: CostRow[];
   onViewAll: () => void;
 }
 
-export function SegmentsCard({ filter, segments, onViewAll }: SegmentsCardProps): ReactNode {
+export function CostBreakdownCard({
+  by,
+  filter,
+  rows,
+  onViewAll,
+}: CostBreakdownCardProps): ReactNode {
   const t = useDashboardText();
   const format = useFormat();
   const styles = useStyles();
   const openEntries = useOpenEntries(filter);
-  const bars = segments
-    .slice(0, MAX_BARS)
-    .map((segment) => ({ ...segment, due: forecastToDate(segment) }));
+  const bars = rows.slice(0, MAX_BARS).map((row) => ({ ...row, due: forecastToDate(row) }));
   const longest = Math.max(
     1,
     ...bars.flatMap(({ actualCost, due }) => [Number(actualCost), Number(due)]),
@@ -43,22 +52,20 @@ export function SegmentsCard({ filter, segments, onViewAll }: SegmentsCardProps)
     </Row>
   );
   return (
-    <Card title={t('costBySegment')} action={bars.length > 0 && key} style={styles.card}>
-      {bars.length === 0 && (
-        <EmptyState title={format.wholeMoney(0)} message={t('nothingInPeriod')} />
-      )}
+    <Card title={t(`costBy_${by}`)} action={bars.length > 0 && key} style={styles.card}>
+      {bars.length === 0 && <EmptyState title={t('noFigures')} message={t('nothingInPeriod')} />}
       <View>
         {bars.map(({ id, name, actualCost, due }) => {
           const over = deviation(actualCost, due);
           return (
             <Touchable
               key={id}
-              onPress={() => openEntries({ segmentId: id ?? 'none' })}
+              onPress={() => openEntries({ [`${by}Id`]: id ?? 'none' })}
               style={styles.line}
             >
               <Row align="baseline">
                 <Text grow weight="500" numberOfLines={1}>
-                  {name ?? t('without_segment')}
+                  {name ?? t(`without_${by}`)}
                 </Text>
                 <Text weight="600" tabular>
                   {format.wholeMoney(actualCost)}
@@ -75,10 +82,32 @@ export function SegmentsCard({ filter, segments, onViewAll }: SegmentsCardProps)
           );
         })}
       </View>
-      {segments.length > MAX_BARS && (
+      {rows.length > MAX_BARS && (
         <Button variant="link" size="small" label={t('viewAll')} onPress={onViewAll} />
       )}
     </Card>
+  );
+}
+
+/** The sites with the most hours, shown when no hours of the period have a segment. */
+export function SiteCostCard({
+  filter,
+  onViewAll,
+}: Pick<CostBreakdownCardProps, 'filter' | 'onViewAll'>): ReactNode {
+  const sites = useApiQuery(dashboardRoutes.statistics, {
+    query: { ...filter, by: 'site', order: 'hours', limit: MAX_BARS + 1 },
+  });
+  return (
+    <QueryState query={sites}>
+      {({ items }) => (
+        <CostBreakdownCard
+          by="site"
+          filter={filter}
+          rows={items.map((site) => ({ forecastCost: '0', remainingCost: '0', ...site }))}
+          onViewAll={onViewAll}
+        />
+      )}
+    </QueryState>
   );
 }
 
