@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { accountRoutes } from '@timesheet/core/api/accounts';
+import type { Language } from '@timesheet/core/languages';
+import type { Role } from '@timesheet/core/roles';
 import { openDatabase } from '@timesheet/server/db/database';
 import { dropDatabase, ensureDatabase, scratchDatabaseUrl } from '../../../dev/database';
 import { emailOf, FACES, PASSWORD } from '../../../dev/demo/cast';
@@ -8,7 +9,9 @@ import { seedDemo } from '../../../dev/demo/seed';
 import { localApi } from '../../../dev/local-api';
 import { seriousViolations } from '../support/axe';
 import { expect, PHONE, START, test as base } from '../support/fixtures';
-import { createRunningClock, startWebServer } from '../support/web-server';
+import { navigateInApp, SCREENS } from '../support/screens';
+import { createRunningClock, startWebServer, type WebServer } from '../support/web-server';
+import { DIALOGS, openDialog } from './dialogs';
 
 const test = base.extend({
   server: [
@@ -26,15 +29,6 @@ const test = base.extend({
     { scope: 'worker', timeout: 300_000 },
   ],
 });
-
-// Read as text, since the registry imports React Native. A new screen is checked without a word here.
-const registry = readFileSync(
-  new URL('../../../apps/app/src/navigation/screens.ts', import.meta.url),
-  'utf8',
-);
-const SCREENS = [...registry.matchAll(/path: '(.*)',[^]*?roles: (.*),/g)].map(
-  ([, path = '', roles = '']) => ({ path, isPublic: /public|signedOut/.test(roles) }),
-);
 
 /** For a screen that shows one record, the list to take it from. */
 const LISTS: Record<string, string> = {
@@ -77,20 +71,23 @@ async function addressesOf(page: Page, path: string) {
   return path.endsWith('?') ? [path.replace(/\/:.*/, ''), ...withRecord] : withRecord;
 }
 
-/** As by the browser's Forward button, which saves loading the app again. */
-function goTo(page: Page, address: string) {
-  return page.evaluate(async (url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-    await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
-  }, `/app/${address}`);
-}
-
-async function check(page: Page, name: string) {
+async function waitUntilLoaded(page: Page, name: string) {
   await expect(page.getByRole('progressbar', { name: /^(Loading|Chargement)$/ }), name).toHaveCount(
     0,
   );
+}
+
+async function check(page: Page, name: string) {
+  await waitUntilLoaded(page, name);
   expect.soft(await seriousViolations(page), name).toEqual([]);
+}
+
+async function signInAs(server: WebServer, role: Role, language: Language) {
+  const person = await server.api(accountRoutes.signIn, {
+    body: { email: emailOf(FACES[role]), password: PASSWORD },
+  });
+  await localApi(server.app, person.token)(accountRoutes.updateProfile, { body: { language } });
+  return person;
 }
 
 // In turn, so that the demo agency is seeded once.
@@ -101,11 +98,7 @@ for (const [role, { name, language, device }] of VISITS) {
     server,
     open,
   }) => {
-    const person = await server.api(accountRoutes.signIn, {
-      body: { email: emailOf(FACES[role]), password: PASSWORD },
-    });
-    await localApi(server.app, person.token)(accountRoutes.updateProfile, { body: { language } });
-    const page = await open(person, '/app', device);
+    const page = await open(await signInAs(server, role, language), '/app', device);
     const title = page.getByRole('heading', { level: 1 }).first();
     await expect(title).toBeVisible();
 
@@ -115,7 +108,8 @@ for (const [role, { name, language, device }] of VISITS) {
       ...Object.keys(PANELS),
     ]) {
       for (const address of await addressesOf(page, path)) {
-        await goTo(page, address);
+        await navigateInApp(page, address);
+        await waitUntilLoaded(page, address);
         const isAnotherRoles =
           path !== '*' && /^Page (not found|introuvable)$/.test(await title.innerText());
         if (isAnotherRoles) continue;
@@ -130,6 +124,29 @@ for (const [role, { name, language, device }] of VISITS) {
     }
     expect(checked).toBeGreaterThan(8);
   });
+}
+
+for (const [layout, device] of [
+  ['desktop', {}],
+  ['phone', { ...PHONE, colorScheme: 'dark' }],
+] as const) {
+  for (const role of ['admin', 'employee'] as const) {
+    test(`axe finds no serious violation in the main dialogs of the ${role} (${layout})`, async ({
+      server,
+      open,
+    }) => {
+      const page = await open(await signInAs(server, role, 'en'), '/app', device);
+      await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+
+      for (const { path, controls, phoneControls = controls } of DIALOGS[role]) {
+        await navigateInApp(page, (await addressesOf(page, path)).at(-1)!);
+        const dialog = await openDialog(page, layout === 'phone' ? phoneControls : controls);
+        await check(page, `${path}, ${controls.at(-1)}`);
+        await dialog.getByRole('button', { name: 'Close', exact: true }).click();
+        await expect(dialog).toBeHidden();
+      }
+    });
+  }
 }
 
 for (const { name, device } of [DESKTOP, POCKET]) {

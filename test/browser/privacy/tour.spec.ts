@@ -1,14 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { billingRoutes } from '@timesheet/core/api/billing';
 import { missionRoutes } from '@timesheet/core/api/missions';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { addClient, THIS_WEEK } from '../../support/billing';
 import { planShift } from '../../support/planning';
 import { expect, test } from '../support/fixtures';
-
-// Node cannot load the registry, which imports React Native, so its paths are read as text.
-const REGISTRY = new URL('../../../apps/app/src/navigation/screens.ts', import.meta.url);
-const PATHS = [...readFileSync(REGISTRY, 'utf8').matchAll(/path: '(.*)'/g)].map(([, path]) => path);
+import { navigateInApp, SCREENS } from '../support/screens';
 
 const MONEY_FIELD = /"\w*(cost|rate|rebill|margin|amount)\w*":/i;
 const MONEY_FIGURE = /"-?\d+\.\d{2,4}"/;
@@ -64,7 +60,7 @@ function addressesOf({ amira, farid, ours, rival }) {
     people: [amira.id, farid.id],
     statements: both(({ statement }) => statement.id),
   };
-  const screens = PATHS.flatMap((path) => {
+  const screens = SCREENS.flatMap(({ path }) => {
     const [, kind] = /(\w+)\/:id$/.exec(path) ?? [];
     return kind ? records[kind].map((id) => path.replace(':id', id)) : path.replace(/\/:\w+\?/, '');
   });
@@ -72,7 +68,7 @@ function addressesOf({ amira, farid, ours, rival }) {
     `attendance?entry=${id}`,
     `hours?entry=${id}`,
   ]);
-  return [...screens, ...panels, 'attendance?status=all'].map((path) => `/app/${path}`);
+  return [...screens, ...panels, 'attendance?status=all'];
 }
 
 async function tour(page, addresses, meanwhile) {
@@ -96,13 +92,10 @@ async function tour(page, addresses, meanwhile) {
   await meanwhile();
   await expect.poll(() => frames.join()).toContain('entries');
   for (const address of addresses) {
-    await page.evaluate(async (url) => {
-      history.pushState(null, '', url);
-      dispatchEvent(new PopStateEvent('popstate'));
-      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-    }, address);
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    await expect.poll(() => waiting, { intervals: [20] }).toBe(0);
+    await navigateInApp(page, address);
+    // Polled together: a response can mount a component that starts another request.
+    const spinners = page.getByRole('progressbar', { name: 'Loading' });
+    await expect.poll(async () => (await spinners.count()) + waiting, { intervals: [20] }).toBe(0);
     await expect(page.getByText('This screen could not be shown')).toHaveCount(0);
   }
   await page.unrouteAll({ behavior: 'wait' });
