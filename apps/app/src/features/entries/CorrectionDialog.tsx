@@ -1,4 +1,4 @@
-import { entryRoutes, type Entry } from '@timesheet/core/api/entries';
+import { entryRoutes, type Correction, type Entry } from '@timesheet/core/api/entries';
 import { Reason } from '@timesheet/core/api/fields';
 import { fromTypedTimes, toTypedTimes } from '@timesheet/core/entries/form-times';
 import { workedTime } from '@timesheet/core/entries/worked-time';
@@ -31,11 +31,17 @@ function likelyBreakMin(entry: Entry): number {
 
 interface CorrectionDialogProps {
   entry: Entry;
+  /** Replaces the request to the server, for example to queue the correction in the outbox. */
+  saveCorrection?: (correction: Correction) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** A manager corrects or closes an entry, or a worker fixes a rejected one and resubmits it. */
-export function CorrectionDialog({ entry: latest, onClose }: CorrectionDialogProps): ReactNode {
+export function CorrectionDialog({
+  entry: latest,
+  saveCorrection,
+  onClose,
+}: CorrectionDialogProps): ReactNode {
   const t = useEntriesText();
   const format = useFormat();
   const { user } = useSession();
@@ -59,16 +65,16 @@ export function CorrectionDialog({ entry: latest, onClose }: CorrectionDialogPro
     missionId,
     reason,
     ...typed
-  }: v.InferOutput<typeof CorrectionForm>): Promise<Entry> {
+  }: v.InferOutput<typeof CorrectionForm>): Promise<unknown> {
     if (!zone) throw new NetworkError('unreachable');
     const { clockIn, clockOut } = fromTypedTimes(typed, zone, entry);
     const isRetimed =
       clockIn !== entry.clockIn || clockOut !== entry.clockOut || breakMin !== entry.breakMin;
     const end = clockOut && isRetimed ? { clockOut, breakMin } : {};
-    return correct.mutateAsync({
-      params: { id: entry.id },
-      body: { version: entry.version, reason, siteId, missionId, clockIn, ...end },
-    });
+    const body = { version: entry.version, reason, siteId, missionId, clockIn, ...end };
+    return saveCorrection
+      ? saveCorrection(body)
+      : correct.mutateAsync({ params: { id: entry.id }, body });
   }
 
   return (

@@ -1,4 +1,5 @@
-import { entryRoutes, type Entry } from '@timesheet/core/api/entries';
+import { useMutation } from '@tanstack/react-query';
+import { entryRoutes, type Correction, type Entry } from '@timesheet/core/api/entries';
 import { hasRole, PLANNERS } from '@timesheet/core/roles';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -11,16 +12,28 @@ import { toast, toastError } from '../../ui/toast';
 import { useEntriesText } from './text';
 import { useProposalText } from './use-proposal-text';
 
+interface ProposedTimesProps {
+  entry: Entry;
+  /** Replaces the request to the server, for example to queue the correction in the outbox. */
+  saveCorrection?: (correction: Correction) => Promise<unknown>;
+}
+
 /** The times that came with a rejection. Accepting them is an ordinary correction. */
-export function ProposedTimes({ entry }: { entry: Entry }): ReactNode {
+export function ProposedTimes({ entry, saveCorrection }: ProposedTimesProps): ReactNode {
   const t = useEntriesText();
   const proposalText = useProposalText();
   const { user } = useSession();
-  const correct = useApiMutation(entryRoutes.correct, {
+  const correct = useApiMutation(entryRoutes.correct);
+  const accept = useMutation({
+    networkMode: 'always',
+    mutationFn: (body: Correction) =>
+      saveCorrection
+        ? saveCorrection(body)
+        : correct.mutateAsync({ params: { id: entry.id }, body }),
     onSuccess: () => toast(t('accepted')),
     onError: toastError,
   });
-  const { id, version, proposal } = entry;
+  const { version, proposal } = entry;
   if (!proposal) return null;
 
   const mayAccept = !entry.locked && (entry.userId === user.id || hasRole(user, PLANNERS));
@@ -35,8 +48,8 @@ export function ProposedTimes({ entry }: { entry: Entry }): ReactNode {
           variant="successOutline"
           icon={Check}
           label={t('accept')}
-          loading={correct.isPending}
-          onPress={() => correct.mutate({ params: { id }, body })}
+          loading={accept.isPending}
+          onPress={() => accept.mutate(body)}
         />
       )}
     </Stack>
