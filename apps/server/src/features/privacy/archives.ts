@@ -1,6 +1,7 @@
 import type { Language } from '@timesheet/core/languages';
 import { dateIn } from '@timesheet/core/time/zones';
 import { sql, type RawBuilder } from 'kysely';
+import { readInBatches } from '../../db/cursor';
 import { recordEvents } from '../../db/events';
 import type { Db } from '../../db/transaction';
 import { csvFile, type CsvColumn } from '../../files/csv';
@@ -13,8 +14,6 @@ import { companyTables } from './catalogue';
 import { readableMessages, SECRET_COLUMN, TABLE_POLICIES } from './tables';
 
 type Cells = (string | null)[];
-
-const ROWS_PER_FETCH = 2000;
 
 const READ_ME: Record<Language, string> = {
   en: `Each file in tables/ is UTF-8 CSV. A column ending in _id holds the id of a row in another file.
@@ -29,7 +28,6 @@ Les mots de passe, les codes et les conversations des autres n'y figurent pas.
 `,
 };
 
-/** An SQL cursor leaves the connection free between batches, so a download that is dropped ends cleanly. */
 async function* readRows(
   db: Db,
   table: string,
@@ -37,15 +35,11 @@ async function* readRows(
   which: RawBuilder<boolean>,
 ): AsyncGenerator<Cells[]> {
   const cells = columns.map((column) => sql`to_json(${sql.ref(column)}) #>> '{}'`);
-  await sql`DECLARE archived NO SCROLL CURSOR FOR
-    SELECT to_json(ARRAY[${sql.join(cells)}]) AS cells FROM ${sql.table(table)} WHERE ${which}`.execute(
-    db,
-  );
-  const next = sql<{ cells: Cells }>`FETCH ${sql.lit(ROWS_PER_FETCH)} FROM archived`;
-  for (let { rows } = await next.execute(db); rows.length > 0; { rows } = await next.execute(db)) {
-    yield rows.map((row) => row.cells);
-  }
-  await sql`CLOSE archived`.execute(db);
+  const query = db
+    .selectFrom(sql.table(table).as(table))
+    .select(sql<Cells>`to_json(ARRAY[${sql.join(cells)}])`.as('cells'))
+    .where(which);
+  for await (const rows of readInBatches(db, query)) yield rows.map((row) => row.cells);
 }
 
 /** The rows and columns of a table that an archive holds. */
