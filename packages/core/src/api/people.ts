@@ -100,7 +100,7 @@ export type Invites = v.InferOutput<typeof Invites>;
 const Headcount = v.object({ active: v.number(), notInvited: v.number(), awaited: v.number() });
 export type Headcount = v.InferOutput<typeof Headcount>;
 
-/** Drawing them holds the server's process, for about a second at this size. */
+/** Rendering takes about a second at this size. */
 export const MAX_SHEETS_PER_FILE = 100;
 
 const InviteSheets = v.object({

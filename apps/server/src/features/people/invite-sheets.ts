@@ -7,7 +7,7 @@ import type { Language } from '@timesheet/core/languages';
 import type { Instant } from '@timesheet/core/time/instants';
 import { dateIn } from '@timesheet/core/time/zones';
 import type { Content } from 'pdfmake/interfaces';
-import { PDF_TYPE, renderPdf } from '../../files/pdf';
+import { createPdfBody, PDF_TYPE } from '../../files/pdf';
 import type { Context } from '../../http/context';
 import type { Download } from '../../http/download';
 import { hashCode } from '../accounts/codes';
@@ -96,7 +96,7 @@ export async function printInvites(
     fontSize: 12,
     pageBreak: index > 0 ? 'before' : undefined,
   }));
-  const body = await renderPdf({
+  const body = createPdfBody({
     companyName: ctx.company.name,
     title,
     subtitle: ctx.company.name,
