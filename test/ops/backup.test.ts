@@ -2,6 +2,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { accountRoutes } from '@timesheet/core/api/accounts';
+import { entryRoutes } from '@timesheet/core/api/entries';
 import { payExportRoutes } from '@timesheet/core/api/pay-exports';
 import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { openDatabase } from '@timesheet/server/db/database';
@@ -15,12 +16,22 @@ import { signUp } from './support/company';
 import { startProcess } from './support/process';
 
 const cluster = await startCluster();
+const emptyCluster = await startCluster();
 
-/** The very commands that the operations page gives. */
-async function documentedRecipe() {
+/** The commands that the operations page gives. */
+async function readDocumentedCommands() {
   const page = await readFile(join(PROJECT_ROOT, 'docs/operations.md'), 'utf8');
   const section = page.split('\n## ').find((text) => text.startsWith('Backups'));
-  return [...section.matchAll(/```sh\n(.*?)```/gs)].map(([, commands]) => commands).join('');
+  const blocks = [...section.matchAll(/```sh\n(.*?)```/gs)].map(([, commands]) => commands);
+  const [dump, restoreAsOwner, restoreAsSuperuser] = blocks;
+  return { dump, restoreAsOwner, restoreAsSuperuser };
+}
+
+async function runShell(script: string, variables: object) {
+  const cwd = await mkdtemp(join(tmpdir(), 'timesheet-backup-'));
+  onTestFinished(() => rm(cwd, { recursive: true }));
+  const PATH = postgresPrograms() + delimiter + process.env.PATH;
+  await run('sh', ['-ec', script], { cwd, env: { PATH, ...variables } });
 }
 
 async function digestOfEveryTable(url: string) {
@@ -52,16 +63,10 @@ test('a backup restored into an empty database gives the same locked export, byt
   const before = Buffer.from((await original.as(token)(payExportRoutes.csv, input)).bytes);
   expect(before.toString()).toContain('Chloé Marchand');
 
-  const cwd = await mkdtemp(join(tmpdir(), 'timesheet-backup-'));
-  onTestFinished(() => rm(cwd, { recursive: true }));
-  const env = {
-    PATH: postgresPrograms() + delimiter + process.env.PATH,
-    DATABASE_URL,
-    NEW_DATABASE_URL,
-  };
   // Stopped only so that no nightly job changes a table between the dump and the comparison.
   await original.stop('SIGTERM');
-  await run('sh', ['-ec', await documentedRecipe()], { cwd, env });
+  const { dump, restoreAsOwner } = await readDocumentedCommands();
+  await runShell(dump + restoreAsOwner, { DATABASE_URL, NEW_DATABASE_URL });
   expect(await digestOfEveryTable(NEW_DATABASE_URL)).toEqual(
     await digestOfEveryTable(DATABASE_URL),
   );
@@ -75,4 +80,19 @@ test('a backup restored into an empty database gives the same locked export, byt
   expect((await restored.as(newcomer.token)(payPeriodRoutes.list, { query: {} })).items).toEqual(
     [],
   );
+});
+
+test('a superuser’s backup restores on a new database server', async () => {
+  const original = await startProcess({ DATABASE_URL: cluster.superuserUrl });
+  const { token, punchADay } = await signUp(original);
+  const entry = await punchADay();
+
+  const { dump, restoreAsSuperuser } = await readDocumentedCommands();
+  await runShell(dump + restoreAsSuperuser, {
+    DATABASE_URL: cluster.superuserUrl,
+    NEW_DATABASE_URL: emptyCluster.superuserUrl,
+  });
+
+  const restored = await startProcess({ DATABASE_URL: emptyCluster.superuserUrl });
+  expect(await restored.as(token)(entryRoutes.get, { params: entry })).toMatchObject(entry);
 });

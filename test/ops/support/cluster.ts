@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll } from 'vitest';
-import { runSql } from '../../../dev/database';
+import { runSql, withDatabaseName } from '../../../dev/database';
 import { LOOPBACK } from '../../../dev/free-port';
 import { findProgram } from '../../../dev/programs';
 import { SetupError } from '../../../dev/setup-error';
@@ -39,8 +39,9 @@ export async function startCluster() {
     program('pg_ctl', 'start', '--log=log', '-o', `-h ${LOOPBACK} -p ${port} -k ''`);
   /** No checkpoint and no goodbye, as in a crash. */
   const stopHard = () => program('pg_ctl', 'stop', '--mode=immediate');
+  const superuserUrl = `postgres://postgres@${LOOPBACK}:${port}/postgres`;
   const asSuperuser = (sql: string, database = 'postgres') =>
-    runSql(`postgres://postgres@${LOOPBACK}:${port}/${database}`, sql);
+    runSql(withDatabaseName(superuserUrl, database), sql);
 
   await program(
     'initdb',
@@ -59,6 +60,7 @@ export async function startCluster() {
   return {
     start,
     stopHard,
+    superuserUrl,
     asSuperuser,
     /** An empty database whose owner has no other right, as on a managed host. */
     async createDatabase() {
