@@ -1,7 +1,14 @@
 import { absenceRoutes } from '@timesheet/core/api/absences';
 import { availabilityRoutes } from '@timesheet/core/api/availability';
 import { expect, it } from 'vitest';
-import { addAbsence, createCrew, NEXT_WEEK, noticesOf } from '../../../../../test/support/planning';
+import { createFirm } from '../../../../../test/support/firm';
+import {
+  addAbsence,
+  createCrew,
+  NEXT_WEEK,
+  noticesOf,
+  planShift,
+} from '../../../../../test/support/planning';
 import { startTestServer } from '../../../../../test/support/server';
 import { readAbsenceDays } from './absence-days';
 
@@ -77,4 +84,16 @@ it('changes no absence in a locked pay period', async () => {
   await expect(manager.api(absenceRoutes.cancel, { params: { id } })).rejects.toMatchObject({
     code: 'period_locked',
   });
+});
+
+it('sends a request to the admin, not to a manager who has only drafted a shift for the person', async () => {
+  const firm = await createFirm(server);
+  const manager = await firm.addPerson('manager', { siteIds: [firm.site.id] });
+  const ana = await firm.addPerson('employee');
+  await planShift(firm, ana, '2027-01-18 09:00 17:00', { status: 'planned' });
+
+  await addAbsence(ana, ana, '2027-01-20');
+
+  expect(await noticesOf(manager)).toEqual([]);
+  expect(await noticesOf(firm.admin)).toMatchObject([{ kind: 'leave_requested' }]);
 });

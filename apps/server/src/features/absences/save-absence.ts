@@ -1,5 +1,6 @@
 import type { Absence, NewAbsence } from '@timesheet/core/api/absences';
 import { ApiError } from '@timesheet/core/api/error';
+import { unique } from '@timesheet/core/lists';
 import { mayDecideLeave } from '@timesheet/core/shifts/absences';
 import { datesIn, type DateRange } from '@timesheet/core/time/dates';
 import { holdDates, takeTurn } from '../../db/locks';
@@ -17,18 +18,22 @@ async function assertUnlocked({ db }: Context, range: DateRange): Promise<void> 
 }
 
 /** Tells the managers of a request, or the person of a decision. */
-async function spread(ctx: Context, id: string): Promise<Absence> {
+async function notifyOfAbsence(ctx: Context, id: string): Promise<Absence> {
   const absence = await getAbsence(ctx, id);
   const { userId, userName, from, to, status, declineReason } = absence;
   const sites = await ctx.db
     .selectFrom('shifts')
-    .select('siteId')
+    .select(['siteId', 'status'])
     .distinct()
     .where('userId', '=', userId)
     .execute();
-  const siteIds = sites.map(({ siteId }) => siteId);
+  const siteIds = unique(sites.map(({ siteId }) => siteId));
+  // A draft does not put the user in a manager's scope, so that manager could not decide.
+  const decidingSiteIds = sites
+    .filter((shift) => shift.status !== 'planned')
+    .map(({ siteId }) => siteId);
   if (status === 'requested')
-    await notifyPlanners(ctx, siteIds, { kind: 'leave_requested', userName, from, to });
+    await notifyPlanners(ctx, decidingSiteIds, { kind: 'leave_requested', userName, from, to });
   else
     await notify(ctx, [
       { userId, content: { kind: `leave_${status}`, from, to, reason: declineReason } },
@@ -60,7 +65,7 @@ export async function createAbsence(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return spread(ctx, id);
+  return notifyOfAbsence(ctx, id);
 }
 
 export async function decideAbsence(
@@ -86,5 +91,5 @@ export async function decideAbsence(
     .set({ status, declineReason, decidedBy: actor.id })
     .where('id', '=', id)
     .execute();
-  return spread(ctx, id);
+  return notifyOfAbsence(ctx, id);
 }
