@@ -108,6 +108,7 @@ export function getInherentConcerns(job: Job, terms: Terms): WorkingTimeConcern[
 
 /** A limit that the shift breaks for anyone, such as too short a break, was its planner's choice. */
 export function mayClaim(profile: Profile, job: Job): boolean {
+  if (fitConcerns(profile, job).length > 0) return false;
   const inherent = new Set(
     getInherentConcerns(job, profile.terms).map(({ warning }) => warning.code),
   );

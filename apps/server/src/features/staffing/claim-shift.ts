@@ -5,7 +5,7 @@ import type { Context } from '../../http/context';
 import { notifyPlanners } from '../shifts/notify-planners';
 import { saveOne, takeShift } from '../shifts/save-one';
 import { toLine } from './offers';
-import { claimable, readVacant, twinKey } from './vacancies';
+import { filterClaimable, readVacant, twinKey } from './vacancies';
 
 /** The plan's lock makes claims take turns, so exactly one person gets each shift. */
 export async function claimShift(ctx: Context, id: string): Promise<void> {
@@ -21,7 +21,8 @@ export async function claimShift(ctx: Context, id: string): Promise<void> {
     vacant.find((shift) => !shift.offered && twinKey(shift) === twinKey(wanted));
   if (!vacancy) throw new ApiError('shift_taken');
   if (vacancy.requested) return;
-  if ((await claimable(ctx, [vacancy])).length === 0) throw new ApiError('shift_not_eligible');
+  if ((await filterClaimable(ctx, [vacancy])).length === 0)
+    throw new ApiError('shift_not_eligible');
 
   const shift = await takeShift(ctx, vacancy.id);
   if (vacancy.offered) {

@@ -1,6 +1,6 @@
 import type { Shift } from '@timesheet/core/api/shifts';
 import type { Vacancy } from '@timesheet/core/api/staffing';
-import { byId, groupBy } from '@timesheet/core/lists';
+import { groupBy } from '@timesheet/core/lists';
 import { mayClaim } from '@timesheet/core/shifts/concerns';
 import { rangeOf } from '@timesheet/core/shifts/effects';
 import { addDays } from '@timesheet/core/time/dates';
@@ -13,6 +13,8 @@ import { siteScope } from '../sites/scope';
 import { readJobs, readMembers, withWork } from './roster';
 
 const HORIZON_DAYS = 12 * 7;
+/** Each one listed runs the working-time rules on the actor's whole plan. */
+const MAX_VACANCIES = 500;
 
 /** Coming shifts that are open, or offered and not yet asked for by someone else. */
 export function readVacant(
@@ -39,15 +41,20 @@ export function readVacant(
     .execute();
 }
 
-/** Those of the shifts that the actor may take. */
-export async function claimable(ctx: Context, shifts: Vacancy[]): Promise<Vacancy[]> {
+/** The first `MAX_VACANCIES` of `shifts` that the actor may take. */
+export async function filterClaimable(ctx: Context, shifts: Vacancy[]): Promise<Vacancy[]> {
   if (shifts.length === 0) return [];
   const range = rangeOf(shifts);
   const self = await readMembers(ctx, range, equalsIfGiven('id', ctx.actor.id));
   const [profile] = (await withWork(ctx, range, self)).members;
   if (!profile) return [];
-  const allowedJobs = byId((await readJobs(ctx, shifts)).filter((job) => mayClaim(profile, job)));
-  return shifts.filter(({ id }) => allowedJobs.has(id));
+
+  const claimableIds = new Set<string>();
+  for (const job of await readJobs(ctx, shifts)) {
+    if (mayClaim(profile, job)) claimableIds.add(job.id);
+    if (claimableIds.size === MAX_VACANCIES) break;
+  }
+  return shifts.filter(({ id }) => claimableIds.has(id));
 }
 
 /** Open shifts of one place and time are as good as each other, so they are listed and claimed as one. */
@@ -72,5 +79,8 @@ export async function listVacancies(ctx: Context): Promise<Vacancy[]> {
     (shift) => (shift.offered ? shift.id : twinKey(shift)),
   );
   const distinct = [...untaken.values()].flatMap((twins) => twins.slice(0, 1));
-  return [...vacant.filter(({ requested }) => requested), ...(await claimable(ctx, distinct))];
+  return [
+    ...vacant.filter(({ requested }) => requested),
+    ...(await filterClaimable(ctx, distinct)),
+  ];
 }
