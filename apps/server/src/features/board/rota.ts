@@ -8,7 +8,7 @@ import { sumPlanned } from '@timesheet/core/shifts/rules';
 import { datesIn, weekOf, type DateRange } from '@timesheet/core/time/dates';
 import type { Content } from 'pdfmake/interfaces';
 import { spend } from '../../db/throttle';
-import { PDF_TYPE, pdfTable, renderPdf, type PdfColumn } from '../../files/pdf';
+import { createPdfBody, PDF_TYPE, pdfTable, type PdfColumn } from '../../files/pdf';
 import type { Context } from '../../http/context';
 import type { Download } from '../../http/download';
 import { listShifts } from '../shifts/read-shifts';
@@ -32,7 +32,7 @@ const WORDS = {
 };
 
 const DAY_WIDTH = 80;
-/** Laying out a PDF holds up the whole process, for about a millisecond a shift. */
+/** Rendering takes about a millisecond a shift, during which other PDFs wait. */
 const SHIFTS_PRINTED_PER_HOUR = 30_000;
 
 function weekTable(
@@ -98,7 +98,7 @@ export async function printRota(ctx: Context, { from, to, siteId }: BoardQuery):
     stack: [weekTable(weekOf(firstDay, company.weekStartsOn), shifts, words, format)],
     pageBreak: index > 0 ? 'before' : undefined,
   }));
-  const body = await renderPdf({
+  const body = createPdfBody({
     companyName: company.name,
     title: [words.title, site?.name].filter(Boolean).join(' · '),
     subtitle: format.range({ from, to }, 'year'),
