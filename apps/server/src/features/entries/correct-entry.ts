@@ -9,10 +9,10 @@ import { holdDates } from '../../db/locks';
 import type { Actor, Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
 import { entryEvent, snapshotOf, type EntryRow } from './entry-rows';
+import { notifyWorkers } from './notify-workers';
 import { assertMissionAtSite, findShiftLink, findSite, withDistances } from './place-and-plan';
 import { saveEntry } from './save-entry';
 import { obstacleTo, takeEntries } from './take-entries';
-import { tellWorker } from './tell-worker';
 
 function correctableStatuses(actor: Actor, entry: EntryRow): EntryRow['status'][] {
   if (hasRole(actor, PLANNERS) && hasSite(actor, entry.siteId))
@@ -89,5 +89,7 @@ export async function correctEntry(
       reason: correction.reason,
     }),
   ]);
-  await tellWorker(ctx, after, { kind: 'hours_corrected', before, reason: correction.reason });
+  await notifyWorkers(ctx, [
+    { kind: 'hours_corrected', entry: after, before, reason: correction.reason },
+  ]);
 }

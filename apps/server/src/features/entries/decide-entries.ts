@@ -9,9 +9,9 @@ import { holdDates } from '../../db/locks';
 import type { Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
 import { announceEntries, entryEvent, type EntryRow } from './entry-rows';
+import { notifyWorkers } from './notify-workers';
 import { reassessNeighbours } from './save-entry';
 import { obstacleTo, takeEntries } from './take-entries';
-import { tellWorker } from './tell-worker';
 
 const TRANSITIONS = {
   'entry.validated': { from: ['submitted'], to: 'validated' },
@@ -68,7 +68,7 @@ async function apply(ctx: Context, entries: EntryRow[], decision: Decision): Pro
   for (const entry of entries) {
     if (status === 'rejected' || entry.status === 'rejected') await reassessNeighbours(ctx, entry);
     if (decision.type === 'entry.rejected') {
-      await tellWorker(ctx, entry, { kind: 'hours_rejected', reason: decision.reason });
+      await notifyWorkers(ctx, [{ kind: 'hours_rejected', entry, reason: decision.reason }]);
     }
   }
 }

@@ -5,9 +5,9 @@ import { recordEvents } from '../../db/events';
 import type { Context } from '../../http/context';
 import { hasSite } from '../sites/scope';
 import { entryEvent } from './entry-rows';
+import { notifyWorkers } from './notify-workers';
 import { saveMarks } from './save-entry';
 import { takeEntries } from './take-entries';
-import { tellWorker } from './tell-worker';
 
 /** A named person refuses a conflicting punch. No hours change, so a locked entry allows it too. */
 export async function dismissConflict(
@@ -22,5 +22,5 @@ export async function dismissConflict(
 
   await saveMarks(ctx, { ...entry, flags: changeFlags(entry.flags, { conflict: false }) });
   await recordEvents(ctx, [entryEvent(entry, { type: 'entry.conflict_dismissed', reason })]);
-  await tellWorker(ctx, entry, { kind: 'punch_dismissed', reason });
+  await notifyWorkers(ctx, [{ kind: 'punch_dismissed', entry, reason }]);
 }

@@ -2,11 +2,12 @@ import { decisionRoutes, type SeenEntry } from '@timesheet/core/api/decisions';
 import { entryRoutes, type Entry } from '@timesheet/core/api/entries';
 import { ApiError } from '@timesheet/core/api/error';
 import { assertTypedTimes } from '@timesheet/core/entries/typed-times';
+import { only } from '@timesheet/core/lists';
 import { onePage } from '../../db/paginate';
 import type { Context } from '../../http/context';
 import { implement, type Feature } from '../../http/feature';
 import { withWarnings } from '../labour/read-warnings';
-import { addEntry } from './add-entry';
+import { addEntries } from './add-entries';
 import { correctEntry } from './correct-entry';
 import { decideEntries, type Decision } from './decide-entries';
 import { dismissConflict } from './dismiss-conflict';
@@ -35,7 +36,7 @@ export const entries: Feature = {
     ),
     implement(entryRoutes.punch, (ctx, { params, body }) => recordPunch(ctx, params.id, body)),
     implement(entryRoutes.create, async (ctx, { body }) =>
-      getEntry(ctx, await addEntry(ctx, body)),
+      getEntry(ctx, only(await addEntries(ctx, [body]))),
     ),
     implement(entryRoutes.correct, async (ctx, { params, body }) => {
       await correctEntry(ctx, params.id, body);

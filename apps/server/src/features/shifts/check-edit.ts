@@ -5,7 +5,7 @@ import { asPublished } from '@timesheet/core/shifts/edits';
 import { checkShiftTimes } from '@timesheet/core/shifts/rules';
 import type { Actor } from '../../http/context';
 import { hasSite } from '../sites/scope';
-import type { References } from './references';
+import { findMissingReference, type References } from './references';
 
 export interface Fault {
   problem: Problem;
@@ -20,21 +20,20 @@ export function toError({ problem, field }: Fault): ApiError {
 export function checkValues(
   actor: Actor,
   values: ShiftValues,
-  { people, sites, missions }: References,
+  references: References,
   published: ShiftValues | null = null,
 ): Fault | null {
-  const { userId, siteId, missionId } = values;
-  const site = sites.get(siteId);
-  const person = userId ? people.get(userId) : null;
-  const mission = missionId ? missions.get(missionId) : null;
-  if (!site || !hasSite(actor, siteId)) return { problem: 'not_found', field: 'siteId' };
-  if (userId && !person) return { problem: 'not_found', field: 'userId' };
-  if (missionId && mission?.siteId !== siteId) return { problem: 'not_found', field: 'missionId' };
+  const missingField = findMissingReference(actor, values, references);
+  if (missingField) return { problem: 'not_found', field: missingField };
 
+  const { userId, siteId, missionId } = values;
+  const site = references.sites.get(siteId);
+  const person = userId ? references.people.get(userId) : null;
+  const mission = missionId ? references.missions.get(missionId) : null;
   if (person?.active === false && userId !== published?.userId) {
     return { problem: 'shift_person_inactive', field: 'userId' };
   }
-  if (!site.active && siteId !== published?.siteId)
+  if (site?.active === false && siteId !== published?.siteId)
     return { problem: 'shift_site_inactive', field: 'siteId' };
   if (mission?.active === false && missionId !== published?.missionId) {
     return { problem: 'shift_mission_inactive', field: 'missionId' };

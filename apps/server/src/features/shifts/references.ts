@@ -1,14 +1,18 @@
-import type { ShiftValues } from '@timesheet/core/api/plan';
 import type { Language } from '@timesheet/core/languages';
 import { byId, unique } from '@timesheet/core/lists';
 import type { ZoneOf } from '@timesheet/core/shifts/placing';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
-import type { CompanyContext } from '../../http/context';
+import type { Actor, CompanyContext } from '../../http/context';
+import { hasSite } from '../sites/scope';
 
-type Links = Pick<ShiftValues, 'userId' | 'siteId' | 'missionId'>;
+interface Links {
+  userId: string | null;
+  siteId: string;
+  missionId?: string | null;
+}
 
-/** The staff, sites and missions that some shifts name. */
+/** The staff, sites and missions that some shifts or entries name. */
 export interface References {
   people: Map<string, { name: string; email: string | null; language: Language; active: boolean }>;
   sites: Map<string, { name: string; timeZone: string; active: boolean }>;
@@ -25,7 +29,7 @@ export async function readReferences(
   shifts: Links[],
 ): Promise<References> {
   const collectIds = (link: keyof Links): string[] =>
-    unique(shifts.map((shift) => shift[link])).filter((id) => id !== null);
+    unique(shifts.map((shift) => shift[link])).filter((id) => id != null);
   const people = await db
     .selectFrom('users')
     .select(['id', 'name', 'language', 'active', emailOnceInvited.as('email')])
@@ -50,4 +54,16 @@ export async function readReferences(
     sites,
     zoneOf: (siteId) => sites.get(siteId)?.timeZone ?? company.timeZone,
   };
+}
+
+/** The first field that names a record that does not exist, or that the actor cannot use. */
+export function findMissingReference(
+  actor: Actor,
+  { userId, siteId, missionId }: Links,
+  { people, sites, missions }: References,
+): keyof Links | null {
+  if (!sites.has(siteId) || !hasSite(actor, siteId)) return 'siteId';
+  if (userId && !people.has(userId)) return 'userId';
+  if (missionId && missions.get(missionId)?.siteId !== siteId) return 'missionId';
+  return null;
 }

@@ -68,3 +68,11 @@ test('a sheet sent twice is saved once, and one that meets recorded hours saves 
   expect(await problemOf(fill([tuesday, monday]))).toBe('hours_already_recorded');
   expect(await entries()).toHaveLength(1);
 });
+
+test('a sheet that holds the same hours twice saves nothing', async () => {
+  const { manager, plan, fill, entries } = await setUp();
+  const [monday, managersShift] = [await plan(11), await plan(11, {}, manager)];
+
+  expect(await problemOf(fill([monday, managersShift, monday]))).toBe('hours_already_recorded');
+  expect(await entries()).toEqual([]);
+});
