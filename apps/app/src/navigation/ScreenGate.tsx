@@ -1,7 +1,6 @@
 import { useNavigationState, type NavigationState } from '@react-navigation/native';
-import { Suspense, use, useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { SessionContext, useSession } from '../session/session';
-import { Loading } from '../ui/QueryState';
 import { BackContext } from '../ui/Screen';
 import { useTheme } from '../ui/theme';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -57,9 +56,7 @@ export function ScreenGate({ route }: { route: { key: string; name: ScreenName }
   return (
     useNavigationState((state) => isNeeded(state, route.key)) && (
       <ErrorBoundary>
-        <Suspense fallback={<Loading />}>
-          <AllowedScreen name={route.name} />
-        </Suspense>
+        <AllowedScreen name={route.name} />
       </ErrorBoundary>
     )
   );
