@@ -55,7 +55,7 @@ export function Sidebar({ section }: { section: ScreenName | undefined }): React
       <Row style={styles.brand}>
         <Logo size={28} />
         <Stack gap="none" grow>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {company.name}
           </Text>
           <Text variant="caption" tone="muted">

@@ -97,6 +97,7 @@ export function Button({
         iconOnly && styles.iconOnly,
         place === 'heading' && paint.fill === undefined && styles.flushRight,
         edge !== undefined && theme.shadow.control,
+        isOff && fill === undefined && styles.dimmed,
         {
           minHeight: height,
           minWidth: height,
@@ -155,6 +156,7 @@ const useStyles = makeStyles(({ space, radius, isPhone }) => ({
   small: { paddingHorizontal: isPhone ? space.md : space.sm, gap: isPhone ? 6 : space.xs },
   flushRight: { marginRight: isPhone ? -space.md : -space.sm },
   iconOnly: { paddingHorizontal: 0 },
+  dimmed: { opacity: 0.45 },
   grow: { flexGrow: 1, flexShrink: 1 },
   explained: isPhone
     ? { gap: space.sm }

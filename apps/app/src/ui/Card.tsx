@@ -117,10 +117,10 @@ const useStyles = makeStyles(({ color, space, radius, isPhone }) => ({
     minHeight: isPhone ? 56 : 44,
     justifyContent: 'center',
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingVertical: isPhone ? space.sm : space.xs,
   },
   heading: { rowGap: 0 },
-  titles: { flexShrink: 1, rowGap: 0, paddingVertical: isPhone ? space.md : space.sm },
+  titles: { flexShrink: 1, rowGap: 0, paddingVertical: space.sm },
   body: { flexGrow: 1, flexShrink: 1, gap: space.md, padding: space.lg },
   underHeader: { paddingTop: 0 },
 }));

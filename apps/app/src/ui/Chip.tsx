@@ -3,24 +3,22 @@ import { View } from 'react-native';
 import { useFormat } from '../i18n/format';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
-import { makeStyles, useTheme, type Hue, type Tone } from './theme';
+import { makeStyles, useTheme, type Tone } from './theme';
 
 interface ChipProps {
   label: string;
   tone?: Tone;
-  /** A mission's colours, in place of a tone. */
-  hue?: Hue;
   icon?: IconType;
 }
 
 /** A status or a flag. It always has a word: colour alone says nothing to some people. */
-export function Chip({ label, tone = 'neutral', hue, icon }: ChipProps): ReactNode {
+export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactNode {
   const { color, size } = useTheme();
   const styles = useStyles();
-  const ink = hue?.text ?? color[tone].text;
+  const ink = color[tone].text;
   return (
     <View style={styles.hug}>
-      <View style={[styles.chip, { backgroundColor: hue?.fill ?? color[tone].soft }]}>
+      <View style={[styles.chip, { backgroundColor: color[tone].soft }]}>
         {icon && <Icon icon={icon} size={size.smallIcon} color={ink} />}
         <Text variant="label" color={ink} numberOfLines={1}>
           {label}

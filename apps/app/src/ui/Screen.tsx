@@ -30,7 +30,7 @@ function Header({ title, subtitle, actions, primary, onBack }: HeaderProps): Rea
   const goBack = onBack ?? use(BackContext);
   return (
     <Row wrap style={styles.header}>
-      <Row gap={isPhone ? 'md' : 'sm'} style={styles.lead}>
+      <Row gap={isPhone ? 'md' : 'sm'} style={[styles.lead, goBack && styles.shrinkingLead]}>
         {goBack && (
           <IconButton
             icon={ArrowLeft}
@@ -146,6 +146,8 @@ const useStyles = makeStyles(({ color, space, layout, gutter, isPhone }) => ({
     borderColor: color.border.subtle,
   },
   lead: { flexGrow: 1, flexShrink: 1 },
+  // A record's name can be any length. It wraps down to this width before the actions do.
+  shrinkingLead: { flexBasis: isPhone ? 190 : 320 },
   titles: isPhone
     ? { flexShrink: 1, flexDirection: 'column-reverse', paddingLeft: space.xs }
     : { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: space.md },

@@ -171,6 +171,7 @@ export function MultiSelect<Value = string>({
 const useStyles = makeStyles(({ color, size, shadow, isPhone }) => ({
   trigger: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   filter: {
+    flexShrink: 1,
     minHeight: size.control,
     maxWidth: isPhone ? '100%' : 220,
     borderColor: color.border.default,

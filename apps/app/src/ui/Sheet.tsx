@@ -11,7 +11,7 @@ import { useIsCovered } from './use-is-covered';
 import { useReturnFocus } from './use-return-focus';
 import { useKitText } from './words';
 
-const WIDTHS = { small: 400, medium: 520, large: 760, wide: 1000 };
+const WIDTHS = { small: 400, medium: 520, large: 760 };
 
 export interface SheetProps {
   title: string;

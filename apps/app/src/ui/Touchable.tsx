@@ -12,9 +12,8 @@ import { makeStyles } from './theme';
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
-  /** Both default to a tint that suits any ground. */
+  /** Defaults to a tint that suits any background. */
   hoverStyle?: StyleProp<ViewStyle>;
-  pressedStyle?: StyleProp<ViewStyle>;
   /** Draws the focus ring inside, for something that fills a clipping parent. */
   flush?: boolean;
   ref?: Ref<View>;
@@ -30,7 +29,6 @@ export function Touchable({
   onPress,
   style,
   hoverStyle,
-  pressedStyle,
   flush,
   disabled,
   ...rest
@@ -51,7 +49,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         hovered && !disabled && (hoverStyle ?? styles.hovered),
-        pressed && (pressedStyle ?? styles.pressed),
+        pressed && styles.pressed,
       ]}
     />
   );

@@ -19,21 +19,26 @@ interface Toast {
   message?: string;
   error?: unknown;
   action?: ToastAction;
+  /** A `performance.now()` timestamp. The bar remounts whenever a dialog opens or closes. */
+  expiresAt: number;
 }
 
-const READING_MS = 4000;
-const DECIDING_MS = 10_000;
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 10_000;
+const MAX_SHORT_MESSAGE_LENGTH = 80;
 
 const current = createSignal<Toast | null>(null);
 
 /** Says that something was done, and may offer to undo it. */
 export function toast(message: string, action?: ToastAction): void {
-  current.set({ message, action });
+  const isShort = !action && message.length <= MAX_SHORT_MESSAGE_LENGTH;
+  const durationMs = isShort ? SHORT_DURATION_MS : LONG_DURATION_MS;
+  current.set({ message, action, expiresAt: performance.now() + durationMs });
 }
 
 /** For a failure that has no form to show it in: `onError: toastError`. */
 export function toastError(error: unknown): void {
-  current.set({ error });
+  current.set({ error, expiresAt: performance.now() + LONG_DURATION_MS });
 }
 
 const dismiss = (): void => current.set(null);
@@ -50,9 +55,9 @@ function ToastBar({ shown }: { shown: Toast }): ReactNode {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(dismiss, shown.action || isError ? DECIDING_MS : READING_MS);
+    const timer = setTimeout(dismiss, shown.expiresAt - performance.now());
     return () => clearTimeout(timer);
-  }, [shown, message, isError]);
+  }, [shown, message]);
 
   const act = (): void => {
     dismiss();

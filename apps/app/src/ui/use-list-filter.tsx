@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { defineText } from '../i18n/define-text';
 import { EmptyState } from './EmptyState';
 import type { IconType } from './Icon';
-import { Row, Spacer } from './Layout';
+import { Row, Spacer, Stack } from './Layout';
 import { SearchField } from './SearchField';
 import { Tabs } from './Tabs';
 import { useTheme } from './theme';
@@ -12,6 +12,7 @@ const useText = defineText('list-filter', {
   fr: { status: 'État', active: 'Actifs', inactive: 'Désactivés', noResult: 'Aucun résultat' },
 });
 
+const MIN_SEARCH_WIDTH = 150;
 const TABS = ['active', 'inactive'] as const;
 
 interface ListFilter {
@@ -39,7 +40,9 @@ export function useListFilter(): ListFilter {
         {!isPhone && <Spacer />}
         <Row style={isPhone && { width: '100%' }}>
           {filters}
-          <SearchField wide={isPhone} value={search} onChange={setSearch} />
+          <Stack grow={isPhone} style={{ minWidth: MIN_SEARCH_WIDTH }}>
+            <SearchField wide={isPhone} value={search} onChange={setSearch} />
+          </Stack>
         </Row>
       </>
     ),

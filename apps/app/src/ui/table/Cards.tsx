@@ -132,6 +132,6 @@ const useStyles = makeStyles(({ color, space, radius, gutter }) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  facts: { marginTop: -space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  facts: { marginTop: -space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
   totals: { backgroundColor: color.surface.subtle },
 }));
