@@ -28,11 +28,13 @@ test('check 1: signing up a company lands its admin on Home, with every list emp
     ['Missions', 'No missions yet'],
     ['Messages', 'No messages yet'],
     ['Payroll', 'No pay periods yet'],
-    ['Clients', 'No clients yet'],
   ]) {
     await visit(name);
     await expect(page.getByText(emptyWords)).toBeVisible();
   }
+  await visit('Settings');
+  await page.getByRole('button', { name: /^Clients/ }).click();
+  await expect(page.getByText('No clients yet')).toBeVisible();
   await visit('People');
   await expect(page.getByRole('row')).toHaveText([/^Name/, /Ada Moss/]);
 

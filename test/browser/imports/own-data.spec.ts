@@ -26,11 +26,7 @@ test('a leaver takes their data and is anonymised, then the company takes its ow
 
   const page = await open(firm.admin, `/app/people/${leaver.id}`);
   await press(page, 'Deactivate');
-  await page
-    .getByRole('dialog')
-    .or(page.getByRole('alertdialog'))
-    .getByRole('button', { name: 'Deactivate' })
-    .click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Deactivate' }).click();
   await press(page, 'Anonymise');
   await field(page, 'Your password').fill(PASSWORD);
   await press(page, 'Anonymise');

@@ -92,6 +92,7 @@ test('cells pasted on a phone survive a lost connection', async ({ firm, open })
   await expect(page.getByRole('alert').filter({ hasText: /offline/i })).toBeVisible();
 
   await page.context().setOffline(false);
+  await page.waitForFunction(() => navigator.onLine);
   await press(page, 'Use these cells');
   await press(page, 'Accept 2 suggestions');
   await press(page, 'Import 2 sites');

@@ -68,8 +68,10 @@ test('a company goes from sign-up to 200 people and a published week from two wo
     ['M', '6-14'],
     ['N', '22h-6h'],
   ]) {
-    await field(page, `Which times does “${code}” stand for?`).fill(times);
-    await page.keyboard.press('Enter');
+    const answer = field(page, `Which times does “${code}” stand for?`);
+    await answer.fill(times);
+    await answer.press('Enter');
+    await expect(answer).toBeHidden();
   }
   await field(page, 'Name of a new site').fill('Harbour');
   await press(page, 'Create');

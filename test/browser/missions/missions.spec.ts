@@ -10,11 +10,10 @@ test('a manager writes a mission, an employee ticks it offline, and its progress
   const office = await open(await firm.addPerson('manager'), '/app/missions');
   await expect(office.getByText('No missions yet')).toBeVisible();
   await office.getByRole('button', { name: 'Add mission' }).click();
-  await office.getByRole('textbox', { name: 'Title' }).fill('Stand build');
+  await expect(office.getByRole('combobox', { name: 'Site' })).toHaveText('Depot');
   await office.getByRole('button', { name: 'Save' }).click();
   await expect(office.getByText('This is required.')).toBeVisible();
-  await office.getByRole('dialog').getByRole('combobox', { name: /^Site/ }).click();
-  await office.getByRole('option', { name: 'Depot' }).click();
+  await office.getByRole('textbox', { name: 'Title' }).fill('Stand build');
   await office.getByRole('textbox', { name: 'Planned hours' }).fill('8');
   await office.getByRole('textbox', { name: 'Instructions' }).fill('Helmets stay on.');
   await office.getByRole('button', { name: 'Add task' }).click();
@@ -54,4 +53,13 @@ test('a manager writes a mission, an employee ticks it offline, and its progress
   await expect(office.getByRole('group', { name: 'Hours used' })).toContainText(
     /2\.00.*8\.00.*25%/,
   );
+});
+
+test('a new mission starts at the site that the list is filtered to', async ({ firm, open }) => {
+  const yard = await firm.addSite({ name: 'Yard' });
+  const page = await open(firm.admin, `/app/missions?siteId=${yard.id}`);
+
+  await page.getByRole('button', { name: 'Add mission' }).click();
+
+  await expect(page.getByRole('dialog').getByRole('combobox', { name: 'Site' })).toHaveText('Yard');
 });

@@ -1,3 +1,4 @@
+import { skillRoutes } from '@timesheet/core/api/skills';
 import { addMission, createCrew, noticesOf, planShift } from '../../support/planning';
 import { expect, PHONE, test } from '../support/fixtures';
 import { button, cellOf, NEXT_WEEK, rowOf } from './board';
@@ -135,4 +136,20 @@ test('a mission’s required skill warns until the person has it', async ({ serv
   await button(page, 'Save').click();
   await expect(page.getByText('Expires soon')).toBeVisible();
   await expect(button(board, '1 warning')).toBeHidden();
+});
+
+test('undoing a skill’s removal restores its expiry date', async ({ server, open }) => {
+  const { firm, ana } = await createCrew(server);
+  await firm.admin.api(skillRoutes.grant, {
+    params: ana,
+    body: { name: 'Forklift', expiresOn: '2028-03-01' },
+  });
+  const page = await open(firm.admin, `/app/people/${ana.id}`);
+  const skills = page.getByRole('group', { name: 'Skills' });
+  await button(skills, 'Remove Forklift').click();
+  await expect(skills).toContainText('None yet');
+
+  await button(page, 'Undo').click();
+
+  await expect(skills).toContainText(/Forklift.*Until 1 Mar 2028/);
 });

@@ -11,7 +11,7 @@ test('an address that is not found is pinned by position, by paste or by draggin
   const coordinates = editor.getByLabel('Coordinates');
   await editor.getByLabel('Name').fill('Quarry');
   await editor.getByLabel('Address').fill('Zzyxqw');
-  await page.keyboard.press('Enter');
+  await editor.getByLabel('Address').press('Enter');
   await expect(editor.getByText('This address was not found')).toBeVisible();
 
   await editor.getByRole('button', { name: 'Use my position' }).click();

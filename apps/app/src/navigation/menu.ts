@@ -5,6 +5,7 @@ import { useLanguage } from '../i18n/language';
 import { useSession } from '../session/session';
 import type { MenuPlace } from './screen';
 import { SCREEN_NAMES, SCREENS, type ScreenName } from './screens';
+import { useHasClients } from './use-has-clients';
 
 export interface MenuEntry extends Pick<MenuPlace, 'group' | 'icon'> {
   name: ScreenName;
@@ -36,6 +37,7 @@ export function sectionOf(name: ScreenName): ScreenName | undefined {
 export function useMenu(): Record<'all' | 'tabs' | 'others', MenuEntry[]> {
   const session = useSession();
   const language = useLanguage();
+  const context = { ...session, hasClients: useHasClients() };
   const entryOf = (
     name: ScreenName,
     { group, icon, useBadge = noBadge }: MenuPlace,
@@ -49,7 +51,7 @@ export function useMenu(): Record<'all' | 'tabs' | 'others', MenuEntry[]> {
 
   const all = SCREEN_NAMES.flatMap((name) => {
     const { menu } = SCREENS[name];
-    return menu && mayOpen(name, session) && (menu.when?.(session) ?? true)
+    return menu && mayOpen(name, session) && (menu.when?.(context) ?? true)
       ? entryOf(name, menu)
       : [];
   });

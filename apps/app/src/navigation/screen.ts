@@ -15,7 +15,7 @@ export interface MenuPlace {
   /** A word that fits a tab, where the title does not. */
   tabTitle?: Record<Language, string>;
   /** Keeps it out of the menu of those who may open it but have no use for it. */
-  when?: (session: Session) => boolean;
+  when?: (context: Session & { hasClients: boolean }) => boolean;
   /** How many things wait there. */
   useBadge?: () => number;
 }

@@ -138,7 +138,7 @@ const registry = {
     path: 'billing',
     title: { en: 'Billing', fr: 'Facturation' },
     roles: [...OFFICE, 'client'],
-    menu: { group: 'finance', icon: ReceiptText, when: ({ company }) => company.mode === 'agency' },
+    menu: { group: 'finance', icon: ReceiptText, when: ({ hasClients }) => hasClients },
     Content: deferred('BillingScreen'),
   }),
   statementDraft: screen({
@@ -172,11 +172,7 @@ const registry = {
     path: 'clients',
     title: { en: 'Clients', fr: 'Clients' },
     roles: OFFICE,
-    menu: {
-      group: 'company',
-      icon: Building,
-      when: ({ user, company }) => user.role === 'admin' || company.mode === 'agency',
-    },
+    menu: { group: 'company', icon: Building, when: ({ hasClients }) => hasClients },
     Content: deferred('ClientsScreen'),
   }),
   client: screen({

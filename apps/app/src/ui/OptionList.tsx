@@ -35,6 +35,8 @@ export interface OptionSource<Value = string> {
   onEndReached?: () => void;
   /** Whether there is anything to choose from at all, whatever is being searched. */
   hasAny?: boolean;
+  /** The same, for more than one option. */
+  hasMultiple?: boolean;
   loading?: boolean;
   loadError?: unknown;
 }

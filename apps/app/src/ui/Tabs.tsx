@@ -113,7 +113,8 @@ const useStyles = makeStyles(({ color, space, radius, size, layout, shadow, sche
     flexGrow: 1,
     gap: 6,
     minHeight: size.small,
-    paddingHorizontal: space.md,
+    minWidth: size.small,
+    paddingHorizontal: isPhone ? 6 : space.md,
     borderRadius: radius.control - space.xxs,
   },
   segmentOn: {

@@ -21,7 +21,8 @@ for (const [url, unicodeRange] of SUBSETS) {
 
 /** Makes what the browser draws (scroll bars, date pickers, focus rings) follow the theme. */
 export function applyTheme(_preference: ThemePreference, { scheme, color }: Theme): void {
-  const { style } = document.documentElement;
+  const { style, dataset } = document.documentElement;
+  dataset.scheme = scheme;
   style.colorScheme = scheme;
   style.backgroundColor = color.surface.canvas;
   style.setProperty('--focus', color.border.focus);

@@ -35,3 +35,8 @@ body {
 #root {
   display: flex;
 }
+
+/* MapLibre's controls have no dark theme. */
+[data-scheme='dark'] .maplibregl-ctrl {
+  filter: invert(0.88);
+}

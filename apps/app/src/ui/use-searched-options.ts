@@ -20,9 +20,13 @@ export function useSearchedOptions<R extends Route>(
   useTypingPause(typed, search, setSearch);
   const input = { query: search === '' ? query : { ...query, search } } as RouteInput<Route>;
   const pages = useApiPages<Route>(route, input, { keepPrevious: true, persist: search === '' });
+  const options = (pages.data ?? []).map(toOption);
+  // Search results say nothing about the size of the whole list.
+  const isFiltered = search !== '' || pages.isPlaceholderData;
   return {
-    options: (pages.data ?? []).map(toOption),
-    hasAny: search !== '' || pages.isPlaceholderData || Boolean(pages.data?.length),
+    options,
+    hasAny: isFiltered || options.length > 0,
+    hasMultiple: isFiltered || options.length > 1,
     onSearch: setTyped,
     onEndReached: pages.loadMore,
     loading: pages.isPending || pages.isPlaceholderData || typed !== search,

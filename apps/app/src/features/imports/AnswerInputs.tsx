@@ -94,9 +94,10 @@ export function NewSiteAnswer({ onAnswer }: AnswerProps): ReactNode {
   const [typed, setTyped] = useState('');
   const name = typed.trim();
   const create = (): void => onAnswer(name && ANSWERS.create + name);
+  const styles = useAnswerStyles();
   return (
-    <Row>
-      <Stack style={useAnswerStyles().input}>
+    <Row style={styles.answer}>
+      <Stack style={styles.input}>
         <Input
           label={t('newSite')}
           placeholder={t('newSite')}

@@ -18,6 +18,8 @@ import { DropZone } from './DropZone';
 import { useImportText } from './text';
 import type { ImportFlow } from './use-import';
 
+const PASTE_AREA_HEIGHT = 180;
+
 export function ChooseSource({ kind, flow }: { kind: ImportKind; flow: ImportFlow }): ReactNode {
   const t = useImportText();
   const format = useFormat();
@@ -57,6 +59,7 @@ export function ChooseSource({ kind, flow }: { kind: ImportKind; flow: ImportFlo
           label={t('pasteLabel')}
           placeholder={t('pasteHint')}
           multiline
+          style={{ minHeight: PASTE_AREA_HEIGHT }}
           autoCapitalize="none"
           autoCorrect={false}
           value={pasted}

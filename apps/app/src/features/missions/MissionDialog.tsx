@@ -1,5 +1,5 @@
 import { missionRoutes, type MissionDetail } from '@timesheet/core/api/missions';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { FieldRow } from '../../ui/form/Field';
 import { FormDialog } from '../../ui/form/FormDialog';
@@ -12,22 +12,34 @@ import { useSiteOptions } from '../sites/use-site-options';
 import { MissionForm, TaskFields } from './TaskFields';
 import { useMissionsText } from './text';
 
-const BLANK = { title: '', siteId: '', segmentId: null, instructions: '', tasks: [] };
+const BLANK = { title: '', segmentId: null, instructions: '', tasks: [] };
 
 interface MissionDialogProps {
   /** Left out for a new one. */
   mission?: MissionDetail;
+  /** The site that a new mission starts with. */
+  defaultSiteId?: string;
   onClose: () => void;
 }
 
-export function MissionDialog({ mission, onClose }: MissionDialogProps): ReactNode {
+export function MissionDialog({
+  mission,
+  defaultSiteId = '',
+  onClose,
+}: MissionDialogProps): ReactNode {
   const t = useMissionsText();
   const create = useApiMutation(missionRoutes.create);
   const update = useApiMutation(missionRoutes.update);
   const sites = useSiteOptions();
   const segments = useSegmentOptions();
-  const form = useSchemaForm(MissionForm, mission ?? BLANK);
-  const { control } = form;
+  const form = useSchemaForm(MissionForm, mission ?? { ...BLANK, siteId: defaultSiteId });
+  const { control, getValues, setValue } = form;
+  const onlySiteId = sites.hasMultiple ? undefined : sites.options[0]?.value;
+
+  useEffect(() => {
+    if (onlySiteId && !getValues('siteId'))
+      setValue('siteId', onlySiteId, { shouldValidate: true });
+  }, [onlySiteId, getValues, setValue]);
   return (
     <FormDialog
       title={t(mission ? 'editTitle' : 'add')}
@@ -45,17 +57,20 @@ export function MissionDialog({ mission, onClose }: MissionDialogProps): ReactNo
         control={control}
         name="siteId"
         label={t('site')}
+        hint={sites.loading || sites.hasAny ? undefined : t('noSiteYet')}
         known={knownOption(mission?.siteId, mission?.siteName)}
       />
       <FieldRow>
-        <SelectField
-          {...segments}
-          control={control}
-          name="segmentId"
-          label={t('segment')}
-          noneLabel={t('siteSegment')}
-          known={knownOption(mission?.segmentId, mission?.segmentName)}
-        />
+        {(segments.hasAny || Boolean(mission?.segmentId)) && (
+          <SelectField
+            {...segments}
+            control={control}
+            name="segmentId"
+            label={t('segment')}
+            noneLabel={t('siteSegment')}
+            known={knownOption(mission?.segmentId, mission?.segmentName)}
+          />
+        )}
         <NumberField
           control={control}
           name="plannedMin"

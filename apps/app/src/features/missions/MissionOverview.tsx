@@ -2,6 +2,7 @@ import type { MissionDetail } from '@timesheet/core/api/missions';
 import { withTicks } from '@timesheet/core/missions/ticks';
 import { hasRole, OFFICE, PLANNERS } from '@timesheet/core/roles';
 import Activity from 'lucide-react-native/icons/activity';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Tag from 'lucide-react-native/icons/tag';
@@ -30,6 +31,7 @@ export function MissionOverview({ mission }: { mission: MissionDetail }): ReactN
   const tasks = withTicks(mission.tasks, null, useLocalTicks());
   const once = tasks.filter(({ repeats }) => !repeats);
   const repeating = tasks.filter(({ repeats }) => repeats);
+  const showSchedule = (): void => go('schedule', { siteId: mission.siteId });
   const showActivity = (): void => go('activity', { missionId: mission.id });
 
   return (
@@ -62,13 +64,10 @@ export function MissionOverview({ mission }: { mission: MissionDetail }): ReactN
           </Card>
         )}
         <Briefing mission={mission}>
-          {inOffice && (
-            <ListRow
-              icon={Tag}
-              title={t('segment')}
-              trailing={mission.segmentName ?? t('siteSegment')}
-            />
+          {Boolean(mission.segmentName) && (
+            <ListRow icon={Tag} title={t('segment')} trailing={mission.segmentName} />
           )}
+          {inOffice && <ListRow icon={CalendarDays} title={t('schedule')} onPress={showSchedule} />}
           {inOffice && <ListRow icon={Activity} title={t('activity')} onPress={showActivity} />}
         </Briefing>
         {isPlanner && <MissionSkills missionId={mission.id} />}

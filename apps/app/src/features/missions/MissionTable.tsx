@@ -42,6 +42,7 @@ export function MissionTable({ missions, onEndReached }: MissionTableProps): Rea
   const tasksText = useTasksText();
   const format = useFormat();
   const go = useGo();
+  const hasBudgets = missions.some(({ plannedMin }) => plannedMin);
   const open = ({ id }: Mission): void => go('mission', { id });
   const used = ({ progress }: Mission): string => format.hours(progress?.workedMin ?? 0);
   const planned = ({ plannedMin }: Mission): string =>
@@ -65,9 +66,13 @@ export function MissionTable({ missions, onEndReached }: MissionTableProps): Rea
       columns={[
         { title: t('mission'), flex: 3, render: (mission) => <Title mission={mission} /> },
         { title: t('tasks'), flex: 2, render: tasks },
-        { title: t('progress'), flex: 2, render: (mission) => <HoursBar mission={mission} /> },
+        hasBudgets && {
+          title: t('progress'),
+          flex: 2,
+          render: (mission) => <HoursBar mission={mission} />,
+        },
         { title: t('hoursUsed'), width: 140, align: 'right', render: used },
-        { title: t('plannedHours'), width: 140, align: 'right', render: planned },
+        hasBudgets && { title: t('plannedHours'), width: 140, align: 'right', render: planned },
       ]}
       renderCard={(mission) => (
         <Card onPress={() => open(mission)}>

@@ -35,16 +35,13 @@ export function MissionsScreen(): ReactNode {
         )
       }
       toolbar={filter.renderToolbar(
-        <SiteFilter
-          value={siteId ?? null}
-          onChange={(id) => setParams({ siteId: id ?? undefined })}
-        />,
+        <SiteFilter value={siteId} onChange={(id) => setParams({ siteId: id })} />,
       )}
     >
       <QueryState query={missions} empty={empty}>
         {(rows) => <MissionTable missions={rows} onEndReached={missions.loadMore} />}
       </QueryState>
-      {isAdding && <MissionDialog onClose={() => setAdding(false)} />}
+      {isAdding && <MissionDialog defaultSiteId={siteId} onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ export const useMissionsText = defineText('missions', {
       'A mission gives the shifts at a site their instructions, tasks and budget of hours.',
     title: 'Title',
     site: 'Site',
+    noSiteYet: 'Add the site first, under Sites.',
     segment: 'Cost segment',
     siteSegment: 'The site’s',
     plannedHours: 'Planned hours',
@@ -43,6 +44,7 @@ export const useMissionsText = defineText('missions', {
     notDone: 'Not done: {{labels}}',
     earlier: 'Show earlier shifts',
     entries: 'View entries',
+    schedule: 'Schedule',
     activity: 'Activity',
   },
   fr: {
@@ -61,6 +63,7 @@ export const useMissionsText = defineText('missions', {
       'Une mission donne aux créneaux d’un site leurs consignes, leurs tâches et leur budget d’heures.',
     title: 'Intitulé',
     site: 'Site',
+    noSiteYet: 'Ajoutez d’abord le site, dans Sites.',
     segment: 'Segment de coût',
     siteSegment: 'Celui du site',
     plannedHours: 'Heures prévues',
@@ -87,6 +90,7 @@ export const useMissionsText = defineText('missions', {
     notDone: 'Non fait : {{labels}}',
     earlier: 'Afficher les créneaux précédents',
     entries: 'Voir les pointages',
+    schedule: 'Planning',
     activity: 'Activité',
   },
 });

@@ -11,7 +11,8 @@ import { ButtonRow } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
 import { toast, toastError } from '../../ui/toast';
 import { AccessChip } from './AccessChip';
-import { useInviteText, usePeopleText } from './text';
+import { useInviteText } from './invite-text';
+import { usePeopleText } from './text';
 import { useInviteOutcome } from './use-invite-outcome';
 
 function InviteButton({ id, name, inviteState }: Person): ReactNode {

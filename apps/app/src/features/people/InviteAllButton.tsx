@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { toast, toastError } from '../../ui/toast';
 import { InvitePileDialog } from './InviteDialogs';
-import { useInviteText } from './text';
+import { useInviteText } from './invite-text';
 
 /** For those never invited; when there are none, for those who have not joined; else not shown. */
 export function InviteAllButton({ iconOnly }: Pick<ButtonProps, 'iconOnly'>): ReactNode {

@@ -15,7 +15,8 @@ import { Dialog } from '../../ui/Dialog';
 import { Stack } from '../../ui/Layout';
 import { QrCode } from '../../ui/QrCode';
 import { Text } from '../../ui/Text';
-import { useInviteText, usePeopleText } from './text';
+import { useInviteText } from './invite-text';
+import { usePeopleText } from './text';
 
 function PrintButton({ invites, label }: { invites: Invite[]; label: string }): ReactNode {
   const errorText = useErrorText();

@@ -5,7 +5,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useApiPages, useApiQuery } from '../../api/queries';
 import { useParams, useSetParams } from '../../navigation/hooks';
-import { useNavigationText } from '../../navigation/text';
 import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { QueryState } from '../../ui/QueryState';
@@ -17,14 +16,13 @@ import { TransferButtons } from '../imports/transfer';
 import { InviteAllButton } from './InviteAllButton';
 import { PeopleTable } from './PeopleTable';
 import { PersonDialog } from './PersonDialog';
-import { ROLE_CHOICES } from './PersonFields';
 import { usePeopleText } from './text';
 import { useInviteOutcome } from './use-invite-outcome';
+import { useRoleOptions } from './use-role-options';
 
 /** `?add=1` opens the form for a new person. */
 export function PeopleScreen(): ReactNode {
   const t = usePeopleText();
-  const roleName = useNavigationText();
   const { isPhone } = useTheme();
   const isAdmin = useSession().user.role === 'admin';
   const { add } = useParams<'add'>();
@@ -38,7 +36,7 @@ export function PeopleScreen(): ReactNode {
     filter.readOptions,
   );
   const headcount = useApiQuery(peopleRoutes.headcount, {}, { enabled: isAdmin }).data;
-  const roles = ROLE_CHOICES.map((value) => ({ value, label: roleName(value) }));
+  const roles = useRoleOptions();
 
   return (
     <Screen

@@ -7,19 +7,17 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useApiList } from '../../api/queries';
 import { LANGUAGE_NAMES } from '../../i18n/language';
-import { useNavigationText } from '../../navigation/text';
 import { useSession } from '../../session/session';
 import { FieldRow } from '../../ui/form/Field';
 import { MultiSelectField, SelectField } from '../../ui/form/SelectField';
 import { NumberField, PasswordField, TextField } from '../../ui/form/TextField';
 import type { SchemaForm } from '../../ui/form/use-schema-form';
+import { knownOption } from '../../ui/OptionList';
 import { EMAIL_INPUT } from '../accounts/input-kinds';
 import { useClientOptions } from '../clients/use-client-options';
 import { OptionalRate, RateField } from '../rates/RateField';
 import { usePeopleText } from './text';
-
-/** The most usual first. */
-export const ROLE_CHOICES = ['employee', 'manager', 'payroll', 'admin', 'client'] as const;
+import { useRoleOptions } from './use-role-options';
 
 export const PersonForm = v.object({
   ...NewPerson.entries,
@@ -41,8 +39,8 @@ function ClientField({ form, person: { clientId, clientName } }: PersonFieldsPro
       control={form.control}
       name="clientId"
       label={t('worksFor')}
-      hint={clients.loading || clients.options.length > 0 ? undefined : t('noClientYet')}
-      known={clientId && clientName ? [{ value: clientId, label: clientName }] : []}
+      hint={clients.loading || clients.hasAny ? undefined : t('noClientYet')}
+      known={knownOption(clientId, clientName)}
       onChange={() => form.setValue('siteIds', null)}
     />
   );
@@ -75,11 +73,10 @@ function SitesField({ form: { control } }: Pick<PersonFieldsProps, 'form'>): Rea
 
 export function PersonFields({ form, person }: PersonFieldsProps): ReactNode {
   const t = usePeopleText();
-  const roleName = useNavigationText();
   const { control } = form;
   const [role, email] = useWatch({ control, name: ['role', 'email'] });
   const changesOwnAddress = useSession().user.id === person.id && email !== person.email;
-  const roles = ROLE_CHOICES.map((value) => ({ value, label: roleName(value), hint: t(value) }));
+  const roles = useRoleOptions().map((option) => ({ ...option, hint: t(option.value) }));
   const languages = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
   const isNew = !person.id;
   return (

@@ -2,7 +2,7 @@ import type { Invite } from '@timesheet/core/api/people';
 import { useState, type ReactNode } from 'react';
 import { toast } from '../../ui/toast';
 import { InviteDialog } from './InviteDialogs';
-import { useInviteText } from './text';
+import { useInviteText } from './invite-text';
 
 /** Says that an invite was mailed, or else opens it to be handed over. Render the dialog. */
 export function useInviteOutcome(): [dialog: ReactNode, show: (invite: Invite) => void] {

@@ -11,6 +11,7 @@ import { Form } from '../../ui/form/Form';
 import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { capitalised } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { useTimeZoneOptions } from '../sites/use-time-zone-options';
 import { useSettingsText } from './text';
@@ -24,7 +25,10 @@ export function CompanyCard(): ReactNode {
   const { company } = useSession();
   const form = useSchemaForm(Basics, company);
   const update = useApiMutation(companyRoutes.update, { onSuccess: () => toast(t('saved')) });
-  const weekdays = [1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: format.weekday(value) }));
+  const weekdays = [1, 2, 3, 4, 5, 6, 7].map((value) => ({
+    value,
+    label: capitalised(format.weekday(value)),
+  }));
   const { control } = form;
   return (
     <Card title={t('company')}>

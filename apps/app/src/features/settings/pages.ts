@@ -1,4 +1,5 @@
 import type { Language } from '@timesheet/core/languages';
+import Building from 'lucide-react-native/icons/building';
 import Database from 'lucide-react-native/icons/database';
 import Tablet from 'lucide-react-native/icons/tablet';
 import Scale from 'lucide-react-native/icons/scale';
@@ -20,6 +21,14 @@ export const SETTINGS_PAGES: SettingsPage[] = [
     hint: {
       en: 'Overtime, nights, public holidays, breaks and rest',
       fr: 'Heures supplémentaires, nuit, jours fériés, pauses et repos',
+    },
+  },
+  {
+    screen: 'clients',
+    icon: Building,
+    hint: {
+      en: 'Rebill hours to the companies that you work for',
+      fr: 'Refacturer les heures aux entreprises pour qui vous travaillez',
     },
   },
   {

@@ -74,7 +74,7 @@ export function PlaceFields({ form }: { form: SiteForm }): ReactNode {
           <Button icon={LocateFixed} label={t('useMyPosition')} onPress={placement.locateMe} />
         </Row>
       </Stack>
-      <FieldRow>
+      <FieldRow stackOnPhone>
         <TextField
           control={control}
           name="position"

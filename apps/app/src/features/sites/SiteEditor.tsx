@@ -28,6 +28,8 @@ export function SiteEditor({ site = {}, onSaved, onClose }: SiteEditorProps): Re
   const t = useSitesText();
   const { company } = useSession();
   const form = useSchemaForm(SiteDraft, draftOf({ timeZone: company.timeZone, ...site }));
+  const clients = useClientOptions();
+  const segments = useSegmentOptions();
   const create = useApiMutation(siteRoutes.create, { onSuccess: onSaved });
   const update = useApiMutation(siteRoutes.update, { onSuccess: onSaved });
 
@@ -69,22 +71,26 @@ export function SiteEditor({ site = {}, onSaved, onClose }: SiteEditorProps): Re
       />
       <PlaceFields form={form} />
       <FieldRow>
-        <SelectField
-          {...useClientOptions()}
-          control={control}
-          name="clientId"
-          label={t('client')}
-          noneLabel={t('noClient')}
-          known={knownOption(site.clientId, site.clientName)}
-        />
-        <SelectField
-          {...useSegmentOptions()}
-          control={control}
-          name="segmentId"
-          label={t('segment')}
-          noneLabel={t('noSegment')}
-          known={knownOption(site.segmentId, site.segmentName)}
-        />
+        {(clients.hasAny || Boolean(site.clientId)) && (
+          <SelectField
+            {...clients}
+            control={control}
+            name="clientId"
+            label={t('client')}
+            noneLabel={t('noClient')}
+            known={knownOption(site.clientId, site.clientName)}
+          />
+        )}
+        {(segments.hasAny || Boolean(site.segmentId)) && (
+          <SelectField
+            {...segments}
+            control={control}
+            name="segmentId"
+            label={t('segment')}
+            noneLabel={t('noSegment')}
+            known={knownOption(site.segmentId, site.segmentName)}
+          />
+        )}
         <SelectField
           {...useTimeZoneOptions(site.timeZone ?? company.timeZone)}
           control={control}

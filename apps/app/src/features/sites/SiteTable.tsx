@@ -64,7 +64,7 @@ export function SiteTable({ sites, openId, onOpen }: SiteTableProps): ReactNode 
           leading={dot(site)}
           title={site.name}
           subtitle={[site.clientName, site.address].filter(Boolean).join(' · ')}
-          trailing={geofence(site)}
+          trailing={site.lat === null && geofence(site)}
           onPress={() => onOpen(site.id)}
         />
       )}

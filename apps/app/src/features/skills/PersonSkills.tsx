@@ -10,7 +10,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { toastError } from '../../ui/toast';
+import { toast, toastError } from '../../ui/toast';
 import { SkillDialog } from './SkillDialog';
 import { useSkillsText } from './text';
 
@@ -42,6 +42,18 @@ export function PersonSkills({ userId }: { userId: string }): ReactNode {
   const revoke = useApiMutation(skillRoutes.revoke, { onError: toastError });
   const [editing, setEditing] = useState<{ held?: HeldSkill } | null>(null);
   if (!skills) return null;
+
+  function removeSkill({ id, name, expiresOn }: HeldSkill): void {
+    const restoreSkill = (): void =>
+      void grant.mutateAsync({ params, body: { name, expiresOn } }).catch(toastError);
+    revoke.mutate(
+      { params: { ...params, skillId: id } },
+      {
+        onSuccess: () => toast(t('removed', { name }), { label: t('undo'), onPress: restoreSkill }),
+      },
+    );
+  }
+
   return (
     <>
       <Card
@@ -61,7 +73,7 @@ export function PersonSkills({ userId }: { userId: string }): ReactNode {
                 icon={X}
                 variant="ghost"
                 label={t('remove', { name: held.name })}
-                onPress={() => revoke.mutate({ params: { ...params, skillId: held.id } })}
+                onPress={() => removeSkill(held)}
               />
             }
           />

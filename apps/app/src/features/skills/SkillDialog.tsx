@@ -31,7 +31,7 @@ export function SkillDialog({ expires, held, onSubmit, onClose }: SkillDialogPro
   );
   return (
     <FormDialog
-      title={held?.name ?? t('name')}
+      title={held?.name ?? t('addTitle')}
       size="small"
       form={form}
       onSubmit={onSubmit}

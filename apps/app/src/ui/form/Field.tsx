@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
@@ -42,9 +42,17 @@ export function Field({
   );
 }
 
+interface FieldRowProps {
+  /** For values that half of a phone's width would clip. */
+  stackOnPhone?: boolean;
+  children: ReactNode;
+}
+
 /** Short fields side by side, in equal shares. They wrap when there is no room. */
-export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  const share = { flexGrow: 1, flexShrink: 1, flexBasis: useTheme().isPhone ? 150 : 96 };
+export function FieldRow({ stackOnPhone, children }: FieldRowProps): ReactNode {
+  const { isPhone } = useTheme();
+  const phoneBasis = stackOnPhone ? '100%' : 150;
+  const share: ViewStyle = { flexGrow: 1, flexShrink: 1, flexBasis: isPhone ? phoneBasis : 96 };
   return (
     <Row wrap gap="md" align="start">
       {Children.map(children, (child) => (child ? <View style={share}>{child}</View> : null))}

@@ -9,9 +9,10 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTheme } from '../../../ui/theme';
-import { dotsOf, FRAME_PADDING, geofencesOf, useBounds, useMapStyle } from './layers';
+import { dotsOf, FRAME_PADDING, geofencesOf, useBounds } from './layers';
 import { PinMark } from './PinMark';
 import { pinsToMark, type MapProps } from './pins';
+import { useMapStyle } from './use-map-style';
 
 export function MapCanvas({ pins, focus, onPinPress, onPlace }: MapProps): ReactNode {
   const ink = useTheme().color.brand.solid;

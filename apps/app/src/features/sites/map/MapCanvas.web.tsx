@@ -12,9 +12,10 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { PALETTES } from '../../../ui/palette';
 import { useTheme } from '../../../ui/theme';
 import { useSitesText } from '../text';
-import { dotsOf, FRAME_PADDING, geofencesOf, useBounds, useMapStyle } from './layers';
+import { dotsOf, FRAME_PADDING, geofencesOf, useBounds } from './layers';
 import { PinMark } from './PinMark';
 import { pinsToMark, type MapProps, type Pin } from './pins';
+import { useMapStyle } from './use-map-style';
 
 // Copied to public/ by metro.config.js. Bundled, the style sheet would weigh on every first load.
 setWorkerUrl('/map/maplibre-gl-worker.mjs');
