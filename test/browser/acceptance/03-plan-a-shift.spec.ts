@@ -1,4 +1,5 @@
-import { button, choose } from '../planning/board';
+import { button } from '../planning/board';
+import { choose } from '../support/accounts';
 import { expect, PHONE, test } from '../support/fixtures';
 
 test('check 3: a shift of 09:00–17:00 with a 60-minute break shows to the employee as 7.00 h planned', async ({

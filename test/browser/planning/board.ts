@@ -19,8 +19,3 @@ export function cellOf(page: Page, name: string, day = 'Mon') {
 export function button(within: Page | Locator, name: string) {
   return within.getByRole('button', { name, exact: true });
 }
-
-export async function choose(page: Page, field: string, option: string) {
-  await page.getByRole('combobox', { name: field, exact: true }).last().click();
-  await page.getByRole('option', { name: option }).click();
-}

@@ -1,6 +1,7 @@
 import { shiftRoutes } from '@timesheet/core/api/shifts';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { createCrew, planShift, shiftsSeenBy } from '../../support/planning';
+import { downloadFrom } from '../support/download';
 import { expect, test } from '../support/fixtures';
 import { button, cellOf, NEXT_WEEK, rowOf } from './board';
 
@@ -52,6 +53,7 @@ test('a drop that is refused, or made offline, goes back and says why', async ({
   await expect(cellOf(page, 'Ana')).toContainText(TIMES);
 
   await page.context().setOffline(true);
+  await expect(page.getByText('Offline. Showing what was last received.')).toBeVisible();
   await cellOf(page, 'Ana').dragTo(cellOf(page, 'Ana', 'Fri'));
   await expect(page.getByText('This needs a connection.')).toBeVisible();
   await expect(cellOf(page, 'Ana')).toContainText(TIMES);
@@ -79,6 +81,7 @@ test('the keyboard selects, copies, moves, deletes and undoes, and pastes into a
   await expect(cellOf(page, 'Ben', 'Tue')).toContainText('10:00–18:00');
 
   await button(page, 'Next week').click();
+  await expect(page.getByRole('columnheader', { name: 'Thursday 28 January' })).toBeVisible();
   await cellOf(page, 'Ben', 'Thu').click();
   await button(page, 'Paste here').click();
   await expect(cellOf(page, 'Ben', 'Fri')).toContainText('10:00–18:00');
@@ -136,6 +139,7 @@ test('a site’s forecast stands against its budget as shifts move between sites
   await button(page, 'Weekly budget of Plant').click();
   await page.getByRole('textbox', { name: 'Weekly budget' }).fill('100');
   await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(rowOf(page, 'Plant')).toContainText('0% of €100.00');
   await cellOf(page, 'Depot').dragTo(cellOf(page, 'Plant'));
   await expect(rowOf(page, 'Plant')).toContainText('€60.00 over budget');
@@ -174,7 +178,22 @@ test('payroll reads the published schedule and prints it, but cannot plan', asyn
   await cellOf(page, 'Ana').click();
   await expect(cellOf(page, 'Ana', 'Tue')).toBeEmpty();
   await expect(page.getByRole('dialog').or(button(page, 'Add shift'))).toBeHidden();
-  const download = page.waitForEvent('download');
-  await button(page, 'Print the rota').click();
-  expect((await download).suggestedFilename()).toBe('rota-2027-01-18.pdf');
+  const rota = await downloadFrom(button(page, 'Print the rota'));
+  expect(rota.name).toBe('rota-2027-01-18.pdf');
+});
+
+test('the warning about a missing rate opens the person who lacks it', async ({ server, open }) => {
+  const { firm, ana } = await createCrew(server);
+  await planShift(firm, ana, MONDAY);
+  const page = await open(firm.admin, NEXT_WEEK);
+
+  await button(page, '1 shift has no rate').click();
+
+  await expect(page.getByRole('heading', { name: 'Ana', exact: true })).toBeVisible();
+});
+
+test('a planner’s board has a legend', async ({ firm, open }) => {
+  const page = await open(firm.admin, NEXT_WEEK);
+
+  await expect(page.getByRole('group', { name: 'Legend' })).toHaveText(/Published.*Draft/);
 });

@@ -1,6 +1,7 @@
 import { addAbsence, createCrew, planShift, shiftsSeenBy } from '../../support/planning';
+import { choose } from '../support/accounts';
 import { expect, PHONE, test } from '../support/fixtures';
-import { button, cellOf, choose, NEXT_WEEK } from './board';
+import { button, cellOf, NEXT_WEEK } from './board';
 
 test('last week is copied and published in 3 clicks, and the board shows who has looked', async ({
   server,

@@ -1,4 +1,9 @@
-import { ABSENCE_KINDS, absenceRoutes, NewAbsence } from '@timesheet/core/api/absences';
+import {
+  ABSENCE_KINDS,
+  absenceRoutes,
+  NewAbsence,
+  type Absence,
+} from '@timesheet/core/api/absences';
 import { availabilityRoutes } from '@timesheet/core/api/availability';
 import { absenceMinutes, countedDates } from '@timesheet/core/shifts/absences';
 import { isLocalDate } from '@timesheet/core/time/dates';
@@ -25,20 +30,26 @@ import { useAbsenceText } from './text';
 
 const USUAL_DAY_MIN = 7 * 60;
 
-/** Asks for the user's own leave, or with `forOthers` records anyone's absence. */
+interface AbsenceDialogProps {
+  /** Records anyone's absence, starting with `defaultUserId`. Otherwise it requests the user's own leave. */
+  forOthers?: boolean;
+  defaultUserId?: string;
+  onSaved?: (absence: Absence) => void;
+  onClose: () => void;
+}
+
 export function AbsenceDialog({
   forOthers,
+  defaultUserId = '',
+  onSaved,
   onClose,
-}: {
-  forOthers?: boolean;
-  onClose: () => void;
-}): ReactNode {
+}: AbsenceDialogProps): ReactNode {
   const t = useAbsenceText();
   const format = useFormat();
   const today = useToday();
   const { user } = useSession();
   const form = useSchemaForm(NewAbsence, {
-    userId: forOthers ? '' : user.id,
+    userId: forOthers ? defaultUserId : user.id,
     kind: 'paid_leave',
     from: today,
     to: today,
@@ -55,7 +66,10 @@ export function AbsenceDialog({
     { enabled: userId !== '' },
   ).data?.contractMin;
   const create = useApiMutation(absenceRoutes.create, {
-    onSuccess: ({ status }) => toast(t(status === 'approved' ? 'recorded' : 'sent')),
+    onSuccess(absence) {
+      toast(t(absence.status === 'approved' ? 'recorded' : 'sent'));
+      onSaved?.(absence);
+    },
   });
 
   useEffect(() => {

@@ -5,11 +5,17 @@ import { useApiList, useApiQuery } from '../../api/queries';
 
 export type Handover = Offer & { takerId: string };
 
+type ListQuery<Item> = Pick<UseQueryResult, 'error' | 'isPaused' | 'refetch'> & {
+  data: Item[] | undefined;
+};
+
 /** What awaits a planner's yes or no. */
-export function useWaitingRequests(): { leave: UseQueryResult<Absence[]>; handovers: Handover[] } {
-  const offers = useApiQuery(staffingRoutes.offers).data?.items ?? [];
-  return {
-    leave: useApiList(absenceRoutes.list, { query: { status: 'requested' } }),
-    handovers: offers.filter((offer): offer is Handover => offer.takerId !== null),
-  };
+export function useWaitingRequests(): {
+  leave: ListQuery<Absence>;
+  handovers: ListQuery<Handover>;
+} {
+  const leave = useApiList(absenceRoutes.list, { query: { status: 'requested' } });
+  const { data: offers, error, isPaused, refetch } = useApiQuery(staffingRoutes.offers);
+  const handovers = offers?.items.filter((offer): offer is Handover => offer.takerId !== null);
+  return { leave, handovers: { data: handovers, error, isPaused, refetch } };
 }

@@ -3,7 +3,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useGo } from '../../navigation/hooks';
@@ -57,7 +56,7 @@ export function Attention({
     },
     {
       key: 'waiting',
-      count: (leave.data?.length ?? 0) + handovers.length,
+      count: (leave.data?.length ?? 0) + (handovers.data?.length ?? 0),
       look: { icon: Inbox, tone: 'brand' },
       onPress: () => go('absences', { tab: leave.data?.length ? 'leave' : 'handovers' }),
     },
@@ -77,19 +76,14 @@ export function Attention({
   const due = chips.filter(({ count }) => count > 0);
   const isTight = !isPhone && width < HEADER_WIDTH + due.length * CHIP_WIDTH;
 
-  return (
-    <>
-      {board.truncated && <Chip icon={Users} tone="warning" label={t('truncated')} />}
-      {due.map(({ key, count, look, onPress }) => (
-        <Touchable
-          key={key}
-          aria-label={t(key, { count })}
-          onPress={onPress}
-          style={{ minHeight: size.control, justifyContent: 'center', borderRadius: radius.chip }}
-        >
-          <Chip {...look} label={isTight ? String(count) : t(key, { count })} />
-        </Touchable>
-      ))}
-    </>
-  );
+  return due.map(({ key, count, look, onPress }) => (
+    <Touchable
+      key={key}
+      aria-label={t(key, { count })}
+      onPress={onPress}
+      style={{ minHeight: size.control, justifyContent: 'center', borderRadius: radius.chip }}
+    >
+      <Chip {...look} label={isTight ? String(count) : t(key, { count })} />
+    </Touchable>
+  ));
 }

@@ -1,7 +1,6 @@
 import type { Board } from '@timesheet/core/api/board';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Copy from 'lucide-react-native/icons/copy';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Printer from 'lucide-react-native/icons/printer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -55,11 +54,6 @@ export function BoardMenu({ view, board, actions, canUndo }: BoardMenuProps): Re
         transfer.toImport,
         transfer.toExport,
         { label: t('mySchedule'), icon: CalendarDays, onPress: () => go('mySchedule') },
-        !isPhone && {
-          label: t('shortcuts'),
-          icon: Keyboard,
-          onPress: () => actions.open({ kind: 'shortcuts' }),
-        },
       ]}
     />
   );

@@ -6,6 +6,7 @@ import { useGo } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Stack } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
@@ -19,12 +20,14 @@ import type { BoardView } from './use-board-view';
 
 interface BoardScreenProps {
   view: BoardView;
-  query: UseQueryResult;
+  query: Pick<UseQueryResult, 'error' | 'isPaused' | 'refetch'>;
   model: BoardModel | undefined;
   /** Left out for those who only read. */
   actions?: BoardActions;
   buttons: ReactNode;
   primary?: ReactNode;
+  /** Above the shifts, to say that only some are loaded. */
+  banner?: ReactNode;
 }
 
 function NoSites(): ReactNode {
@@ -50,6 +53,7 @@ export function BoardScreen({
   actions,
   buttons,
   primary,
+  banner,
 }: BoardScreenProps): ReactNode {
   const t = useBoardText();
   const format = useFormat();
@@ -78,6 +82,7 @@ export function BoardScreen({
       scroll={false}
     >
       {isPhone && <PhoneDates view={view} editable={!!actions} model={model} />}
+      {banner ? <Stack padding="sm">{banner}</Stack> : null}
       <QueryState query={{ data: model, error, isPaused, refetch }}>
         {(ready) =>
           actions && ready.board.sites.length === 0 ? (

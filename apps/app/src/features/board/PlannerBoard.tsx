@@ -6,6 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
+import { useParams, useSetParams } from '../../navigation/hooks';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { useTheme } from '../../ui/theme';
@@ -29,13 +31,16 @@ function useBoard(view: BoardView): UseQueryResult<Board> {
   return query;
 }
 
+/** `?add=1` opens the form for a new shift. */
 export function PlannerBoard(): ReactNode {
   const t = useBoardText();
   const { isPhone } = useTheme();
   const view = useBoardView();
   const query = useBoard(view);
   const writer = usePlanWriter();
-  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const params = useParams<'add'>();
+  const setParams = useSetParams<'add'>();
+  const [openedDialog, setDialog] = useState<OpenDialog | null>(null);
   const actions = useBoardActions(writer, setDialog);
   const board = useMemo(
     () => query.data && withEdits(query.data, writer.unconfirmed),
@@ -45,13 +50,22 @@ export function PlannerBoard(): ReactNode {
 
   const unpublished = (model?.filtered ?? []).map(({ shift }) => shift).filter(isUnpublished);
   const hasChanges = unpublished.length > 0;
+  const hasNoSites = board?.sites.length === 0;
+  const addDialog: OpenDialog = { kind: 'add', place: { date: view.date } };
+  const dialog = openedDialog ?? (params.add && !hasNoSites ? addDialog : null);
+
+  function closeDialog(): void {
+    setDialog(null);
+    if (params.add) setParams({ add: undefined });
+  }
+
   const add = (
     <Button
       label={t('addShift')}
       icon={Plus}
       iconOnly={isPhone && hasChanges}
       variant={hasChanges ? 'secondary' : 'primary'}
-      onPress={() => setDialog({ kind: 'add', place: { date: view.date } })}
+      onPress={() => setDialog(addDialog)}
     />
   );
   const primary = (
@@ -82,10 +96,11 @@ export function PlannerBoard(): ReactNode {
     <>
       <BoardScreen
         {...{ view, query, model, actions, buttons }}
-        primary={board?.sites.length !== 0 && primary}
+        primary={!hasNoSites && primary}
+        banner={board?.truncated && <Banner tone="warning" message={t('truncated')} />}
       />
       {dialog && model && (
-        <BoardDialog {...{ dialog, model, writer, actions }} onClose={() => setDialog(null)} />
+        <BoardDialog {...{ dialog, model, writer, actions }} onClose={closeDialog} />
       )}
     </>
   );

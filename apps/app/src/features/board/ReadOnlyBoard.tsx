@@ -1,9 +1,12 @@
 import type { Board } from '@timesheet/core/api/board';
+import { MAX_PAGE_SIZE } from '@timesheet/core/api/paging';
 import { shiftRoutes, type Shift } from '@timesheet/core/api/shifts';
 import { byId } from '@timesheet/core/lists';
 import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, type ReactNode } from 'react';
-import { useApiList } from '../../api/queries';
+import { useApiPages } from '../../api/queries';
+import { useFormat } from '../../i18n/format';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useTheme } from '../../ui/theme';
 import { BoardScreen } from './BoardScreen';
@@ -54,10 +57,11 @@ function toBoard(shifts: Shift[]): Board {
 export function ReadOnlyBoard(): ReactNode {
   const t = useBoardText();
   const { isPhone } = useTheme();
+  const format = useFormat();
   const view = useBoardView();
   const rota = useRota(view);
-  const query = useApiList(shiftRoutes.list, {
-    query: { ...view.loaded, siteId: view.siteId, status: 'published' },
+  const query = useApiPages(shiftRoutes.list, {
+    query: { ...view.loaded, siteId: view.siteId, status: 'published', limit: MAX_PAGE_SIZE },
   });
   const board = useMemo(() => query.data && toBoard(query.data), [query.data]);
   const model = useBoardModel(board, view, false);
@@ -70,5 +74,15 @@ export function ReadOnlyBoard(): ReactNode {
       onPress={rota.print}
     />
   );
-  return <BoardScreen view={view} query={query} model={model} buttons={print} />;
+  const lastShift = query.data?.at(-1);
+  const banner = query.hasNextPage && lastShift && (
+    <Banner
+      tone="warning"
+      message={t('partlyLoaded', { time: format.dateTime(lastShift.start, lastShift.timeZone) })}
+      action={
+        <Button label={t('loadMore')} loading={query.isFetchingNextPage} onPress={query.loadMore} />
+      }
+    />
+  );
+  return <BoardScreen view={view} query={query} model={model} buttons={print} banner={banner} />;
 }

@@ -30,7 +30,7 @@ const useText = defineText('board-shortcuts', {
     removeKeys: 'Delete',
     undo: 'Undo',
     undoKeys: 'Ctrl + Z',
-    mac: 'On a Mac, use Cmd for Ctrl and Option for Alt. A dashed shift is not yet published.',
+    mac: 'On a Mac, use Cmd for Ctrl and Option for Alt.',
   },
   fr: {
     go: 'Passer d’une case à l’autre',
@@ -57,7 +57,7 @@ const useText = defineText('board-shortcuts', {
     removeKeys: 'Suppr',
     undo: 'Annuler',
     undoKeys: 'Ctrl + Z',
-    mac: 'Sur Mac, Cmd remplace Ctrl et Option remplace Alt. Un créneau en pointillé n’est pas encore publié.',
+    mac: 'Sur Mac, Cmd remplace Ctrl et Option remplace Alt.',
   },
 });
 

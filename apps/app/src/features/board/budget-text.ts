@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n/format';
 import { useSession } from '../../session/session';
 import { weeksIn } from './rows';
 import { useBoardText } from './text';
-import { totalsOf, type Totals } from './tiles';
+import { totalsOf, type Totals } from './totals';
 import type { BoardModel } from './use-board-model';
 import type { BoardView } from './use-board-view';
 

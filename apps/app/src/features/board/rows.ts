@@ -11,7 +11,7 @@ import { isInPlan } from '@timesheet/core/shifts/edits';
 import type { Move } from '@timesheet/core/shifts/placing';
 import { sumPlanned } from '@timesheet/core/shifts/rules';
 import { covers, daysBetween, type DateRange } from '@timesheet/core/time/dates';
-import { searchTest, type Tile } from './tiles';
+import { compareTiles, searchTest, type Tile } from './tiles';
 import type { BoardView } from './use-board-view';
 
 /** A person, the open shifts, or a site. */
@@ -70,8 +70,7 @@ export function rowsOf({ board, view, all, drawn, editable }: RowSource): BoardR
   }
 
   if (view.by === 'sites') {
-    const orderOf = ({ shift, person }: Tile): string => `${shift.start} ${person?.name ?? ''}`;
-    for (const own of tiles.values()) own.sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
+    for (const own of tiles.values()) own.sort(compareTiles);
     return board.sites
       .filter(({ id }) => !view.siteId || id === view.siteId)
       .flatMap((site) => row(site.id, { site, place: { siteId: site.id } }));

@@ -2,10 +2,9 @@ import type { Board, BoardPerson, BoardSite } from '@timesheet/core/api/board';
 import type { PlanShift } from '@timesheet/core/api/plan';
 import type { Concern } from '@timesheet/core/api/staffing';
 import { byId, getOrAdd } from '@timesheet/core/lists';
-import { priceMinutes, sumMoney, type Money } from '@timesheet/core/money/amounts';
+import { priceMinutes, type Money } from '@timesheet/core/money/amounts';
 import { hourlyCostOf } from '@timesheet/core/shifts/costs';
-import { isInPlan, isUnpublished } from '@timesheet/core/shifts/edits';
-import { sumPlanned } from '@timesheet/core/shifts/rules';
+import { isUnpublished } from '@timesheet/core/shifts/edits';
 import { fold } from '../../ui/OptionList';
 import type { BoardView } from './use-board-view';
 
@@ -74,37 +73,8 @@ export function filterTiles(tiles: Tile[], view: BoardView): Tile[] {
   );
 }
 
-export interface Totals {
-  /** Of assigned shifts. */
-  minutes: number;
-  people: number;
-  shifts: number;
-  open: number;
-  openMinutes: number;
-  cost: Money;
-  premium: Money;
-  /** Assigned shifts that the cost leaves out for want of a rate. */
-  unpriced: number;
-}
-
-export function totalsOf(tiles: Tile[], currency: string): Totals {
-  const planned = tiles.filter(({ shift }) => isInPlan(shift));
-  const assigned = planned.filter(({ shift }) => shift.userId !== null);
-  const minutesOf = (some: Tile[]): number => sumPlanned(some.map(({ shift }) => shift));
-  return {
-    minutes: minutesOf(assigned),
-    people: new Set(assigned.map(({ shift }) => shift.userId)).size,
-    shifts: planned.length,
-    open: planned.length - assigned.length,
-    openMinutes: minutesOf(planned) - minutesOf(assigned),
-    cost: sumMoney(
-      assigned.flatMap(({ cost }) => cost ?? []),
-      currency,
-    ),
-    premium: sumMoney(
-      assigned.flatMap(({ premium }) => premium ?? []),
-      currency,
-    ),
-    unpriced: assigned.filter(({ cost }) => cost === null).length,
-  };
+/** By start time, then by person. */
+export function compareTiles(a: Tile, b: Tile): number {
+  if (a.shift.start !== b.shift.start) return a.shift.start < b.shift.start ? -1 : 1;
+  return (a.person?.name ?? '').localeCompare(b.person?.name ?? '');
 }

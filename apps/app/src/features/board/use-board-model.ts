@@ -5,7 +5,8 @@ import { covers } from '@timesheet/core/time/dates';
 import { useMemo } from 'react';
 import { useSession } from '../../session/session';
 import { rowsOf, type BoardRow } from './rows';
-import { filterTiles, tilesOf, totalsOf, type Tile, type Totals } from './tiles';
+import { filterTiles, tilesOf, type Tile } from './tiles';
+import { totalsOf, type Totals } from './totals';
 import type { BoardView } from './use-board-view';
 
 export interface BoardModel {

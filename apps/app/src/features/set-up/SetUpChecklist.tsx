@@ -1,4 +1,5 @@
 import { companyRoutes, type SetUpProgress } from '@timesheet/core/api/company';
+import { peopleRoutes } from '@timesheet/core/api/people';
 import type { ImportKind } from '@timesheet/core/imports/fields';
 import { RULE_SET_LABELS } from '@timesheet/core/labour/words';
 import Circle from 'lucide-react-native/icons/circle';
@@ -17,18 +18,21 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { useTheme } from '../../ui/theme';
 import { ImportButton } from '../imports/transfer';
+import { InviteAllButton } from '../people/InviteAllButton';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
 import { useSetUpText } from './text';
 
-const STEPS: {
+interface Step {
   key: keyof SetUpProgress;
   screen: ScreenName;
   params?: Params;
   imports?: ImportKind;
-}[] = [
+}
+
+const STEPS: Step[] = [
   { key: 'hasSite', screen: 'sites', params: { add: '1' }, imports: 'sites' },
   { key: 'hasPeople', screen: 'people', params: { add: '1' }, imports: 'people' },
-  { key: 'hasShift', screen: 'schedule', imports: 'shifts' },
+  { key: 'hasShift', screen: 'schedule', params: { add: '1' }, imports: 'shifts' },
   { key: 'hasEntry', screen: 'attendance' },
 ];
 
@@ -44,39 +48,51 @@ function Steps({ progress }: { progress: SetUpProgress }): ReactNode {
   };
   const next = STEPS.find(({ key }) => !progress[key]);
   const done = STEPS.filter(({ key }) => progress[key]).length;
+  const headcount = useApiQuery(peopleRoutes.headcount).data;
+  const hasPeopleToInvite = headcount !== undefined && headcount.notInvited + headcount.awaited > 0;
+
+  function renderActions({ key, screen, params, imports }: Step): ReactNode {
+    // Nobody can clock in on their own phone until they have joined.
+    if (key === 'hasEntry') return hasPeopleToInvite && <InviteAllButton iconOnly={isPhone} />;
+    return (
+      <>
+        {imports && <ImportButton kind={imports} />}
+        {!isPhone && (
+          <Button
+            label={t('start')}
+            variant={key === next?.key ? 'primary' : 'secondary'}
+            onPress={() => go(screen, params)}
+          />
+        )}
+      </>
+    );
+  }
+
+  function renderStep(step: Step): ReactNode {
+    const { key, screen, params } = step;
+    const isDone = progress[key];
+    return (
+      <ListRow
+        key={key}
+        leading={
+          <Icon
+            size={20}
+            icon={isDone ? CircleCheck : Circle}
+            tone={isDone ? 'success' : 'muted'}
+          />
+        }
+        title={t(key)}
+        subtitle={!isDone && t(`${key}Hint`)}
+        trailing={isDone && <Chip tone="success" label={t('done')} />}
+        actions={!isDone && renderActions(step)}
+        onPress={() => go(screen, isDone ? undefined : params)}
+      />
+    );
+  }
+
   return (
     <Card flush title={t('title')} action={t('progress', { done, total: STEPS.length })}>
-      {STEPS.map(({ key, screen, params, imports }) => (
-        <ListRow
-          key={key}
-          leading={
-            <Icon
-              size={20}
-              icon={progress[key] ? CircleCheck : Circle}
-              tone={progress[key] ? 'success' : 'muted'}
-            />
-          }
-          title={t(key)}
-          subtitle={!progress[key] && t(`${key}Hint`)}
-          trailing={progress[key] && <Chip tone="success" label={t('done')} />}
-          actions={
-            imports &&
-            !progress[key] && (
-              <>
-                <ImportButton kind={imports} />
-                {!isPhone && (
-                  <Button
-                    label={t('start')}
-                    variant={key === next?.key ? 'primary' : 'secondary'}
-                    onPress={() => go(screen, params)}
-                  />
-                )}
-              </>
-            )
-          }
-          onPress={() => go(screen, progress[key] ? undefined : params)}
-        />
-      ))}
+      {STEPS.map(renderStep)}
       <ListRow
         leading={<Icon size={20} icon={Settings} tone="muted" />}
         title={t('settings')}

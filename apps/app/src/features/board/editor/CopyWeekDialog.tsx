@@ -6,8 +6,7 @@ import { useApiQuery } from '../../../api/queries';
 import { useSession } from '../../../session/session';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
-import { Field } from '../../../ui/form/Field';
-import { Row } from '../../../ui/Layout';
+import { Field, FieldRow } from '../../../ui/form/Field';
 import { PeriodStepper } from '../../../ui/PeriodStepper';
 import { toastError } from '../../../ui/toast';
 import type { BoardDialogProps } from '../props';
@@ -68,7 +67,7 @@ export function CopyWeekDialog({
         />
       }
     >
-      <Row wrap gap="md">
+      <FieldRow stackOnPhone>
         <View role="group" aria-label={t('source')}>
           <Field label={t('source')}>
             <PeriodStepper unit="week" value={source} onChange={setSource} />
@@ -79,7 +78,7 @@ export function CopyWeekDialog({
             <PeriodStepper unit="week" value={target} onChange={setTarget} />
           </Field>
         </View>
-      </Row>
+      </FieldRow>
       <OutcomePreview query={preview} />
     </Dialog>
   );

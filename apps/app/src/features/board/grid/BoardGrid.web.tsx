@@ -20,6 +20,7 @@ import { GridHead } from './GridHead';
 import { GridLines } from './GridLines';
 import { layOutGrid } from './layout';
 import { SelectionBar } from './SelectionBar';
+import { StatusBar } from './StatusBar';
 import { timelineOf } from './timeline';
 import { useGridEditing } from './use-grid-editing';
 import { useGridMouse } from './use-grid-mouse';
@@ -116,6 +117,7 @@ export function BoardGrid(props: BoardBodyProps): ReactNode {
         />
         <GridFoot {...props} layout={layout} />
       </div>
+      {actions && <StatusBar model={model} actions={actions} />}
       {actions && <SelectionBar editing={editing} actions={actions} />}
       {actions && explained && (
         <ConcernPopover {...explained} actions={actions} onClose={() => setExplained(null)} />

@@ -1,4 +1,5 @@
 import { groupBy } from '@timesheet/core/lists';
+import type { Money } from '@timesheet/core/money/amounts';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactNode } from 'react';
 import { useFormat } from '../../../i18n/format';
@@ -6,7 +7,7 @@ import { useSession } from '../../../session/session';
 import { useShownBudget } from '../budget-text';
 import type { BoardBodyProps } from '../props';
 import { useBoardText } from '../text';
-import { totalsOf, type Totals } from '../tiles';
+import { totalsOf, type Totals } from '../totals';
 import type { GridLayout } from './layout';
 
 function Total({ label, children }: { label: string; children: ReactNode }): ReactNode {
@@ -34,7 +35,9 @@ export function GridFoot({
   }, [model, layout, currency]);
 
   const isNarrow = view.unit === 'month';
-  const money = isNarrow ? format.compactMoney : format.money;
+  // A month's columns are 31 px wide, which leaves no room for the spaces of "2,2 k €".
+  const formatCost = (amount: Money): string =>
+    isNarrow ? format.compactMoney(amount).replace(/\s/g, '') : format.money(amount);
   const hasPremiums = Number(totals.premium) > 0;
   // With no rate at all the cost is unknown, not zero.
   const isKnown = ({ unpriced, shifts, open }: Totals): boolean =>
@@ -51,9 +54,6 @@ export function GridFoot({
         )}
         {hasPremiums && <Total label={t('premiums')}>+{format.money(totals.premium)}</Total>}
         {budget && <small data-alarm={budget.isOver || undefined}>{budget.words}</small>}
-        {actions && totals.unpriced > 0 && (
-          <small data-alarm>{t('noRate', { count: totals.unpriced })}</small>
-        )}
       </div>
       {days.map((day) => (
         <div key={day.date} role="gridcell">
@@ -67,8 +67,8 @@ export function GridFoot({
               <Users size={13} color="currentColor" /> {day.people}
             </small>
           </p>
-          {actions && <p>{isKnown(day) ? money(day.cost) : format.money(null)}</p>}
-          {Number(day.premium) > 0 && <p>+{money(day.premium)}</p>}
+          {actions && <p>{isKnown(day) ? formatCost(day.cost) : format.money(null)}</p>}
+          {Number(day.premium) > 0 && <p>+{formatCost(day.premium)}</p>}
         </div>
       ))}
     </div>

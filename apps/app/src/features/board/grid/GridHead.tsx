@@ -42,15 +42,13 @@ export function GridHead({
   const format = useFormat();
   const today = useToday();
   const bySite = view.by === 'sites';
+  const totalsLabel = t(bySite ? 'againstBudget' : 'againstContract');
   return (
     <div role="row" aria-rowindex={1} className="board-head">
       <div role="columnheader">
         <small>{t(bySite ? 'site' : 'person')}</small>
         {actions && (
-          <small className="board-end">
-            {t(bySite ? 'againstBudget' : 'againstContract')}
-            {view.unit === 'day' && ` · ${t('week')}`}
-          </small>
+          <small className="board-end">{view.unit === 'day' ? t('wholeWeek') : totalsLabel}</small>
         )}
       </div>
       {timeline ? (

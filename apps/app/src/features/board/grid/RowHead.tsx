@@ -13,7 +13,7 @@ import { useBudgetText } from '../budget-text';
 import type { BoardBodyProps } from '../props';
 import { loadOf, weeksIn } from '../rows';
 import { useBoardText } from '../text';
-import { totalsOf, type Totals } from '../tiles';
+import { totalsOf, type Totals } from '../totals';
 import type { BoardActions } from '../use-board-actions';
 import type { GridLine } from './layout';
 

@@ -59,7 +59,7 @@ const useStyles = makeStyles(({ color, space, radius, shadow }) => ({
   bar: {
     ...shadow.popover,
     position: 'absolute',
-    bottom: 96,
+    bottom: 128,
     alignSelf: 'center',
     padding: space.sm,
     paddingLeft: space.lg,
