@@ -11,6 +11,11 @@ export const privacyProblems = {
     en: 'Some of this person’s hours still wait for a decision. Validate or reject them first.',
     fr: 'Des heures de cette personne attendent encore une décision. Validez-les ou refusez-les d’abord.',
   },
+  person_has_unpaid_hours: {
+    status: 409,
+    en: 'Some of this person’s hours have not gone to payroll yet. Lock and export their pay period first.',
+    fr: 'Des heures de cette personne ne sont pas encore passées en paie. Verrouillez et exportez d’abord leur période de paie.',
+  },
   person_anonymised: {
     status: 409,
     en: 'An anonymised person cannot be changed.',

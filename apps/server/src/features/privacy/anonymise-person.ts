@@ -4,8 +4,10 @@ import type { PasswordProof } from '@timesheet/core/api/security';
 import { sql } from 'kysely';
 import { recordEvents } from '../../db/events';
 import { lockPeople, takeTurn } from '../../db/locks';
+import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
 import { assertOwnPassword } from '../accounts/passwords';
+import { entryIsLocked } from '../entries/entry-rows';
 import { getPerson } from '../people/read-people';
 import { scrubPerson } from './scrub-person';
 
@@ -13,6 +15,28 @@ const WORDS = {
   en: { someone: 'Former employee', removedText: '[message erased]' },
   fr: { someone: 'Ancien salarié', removedText: '[message effacé]' },
 };
+
+async function hasUndecidedHours(db: Db, userId: string): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT FROM time_entries WHERE user_id = ${userId} AND status IN ('open', 'submitted')
+    LIMIT 1`.execute(db);
+  return rows.length > 0;
+}
+
+/**
+ * Without a name or a payroll number such hours could not be paid, and their period's payroll file
+ * would be refused. Hours from before the company's first pay period do not count.
+ */
+async function hasUnexportedHours(db: Db, userId: string): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT FROM time_entries
+    WHERE user_id = ${userId} AND status = 'validated' AND NOT ${entryIsLocked}
+      AND work_date >= (SELECT min(start_date) FROM pay_periods)
+    UNION ALL SELECT FROM pay_sheets JOIN pay_periods ON pay_periods.id = period_id
+    WHERE user_id = ${userId} AND exported_at IS NULL
+    LIMIT 1`.execute(db);
+  return rows.length > 0;
+}
 
 export async function anonymisePerson(
   ctx: Context,
@@ -27,14 +51,8 @@ export async function anonymisePerson(
   const person = await getPerson(ctx, id);
   if (person.anonymised) throw new ApiError('person_anonymised');
   if (person.active) throw new ApiError('person_still_active');
-  const waiting = await ctx.db
-    .selectFrom('timeEntries')
-    .select('id')
-    .where('userId', '=', id)
-    .where('status', 'in', ['open', 'submitted'])
-    .limit(1)
-    .executeTakeFirst();
-  if (waiting) throw new ApiError('person_has_waiting_hours');
+  if (await hasUndecidedHours(ctx.db, id)) throw new ApiError('person_has_waiting_hours');
+  if (await hasUnexportedHours(ctx.db, id)) throw new ApiError('person_has_unpaid_hours');
   await assertOwnPassword(ctx, proof.currentPassword);
 
   const { someone, removedText } = WORDS[actor.language];

@@ -4,6 +4,8 @@ import { accountRoutes } from '@timesheet/core/api/accounts';
 import { dashboardRoutes } from '@timesheet/core/api/dashboard';
 import { decisionRoutes } from '@timesheet/core/api/decisions';
 import { entryRoutes } from '@timesheet/core/api/entries';
+import { payExportRoutes } from '@timesheet/core/api/pay-exports';
+import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { privacyRoutes } from '@timesheet/core/api/privacy';
 import { parse } from 'csv-parse/sync';
@@ -166,6 +168,10 @@ test.each(['amira', 'paul'])(
         params: entry,
         body: { version: entry.version, reason: 'At the biopsy' },
       });
+    }
+    for (const params of (await api(payPeriodRoutes.list, { query: {} })).items) {
+      await api(payPeriodRoutes.lock, { params, body: { carry: true } });
+      await api(payExportRoutes.csv, { params, query: {} });
     }
     expect(await anonymise('not the password')).toBe('wrong_password');
 
