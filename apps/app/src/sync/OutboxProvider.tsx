@@ -5,12 +5,12 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { toInstant } from '@timesheet/core/time/instants';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { refreshTopics } from '../api/query-keys';
 import { useApiClient } from '../api/use-api';
 import { usePlatform } from '../platform/platform';
 import type { Schedule } from './courier';
-import { OutboxContext } from './hooks';
+import { OutboxContext, RecordsContext } from './hooks';
 import { RECORD_KINDS } from './kinds';
 import { createOutbox, type Outbox } from './outbox';
 import type { RecordKind } from './record';
@@ -34,6 +34,20 @@ function batchRefreshes(client: QueryClient): (kind: RecordKind) => void {
       void refreshTopics(client, kind.topics);
     }, REFRESH_DELAY_MS);
   };
+}
+
+/**
+ * Mirrors the committed records in React state. They render as a transition, so that the
+ * confirmation of a save is painted first; `useSyncExternalStore` always renders synchronously.
+ */
+function RecordsProvider({ outbox, children }: { outbox: Outbox; children: ReactNode }): ReactNode {
+  const [records, setRecords] = useState(outbox.records);
+  useEffect(() => {
+    const updateRecords = (): void => startTransition(() => setRecords(outbox.records()));
+    updateRecords();
+    return outbox.subscribe(updateRecords);
+  }, [outbox]);
+  return <RecordsContext value={records}>{children}</RecordsContext>;
 }
 
 interface Props {
@@ -72,5 +86,10 @@ export function OutboxProvider({ actorId, children }: Props): ReactNode {
     return () => stops.forEach((stop) => stop());
   }, [outbox]);
 
-  return started === outbox && <OutboxContext value={outbox}>{children}</OutboxContext>;
+  if (started !== outbox) return null;
+  return (
+    <OutboxContext value={outbox}>
+      <RecordsProvider outbox={outbox}>{children}</RecordsProvider>
+    </OutboxContext>
+  );
 }

@@ -1,8 +1,9 @@
-import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { createContext, use, useMemo } from 'react';
 import type { Outbox } from './outbox';
 import { recordsOfKind, type OutboxRecord, type RecordKind } from './record';
 
 export const OutboxContext = createContext<Outbox | null>(null);
+export const RecordsContext = createContext<readonly OutboxRecord[]>([]);
 
 export function useOutbox(): Outbox {
   const outbox = use(OutboxContext);
@@ -11,13 +12,7 @@ export function useOutbox(): Outbox {
 }
 
 export function useAllRecords(): readonly OutboxRecord[] {
-  const { subscribe, records } = useOutbox();
-  // Told a turn later, a screen draws a saved record and what its own code then sets in one pass.
-  const subscribeLate = useCallback(
-    (listener: () => void) => subscribe(() => setTimeout(listener)),
-    [subscribe],
-  );
-  return useSyncExternalStore(subscribeLate, records);
+  return use(RecordsContext);
 }
 
 /** This device's records of a kind in lane order, recently sent ones included. */

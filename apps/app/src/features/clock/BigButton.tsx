@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Icon, type IconType } from '../../ui/Icon';
 import { Stack } from '../../ui/Layout';
 import { Text, TextOrView } from '../../ui/Text';
-import { makeStyles, useTheme } from '../../ui/theme';
+import { makeStyles, useTheme, type Theme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 export interface BigButtonProps {
@@ -15,6 +15,10 @@ export interface BigButtonProps {
   alone?: boolean;
   disabled?: boolean;
   onPress: () => void;
+}
+
+export function getBigButtonRadius({ isPhone, radius }: Pick<Theme, 'isPhone' | 'radius'>): number {
+  return isPhone ? 24 : radius.card;
 }
 
 /** A punch button, sized for a gloved thumb. */
@@ -66,7 +70,7 @@ const useStyles = makeStyles(({ color, space, radius, isPhone }) => ({
     gap: space.xs,
     minHeight: isPhone ? 112 : 72,
     padding: space.sm,
-    borderRadius: isPhone ? 24 : radius.card,
+    borderRadius: getBigButtonRadius({ isPhone, radius }),
   },
   inLine: { flexDirection: 'row', gap: space.md },
   words: { flexShrink: 1, maxWidth: '100%' },

@@ -5,6 +5,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { BigButton } from './BigButton';
+import { PunchConfirmation } from './PunchConfirmation';
 import type { Clock } from './use-clock';
 import { usePunchButtons } from './use-punch-buttons';
 
@@ -26,19 +27,20 @@ export function ClockButtons({ clock, small, children }: ClockButtonsProps): Rea
   const press = (type: PunchType): void =>
     type === 'clock_in' || type === 'arrive' ? clock.start(suggested) : clock.tap({ type });
 
-  // Keyed by place, so that the keyboard's focus stays when Clock in becomes Break.
+  // Keyed by index, so that the keyboard's focus stays when Clock in becomes Break.
   return (
     <Row gap={small ? 'sm' : 'md'} align="stretch" wrap={small}>
-      {usePunchButtons(status).map(({ type, alone, ...face }, place) => {
+      {usePunchButtons(status).map(({ type, alone, ...face }, index) => {
         const button = { ...face, disabled: isGuarded, onPress: () => press(type) };
         const hint = type === 'arrive' ? suggested?.siteName : undefined;
         return small ? (
-          <Button key={place} {...button} grow variant={alone ? 'secondary' : face.variant} />
+          <Button key={index} {...button} grow variant={alone ? 'secondary' : face.variant} />
         ) : (
-          <BigButton key={place} {...button} alone={alone} hint={hint} />
+          <BigButton key={index} {...button} alone={alone} hint={hint} />
         );
       })}
       {children}
+      {!small && <PunchConfirmation />}
     </Row>
   );
 }

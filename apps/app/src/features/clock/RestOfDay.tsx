@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { useTheme } from '../../ui/theme';
 import { ReminderOffer } from '../reminders/ReminderOffer';
@@ -8,7 +8,8 @@ import { useClockText } from './text';
 import { Travel } from './Travel';
 import type { Clock } from './use-clock';
 
-const Cards = memo(function Cards({ clock }: { clock: Clock }): ReactNode {
+/** The cards under the timer or the next shift. */
+export function RestOfDay({ clock }: { clock: Clock }): ReactNode {
   const { isPhone } = useTheme();
   const t = useClockText();
   const { status, suggested, plan } = clock;
@@ -28,9 +29,4 @@ const Cards = memo(function Cards({ clock }: { clock: Clock }): ReactNode {
       )}
     </>
   );
-});
-
-/** What lies under the timer. It is drawn a moment after it, so that a punch shows at once. */
-export function RestOfDay({ clock }: { clock: Clock }): ReactNode {
-  return <Cards clock={useDeferredValue(clock)} />;
 }
