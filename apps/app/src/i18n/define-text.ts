@@ -9,6 +9,21 @@ export type Translate<Key extends string> = (
   values?: Record<string, string | number>,
 ) => string;
 
+/** French has a space before `?!:;»` and after `«`, where a line must not break. */
+function insertNoBreakSpaces(templates: Record<string, string>): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(templates).map(([key, template]) => [
+      key,
+      template.replace(/ ([?!:;»])/g, '\u00a0$1').replaceAll('« ', '«\u00a0'),
+    ]),
+  );
+}
+
+/** Groups thousands. Smaller counts skip `Intl`, whose first use is slow. */
+function formatCount(count: number, language: Language): string {
+  return count < 1000 ? String(count) : count.toLocaleString(language);
+}
+
 /**
  * Declares a feature's words and returns the hook that reads them. They load with the feature's
  * code, and a key that French lacks does not compile. `{{name}}` stands for a value.
@@ -18,10 +33,13 @@ export function defineText<Key extends string>(
   words: { en: Record<Key, string>; fr: Record<NoInfer<Key>, string> },
 ): () => Translate<WithoutPlural<Key>> {
   function translator(language: Language): Translate<string> {
-    i18n.addResourceBundle(language, namespace, words[language]);
+    const templates = language === 'fr' ? insertNoBreakSpaces(words.fr) : words[language];
+    i18n.addResourceBundle(language, namespace, templates);
     return (key, values) => {
       const count = typeof values?.count === 'number' ? values.count : undefined;
-      return i18n.t(key, { lng: language, ns: namespace, count, replace: values });
+      const replace =
+        count === undefined ? values : { ...values, count: formatCount(count, language) };
+      return i18n.t(key, { lng: language, ns: namespace, count, replace });
     };
   }
   const translators = { en: translator('en'), fr: translator('fr') };
