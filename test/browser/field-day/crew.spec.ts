@@ -1,6 +1,6 @@
 import { planShift } from '../../support/planning';
 import { at, button, entriesOf, FIELD_PHONE, goOffline, restart, timesOf } from '../support/field';
-import { expect, test } from '../support/fixtures';
+import { expect, PHONE, test } from '../support/fixtures';
 
 const NAMES = ['Amira', 'Bastien', 'Chloé', 'Diego', 'Elise', 'Farid', 'Gaëlle'];
 
@@ -57,6 +57,23 @@ test('a leader clocks a crew of 8 through two offline days and a restart, with e
       punchedByName: name === 'Paul' ? null : 'Paul',
     });
   }
+});
+
+test('a leader sets one end time for a crew that was never clocked out', async ({ firm, open }) => {
+  for (const name of ['Amira', 'Bastien']) {
+    const worker = await firm.addPerson('employee', { name });
+    const shift = await planShift(firm, worker, '2027-01-13 08:00 16:00');
+    await firm.punch(worker, { clockIn: shift.start, shiftId: shift.id });
+  }
+  const phone = await open(await firm.addPerson('manager'), '/app/crew', PHONE);
+  await expect(phone.getByText('2 people were never clocked out.')).toBeVisible();
+
+  await button(phone, 'Set the end time').click();
+  await button(phone, 'Save').click();
+
+  await expect
+    .poll(async () => (await entriesOf(firm)).map(timesOf))
+    .toEqual(['08:00-16:00', '08:00-16:00']);
 });
 
 test('a manager fills the week of someone with no phone in three clicks, and can depart from the plan', async ({

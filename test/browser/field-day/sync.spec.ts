@@ -3,6 +3,38 @@ import { accountRoutes } from '@timesheet/core/api/accounts';
 import { addWorkerOnShift, at, button, entriesOf, timesOf } from '../support/field';
 import { expect, PHONE, test } from '../support/fixtures';
 
+async function clockInOffline(phone) {
+  await expect(button(phone, 'Clock in')).toBeEnabled();
+  await phone.context().setOffline(true);
+  await button(phone, 'Clock in').click();
+  await expect(phone.getByText(/^Clocked in at/)).toBeVisible();
+}
+
+test('a punch is confirmed only once its transaction has committed', async ({ firm, open }) => {
+  const phone = await open(await addWorkerOnShift(firm), '/app', PHONE);
+  const confirmation = phone.getByTestId('punch-confirmation');
+  await expect(button(phone, 'Clock in')).toBeEnabled();
+  // Keeps a write transaction open, behind which the punch's transaction must queue.
+  const blocker = await phone.evaluateHandle(async () => {
+    const opening = indexedDB.open('timesheet');
+    await new Promise((resolve) => opening.addEventListener('success', resolve));
+    const store = opening.result.transaction('outbox', 'readwrite').objectStore('outbox');
+    const state = { isBlocking: true };
+    function keepTransactionOpen() {
+      if (state.isBlocking) store.count().addEventListener('success', keepTransactionOpen);
+    }
+    keepTransactionOpen();
+    return state;
+  });
+  // With the clock paused, a confirmation stays until the test has seen it.
+  await phone.clock.pauseAt(at('20:05'));
+
+  await button(phone, 'Clock in').click();
+  await expect(confirmation).toBeHidden();
+  await blocker.evaluate((state) => void (state.isBlocking = false));
+  await expect(confirmation).toHaveText('Saved');
+});
+
 test('with no GPS fix, Clock out tapped three times gives one clock-out and no new entry', async ({
   firm,
   open,
@@ -107,10 +139,9 @@ test('someone deactivated while offline hands in their hours, flagged, and is th
 }) => {
   const worker = await addWorkerOnShift(firm);
   const phone = await open(worker, '/app', PHONE);
-  await expect(button(phone, 'Clock in')).toBeEnabled();
-  await phone.context().setOffline(true);
-  await button(phone, 'Clock in').click();
+  await clockInOffline(phone);
   await button(phone, 'Clock out').click();
+  await expect(phone.getByText(/^Clocked out at/)).toBeVisible();
   await firm.admin.api(peopleRoutes.update, { params: worker, body: { active: false } });
   await phone.context().setOffline(false);
 
@@ -126,9 +157,7 @@ test('a clock-in that another device beat needs attention, and is sent once the 
 }) => {
   const worker = await addWorkerOnShift(firm);
   const phone = await open(worker, '/app', PHONE);
-  await expect(button(phone, 'Clock in')).toBeEnabled();
-  await phone.context().setOffline(true);
-  await button(phone, 'Clock in').click();
+  await clockInOffline(phone);
   await firm.punch(worker, { clockIn: at('08:00') });
   await phone.context().setOffline(false);
 

@@ -37,6 +37,9 @@ test('a day on three sites, with a break and paid travel, after two weeks with n
   await driveTo(45.9);
   await tap('14:20', 'Annex', 'Clocked in at 14:20');
   await tap('17:00', 'Clock out', 'Clocked out at 17:00');
+  await expect(phone.getByRole('group', { name: /^Clocked out/ })).toContainText(
+    /Whole day8.25\sh/,
+  );
 
   await button(phone, 'Correct break or add note').click();
   await phone.getByLabel('Break taken').fill('600');

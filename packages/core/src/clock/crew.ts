@@ -3,7 +3,7 @@ import { groupBy } from '../lists';
 import type { Instant } from '../time/instants';
 import type { ClockAction, PunchType } from './actions';
 import { clockStateOf, placeAt, type ClockState, type LocalEntry, type Place } from './local-entry';
-import { isDue, nearestShift } from './shifts';
+import { isDue, likelyEnd, nearestShift } from './shifts';
 
 /** One person as a team leader or a kiosk sees them. */
 export type Standing<Person extends ClockPerson = ClockPerson> = ClockState & {
@@ -62,4 +62,14 @@ export function crewStatus(crew: readonly Standing[]): 'out' | 'working' | 'on_b
   const count = (type: PunchType): number => concernedBy(type, crew).length;
   if (count('clock_in') > count('clock_out') || count('clock_out') === 0) return 'out';
   return count('end_break') >= count('start_break') ? 'on_break' : 'working';
+}
+
+/**
+ * The first person whose clock-out is missing, and all who probably ended at the same time. One end
+ * time can close their entries together.
+ */
+export function findForgottenGroup(crew: readonly Standing[], now: Instant): Standing[] {
+  const forgotten = crew.filter((standing) => standing.status === 'forgotten');
+  const [group = []] = groupBy(forgotten, ({ entry }) => entry && likelyEnd(entry, now)).values();
+  return group;
 }

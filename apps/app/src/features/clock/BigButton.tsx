@@ -14,6 +14,8 @@ export interface BigButtonProps {
   /** Alone in its row, it sets its icon beside a larger label. */
   alone?: boolean;
   disabled?: boolean;
+  /** Greys the button out. `disabled` alone does not, since it is also the brief double-tap guard. */
+  muted?: boolean;
   onPress: () => void;
 }
 
@@ -28,21 +30,28 @@ export function BigButton({
   icon,
   variant,
   alone,
+  muted,
   ...press
 }: BigButtonProps): ReactNode {
   const { color, isPhone } = useTheme();
   const styles = useStyles();
-  const ink = {
+  const variantInk = {
     primary: color.brand.onSolid,
     inverse: color.text.onInverse,
     secondary: color.text.primary,
   }[variant];
+  const ink = muted ? color.text.muted : variantInk;
   const isLarge = alone && isPhone;
   return (
     <Touchable
       {...press}
       aria-label={hint ? `${label}, ${hint}` : undefined}
-      style={[styles.button, styles[variant], (alone || !isPhone) && styles.inLine]}
+      style={[
+        styles.button,
+        styles[variant],
+        muted && styles.muted,
+        (alone || !isPhone) && styles.inLine,
+      ]}
     >
       <Icon icon={icon} color={ink} size={isPhone ? 30 : 22} />
       <Stack gap="none" style={styles.words}>
@@ -76,6 +85,7 @@ const useStyles = makeStyles(({ color, space, radius, isPhone }) => ({
   words: { flexShrink: 1, maxWidth: '100%' },
   large: { fontSize: 34, lineHeight: 42 },
   primary: { backgroundColor: color.brand.solid },
+  muted: { backgroundColor: color.neutral.border },
   inverse: { backgroundColor: color.surface.inverse },
   secondary: {
     flex: 2,

@@ -1,19 +1,11 @@
 import type { PunchType } from '@timesheet/core/clock/actions';
 import type { ReactNode } from 'react';
-import { useErrorText } from '../../i18n/error-text';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { BigButton } from './BigButton';
 import { PunchConfirmation } from './PunchConfirmation';
 import type { Clock } from './use-clock';
 import { usePunchButtons } from './use-punch-buttons';
-
-/** Stays until the next punch succeeds: a toast would be gone before a busy person looked. */
-export function PunchError({ error }: { error: unknown }): ReactNode {
-  const errorText = useErrorText();
-  return error !== null && <Banner tone="danger" message={errorText(error)} />;
-}
 
 interface ClockButtonsProps {
   clock: Clock;

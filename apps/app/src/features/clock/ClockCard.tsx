@@ -9,23 +9,35 @@ import { Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { CrewButton } from '../crew/CrewButton';
 import { SyncBadge } from '../sync/SyncBadge';
-import { ClockButtons, PunchError } from './ClockButtons';
+import { ClockButtons } from './ClockButtons';
 import { LocationNote } from './ClockNote';
 import { ClockQuestion } from './ClockQuestion';
 import { LooseEnds } from './LooseEnds';
+import { PunchError } from './PunchError';
 import { StatusChip } from './StatusChip';
 import { useClockText } from './text';
-import { useClock } from './use-clock';
+import { useClock, type Clock } from './use-clock';
+
+function useClockSummary({ running, suggested, status }: Clock): string {
+  const t = useClockText();
+  const format = useFormat();
+  if (running && status !== 'forgotten') {
+    const time = format.time(running.clockIn, running.timeZone);
+    return `${t('clockedInAt', { time })} · ${running.siteName}`;
+  }
+  if (!suggested) return t('noShift');
+  const times = format.timeRange(suggested.start, suggested.end, suggested.timeZone);
+  return `${t('plannedFor', { times })} · ${suggested.siteName}`;
+}
 
 /** The clock in brief, for the Home of office roles. It leads to the full one. */
 export function ClockCard(): ReactNode {
   const t = useClockText();
-  const format = useFormat();
   const go = useGo();
   const { user } = useSession();
   const clock = useClock();
-  const { running, suggested, status, plan } = clock;
-  const span = running ? { ...running, start: running.clockIn, end: null } : suggested;
+  const { running, status, plan } = clock;
+  const summary = useClockSummary(clock);
   if (!running && plan.data?.sites.length === 0) return null;
 
   return (
@@ -43,11 +55,7 @@ export function ClockCard(): ReactNode {
       <LooseEnds clock={clock} />
       <Row wrap>
         <StatusChip status={status} />
-        <Text tone="secondary">
-          {span
-            ? `${format.timeRange(span.start, span.end, span.timeZone)} · ${span.siteName}`
-            : t('noShift')}
-        </Text>
+        <Text tone="secondary">{summary}</Text>
         <SyncBadge />
       </Row>
       <PunchError error={clock.error} />

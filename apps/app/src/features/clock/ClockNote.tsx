@@ -1,3 +1,4 @@
+import { minutesBetween } from '@timesheet/core/time/instants';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -13,6 +14,9 @@ import { useTheme } from '../../ui/theme';
 import { useClockText } from './text';
 import type { Clock } from './use-clock';
 
+/** The position is read only at a punch, so "You are on site" soon stops being known. */
+const LOCATION_RESULT_VISIBLE_MIN = 15;
+
 function Line({
   icon,
   tone,
@@ -24,7 +28,7 @@ function Line({
 }): ReactNode {
   const { isPhone, space } = useTheme();
   return (
-    <Row role="status" justify="center" style={{ paddingHorizontal: space.sm }}>
+    <Row role="status" justify="center" style={{ flexShrink: 1, paddingHorizontal: space.sm }}>
       {icon && <Icon icon={icon} tone={tone} size={isPhone ? 20 : 14} />}
       <Text
         variant={isPhone && !icon ? 'micro' : 'caption'}
@@ -55,12 +59,13 @@ export function OfflineNote(): ReactNode {
 export function LocationNote({ clock }: { clock: Clock }): ReactNode {
   const t = useClockText();
   const format = useFormat();
-  const { running, status, isLocating } = clock;
+  const { running, status, isLocating, now } = clock;
   if (!useSession().company.locationEnabled) return null;
   if (!running || (status !== 'working' && status !== 'on_break')) {
     return <Line tone="muted">{t('locationUse')}</Line>;
   }
 
+  if (minutesBetween(running.clockIn, now) > LOCATION_RESULT_VISIBLE_MIN) return null;
   if (running.distanceM !== null) {
     const values = { distance: format.distance(running.distanceM), site: running.siteName };
     return running.flags.includes('off_site') ? (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Layout';
+import { Fact } from '../../ui/ListRow';
 import { TextOrView } from '../../ui/Text';
 import { EntryArithmetic } from '../entries/EntryArithmetic';
 import { EntryFlags } from '../entries/EntryFlags';
@@ -24,6 +25,9 @@ export function ClockOutSummary({ clock }: { clock: Clock }): ReactNode {
     minutesBetween(entry.clockOut, clock.now) > SHOWN_FOR_MIN
   )
     return null;
+
+  const dayEntries = clock.entries.filter(({ workDate }) => workDate === entry.workDate);
+  const dayTotalMin = dayEntries.reduce((sum, { workedMin }) => sum + workedMin, 0);
   return (
     <Card
       title={t('clockedOutAt', { time: format.time(entry.clockOut, entry.timeZone) })}
@@ -34,6 +38,7 @@ export function ClockOutSummary({ clock }: { clock: Clock }): ReactNode {
         <EntryFlags entry={entry} />
       </Row>
       <EntryArithmetic entry={entry} />
+      {dayEntries.length > 1 && <Fact label={t('dayTotal')}>{format.hours(dayTotalMin)}</Fact>}
       <TextOrView tone="secondary">{entry.note || undefined}</TextOrView>
       <AdjustButton entry={entry} save={clock.save} />
     </Card>

@@ -1,3 +1,5 @@
+import { CLOCK_WINDOW_DAYS } from '@timesheet/core/api/clock';
+import { addMinutes, toInstant } from '@timesheet/core/time/instants';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
@@ -13,11 +15,12 @@ import { ChangeBanner } from '../hours/ChangeBanner';
 import { RejectedBanner } from '../hours/RejectedBanner';
 import { ThisWeek } from '../hours/WeekTotals';
 import { SyncBadge } from '../sync/SyncBadge';
-import { ClockButtons, PunchError } from './ClockButtons';
+import { ClockButtons } from './ClockButtons';
 import { LocationNote, OfflineNote } from './ClockNote';
 import { ClockOutSummary } from './ClockOutSummary';
 import { ClockQuestion } from './ClockQuestion';
 import { LooseEnds } from './LooseEnds';
+import { PunchError } from './PunchError';
 import { RestOfDay } from './RestOfDay';
 import { RunningCard } from './RunningCard';
 import { ShiftCard } from './ShiftCard';
@@ -31,10 +34,13 @@ function NextShift({ clock: { plan, suggested, now } }: { clock: Clock }): React
     const site = plan.data?.sites.find(({ id }) => id === suggested.siteId);
     return <ShiftCard shift={suggested} site={site} now={now} />;
   }
+  // The cached plan ends CLOCK_WINDOW_DAYS after it was fetched, so a later shift may exist.
+  const isPlanStale = now > addMinutes(toInstant(plan.dataUpdatedAt), CLOCK_WINDOW_DAYS * 24 * 60);
+  const textKey = isPlanStale ? 'stalePlan' : 'noShift';
   return (
     <Card>
       <QueryState query={plan}>
-        {() => <EmptyState icon={CalendarOff} title={t('noShift')} message={t('noShiftHint')} />}
+        {() => <EmptyState icon={CalendarOff} title={t(textKey)} message={t(`${textKey}Hint`)} />}
       </QueryState>
     </Card>
   );

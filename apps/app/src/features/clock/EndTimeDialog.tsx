@@ -17,13 +17,17 @@ import { useClockText } from './text';
 
 const EndForm = v.object({ date: DateSchema, clockOut: TimeOfDay });
 
+export type CloseAction = Extract<ClockAction, { type: 'close' }>;
+
 interface EndTimeDialogProps {
   entry: LocalEntry;
-  save: (action: ClockAction) => Promise<void>;
+  /** Whose entries are closed, when a leader does it for others. */
+  names?: string[];
+  save: (action: CloseAction) => Promise<void>;
   onClose: () => void;
 }
 
-export function EndTimeDialog({ entry, save, onClose }: EndTimeDialogProps): ReactNode {
+export function EndTimeDialog({ entry, names, save, onClose }: EndTimeDialogProps): ReactNode {
   const t = useClockText();
   const format = useFormat();
   const { clockIn, timeZone, siteName } = entry;
@@ -39,6 +43,7 @@ export function EndTimeDialog({ entry, save, onClose }: EndTimeDialogProps): Rea
       }
       onClose={onClose}
     >
+      {names && <Text variant="strong">{names.join(', ')}</Text>}
       <FieldRow>
         <DateField control={form.control} name="date" label={t('endDate')} />
         <TimeField

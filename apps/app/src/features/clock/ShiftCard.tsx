@@ -9,8 +9,9 @@ import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { hueOf, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { ContactActions } from '../messages/ContactActions';
+import { shiftHue } from '../schedule/shift-look';
 import { SiteRow } from '../sites/SiteRow';
 import { TasksRow, useShiftChecklist } from '../tasks/ShiftTasks';
 import { useClockText } from './text';
@@ -49,7 +50,7 @@ interface ShiftCardProps {
 export function ShiftCard({ shift, site, now }: ShiftCardProps): ReactNode {
   const t = useClockText();
   const format = useFormat();
-  const hue = hueOf(useTheme(), shift.missionId ?? shift.siteId);
+  const hue = shiftHue(useTheme(), shift);
   const checklist = useShiftChecklist(shift.id);
   const facts = [
     t('planned', { hours: format.hours(shift.plannedMin) }),

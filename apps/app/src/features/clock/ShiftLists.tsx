@@ -1,4 +1,5 @@
 import type { Shift } from '@timesheet/core/api/shifts';
+import { placeOf } from '@timesheet/core/shifts/place';
 import { addDays } from '@timesheet/core/time/dates';
 import { dateIn } from '@timesheet/core/time/zones';
 import type { ReactNode } from 'react';
@@ -8,16 +9,14 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Dot } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
-import { hueOf, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
+import { shiftHue } from '../schedule/shift-look';
 import { useClockText } from './text';
 import type { Clock } from './use-clock';
 
 function ShiftDot({ shift }: { shift: Shift }): ReactNode {
-  return <Dot shape="square" color={hueOf(useTheme(), shift.missionId ?? shift.siteId).border} />;
+  return <Dot shape="square" color={shiftHue(useTheme(), shift).border} />;
 }
-
-const whatAndWhere = ({ missionTitle, siteName }: Shift): string =>
-  [missionTitle, siteName].filter(Boolean).join(' · ');
 
 /** Each has its own button, for when the nearest shift is not the one being worked. */
 export function TodaysShifts({ clock, except }: { clock: Clock; except: Shift | null }): ReactNode {
@@ -35,7 +34,7 @@ export function TodaysShifts({ clock, except }: { clock: Clock; except: Shift | 
             key={shift.id}
             leading={<ShiftDot shift={shift} />}
             title={times}
-            subtitle={whatAndWhere(shift)}
+            subtitle={placeOf(shift)}
             actions={
               <Button
                 label={label}
@@ -70,7 +69,7 @@ export function ComingShifts({ clock }: { clock: Clock }): ReactNode {
           key={shift.id}
           leading={<ShiftDot shift={shift} />}
           title={`${dayOf(shift)} · ${format.timeRange(shift.start, shift.end, shift.timeZone)}`}
-          subtitle={whatAndWhere(shift)}
+          subtitle={placeOf(shift)}
           onPress={() => go('mySchedule', { date: shift.workDate })}
         />
       ))}

@@ -1,4 +1,6 @@
 import type { Standing } from '@timesheet/core/clock/crew';
+import { toInstant } from '@timesheet/core/time/instants';
+import { dateIn } from '@timesheet/core/time/zones';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { Text } from '../../ui/Text';
@@ -14,10 +16,14 @@ function useSituation({ status, entry, shift, place }: Standing): string {
       : t(status);
   }
   const start = entry.breaks.find(({ end }) => end === null)?.start ?? entry.clockIn;
+  // Without its date, yesterday's missed clock-out would read as today's clock-in.
+  const startedToday =
+    dateIn(start, entry.timeZone) === dateIn(toInstant(Date.now()), entry.timeZone);
+  const formatStart = startedToday ? format.time : format.dateTime;
   const since =
     status === 'forgotten'
-      ? `· ${format.dateTime(entry.clockIn, entry.timeZone)}`
-      : t('since', { time: format.time(start, entry.timeZone) });
+      ? `· ${format.date(dateIn(entry.clockIn, entry.timeZone))}`
+      : t('since', { time: formatStart(start, entry.timeZone) });
   return `${t(status)} ${since}${entry.siteId === place.siteId ? '' : ` · ${entry.siteName}`}`;
 }
 

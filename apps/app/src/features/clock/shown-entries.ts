@@ -4,6 +4,7 @@ import { assessEntry } from '@timesheet/core/entries/assess';
 import { changeFlags } from '@timesheet/core/entries/flags';
 import { metresBetween, toPosition, type Position } from '@timesheet/core/sites/distance';
 import { dateIn } from '@timesheet/core/time/zones';
+import type { ResubmissionRecord } from '../hours/resubmission-kind';
 import type { KnownEntry } from './known-entries';
 
 type Figures = Pick<
@@ -28,7 +29,10 @@ type Figures = Pick<
 >;
 
 /** An entry as its owner sees it: the server's figures, or the device's until they are sent. */
-export interface ShownEntry extends KnownEntry, Figures {}
+export interface ShownEntry extends KnownEntry, Figures {
+  /** The owner's correction of this version of a rejected entry. */
+  resubmission?: ResubmissionRecord;
+}
 
 interface Surroundings {
   sites: readonly ClockSite[];

@@ -5,6 +5,8 @@ import { useMemo } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useSession } from '../../session/session';
 import { useOutboxRecords } from '../../sync/hooks';
+import { applyResubmissions } from '../hours/apply-resubmissions';
+import { resubmissionKind } from '../hours/resubmission-kind';
 import { knownEntries, type ServerEntries } from './known-entries';
 import { punchKind } from './punch-kind';
 import { shownEntries, type ShownEntry } from './shown-entries';
@@ -22,6 +24,7 @@ export function useMyEntries(older?: readonly Entry[]): MyEntries {
   const { data, dataUpdatedAt, isLoading } = useApiQuery(clockRoutes.entries, undefined, ifStaff);
   const sites = useApiQuery(clockRoutes.plan, undefined, ifStaff).data?.sites;
   const records = useOutboxRecords(punchKind);
+  const resubmissions = useOutboxRecords(resubmissionKind);
 
   return useMemo(() => {
     const items = [...(older ?? []), ...(data?.items ?? [])];
@@ -31,6 +34,17 @@ export function useMyEntries(older?: readonly Entry[]): MyEntries {
       records.filter(({ lane }) => lane === user.id),
     );
     const around = { sites: sites ?? [], locationEnabled: company.locationEnabled };
-    return { server, isLoading, entries: shownEntries(known, around) };
-  }, [older, data, dataUpdatedAt, isLoading, records, sites, user.id, company.locationEnabled]);
+    const entries = applyResubmissions(shownEntries(known, around), resubmissions);
+    return { server, isLoading, entries };
+  }, [
+    older,
+    data,
+    dataUpdatedAt,
+    isLoading,
+    records,
+    resubmissions,
+    sites,
+    user.id,
+    company.locationEnabled,
+  ]);
 }

@@ -9,8 +9,8 @@ import { DOUBLE_TAP_GUARD_MS, showPunchConfirmation } from './PunchConfirmation'
 
 export interface Puncher {
   /** For a form, which shows what this throws. */
-  save: (requests: PunchRequest[], at?: Instant) => Promise<void>;
-  /** For a button: adds the double-tap guard and feedback, and resolves to false on failure. */
+  save: (requests: PunchRequest[]) => Promise<void>;
+  /** For a button: adds the double-tap guard and feedback, and resolves to whether a punch was saved. */
   tap: (requests: PunchRequest[], at?: Instant) => Promise<boolean>;
   isGuarded: boolean;
   isLocating: boolean;
@@ -48,29 +48,44 @@ export function usePunch(server: ServerEntries, readsLocation: boolean): Puncher
     startTransition(() => setPendingFixCount((count) => count - 1));
   }
 
-  const save: Puncher['save'] = async (requests, at = toInstant(Date.now())) => {
+  /** Resolves to whether any entry changed. */
+  async function savePunches(
+    requests: PunchRequest[],
+    at = toInstant(Date.now()),
+  ): Promise<boolean> {
     const changed = await punch(device, requests, at);
     const startsOrEnds = changed.some(({ clockIn, clockOut }) => clockIn === at || clockOut === at);
     startTransition(() => setError(null));
     if (readsLocation && startsOrEnds) void attachPosition(requests, at);
-  };
+    return changed.length > 0;
+  }
 
   const tap: Puncher['tap'] = async (requests, at) => {
     if (isSaving.current) return false;
     isSaving.current = true;
     try {
-      await save(requests, at);
+      const isSaved = await savePunches(requests, at);
+      if (isSaved) {
+        showPunchConfirmation();
+        haptics.signal('success');
+      }
+      startTransition(() => setGuard({}));
+      return isSaved;
     } catch (saveError) {
       isSaving.current = false;
       setError(saveError);
       haptics.signal('failure');
       return false;
     }
-    showPunchConfirmation();
-    haptics.signal('success');
-    startTransition(() => setGuard({}));
-    return true;
   };
 
-  return { save, tap, error, isGuarded: guard !== null, isLocating: pendingFixCount > 0 };
+  return {
+    async save(requests) {
+      await savePunches(requests);
+    },
+    tap,
+    error,
+    isGuarded: guard !== null,
+    isLocating: pendingFixCount > 0,
+  };
 }

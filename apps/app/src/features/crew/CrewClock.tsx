@@ -1,8 +1,9 @@
 import type { Roster } from '@timesheet/core/api/clock';
 import type { PunchType } from '@timesheet/core/clock/actions';
-import { actionFor, concernedBy, crewStatus, type Standing } from '@timesheet/core/clock/crew';
+import { actionFor, concernedBy, type Standing } from '@timesheet/core/clock/crew';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '../../api/use-api';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Layout';
@@ -12,13 +13,13 @@ import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { Checkbox } from '../../ui/Toggles';
-import { BigButton } from '../clock/BigButton';
-import { PunchError } from '../clock/ClockButtons';
 import { OfflineNote } from '../clock/ClockNote';
-import { EndTimeDialog } from '../clock/EndTimeDialog';
-import { usePunchButtons, usePunchFace } from '../clock/use-punch-buttons';
+import { EndTimeDialog, type CloseAction } from '../clock/EndTimeDialog';
+import { PunchError } from '../clock/PunchError';
+import { useClockText } from '../clock/text';
 import { PersonPicker } from '../people/PersonPicker';
 import { SyncBadge } from '../sync/SyncBadge';
+import { CrewButtons } from './CrewButtons';
 import { CrewRow } from './CrewRow';
 import { useCrewText } from './text';
 import { useCrew } from './use-crew';
@@ -35,9 +36,13 @@ interface CrewClockProps {
 export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactNode {
   const { layout, space } = useTheme();
   const t = useCrewText();
+  const clockText = useClockText();
   const isOnline = useOnline();
-  const { today, others, ticked, tick, clearExceptions, add, puncher } = useCrew(roster, readAtMs);
-  const [closing, setClosing] = useState<Standing | null>(null);
+  const { today, others, ticked, forgottenGroup, tick, clearExceptions, add, puncher } = useCrew(
+    roster,
+    readAtMs,
+  );
+  const [closing, setClosing] = useState<Standing[]>([]);
   const [search, setSearch] = useState('');
   const found = (people: Standing[]): Standing[] =>
     people.filter(({ person }) => fold(person.name).includes(fold(search.trim())));
@@ -48,6 +53,14 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
     if (await puncher.tap(requests)) clearExceptions();
   }
 
+  function closeEntries(action: CloseAction): Promise<void> {
+    return puncher.save(
+      closing.flatMap(({ person, entry }) =>
+        entry ? { person, action: { ...action, entryId: entry.id } } : [],
+      ),
+    );
+  }
+
   const row = (one: Standing): ReactNode => (
     <CrewRow
       key={one.person.id}
@@ -55,55 +68,27 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
       isTicked={ticked.includes(one)}
       onTick={(isTicked) => tick([one], isTicked)}
       onPunch={(type) => void punch(type, [one])}
-      onSetEnd={() => setClosing(one)}
+      onSetEnd={() => setClosing([one])}
     />
   );
-  const offers = usePunchButtons(crewStatus(ticked));
-  const faceOf = usePunchFace();
-  // At a handover one crew leaves as another arrives, and the smaller needs its button too.
-  const forTheRest = (['clock_in', 'end_break', 'clock_out'] as const).map((type) => {
-    const people = concernedBy(type, ticked);
-    const { label, icon } = faceOf(type);
-    if (people.length === 0 || offers.some((offer) => offer.type === type)) return null;
-    return (
-      <Button
-        key={type}
-        grow={false}
-        size="control"
-        icon={icon}
-        label={`${label} · ${t('people', { count: people.length })}`}
-        disabled={puncher.isGuarded}
-        onPress={() => void punch(type, people)}
-      />
-    );
-  });
-  const buttons = offers.map(({ type, ...face }, place) => {
-    const people = concernedBy(type, ticked);
-    return (
-      <BigButton
-        key={place}
-        {...face}
-        hint={t('people', { count: people.length })}
-        disabled={puncher.isGuarded || people.length === 0}
-        onPress={() => void punch(type, people)}
-      />
-    );
-  });
   const footer = (
     <Stack
       gap="sm"
       style={{ width: '100%', maxWidth: layout.form - 2 * space.xl, alignSelf: 'center' }}
     >
       <PunchError error={puncher.error} />
-      {ticked.length === 0 && (
-        <Text tone="muted" align="center">
-          {t('nobody')}
-        </Text>
+      {forgottenGroup.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('forgotten', { count: forgottenGroup.length })}
+          action={<Button label={clockText('setEnd')} onPress={() => setClosing(forgottenGroup)} />}
+        />
       )}
-      {forTheRest}
-      <Row gap="md" align="stretch">
-        {buttons}
-      </Row>
+      <CrewButtons
+        ticked={ticked}
+        isGuarded={puncher.isGuarded}
+        onPunch={(type, people) => void punch(type, people)}
+      />
     </Stack>
   );
 
@@ -135,7 +120,7 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
       {found(others).length > 0 && (
         <Card flush title={t('others')}>
           {found(others)
-            .filter((one, place) => place < LONG_LIST || ticked.includes(one))
+            .filter((one, index) => index < LONG_LIST || ticked.includes(one))
             .map(row)}
         </Card>
       )}
@@ -145,11 +130,12 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
         </Row>
       )}
       <OfflineNote />
-      {closing?.entry && (
+      {closing[0]?.entry && (
         <EndTimeDialog
-          entry={closing.entry}
-          save={(action) => puncher.save([{ person: closing.person, action }])}
-          onClose={() => setClosing(null)}
+          entry={closing[0].entry}
+          names={closing.map(({ person }) => person.name)}
+          save={closeEntries}
+          onClose={() => setClosing([])}
         />
       )}
     </Screen>

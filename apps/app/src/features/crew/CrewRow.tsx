@@ -54,7 +54,7 @@ export function CrewRow({
       >
         <CheckMark checked={isTicked} />
         <Stack gap="none" grow>
-          <Text weight="600" numberOfLines={1}>
+          <Text weight="600" numberOfLines={2}>
             {isSelf ? t('you', { name }) : name}
           </Text>
           <Situation standing={standing} />

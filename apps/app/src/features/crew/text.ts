@@ -12,6 +12,8 @@ export const useCrewText = defineText('crew', {
     add: 'Add someone',
     people_one: '{{count}} person',
     people_other: '{{count}} people',
+    forgotten_one: '{{count}} person was never clocked out.',
+    forgotten_other: '{{count}} people were never clocked out.',
     nobody: 'Tick the people to punch for.',
   },
   fr: {
@@ -25,6 +27,8 @@ export const useCrewText = defineText('crew', {
     add: 'Ajouter quelqu’un',
     people_one: '{{count}} personne',
     people_other: '{{count}} personnes',
+    forgotten_one: '{{count}} départ n’a pas été pointé.',
+    forgotten_other: '{{count}} départs n’ont pas été pointés.',
     nobody: 'Cochez les personnes à pointer.',
   },
 });

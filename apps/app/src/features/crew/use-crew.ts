@@ -1,5 +1,10 @@
 import type { ClockPerson, Roster } from '@timesheet/core/api/clock';
-import { isExpected, standingsAt, type Standing } from '@timesheet/core/clock/crew';
+import {
+  findForgottenGroup,
+  isExpected,
+  standingsAt,
+  type Standing,
+} from '@timesheet/core/clock/crew';
 import { byId } from '@timesheet/core/lists';
 import { useState } from 'react';
 import { useSession } from '../../session/session';
@@ -15,6 +20,8 @@ interface Crew {
   today: Standing[];
   others: Standing[];
   ticked: Standing[];
+  /** Ticked people whose missing clock-outs one end time can close. */
+  forgottenGroup: Standing[];
   tick: (people: Standing[], isTicked: boolean) => void;
   /** An exception holds for one punch: whoever skipped the break must still be clocked out. */
   clearExceptions: () => void;
@@ -46,11 +53,13 @@ export function useCrew(roster: Roster, readAtMs: number): Crew {
   );
   const isToday = (one: Standing): boolean =>
     isExpected(one) || (isFree(one) && usualIds.has(one.person.id));
+  const ticked = all.filter((one) => exceptions[one.person.id] ?? isToday(one));
 
   return {
     today: all.filter(isToday),
     others: all.filter((one) => !isToday(one)),
-    ticked: all.filter((one) => exceptions[one.person.id] ?? isToday(one)),
+    ticked,
+    forgottenGroup: findForgottenGroup(ticked, now),
     tick: (chosen, isTicked) =>
       setExceptions((before) => ({
         ...before,

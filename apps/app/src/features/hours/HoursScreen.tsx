@@ -24,8 +24,9 @@ import { useMyEntries } from '../clock/use-my-entries';
 import { useNow } from '../clock/use-now';
 import { usePunch } from '../clock/use-punch';
 import { ClaimDialog } from './ClaimDialog';
-import { EntryRow, Rejection } from './EntryRows';
+import { EntryRow } from './EntryRow';
 import { MyEntryPanel } from './MyEntryPanel';
+import { Rejection } from './Rejection';
 import { useHoursText } from './text';
 import { WeekTotals } from './WeekTotals';
 

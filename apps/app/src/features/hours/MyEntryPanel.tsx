@@ -4,7 +4,7 @@ import { useFormat } from '../../i18n/format';
 import { DetailPanel } from '../../ui/DetailPanel';
 import { Row, Stack } from '../../ui/Layout';
 import { Fact } from '../../ui/ListRow';
-import { Text } from '../../ui/Text';
+import { capitalised, Text } from '../../ui/Text';
 import { AdjustButton } from '../clock/AdjustButton';
 import { EntryStateChip } from '../clock/EntryStateChip';
 import type { ShownEntry } from '../clock/shown-entries';
@@ -13,7 +13,7 @@ import { EntryArithmetic } from '../entries/EntryArithmetic';
 import { EntryFlags } from '../entries/EntryFlags';
 import { EntryHistory } from '../entries/EntryHistory';
 import { Refusal } from '../sync/Refusal';
-import { Rejection } from './EntryRows';
+import { Rejection } from './Rejection';
 import { useHoursText } from './text';
 
 interface MyEntryPanelProps {
@@ -28,7 +28,7 @@ export function MyEntryPanel({ entry, save, onClose }: MyEntryPanelProps): React
   const format = useFormat();
   const { server, record, plan, siteName, note } = entry;
   return (
-    <DetailPanel title={format.date(entry.workDate, 'long')} onClose={onClose}>
+    <DetailPanel title={capitalised(format.date(entry.workDate, 'long'))} onClose={onClose}>
       <Row wrap gap="xs">
         <EntryStateChip entry={entry} />
         <EntryFlags entry={entry} />

@@ -12,6 +12,8 @@ export const useHoursText = defineText('hours', {
     empty: 'No hours this week',
     emptyHint: 'Your punches appear here, also when you are offline.',
     fix: 'Fix and resubmit',
+    resubmission: 'Correction · {{date}} · {{times}}',
+    lockedHint: 'This pay period is closed. Ask your manager to have these hours adjusted.',
     rejectedCount_one: '{{count}} entry was rejected.',
     rejectedCount_other: '{{count}} entries were rejected.',
     review: 'Review',
@@ -41,6 +43,9 @@ export const useHoursText = defineText('hours', {
     empty: 'Aucune heure cette semaine',
     emptyHint: 'Vos pointages apparaissent ici, même hors ligne.',
     fix: 'Corriger et renvoyer',
+    resubmission: 'Correction · {{date}} · {{times}}',
+    lockedHint:
+      'Cette période de paie est clôturée. Demandez une régularisation à votre responsable.',
     rejectedCount_one: '{{count}} pointage a été refusé.',
     rejectedCount_other: '{{count}} pointages ont été refusés.',
     review: 'Voir',

@@ -11,9 +11,9 @@ import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { BigButton } from '../clock/BigButton';
-import { PunchError } from '../clock/ClockButtons';
 import { EndTimeDialog } from '../clock/EndTimeDialog';
 import type { ServerEntries } from '../clock/known-entries';
+import { PunchError } from '../clock/PunchError';
 import { Situation } from '../clock/Situation';
 import { usePunch } from '../clock/use-punch';
 import { usePunchButtons } from '../clock/use-punch-buttons';
@@ -22,12 +22,12 @@ import { PinPad } from './PinPad';
 import { useKioskText } from './text';
 
 /** How long each step waits before the kiosk is free for the next person. */
-const PATIENCE_MS = { pin: 30_000, choice: 20_000, end: 90_000, saved: 4000 };
+const STEP_TIMEOUT_MS = { pin: 30_000, choice: 20_000, end: 90_000, saved: 4000 };
 
 type Step =
   | { name: 'pin' | 'choice' }
   | { name: 'end'; entry: LocalEntry }
-  | { name: 'saved'; words: string };
+  | { name: 'saved'; message: string };
 
 interface VisitProps {
   visitor: Standing<PinHolder>;
@@ -44,7 +44,7 @@ export function Visit({ visitor, server, onLeave }: VisitProps): ReactNode {
   const { person, place } = visitor;
 
   useEffect(() => {
-    const timer = setTimeout(onLeave, PATIENCE_MS[step.name]);
+    const timer = setTimeout(onLeave, STEP_TIMEOUT_MS[step.name]);
     return () => clearTimeout(timer);
   }, [step, onLeave]);
 
@@ -52,7 +52,7 @@ export function Visit({ visitor, server, onLeave }: VisitProps): ReactNode {
     const at = toInstant(Date.now());
     const isSaved = await puncher.tap([{ person, action: actionFor(visitor, type) }], at);
     if (isSaved)
-      setStep({ name: 'saved', words: t(type, { time: wallClock(at, place.timeZone).time }) });
+      setStep({ name: 'saved', message: t(type, { time: wallClock(at, place.timeZone).time }) });
   }
   const press = (type: PunchType): void =>
     visitor.status === 'forgotten'
@@ -101,7 +101,7 @@ export function Visit({ visitor, server, onLeave }: VisitProps): ReactNode {
         <Stack role="status" align="center" padding="xl">
           <Icon icon={CircleCheck} tone="success" size={72} />
           <Text variant="title" tone="success" align="center">
-            {step.words}
+            {step.message}
           </Text>
         </Stack>
       )}

@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useLinkTo, useNavigationState } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { useRemindersText } from './text';
 import { useDismissed } from './use-dismissed';
 import { useReminders } from './use-reminders';
 
-const LOOK_EVERY_MS = 5000;
+const POLL_INTERVAL_MS = 5000;
 
 function ReminderBar({ reminder, onDone }: { reminder: Reminder; onDone: () => void }): ReactNode {
   const t = useRemindersText();
@@ -45,11 +45,13 @@ function ReminderBar({ reminder, onDone }: { reminder: Reminder; onDone: () => v
 /** Shows a due reminder above the app, whether or not notifications are allowed. */
 export function Reminders({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const now = useNow(LOOK_EVERY_MS);
+  const now = useNow(POLL_INTERVAL_MS);
   const dismissed = useDismissed('dismissed reminders');
-  const due = useReminders().find(
-    ({ id, at, until }) => at <= now && now < until && !dismissed.has(id),
-  );
+  const isHomeOpen = useNavigationState(({ routes, index }) => routes[index]?.name === 'home');
+  const due = useReminders()
+    // Home has its own banner for a reminder that links to it.
+    .filter(({ path }) => !isHomeOpen || path !== '/app')
+    .find(({ id, at, until }) => at <= now && now < until && !dismissed.has(id));
   const insets = useSafeAreaInsets();
   const underBar = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   return (
