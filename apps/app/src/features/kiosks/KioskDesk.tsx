@@ -71,11 +71,11 @@ export function KioskDesk({ pairing: { kiosk, readAtMs }, onVisit }: KioskDeskPr
           <NameGrid standings={standings} onPick={visit} />
         )}
         <Spacer />
+        <OfflineNote />
         <Row wrap justify="between" gap="md">
           <Stack style={styles.language}>
             <LanguageChoice />
           </Stack>
-          <OfflineNote />
           <SyncBadge shared />
         </Row>
       </ScrollView>

@@ -48,7 +48,7 @@ export function OwnPinCard(): ReactNode {
           subtitle={t('ownPinHint')}
           onPress={() => setOpen(true)}
         />
-      </Card>{' '}
+      </Card>
       {isOpen && <OwnPinDialog onClose={() => setOpen(false)} />}
     </>
   );

@@ -3,6 +3,7 @@ import { addMinutes, toInstant } from '@timesheet/core/time/instants';
 import { wallClock } from '@timesheet/core/time/zones';
 import Delete from 'lucide-react-native/icons/delete';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useErrorText } from '../../i18n/error-text';
 import { usePlatform } from '../../platform/platform';
 import { StoreError } from '../../sync/ledger';
@@ -15,7 +16,11 @@ import { Touchable } from '../../ui/Touchable';
 import { checkPin, type PinHolder } from './check-pin';
 import { useKioskText } from './text';
 
-const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
+const DIGIT_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
 /** The punch buttons appear where the keys were, so a last digit tapped twice must not reach them. */
 const LAST_TAP_GUARD_MS = 300;
 
@@ -32,9 +37,9 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
   const errorText = useErrorText();
   const { store, haptics } = usePlatform();
   const [pin, setPin] = useState('');
-  const [complaint, setComplaint] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function complaintAbout(typed: string): Promise<string | null> {
+  async function getPinError(typed: string): Promise<string | null> {
     try {
       const { isRight, lockedUntil } = await checkPin(
         store.kv,
@@ -50,31 +55,39 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
     }
   }
 
-  async function type(typed: string): Promise<void> {
+  async function changePin(typed: string): Promise<void> {
     if (pin.length === PIN_LENGTH) return;
     onKey();
     setPin(typed);
-    setComplaint(null);
+    setErrorMessage(null);
     if (typed.length < PIN_LENGTH) return;
-    const refusal = await complaintAbout(typed);
-    if (refusal === null) {
+    const pinError = await getPinError(typed);
+    if (pinError === null) {
       setTimeout(onRight, LAST_TAP_GUARD_MS);
       return;
     }
     haptics.signal('failure');
-    setComplaint(refusal);
+    setErrorMessage(pinError);
     setPin('');
   }
+
+  const renderDigitKey = (digit: string): ReactNode => (
+    <Touchable key={digit} style={styles.key} onPress={() => void changePin(pin + digit)}>
+      <Text variant="title" weight="600">
+        {digit}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <Stack>
       <Text
-        role={complaint ? 'alert' : undefined}
-        tone={complaint ? 'danger' : 'secondary'}
+        role={errorMessage ? 'alert' : undefined}
+        tone={errorMessage ? 'danger' : 'secondary'}
         weight="500"
         align="center"
       >
-        {complaint ?? t('enterPin')}
+        {errorMessage ?? t('enterPin')}
       </Text>
       {/* Shows dots of its own: a password field would make the browser offer to save the PIN. */}
       <Input
@@ -86,7 +99,7 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
         value={'●'.repeat(pin.length)}
         style={styles.dots}
         onChangeText={(shown) =>
-          void type(
+          void changePin(
             (pin.slice(0, shown.split('●').length - 1) + shown.replace(/\D/g, '')).slice(
               0,
               PIN_LENGTH,
@@ -94,22 +107,22 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
           )
         }
       />
-      <Row wrap justify="end">
-        {DIGITS.map((digit) => (
-          <Touchable key={digit} style={styles.key} onPress={() => void type(pin + digit)}>
-            <Text variant="title" weight="600">
-              {digit}
-            </Text>
-          </Touchable>
+      <Stack gap="sm">
+        {DIGIT_ROWS.map((digits) => (
+          <Row key={digits.join()}>{digits.map(renderDigitKey)}</Row>
         ))}
-        <Touchable
-          aria-label={t('erase')}
-          style={[styles.key, styles.erase]}
-          onPress={() => void type(pin.slice(0, -1))}
-        >
-          <Icon icon={Delete} size={28} />
-        </Touchable>
-      </Row>
+        <Row>
+          <View style={[styles.key, styles.transparentKey]} />
+          {renderDigitKey('0')}
+          <Touchable
+            aria-label={t('erase')}
+            style={[styles.key, styles.transparentKey]}
+            onPress={() => void changePin(pin.slice(0, -1))}
+          >
+            <Icon icon={Delete} size={28} />
+          </Touchable>
+        </Row>
+      </Stack>
     </Stack>
   );
 }
@@ -117,12 +130,12 @@ export function PinPad({ holder, zone, onRight, onKey }: PinPadProps): ReactNode
 const useStyles = makeStyles(({ color, radius }) => ({
   dots: { textAlign: 'center', letterSpacing: 12 },
   key: {
-    width: '31.4%',
+    flex: 1,
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
     backgroundColor: color.surface.sunken,
   },
-  erase: { backgroundColor: 'transparent' },
+  transparentKey: { backgroundColor: 'transparent' },
 }));
