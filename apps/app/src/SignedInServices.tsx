@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { usePrefetchThreads } from './features/messages/use-prefetch-threads';
 import { useMessageAlerts } from './features/messages/use-unread';
 import { Reminders } from './features/reminders/Reminders';
 import { useLiveUpdates } from './live/use-live-updates';
@@ -10,6 +11,7 @@ import { OutboxProvider } from './sync/OutboxProvider';
 function BackgroundWork(): null {
   useLiveUpdates();
   useMessageAlerts();
+  usePrefetchThreads();
   useLanguageUpload();
   useBeforeSignOut(useOutbox().flush);
   return null;

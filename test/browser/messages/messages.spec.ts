@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { messageRoutes } from '@timesheet/core/api/messages';
+import { FIELD_PHONE, goOffline } from '../support/field';
 import { expect, PHONE, test } from '../support/fixtures';
 
 async function write(page, body) {
@@ -115,4 +116,17 @@ test('the directory finds a colleague, whose profile offers Call and Message', a
   const dialled = phone.waitForRequest(/^tel:/);
   await phone.getByRole('button', { name: 'Call Chloé Marchand' }).click();
   expect((await dialled).url()).toBe('tel:+33639980001');
+});
+
+test('the conversation list opens offline on its first visit', async ({ firm, open }) => {
+  const worker = await firm.addPerson('employee');
+  await firm.admin.api(messageRoutes.send, {
+    params: { id: worker.id, messageId: randomUUID() },
+    body: { body: 'Use gate B today' },
+  });
+  const phone = await open(worker, '/app', FIELD_PHONE);
+  await goOffline(phone, [`${messageRoutes.threads.path}\\"`]);
+
+  await phone.getByRole('link', { name: /Messages/ }).click();
+  await expect(phone.getByRole('button', { name: /Use gate B today/ })).toBeVisible();
 });

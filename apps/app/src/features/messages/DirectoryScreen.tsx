@@ -93,7 +93,11 @@ export function DirectoryScreen(): ReactNode {
             renderRow={(contact) => (
               <ListRow
                 leading={<Avatar name={contact.name} />}
-                title={contact.name}
+                title={
+                  <Text weight="600" numberOfLines={2}>
+                    {contact.name}
+                  </Text>
+                }
                 subtitle={roleText(contact.role)}
                 actions={<ContactActions {...contact} />}
                 onPress={() => setParams({ person: contact.id })}

@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n/format';
 import { usePlatform } from '../../platform/platform';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryState } from '../../ui/QueryState';
-import { Text } from '../../ui/Text';
+import { capitalised, Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { RING_INSIDE } from '../../ui/Touchable';
 import { MessageBubble } from './MessageBubble';
@@ -43,7 +43,7 @@ export function MessageList({
       <View style={styles.line}>
         {startsDay && (
           <Text variant="label" tone="muted" align="center" style={styles.day}>
-            {format.date(day, 'long')}
+            {capitalised(format.date(day, 'long'))}
           </Text>
         )}
         <MessageBubble

@@ -33,7 +33,8 @@ export function MessagesScreen(): ReactNode {
   const threads = useApiPages(
     messageRoutes.threads,
     { query: { search } },
-    { keepPrevious: true, persist: !search },
+    // The prefetched list may have missed a message that arrived while it loaded.
+    { keepPrevious: true, persist: !search, staleTime: 0 },
   );
 
   const conversation = openId && (

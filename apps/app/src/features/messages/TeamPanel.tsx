@@ -6,10 +6,15 @@ import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { DetailPanel } from '../../ui/DetailPanel';
 import { Row, Stack } from '../../ui/Layout';
+import { fold } from '../../ui/OptionList';
+import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { TeamDialog } from './TeamDialog';
 import { useMessagesText } from './text';
+
+/** A team can have thousands of members: the rest are reached by searching. */
+const MAX_VISIBLE_MEMBERS = 50;
 
 interface TeamPanelProps {
   team: ThreadDetail;
@@ -20,6 +25,8 @@ interface TeamPanelProps {
 export function TeamPanel({ team, onClose, onLeft }: TeamPanelProps): ReactNode {
   const t = useMessagesText();
   const [editing, setEditing] = useState(false);
+  const [search, setSearch] = useState('');
+  const matches = team.members.filter(({ name }) => fold(name).includes(fold(search.trim())));
   const leave = useApiMutation(messageRoutes.leaveTeam, { onSuccess: onLeft, onError: toastError });
 
   async function askToLeave(): Promise<void> {
@@ -46,13 +53,22 @@ export function TeamPanel({ team, onClose, onLeft }: TeamPanelProps): ReactNode 
       onClose={onClose}
       footer={footer}
     >
+      {team.members.length > MAX_VISIBLE_MEMBERS && (
+        <SearchField wide value={search} onChange={setSearch} />
+      )}
       <Stack>
-        {team.members.map(({ id, name }) => (
+        {matches.slice(0, MAX_VISIBLE_MEMBERS).map(({ id, name }) => (
           <Row key={id}>
             <Avatar name={name} />
             <Text grow>{name}</Text>
           </Row>
         ))}
+        {matches.length === 0 && <Text tone="muted">{t('noMatch')}</Text>}
+        {matches.length > MAX_VISIBLE_MEMBERS && (
+          <Text tone="muted">
+            {t('moreMembers', { count: matches.length - MAX_VISIBLE_MEMBERS })}
+          </Text>
+        )}
       </Stack>
       {editing && <TeamDialog team={team} onClose={() => setEditing(false)} />}
     </DetailPanel>

@@ -3,7 +3,6 @@ import { defineText } from '../../i18n/define-text';
 export const useMessagesText = defineText('messages', {
   en: {
     title: 'Messages',
-    threads: 'Conversations',
     newMessage: 'New message',
     newTeam: 'New team',
     editTeam: 'Edit team',
@@ -13,6 +12,7 @@ export const useMessagesText = defineText('messages', {
     members: 'Members',
     memberCount_one: '{{count}} member',
     memberCount_other: '{{count}} members',
+    moreMembers: 'and {{count}} more',
     leave: 'Leave team',
     leaveQuestion: 'You will no longer see “{{title}}” or its messages.',
     noThreads: 'No messages yet',
@@ -49,7 +49,6 @@ export const useMessagesText = defineText('messages', {
   },
   fr: {
     title: 'Messages',
-    threads: 'Conversations',
     newMessage: 'Nouveau message',
     newTeam: 'Nouvelle équipe',
     editTeam: 'Modifier l’équipe',
@@ -59,6 +58,7 @@ export const useMessagesText = defineText('messages', {
     members: 'Membres',
     memberCount_one: '{{count}} membre',
     memberCount_other: '{{count}} membres',
+    moreMembers: 'et {{count}} de plus',
     leave: 'Quitter l’équipe',
     leaveQuestion: 'Vous ne verrez plus « {{title}} » ni ses messages.',
     noThreads: 'Aucun message',
