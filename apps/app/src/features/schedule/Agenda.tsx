@@ -63,7 +63,13 @@ function ShiftCard({
       </Row>
       <Row>
         {isPast && <Dot shape="square" color={hue.border} />}
-        <Text variant="caption" weight={isPast ? '400' : '600'} tone="secondary" color={ink}>
+        <Text
+          variant="caption"
+          weight={isPast ? '400' : '600'}
+          tone="secondary"
+          color={ink}
+          numberOfLines={isPast ? 1 : undefined}
+        >
           {placeOf(shift)}
         </Text>
       </Row>

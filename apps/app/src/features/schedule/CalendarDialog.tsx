@@ -63,9 +63,9 @@ export function CalendarDialog({ onClose }: { onClose: () => void }): ReactNode 
     onError: toastError,
     onSuccess: create.reset,
   });
-  const [wantedMin, setWantedMin] = useState<number | null>(USUAL_REMINDER_MIN);
+  const [selectedMin, setSelectedMin] = useState<number | null>(USUAL_REMINDER_MIN);
   const isActive = feed.data?.active === true;
-  const reminderMin = feed.data?.active ? feed.data.reminderMin : wantedMin;
+  const reminderMin = feed.data?.active ? feed.data.reminderMin : selectedMin;
   const address = create.data && origin + create.data.path;
 
   const footer = feed.data && (
@@ -116,7 +116,7 @@ export function CalendarDialog({ onClose }: { onClose: () => void }): ReactNode 
                 }))}
                 value={reminderMin}
                 onChange={(value) =>
-                  isActive ? update.mutate({ body: { reminderMin: value } }) : setWantedMin(value)
+                  isActive ? update.mutate({ body: { reminderMin: value } }) : setSelectedMin(value)
                 }
               />
             </Field>

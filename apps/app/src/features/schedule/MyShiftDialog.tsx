@@ -1,10 +1,11 @@
+import { clockRoutes } from '@timesheet/core/api/clock';
 import { staffingRoutes } from '@timesheet/core/api/staffing';
 import { toInstant } from '@timesheet/core/time/instants';
 import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
+import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { useGo } from '../../navigation/hooks';
 import { Banner } from '../../ui/Banner';
@@ -12,7 +13,9 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
 import { ListRow } from '../../ui/ListRow';
+import { capitalised } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
+import { SiteRow } from '../sites/SiteRow';
 import { useScheduleText } from './text';
 import type { MyShift } from './use-my-week';
 
@@ -28,6 +31,7 @@ export function MyShiftDialog({
   const go = useGo();
   const [openedAt] = useState(() => toInstant(Date.now()));
   const { offer, missionId, missionTitle } = shift;
+  const site = useApiQuery(clockRoutes.plan).data?.sites.find(({ id }) => id === shift.siteId);
   const toggleOffer = useApiMutation(offer ? staffingRoutes.withdraw : staffingRoutes.offer, {
     onError: toastError,
   });
@@ -42,7 +46,11 @@ export function MyShiftDialog({
   );
 
   return (
-    <Dialog title={format.date(shift.workDate, 'long')} onClose={onClose} footer={footer}>
+    <Dialog
+      title={capitalised(format.date(shift.workDate, 'long'))}
+      onClose={onClose}
+      footer={footer}
+    >
       {offer && (
         <Banner
           tone="brand"
@@ -56,7 +64,7 @@ export function MyShiftDialog({
           title={format.timeRange(shift.start, shift.end, shift.timeZone)}
           subtitle={`${t('planned', { hours: format.hours(shift.plannedMin) })} · ${pause}`}
         />
-        <ListRow icon={MapPin} title={shift.siteName} subtitle={shift.siteAddress || undefined} />
+        <SiteRow place={{ ...site, ...shift }} />
         {missionId ? (
           <ListRow
             icon={ListChecks}
