@@ -3,6 +3,7 @@ import { missionRoutes } from '@timesheet/core/api/missions';
 import { shiftRoutes } from '@timesheet/core/api/shifts';
 import type { Firm } from '../../support/firm';
 import { planShift } from '../../support/planning';
+import { waitForServiceWorker } from '../support/field';
 import { expect, PHONE, test } from '../support/fixtures';
 
 const TITLE = 'Order picking: 1 task to do';
@@ -40,6 +41,7 @@ test('check 12: a mission has an open task at shift start, and the employee rece
   await expect(page.getByText('Reminders are on.')).toBeVisible();
   expect(await notificationsOf(page)).toEqual([]);
 
+  await waitForServiceWorker(page);
   await page.context().setOffline(true);
   await page.clock.fastForward('01:00:00');
   await expect

@@ -1,8 +1,8 @@
 import { accountRoutes } from '@timesheet/core/api/accounts';
 import { peopleRoutes } from '@timesheet/core/api/people';
 import { PASSWORD } from '../../support/accounts';
-import { mainMenu, press, signIn } from '../support/accounts';
-import { addWorkerOnShift, entriesOf, keptOnDevice } from '../support/field';
+import { mainMenu, press, signIn, signOutFromMenu } from '../support/accounts';
+import { addWorkerOnShift, button, entriesOf, keptOnDevice } from '../support/field';
 import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
 
 test('a link leads to its screen after signing in, and Back retraces the steps', async ({
@@ -36,8 +36,7 @@ test('signing out offline erases what was read, and the cookie signs nobody back
   await expect.poll(() => page.evaluate(keptOnDevice)).toContain('Amira Haddad');
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Account menu' }).click();
-  await press(page, 'Sign out');
+  await signOutFromMenu(page);
   await expect.poll(() => page.evaluate(keptOnDevice)).not.toMatch(/Amira Haddad|Test Firm/);
 
   const later = await page.context().newPage();
@@ -59,10 +58,9 @@ test('a tab left open never sends its punches as the next person to use the brow
   const page = await open(amira, '/app', { ...PHONE, ...ON_SITE });
   const handTo = ({ token }) =>
     page.context().addCookies([{ name: 'session', value: token, httpOnly: true, url: server.url }]);
-  await expect(page.getByText('Depot').first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(button(page, 'Clock in')).toBeEnabled();
   await page.context().setOffline(true);
-  await press(page, 'Clock in');
+  await button(page, 'Clock in').click();
   await expect(page.getByText('1 pending sync')).toBeVisible();
 
   await handTo(await firm.addPerson('employee', { name: 'Farid Benali' }));

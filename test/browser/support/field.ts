@@ -22,6 +22,12 @@ export async function addWorkerOnShift(firm: Firm) {
 export function keptOnDevice() {
   return new Promise<string>((resolve) => {
     const opening = indexedDB.open('timesheet');
+    // Opened before the app has created it, the database would be left without its tables.
+    opening.addEventListener('upgradeneeded', () => opening.transaction.abort());
+    opening.addEventListener('error', (event) => {
+      event.preventDefault();
+      resolve('');
+    });
     opening.addEventListener('success', () => {
       const reading = opening.result.transaction('kv').objectStore('kv').getAll();
       reading.addEventListener('success', () => resolve(JSON.stringify(reading.result)));
@@ -29,9 +35,18 @@ export function keptOnDevice() {
   });
 }
 
+/** Has a long timeout, because the worker first caches the whole app. */
+export async function waitForServiceWorker(page: Page) {
+  await page.waitForFunction(
+    () => navigator.serviceWorker.controller?.state === 'activated',
+    null,
+    { timeout: 60_000 },
+  );
+}
+
 /** Cuts the network once the app is installed and has kept each of these texts. */
 export async function goOffline(page: Page, kept = ['/clock/plan', '/clock/entries']) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
+  await waitForServiceWorker(page);
   for (const text of kept) await expect.poll(() => page.evaluate(keptOnDevice)).toContain(text);
   await page.context().setOffline(true);
 }

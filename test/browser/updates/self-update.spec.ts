@@ -2,6 +2,7 @@ import { appendFile, cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { entryRoutes } from '@timesheet/core/api/entries';
 import { WEB_ROOT } from '../../../dev/web-build';
+import { waitForServiceWorker } from '../support/field';
 import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
 
 test('a new release waits until the app is idle, and keeps an unsent punch', async ({
@@ -18,9 +19,7 @@ test('a new release waits until the app is idle, and keeps an unsent punch', asy
     baseURL: url,
     serviceWorkers: 'allow',
   });
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
+  await waitForServiceWorker(page);
   await expect(page.getByText('No shift today')).toBeVisible();
   let reloads = 0;
   page.on('load', () => reloads++);
@@ -29,11 +28,15 @@ test('a new release waits until the app is idle, and keeps an unsent punch', asy
   database.inCompany = () => Promise.reject(new Error('The database is down'));
   await page.getByRole('button', { name: 'Clock in', exact: true }).click();
   await page.getByRole('option', { name: 'Depot' }).click();
+  await expect(page.getByText('1 pending sync')).toBeVisible();
   await appendFile(join(webRoot, 'sw.js'), '\n// The next release');
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-    .toBe('installed');
+  // The browser merges an update check into one in progress, which may have read the old file.
+  const checkForUpdate = () =>
+    page.evaluate(async () => {
+      document.dispatchEvent(new Event('visibilitychange'));
+      return (await navigator.serviceWorker.ready).waiting?.state;
+    });
+  await expect.poll(checkForUpdate).toBe('installed');
   await page.clock.runFor('01:00');
   await expect(page.getByText('1 pending sync')).toBeVisible();
   expect(reloads).toBe(0);
