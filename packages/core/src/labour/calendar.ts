@@ -3,7 +3,7 @@
  * wall clock, looking each day up once.
  */
 import { getOrAdd } from '../lists';
-import { addDays, daysBetween, weekdayOf, type LocalDate } from '../time/dates';
+import { addDays, weekdayOf, type LocalDate } from '../time/dates';
 import { MINUTE_MS, type Instant } from '../time/instants';
 import { instantAt, type LocalTime } from '../time/zones';
 import type { RuleSet } from './rule-set';
@@ -14,7 +14,7 @@ const EPOCH_WEEKDAY = 4;
 const SUNDAY = 7;
 
 export const minuteOf = (instant: Instant): number => Math.floor(Date.parse(instant) / MINUTE_MS);
-export const dayOf = (date: LocalDate): number => daysBetween(EPOCH, date);
+export const dayOf = (date: LocalDate): number => Date.parse(date) / (DAY_MIN * MINUTE_MS);
 export const dateOf = (day: number): LocalDate => addDays(EPOCH, day);
 
 /** A week is known by its first day. */

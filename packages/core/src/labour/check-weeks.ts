@@ -83,7 +83,8 @@ export function checkAverages(
   const weekHolding = (date: LocalDate): number => weekOfDay(dayOf(date), terms.weekStartsOn);
   const totals = new Map(weeks.map(({ firstDay, minutes }) => [firstDay, minutes]));
   for (const { date, minutes } of others) {
-    totals.set(weekHolding(date), (totals.get(weekHolding(date)) ?? 0) + minutes);
+    const week = weekHolding(date);
+    totals.set(week, (totals.get(week) ?? 0) + minutes);
   }
   const firstKnown = Math.min(...totals.keys());
   const hired =

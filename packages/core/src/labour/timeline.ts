@@ -68,10 +68,11 @@ function pausesOf(work: Work): Pause[] {
   const unpunchedMin = punched.reduce((rest, { minutes }) => rest - minutes, work.breakMin);
   if (unpunchedMin === 0) return punched;
 
-  const midway = { after: Math.floor(work.workedMin / 2), untimed: true };
+  const midway = Math.floor(work.workedMin / 2);
   // A break corrected to less than was punched says that the punches were wrong.
-  if (unpunchedMin < 0) return [{ ...midway, minutes: work.breakMin }];
-  return [...punched, { ...midway, minutes: unpunchedMin }].sort((a, b) => a.after - b.after);
+  if (unpunchedMin < 0) return [{ after: midway, minutes: work.breakMin, untimed: true }];
+  const unpunched = { after: midway, minutes: unpunchedMin, untimed: true };
+  return [...punched, unpunched].sort((a, b) => a.after - b.after);
 }
 
 /**

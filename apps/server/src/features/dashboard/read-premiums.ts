@@ -9,10 +9,11 @@ import { sumMoney } from '@timesheet/core/money/amounts';
 import { payCounter } from '@timesheet/core/payroll/pay-lines';
 import { covers } from '@timesheet/core/time/dates';
 import { sql } from 'kysely';
-import { inBatches, isAnyOf } from '../../db/expressions';
+import { isAnyOf } from '../../db/expressions';
 import type { Context } from '../../http/context';
 import { entryFilter } from '../entries/scope';
-import { isCounted, peoplePerBatch, WORKER_COLUMNS, workReader } from '../labour/read-work';
+import { readPeopleInBatches } from '../labour/people-batches';
+import { isCounted, WORKER_COLUMNS, workReader } from '../labour/read-work';
 import { siteScope } from '../sites/scope';
 
 const placeOf = ({ siteId, missionId }: { siteId: string; missionId: string | null }): string =>
@@ -44,8 +45,9 @@ export async function readPremiums(ctx: Context, filter: ReportFilter): Promise<
     .execute();
   const reader = await workReader(ctx);
   const total = { premiumCost: sumMoney([], company.currency), overtimeMin: 0 };
-  for (const batch of inBatches(people, peoplePerBatch(filter))) {
-    const pay = (await reader.read(batch, filter)).flatMap(({ entries, absences, termsOn }) => {
+  const batches = readPeopleInBatches(people, filter, (batch) => reader.read(batch, filter));
+  for await (const works of batches) {
+    const pay = works.flatMap(({ entries, absences, termsOn }) => {
       const counted = entries.filter(isCounted);
       const asked = counted.filter(
         (entry) => covers(filter, entry.workDate) && places.has(placeOf(entry)),

@@ -5,7 +5,7 @@ import type { AbsenceDay, Work } from '@timesheet/core/labour/work';
 import { groupBy } from '@timesheet/core/lists';
 import type { Money } from '@timesheet/core/money/amounts';
 import type { TermsOn } from '@timesheet/core/payroll/pay-lines';
-import { daysBetween, weekOf, widen, type DateRange } from '@timesheet/core/time/dates';
+import { weekOf, widen, type DateRange } from '@timesheet/core/time/dates';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
@@ -13,13 +13,6 @@ import { readAbsenceDays } from '../absences/absence-days';
 import type { EntryRow } from '../entries/entry-rows';
 import { termsReader } from './governing-terms';
 import { loadRulebook, type Books } from './rulebook';
-
-const PERSON_DAYS_PER_BATCH = 4400;
-
-/** Few enough for memory to stay flat, and for other requests to get their turn. */
-export function peoplePerBatch({ from, to }: DateRange): number {
-  return Math.ceil(PERSON_DAYS_PER_BATCH / (daysBetween(from, to) + 14));
-}
 
 export const WORKER_COLUMNS = [
   'users.id',
@@ -117,9 +110,12 @@ export async function workReader(ctx: Books): Promise<WorkReader> {
     async read(people, range) {
       const ids = people.map(({ id }) => id);
       const dates = sharingWeeks(range, rulebook.weekStartsOn);
-      const termsOf = await readTerms(people, dates);
-      const absences = await readAbsenceHours(ctx.db, dates, ids);
-      const entries = groupBy(await readEntries(ctx.db, ids, dates), ({ userId }) => userId);
+      const [termsOf, absences, allEntries] = await Promise.all([
+        readTerms(people, dates),
+        readAbsenceHours(ctx.db, dates, ids),
+        readEntries(ctx.db, ids, dates),
+      ]);
+      const entries = groupBy(allEntries, ({ userId }) => userId);
       return people.map((person) => ({
         person,
         entries: entries.get(person.id) ?? [],

@@ -11,16 +11,16 @@ import type { Context } from '../../http/context';
 import { streamed, type Download } from '../../http/download';
 import type { Books } from '../labour/rulebook';
 import { getPeriod, rulebookOf } from '../payroll/periods';
-import { allSheets, readTotals } from '../payroll/read-sheets';
+import { readAllSheets, readAllSummaries, readTotals } from '../payroll/read-sheets';
 import { detailColumns, ENTRY_COLUMNS, summaryColumns, type LineRow } from './csv-layouts';
 import { fileName, startExport } from './start-export';
 
-async function* linesOf(
+async function* filterLines(
   batches: AsyncIterable<PaySheet[]>,
-  wanted: (line: PayLine) => boolean,
+  predicate: (line: PayLine) => boolean,
 ): AsyncGenerator<LineRow[]> {
   for await (const sheets of batches) {
-    yield sheets.flatMap((sheet) => sheet.lines.filter(wanted).map((line) => ({ sheet, line })));
+    yield sheets.flatMap((sheet) => sheet.lines.filter(predicate).map((line) => ({ sheet, line })));
   }
 }
 
@@ -30,9 +30,8 @@ async function* writeCsv(
   { layout, language }: CsvOptions,
 ): AsyncGenerator<string> {
   const period = await getPeriod(books.db, periodId);
-  const sheets = allSheets(books, period, 'validated');
   if (layout === 'entries') {
-    yield* csvFile(ENTRY_COLUMNS, linesOf(sheets, paysEntry), language);
+    yield* csvFile(ENTRY_COLUMNS, filterLines(readAllSheets(books, period), paysEntry), language);
     return;
   }
 
@@ -47,10 +46,14 @@ async function* writeCsv(
   yield* layout === 'detail'
     ? csvFile(
         detailColumns(categories, language),
-        linesOf(sheets, () => true),
+        filterLines(readAllSheets(books, period), () => true),
         language,
       )
-    : csvFile(summaryColumns(categories, language, currency), sheets, language);
+    : csvFile(
+        summaryColumns(categories, language, currency),
+        readAllSummaries(books, period),
+        language,
+      );
 }
 
 export async function exportCsv(

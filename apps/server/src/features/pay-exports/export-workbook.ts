@@ -2,12 +2,7 @@ import { createFormat } from '@timesheet/core/format';
 import { categoriesIn, inPayOrder } from '@timesheet/core/labour/categories';
 import { RULE_SET_LABELS } from '@timesheet/core/labour/words';
 import type { Language } from '@timesheet/core/languages';
-import {
-  isAdjustment,
-  sumFigures,
-  summarise,
-  type PayFigures,
-} from '@timesheet/core/payroll/pay-sheet';
+import { sumFigures, summarise, type PayFigures } from '@timesheet/core/payroll/pay-sheet';
 import { datesOf } from '@timesheet/core/payroll/periods';
 import { LINE_KIND_LABELS } from '@timesheet/core/payroll/words';
 import type { CellObject, Sheet } from 'write-excel-file/node';
@@ -15,7 +10,7 @@ import { createWorkbookBody, WORKBOOK_TYPE } from '../../files/workbook';
 import type { Context } from '../../http/context';
 import type { Download } from '../../http/download';
 import { rulebookOf } from '../payroll/periods';
-import { allSheets } from '../payroll/read-sheets';
+import { readAllSummaries } from '../payroll/read-sheets';
 import { figureColumns, type FigureColumn } from './csv-layouts';
 import { fileName, startExport } from './start-export';
 import { WORDS } from './words';
@@ -111,11 +106,11 @@ export async function exportWorkbook(ctx: Context, periodId: string): Promise<Do
   ];
   const adjustments: Table = { name: words.adjustments, labels: [...who, ...what], rows: [] };
 
-  for await (const sheets of allSheets(ctx, period, 'validated')) {
-    for (const { name, payrollNumber, rules, figures, lines } of sheets) {
+  for await (const summaries of readAllSummaries(ctx, period)) {
+    for (const { name, payrollNumber, rules, figures, adjustmentLines } of summaries) {
       const person = [name, payrollNumber ?? ''];
       summary.rows.push({ labels: [...person, RULE_SET_LABELS[rules][language]], figures });
-      for (const line of lines.filter(isAdjustment)) {
+      for (const line of adjustmentLines) {
         const labels = [
           ...person,
           line.date,

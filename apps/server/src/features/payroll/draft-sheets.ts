@@ -8,6 +8,7 @@ import { covers, spanning, type DateRange, type LocalDate } from '@timesheet/cor
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/schema.generated';
 import type { Db } from '../../db/transaction';
+import { readPeopleInBatches } from '../labour/people-batches';
 import {
   isCounted,
   sharingWeeks,
@@ -128,10 +129,13 @@ async function prepareSince(
   const { db, reader, period } = draft;
   const ids = people.map(({ id }) => id);
   const due = { from: since, to: period.end };
-  const frozen = await readFrozenLines(db, ids, sharingWeeks(due, reader.rulebook.weekStartsOn));
+  const [frozen, allCorrections] = await Promise.all([
+    readFrozenLines(db, ids, sharingWeeks(due, reader.rulebook.weekStartsOn)),
+    readCorrections(db, period.id, ids),
+  ]);
   const frozenByEntry = groupBy(frozen, ({ entry }) => entry?.id);
   const counted = spanning([due.from, due.to, ...frozen.map(({ date }) => date)]) ?? due;
-  const corrections = groupBy(await readCorrections(db, period.id, ids), ({ userId }) => userId);
+  const corrections = groupBy(allCorrections, ({ userId }) => userId);
   const works = await reader.read(people, counted);
   const writer = await sheetWriter(db, reader.rulebook, works, datesOf(period));
 
@@ -153,7 +157,7 @@ async function prepareSince(
 }
 
 /** Does the reading for `draftSheets`, and returns the counting, which needs no database. */
-export async function prepareSheets(draft: Draft, people: Payee[]): Promise<() => PaySheet[]> {
+async function prepareSheets(draft: Draft, people: Payee[]): Promise<() => PaySheet[]> {
   const groups: (() => PaySheet[])[] = [];
   // One person's old carried entry must not make everyone's history load.
   for (const [since, group] of groupBy(people, (person) => person.since)) {
@@ -171,4 +175,15 @@ export async function prepareSheets(draft: Draft, people: Payee[]): Promise<() =
 /** What an open period would pay these people, in their order. */
 export async function draftSheets(draft: Draft, people: Payee[]): Promise<PaySheet[]> {
   return (await prepareSheets(draft, people))();
+}
+
+/** As `prepareSheets`, for any number of people. It leaves out the sheets that have no lines. */
+export function prepareSheetBatches(
+  draft: Draft,
+  people: Payee[],
+): AsyncGenerator<() => PaySheet[]> {
+  return readPeopleInBatches(people, datesOf(draft.period), async (batch) => {
+    const countSheets = await prepareSheets(draft, batch);
+    return () => countSheets().filter(({ lines }) => lines.length > 0);
+  });
 }

@@ -6,17 +6,22 @@ import { datesOf } from '@timesheet/core/payroll/periods';
 import { ROLES } from '@timesheet/core/roles';
 import { sql } from 'kysely';
 import { recordEvents } from '../../db/events';
-import { inBatches, isAnyOf } from '../../db/expressions';
+import { isAnyOf } from '../../db/expressions';
 import { lockDates } from '../../db/locks';
 import type { Context } from '../../http/context';
 import { entryFilter } from '../entries/scope';
-import { peoplePerBatch } from '../labour/read-work';
 import { carryEntries } from './carry-entries';
-import { prepareSheets, selectPayees, startDraft, type Draft, type Payee } from './draft-sheets';
+import {
+  prepareSheetBatches,
+  selectPayees,
+  startDraft,
+  type Draft,
+  type Payee,
+} from './draft-sheets';
 import { freezeSheets } from './frozen-sheets';
 import { reportProgress } from './lock-progress';
 import { getPeriod, takePeriod } from './periods';
-import { hasLines, totalsOf } from './read-sheets';
+import { totalsOf } from './read-sheets';
 
 /**
  * The period's own entries are paid by locking their dates. Carried ones lie on dates that the lock
@@ -37,7 +42,7 @@ async function stampCarried({ db, period }: Draft, people: Payee[]): Promise<voi
 }
 
 /** The database stores one batch while the next is being counted. */
-async function pay(draft: Draft, people: Payee[]): Promise<PayFigures[]> {
+async function payPeople(draft: Draft, people: Payee[]): Promise<PayFigures[]> {
   const { db, period } = draft;
   const payees = byId(people);
   const freeze = (sheets: PaySheet[]): Promise<void> =>
@@ -49,10 +54,8 @@ async function pay(draft: Draft, people: Payee[]): Promise<PayFigures[]> {
 
   const figures: PayFigures[] = [];
   let counted: PaySheet[] = [];
-  for (const batch of inBatches(people, peoplePerBatch(datesOf(period)))) {
-    const count = await prepareSheets(draft, batch);
-    const [, sheets] = await Promise.all([freeze(counted), setImmediate().then(count)]);
-    counted = sheets.filter(hasLines);
+  for await (const countSheets of prepareSheetBatches(draft, people)) {
+    [, counted] = await Promise.all([freeze(counted), setImmediate().then(countSheets)]);
     figures.push(...counted.map((sheet) => sheet.figures));
     await reportProgress(db, period.id, (100 * figures.length) / people.length);
   }
@@ -87,7 +90,7 @@ export async function lockPeriod(
   const draft = await startDraft(ctx, period, 'stamped');
   const people = await selectPayees(db, period).execute();
   await stampCarried(draft, people);
-  const figures = await pay(draft, people);
+  const figures = await payPeople(draft, people);
 
   await db
     .updateTable('payPeriods')

@@ -3,17 +3,25 @@ import { notFound } from '@timesheet/core/api/error';
 import type { Page, PageRequest } from '@timesheet/core/api/paging';
 import type { PayPeriod, PeriodTotals } from '@timesheet/core/api/pay-periods';
 import {
+  isAdjustment,
   sumFigures,
   type PayFigures,
+  type PayLine,
   type PaySheet,
   type PaySummary,
 } from '@timesheet/core/payroll/pay-sheet';
-import { datesOf } from '@timesheet/core/payroll/periods';
-import { inBatches, matches } from '../../db/expressions';
+import { sql } from 'kysely';
+import { readInBatches } from '../../db/cursor';
+import { matches } from '../../db/expressions';
 import { byName, paginate, type SortKey } from '../../db/paginate';
-import { peoplePerBatch } from '../labour/read-work';
 import type { Books } from '../labour/rulebook';
-import { draftSheets, selectPayees, startDraft, type Draft } from './draft-sheets';
+import {
+  draftSheets,
+  prepareSheetBatches,
+  selectPayees,
+  startDraft,
+  type Draft,
+} from './draft-sheets';
 import { selectSheets, selectSummaries } from './frozen-sheets';
 
 const BY_FROZEN_NAME: SortKey<{ sortName: string; userId: string }>[] = [
@@ -21,7 +29,7 @@ const BY_FROZEN_NAME: SortKey<{ sortName: string; userId: string }>[] = [
   ['userId', 'userId', 'id'],
 ];
 
-export const hasLines = ({ lines }: PaySheet): boolean => lines.length > 0;
+const FROZEN_SHEETS_PER_BATCH = 25;
 
 export async function listSummaries(
   ctx: Books,
@@ -57,28 +65,40 @@ export async function getSheet(ctx: Books, period: PayPeriod, userId: string): P
   return sheet;
 }
 
-/** Everyone's sheet, by name, a batch at a time. */
-export async function* allSheets(
+async function* readDraftSheets(
   ctx: Books,
   period: PayPeriod,
   pays: Draft['pays'],
 ): AsyncGenerator<PaySheet[]> {
-  if (period.locked) {
-    let cursor: string | undefined;
-    do {
-      const page = await paginate(selectSheets(ctx.db, period.id), BY_FROZEN_NAME, {
-        cursor,
-        limit: peoplePerBatch(datesOf(period)),
-      });
-      yield page.items;
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    return;
-  }
   const draft = await startDraft(ctx, period, pays);
   const people = await selectPayees(ctx.db, period).orderBy('sortName').orderBy('id').execute();
-  for (const batch of inBatches(people, peoplePerBatch(datesOf(period)))) {
-    yield (await draftSheets(draft, batch)).filter(hasLines);
+  for await (const countSheets of prepareSheetBatches(draft, people)) yield countSheets();
+}
+
+/** Everyone's sheet of validated hours, by name, a batch at a time. */
+export function readAllSheets(ctx: Books, period: PayPeriod): AsyncGenerator<PaySheet[]> {
+  if (!period.locked) return readDraftSheets(ctx, period, 'validated');
+  const sheets = selectSheets(ctx.db, period.id).orderBy('sortName').orderBy('userId');
+  return readInBatches(ctx.db, sheets, FROZEN_SHEETS_PER_BATCH);
+}
+
+/** As `readAllSheets`, without the entry and absence lines that make up most of a sheet's size. */
+export async function* readAllSummaries(
+  ctx: Books,
+  period: PayPeriod,
+): AsyncGenerator<(PaySummary & { adjustmentLines: PayLine[] })[]> {
+  const frozenSheets = selectSummaries(ctx.db, period.id)
+    .select(sql<PayLine[]>`CASE WHEN adjustments > 0 THEN lines ELSE '[]' END`.as('lines'))
+    .orderBy('sortName')
+    .orderBy('userId');
+  const batches = period.locked
+    ? readInBatches(ctx.db, frozenSheets)
+    : readDraftSheets(ctx, period, 'validated');
+  for await (const sheets of batches) {
+    yield sheets.map(({ lines, ...summary }) => ({
+      adjustmentLines: lines.filter(isAdjustment),
+      ...summary,
+    }));
   }
 }
 
@@ -93,7 +113,7 @@ export async function readTotals(
 ): Promise<PeriodTotals> {
   if (period.totals) return period.totals;
   const figures: PayFigures[] = [];
-  for await (const sheets of allSheets(ctx, period, pays))
+  for await (const sheets of readDraftSheets(ctx, period, pays))
     figures.push(...sheets.map((sheet) => sheet.figures));
   return totalsOf(figures, ctx.company.currency);
 }
