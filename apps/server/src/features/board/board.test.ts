@@ -2,6 +2,7 @@ import { boardRoutes } from '@timesheet/core/api/board';
 import { clientRoutes } from '@timesheet/core/api/clients';
 import { planRoutes } from '@timesheet/core/api/plan';
 import { skillRoutes } from '@timesheet/core/api/skills';
+import { only } from '@timesheet/core/lists';
 import { expect, it } from 'vitest';
 import { pdfText } from '../../../../../test/support/pdf';
 import {
@@ -140,4 +141,16 @@ it('prints for a client its own published shifts, in the time of their site', as
   );
   expect(printed).toMatch(/Ana.*09:00–13:00.*Marina.*4\.00/s);
   expect(printed).not.toMatch(/Ben|Depot/);
+});
+
+it('deletes a template', async () => {
+  const { firm, manager } = await createCrew(server);
+  const listTemplates = async () => (await manager.api(boardRoutes.templates, { query: {} })).items;
+  await manager.api(boardRoutes.saveTemplate, {
+    body: { name: 'Early', siteId: firm.site.id, startTime: '6', endTime: '14', breakMin: 30 },
+  });
+
+  await manager.api(boardRoutes.removeTemplate, { params: only(await listTemplates()) });
+
+  expect(await listTemplates()).toEqual([]);
 });
