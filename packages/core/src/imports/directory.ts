@@ -2,7 +2,7 @@ import { ANSWERS, type Question } from '../api/imports';
 import type { Person } from '../api/people';
 import { byId, groupBy } from '../lists';
 import { questionId, type Cell, type Reading, type Row } from './reading';
-import { nameKey, titleKey } from './text';
+import { nameKey, titleKey, toSingleLine } from './text';
 
 export interface Named {
   id: string;
@@ -63,7 +63,7 @@ export function personNameOf({ name, firstName, lastName }: Row): string {
   const [last, first, ...rest] = name?.text.split(/ ?, ?/) ?? [];
   const isReversed = first && rest.length === 0 && !NAME_SUFFIX.test(first);
   const whole = isReversed ? `${first} ${last}` : name?.text;
-  return (whole || `${firstName?.text ?? ''} ${lastName?.text ?? ''}`).replace(/\s+/g, ' ').trim();
+  return toSingleLine(whole || `${firstName?.text ?? ''} ${lastName?.text ?? ''}`);
 }
 
 /** A spreadsheet turns "00017" into 17. */

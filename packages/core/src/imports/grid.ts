@@ -134,7 +134,7 @@ export function readGrid(table: Table, rows: Row[], reading: Reading, today: Loc
 
   const readTimes = hoursReader(
     reading,
-    entries.map(({ row }) => row.times),
+    entries.map(({ row }) => row.times.text),
   );
   return entries.flatMap(({ row, date, title }) =>
     readTimes(row.times).flatMap((hours) =>

@@ -14,8 +14,12 @@ export type PersonValues = NewPerson & { active?: boolean };
 export const SITE_SEPARATOR = ' | ';
 
 /** "LECOEUR Eloise" is no correction of "Éloïse Lecœur". */
-function betterName(given: string, known = ''): string {
-  if (!given || given === known) return known;
+function chooseName(row: Row, known: string | undefined): string {
+  const given = personNameOf(row);
+  if (!known || given === known) return given;
+  // An empty or missing first or last name must not erase that half.
+  const isWhole = row.name?.text || (row.firstName?.text && row.lastName?.text);
+  if (!isWhole) return known;
   if (nameKey(given) !== nameKey(known)) return given;
   const isCareful = /\p{Lu}\p{Ll}/u.test(given) && !/\p{Lu}{3}/u.test(given);
   return isCareful && titleKey(given) === titleKey(known) ? given : known;
@@ -38,11 +42,12 @@ const digitsOf = (phone: string): string => withoutZeros(phone.replace(/\D/g, ''
 const unlessRounded = (text: string): string | undefined =>
   /^\d([.,]\d+)?E\+\d+$/i.test(text) ? undefined : text;
 
-export function planPeople(
+/** Returns a function that plans one of `rows`, or gives undefined for a row with an error. */
+export function createPersonPlanner(
   rows: Row[],
   known: { people: Person[]; clients: Named[]; sites: Named[] },
   reading: Reading,
-): Step<PersonValues>[] {
+): (row: Row) => Step<PersonValues> | undefined {
   const matches = matchPeople(rows, known.people, reading);
   const readRate = rateReader(
     reading,
@@ -57,11 +62,11 @@ export function planPeople(
       cell.text.split(SITE_SEPARATOR).flatMap((text) => readSite({ ...cell, text })?.id ?? []),
     );
 
-  return rows.flatMap((row): Step<PersonValues> | [] => {
+  return (row) => {
     const before = matches.get(row);
     const role = readRole(reading, row.role) ?? before?.role ?? 'employee';
     const active = readActive(reading, row.active);
-    const name = betterName(personNameOf(row), before?.name);
+    const name = chooseName(row, before?.name);
     if (!name) reading.refuse(cellOf(row, 'name'), 'import_no_name');
     const person = reading.check(row, NewPerson, {
       name,
@@ -82,8 +87,8 @@ export function planPeople(
           ? readSites(row.siteIds)
           : undefined,
     });
-    if (!person) return [];
-    const values = { ...person, active };
+    if (!person) return undefined;
+    const values = { active, ...person };
     return before ? { row, before, values: changesTo(before, values) } : { row, values };
-  });
+  };
 }

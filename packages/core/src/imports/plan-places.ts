@@ -7,7 +7,7 @@ import { nameReader, toOptions, type Named } from './directory';
 import { readMetres, readSmallNumber } from './read-number';
 import { cellOf, type Reading, type Row } from './reading';
 import { changesTo, type Step } from './steps';
-import { titleKey } from './text';
+import { titleKey, toSingleLine } from './text';
 import { readActive } from './words';
 
 type Active = { active?: boolean };
@@ -75,7 +75,7 @@ export function planClients(
   const given = rows.flatMap((row) => {
     const active = readActive(reading, row.active);
     const client = reading.check(row, NewClient, {
-      name: row.name?.text,
+      name: row.name && toSingleLine(row.name.text),
       billRate: readRate(row.billRate),
     });
     return client ? { row, values: { ...client, active } } : [];
@@ -101,7 +101,7 @@ export function planSites(
     }
     const active = readActive(reading, row.active);
     const site = reading.check(row, NewSite, {
-      name: row.name?.text,
+      name: row.name && toSingleLine(row.name.text),
       address: addressOf(row),
       lat: reading.read(row.lat, readSmallNumber, 'import_bad_number'),
       lng: reading.read(row.lng, readSmallNumber, 'import_bad_number'),

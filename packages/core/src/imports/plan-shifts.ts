@@ -29,41 +29,42 @@ function spanOf({ date, endDate, start, end, offsets }: Slot, zone: string): Spa
     : { start: instantAt(date, start, zone), end: instantAt(lastDate, end, zone) };
 }
 
-/** Looks up the names, and places the times in each site's zone. */
-export function placeSlots(
-  slots: Slot[],
+/** Returns a function that looks up a slot's names, and converts its times from its site's zone. */
+export function createSlotResolver(
   known: { people: Person[]; sites: Site[]; missions: (Named & { siteId: string })[] },
   reading: Reading,
-): GivenShift[] {
+): (slot: Slot) => GivenShift | undefined {
   const readPerson = personReader(reading, known.people);
   const readSite = siteReader(reading, known.sites);
   const missionsAt = groupBy(known.missions, ({ siteId }) => siteId);
   const missionReaders = new Map<string, (cell?: Cell) => Named | undefined>();
 
-  return slots.flatMap((slot) => {
+  return (slot) => {
     const { row, breakMin } = slot;
     const site = readSite(slot);
     const userId = readPerson(row);
-    if (!site || userId === undefined) return [];
+    if (!site || userId === undefined) return undefined;
     const readMission = getOrAdd(missionReaders, site.id, () =>
       nameReader(reading, 'mission', missionsAt.get(site.id) ?? [], { scope: `${site.name}:` }),
     );
+    const { start, end } = spanOf(slot, site.timeZone);
     const values = reading.check(row, ShiftInput, {
-      ...spanOf(slot, site.timeZone),
+      start,
+      end,
       userId,
       siteId: site.id,
       missionId: readMission(row.missionId)?.id,
       breakMin: breakMin ?? 0,
       note: row.note?.text,
     });
-    if (!values) return [];
+    if (!values) return undefined;
     return {
       row,
       values,
       workDate: dateIn(values.start, site.timeZone),
       hasBreak: breakMin !== undefined,
     };
-  });
+  };
 }
 
 function changesOf(before: PlanShift, { values, hasBreak }: GivenShift): Partial<ShiftValues> {

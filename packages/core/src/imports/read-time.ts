@@ -41,7 +41,7 @@ const halfDayLater = (time: LocalTime): LocalTime =>
   clockText((minutesOf(time) + HALF_DAY_MIN) % DAY_MIN);
 
 /** "5" or "5:30", but not "05:30", "5h" or "5 pm". */
-const isBare = (text: string): boolean => /^(?:[1-9]|1[0-2])(?:[:.]\d\d)?$/.test(text);
+export const isBareHour = (text: string): boolean => /^(?:[1-9]|1[0-2])(?:[:.]\d\d)?$/.test(text);
 const hasHalf = (text: string): boolean => /\d[ap]/.test(text);
 
 function readRange(text: string): TimeRange | undefined {
@@ -50,8 +50,8 @@ function readRange(text: string): TimeRange | undefined {
   if (!start || !end || rest.length > 0) return undefined;
   const tooLong = (minutesOf(end) - minutesOf(start) + DAY_MIN - 1) % DAY_MIN >= HALF_DAY_MIN;
   // In "1-5pm" and "9am-5", one end tells the other's half of the day.
-  if (tooLong && isBare(from) && hasHalf(to)) return { start: halfDayLater(start), end };
-  if (tooLong && hasHalf(from) && isBare(to)) return { start, end: halfDayLater(end) };
+  if (tooLong && isBareHour(from) && hasHalf(to)) return { start: halfDayLater(start), end };
+  if (tooLong && hasHalf(from) && isBareHour(to)) return { start, end: halfDayLater(end) };
   return { start, end };
 }
 
@@ -83,7 +83,7 @@ const EARLIEST_USUAL_START = '06:00';
 export function guessTwelveHourRange(text: string): TimeRange | undefined {
   const [first = '', ...others] = splitRanges(text);
   const range = readRange(first);
-  if (!range || ![first, ...others].every((each) => each.split('-').every(isBare)))
+  if (!range || ![first, ...others].every((each) => each.split('-').every(isBareHour)))
     return undefined;
   const start = range.start < EARLIEST_USUAL_START ? halfDayLater(range.start) : range.start;
   const later = halfDayLater(range.end);

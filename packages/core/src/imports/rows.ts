@@ -1,3 +1,5 @@
+import type { ImportKind } from './fields';
+import { missingFields } from './headings';
 import type { Cell, Reading, Row } from './reading';
 import { columnLetter, type Table } from './table';
 import { fold } from './text';
@@ -7,6 +9,7 @@ const TOTAL =
 const FIGURE = /^\D{0,4}\d[\d\s.,:h]*[^\s@]{0,12}$/;
 const NOTE =
   /^(?:[#*]|\/\/|(?:exported|generated|printed|updated|last updated|end of|exporte|genere|edite|imprime|mis a jour) |page \d|\d+ (?:rows?|records?|people|employees?|lignes?|personnes?|salaries?)\b|\(\d+ )|\p{L} ?:|^[^\p{L}\p{N}]+$/u;
+const FORMULA_ERROR = /^#(?:[A-Z/0]+[!?]|#{2,})$/;
 
 /** A total, a note, or the headings again. A client or a site may well be called "Total". */
 function isAside(cells: string[], { headings, dayColumns }: Table, maySum: boolean): boolean {
@@ -28,21 +31,25 @@ export function cellAt({ rows, headings }: Table, row: number, index: number): C
 
 /** The rows of data under the headings, and the numbers of the rows that are not data. */
 export function readRows(
+  kind: ImportKind,
   table: Table,
   reading: Reading,
-  totalsAnywhere: boolean,
 ): { rows: Row[]; skippedRows: number[] } {
-  const { headings, fields, headingIndex } = table;
+  const { headings, fields, headingIndex, dayColumns } = table;
   const lines = table.rows
     .map((cells, index) => ({ number: index + 1, cells }))
     .filter(({ cells }, index) => index > headingIndex && cells.some(Boolean));
   const someFit = lines.some(({ cells }) => cells.length === headings.length);
+  const totalsAnywhere = kind === 'people' || kind === 'shifts';
+  const isMatchedList = dayColumns.length === 0 && missingFields(kind, fields, false).length === 0;
 
   const rows: Row[] = [];
   const skippedRows: number[] = [];
   for (const line of lines) {
     const { number, cells } = line;
-    if (isAside(cells, table, totalsAnywhere || line === lines.at(-1))) {
+    // Such as a row number, or a formula filled down past the last record.
+    const hasOnlyUnusedCells = isMatchedList && !cells.some((text, index) => text && fields[index]);
+    if (hasOnlyUnusedCells || isAside(cells, table, totalsAnywhere || line === lines.at(-1))) {
       skippedRows.push(number);
       continue;
     }
@@ -53,7 +60,10 @@ export function readRows(
     }
     const row: Row = { number };
     for (const [index, field] of fields.entries()) {
-      if (field) row[field] = cellAt(table, number, index);
+      if (!field) continue;
+      const cell = cellAt(table, number, index);
+      if (FORMULA_ERROR.test(cell.text)) reading.refuse(cell, 'import_formula_error');
+      row[field] = cell;
     }
     rows.push(row);
   }

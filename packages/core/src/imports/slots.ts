@@ -4,6 +4,7 @@ import { dateReader } from './conventions';
 import { splitDateTime } from './read-date';
 import {
   guessTwelveHourRange,
+  isBareHour,
   readDuration,
   readTime,
   readTimeRanges,
@@ -43,9 +44,9 @@ export function readHours(text: string): Hours[] | undefined {
 /** Reads cells that hold times, a day off, or a code of the company's own, which it asks about. */
 export function hoursReader(
   reading: Reading,
-  cells: (Cell | undefined)[],
+  rangeTexts: (string | undefined)[],
 ): (cell: Cell) => Hours[] {
-  const countsTo24 = cells.some((cell) => cell && showsFullDayClock(cell.text));
+  const countsTo24 = rangeTexts.some((text) => text && showsFullDayClock(text));
   return (cell) => {
     if (!cell.text || readRotaWord(cell.text) === 'dayOff') return [];
     const guess = countsTo24 ? undefined : guessTwelveHourRange(cell.text.replace(/ ?\(.*/, ''));
@@ -76,7 +77,22 @@ export function readBreak(reading: Reading, { breakMin: cell }: Row): number | u
 const ifDated = (cell: Cell | undefined): Cell | undefined =>
   cell && splitDateTime(cell.text).time ? cell : undefined;
 
-export function readList(rows: Row[], title: string, reading: Reading, near: LocalDate): Slot[] {
+/** Joins a start and an end such as "10" and "2", which could be a day shift or a night shift. */
+function joinIfAmbiguous({ start, end }: Row): Cell | undefined {
+  if (!start?.text || !end?.text || !isBareHour(start.text) || !isBareHour(end.text))
+    return undefined;
+  const text = `${start.text}-${end.text}`;
+  const range = readTimeRanges(text)?.[0];
+  return range && range.end < range.start ? { ...start, text } : undefined;
+}
+
+/** Returns a function that reads the shifts in one of `rows`. */
+export function createListReader(
+  rows: Row[],
+  title: string,
+  reading: Reading,
+  near: LocalDate,
+): (row: Row) => Slot[] {
   const dateCells = (row: Row): (Cell | undefined)[] => [
     ifDated(row.start) ?? row.date,
     ifDated(row.end) ?? row.endDate,
@@ -84,7 +100,10 @@ export function readList(rows: Row[], title: string, reading: Reading, near: Loc
   const readDay = dateReader(reading, rows.flatMap(dateCells), near);
   const readTimes = hoursReader(
     reading,
-    rows.map((row) => row.times),
+    rows.flatMap(({ times, start, end }) => [
+      times?.text,
+      start && end && `${start.text}-${end.text}`,
+    ]),
   );
   const readClock = (cell: Cell): string | undefined =>
     cell.text
@@ -94,11 +113,13 @@ export function readList(rows: Row[], title: string, reading: Reading, near: Loc
     if (row.times && !row.start?.text && !row.end?.text) return readTimes(row.times);
     if (readRotaWord(row.start?.text ?? '') === 'dayOff' && !readTime(row.end?.text ?? ''))
       return [];
+    const ambiguousRange = joinIfAmbiguous(row);
+    if (ambiguousRange) return readTimes(ambiguousRange);
     const [start, end] = [readClock(cellOf(row, 'start')), readClock(cellOf(row, 'end'))];
     return start && end ? [{ start, end }] : [];
   };
 
-  return rows.flatMap((row) => {
+  return (row) => {
     const [dateCell, endDateCell] = dateCells(row);
     const hours = hoursOf(row);
     if (hours.length > 0 && !dateCell?.text)
@@ -114,7 +135,8 @@ export function readList(rows: Row[], title: string, reading: Reading, near: Loc
     const offsets = start && end ? { start, end } : undefined;
     if (!date) return [];
     return hours.map((each) => ({
-      ...each,
+      start: each.start,
+      end: each.end,
       breakMin: breakMin ?? each.breakMin,
       row,
       date,
@@ -122,5 +144,5 @@ export function readList(rows: Row[], title: string, reading: Reading, near: Loc
       offsets,
       title,
     }));
-  });
+  };
 }

@@ -39,6 +39,10 @@ export function vocabulary<Meaning extends string>(
   return (text) => meanings.get(keyOf(text));
 }
 
+export function toSingleLine(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const NOTHING = /^(?:[-–—]+|#?N\/A|n\/a|NULL|null)$/;
 

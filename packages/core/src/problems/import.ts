@@ -83,6 +83,11 @@ export const importProblems = {
     en: 'The spreadsheet has rounded this number. Format the column as text and type it again.',
     fr: 'Le tableur a arrondi ce numéro. Mettez la colonne au format texte et ressaisissez-le.',
   },
+  import_formula_error: {
+    status: 400,
+    en: 'This cell holds a spreadsheet error. Correct it or empty it.',
+    fr: 'Cette cellule contient une erreur du tableur. Corrigez-la ou videz-la.',
+  },
   import_same_email: {
     status: 400,
     en: 'Same e-mail address as row {row}.',

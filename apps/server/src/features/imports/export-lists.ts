@@ -19,18 +19,13 @@ import { byId } from '@timesheet/core/lists';
 import { addDays, daysBetween, type DateRange } from '@timesheet/core/time/dates';
 import { dateIn } from '@timesheet/core/time/zones';
 import { inBatches } from '../../db/expressions';
+import { mapInBatches } from '../../event-loop';
 import { CSV_TYPE, csvFile, type CsvColumn } from '../../files/csv';
 import type { ZipEntry } from '../../files/zip';
 import type { Context } from '../../http/context';
 import { streamed, type Download } from '../../http/download';
-import {
-  knownClients,
-  knownMissions,
-  knownPeople,
-  knownSegments,
-  knownShifts,
-  knownSites,
-} from './known';
+import { readPlannedShifts } from '../shifts/read-plan';
+import { knownClients, knownMissions, knownPeople, knownSegments, knownSites } from './known';
 
 const FILE_NAMES: Record<ImportKind | 'template', Record<Language, string>> = {
   people: { en: 'people', fr: 'personnel' },
@@ -129,10 +124,11 @@ export function exportShifts(
       // A week at a time keeps a large agency's year out of memory.
       for (let first = from; first <= to; first = addDays(first, 7)) {
         const last = addDays(first, Math.min(6, daysBetween(first, to)));
-        const shifts = await knownShifts(ctx, { from: first, to: last });
-        yield shifts
-          .filter((shift) => !siteId || shift.siteId === siteId)
-          .map((shift) => shiftCells(shift, { language, records }));
+        const shifts = await readPlannedShifts(ctx, { from: first, to: last }, siteId);
+        const rows = await mapInBatches(shifts, (shift) =>
+          shiftCells(shift, { language, records }),
+        );
+        yield* inBatches(rows);
       }
     },
   );

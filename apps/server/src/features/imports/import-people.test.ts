@@ -254,3 +254,34 @@ test.each(['fr', 'en'])('the templates in %s import as they are', async (languag
     expect(columns.filter(({ field }) => !field)).toEqual([]);
   }
 });
+
+test.each([
+  'First name,Last name,E-mail\n,Lecœur,eloise@example.test',
+  'First name,E-mail\nÉloïse,eloise@example.test',
+])('half a name does not replace the whole one: %j', async (file) => {
+  const { add, upload } = await setUp();
+  await add('Éloïse Lecœur', { email: 'eloise@example.test' });
+
+  expect(await upload(file)).toEqual({ created: 0, updated: 0, unchanged: 1 });
+});
+
+test('a row that fills only unused columns is left out, and listed', async () => {
+  const { review } = await setUp();
+
+  expect(await review('Line,Name,Checked\n1,Ana Lima,TRUE\n2,,FALSE')).toMatchObject({
+    created: 1,
+    errors: [],
+    skippedRows: [3],
+  });
+});
+
+test.each(['#REF!', '#DIV/0!', '#NOM?', '#####'])(
+  'the spreadsheet error %s is not saved as a payroll number',
+  async (text) => {
+    const { errors } = await setUp();
+
+    expect(await errors(`Name,Payroll number\nAna Lima,${text}`)).toEqual([
+      [2, 'Payroll number', 'import_formula_error'],
+    ]);
+  },
+);

@@ -85,3 +85,14 @@ test('rows keep the rules of the site form', async () => {
   );
   expect(await errors('Site,Client\nDepot,Osprey')).toEqual([[2, 'Client', 'site_has_history']]);
 });
+
+test.each(['sites', 'clients'] as const)(
+  'a line break in the name of %s becomes a space',
+  async (kind) => {
+    const firm = await createFirm(server);
+
+    const { preview } = await importer(firm.admin, kind).review('Name,Active\n"North\nYard",yes');
+
+    expect(preview).toMatchObject([{ cells: { name: 'North Yard' } }]);
+  },
+);

@@ -293,3 +293,13 @@ test('publishing mails nobody who was imported and is not yet invited', async ()
   await realAccounts(server).takeMail(eloise.email, /schedule/);
   expect(server.mailbox.messages.map(({ to }) => to)).not.toContain('noor@example.test');
 });
+
+test('a start of 10 and an end of 2 are asked about, not saved as a 16-hour night', async () => {
+  const { save } = await setUp();
+  const file = 'Name,Site,Date,Start,End\nÉloïse Lecœur,North Depot,2027-01-25,10,2';
+
+  expect(await save(file)).toMatchObject({
+    saved: false,
+    questions: [{ kind: 'code', text: '10-2', suggestion: '10:00-14:00' }],
+  });
+});

@@ -1,18 +1,13 @@
 /** The records that a file can name, through the same lists, and so the same scope, as the screens. */
 import type { Client } from '@timesheet/core/api/clients';
 import type { Person } from '@timesheet/core/api/people';
-import type { PlanShift } from '@timesheet/core/api/plan';
 import type { Site } from '@timesheet/core/api/sites';
 import type { Named } from '@timesheet/core/imports/directory';
-import { isPlannedWithin } from '@timesheet/core/shifts/edits';
-import type { DateRange } from '@timesheet/core/time/dates';
 import type { Context } from '../../http/context';
 import { listClients } from '../clients/read-clients';
 import { missionScope } from '../missions/scope';
 import { listPeople } from '../people/read-people';
-import { placedOn, readPlan } from '../shifts/read-plan';
 import { listSites } from '../sites/read-sites';
-import { hasSite } from '../sites/scope';
 
 const ALL = { limit: 10_000_000 };
 
@@ -38,9 +33,4 @@ export function knownMissions({ db, actor }: Context): Promise<(Named & { siteId
     .select(['id', 'title as name', 'siteId', 'active'])
     .where(missionScope(actor))
     .execute();
-}
-
-export async function knownShifts({ db, actor }: Context, range: DateRange): Promise<PlanShift[]> {
-  const shifts = await readPlan(db, placedOn(range));
-  return shifts.filter((shift) => isPlannedWithin(range, shift) && hasSite(actor, shift.siteId));
 }

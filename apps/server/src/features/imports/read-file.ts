@@ -12,6 +12,7 @@ import { fieldOf } from '@timesheet/core/imports/headings';
 import { MAX_TITLE_ROWS, type Sheet } from '@timesheet/core/imports/table';
 import { cleanCell } from '@timesheet/core/imports/text';
 import { CsvError, parse } from 'csv-parse/sync';
+import { mapInBatches } from '../../event-loop';
 import { readWorkbook } from './read-workbook';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
@@ -34,7 +35,7 @@ function separatorOf(kind: ImportKind, text: string): string {
 }
 
 /** CSV, tab-separated text, or cells pasted from a spreadsheet. */
-export function readText(kind: ImportKind, text: string): Sheet[] {
+export async function readText(kind: ImportKind, text: string): Promise<Sheet[]> {
   if (text.length > MAX_IMPORT_BYTES) throw tooLargeToImport();
   if (text.includes('\0') || /^\s*(?:%PDF|<[?!a-z])/i.test(text))
     throw new ApiError('import_unreadable');
@@ -54,7 +55,7 @@ export function readText(kind: ImportKind, text: string): Sheet[] {
   }
   if (rows.length > MAX_LINES || rows.some((cells) => cells.length > MAX_IMPORT_COLUMNS))
     throw tooLargeToImport();
-  return [{ name: '', rows: rows.map((cells) => cells.map(cleanCell)) }];
+  return [{ name: '', rows: await mapInBatches(rows, (cells) => cells.map(cleanCell)) }];
 }
 
 export async function readFile(kind: ImportKind, bytes: Uint8Array): Promise<Sheet[]> {

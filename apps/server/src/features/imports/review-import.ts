@@ -23,7 +23,16 @@ import { takeTurn } from '../../db/locks';
 import type { Context } from '../../http/context';
 import { createClients } from '../clients/save-clients';
 import { createSites } from '../sites/save-sites';
-import { IMPORT_BY_KIND } from './importers';
+import { importClients, importPeople, importSites } from './import-lists';
+import { importShifts } from './import-shifts';
+import type { Importer } from './importer';
+
+const IMPORT_BY_KIND: Record<ImportKind, Importer> = {
+  people: importPeople,
+  clients: importClients,
+  sites: importSites,
+  shifts: importShifts,
+};
 
 export function assertMayImport({ actor }: Context, kind: ImportKind): void {
   if (!hasRole(actor, IMPORTERS[kind])) throw new ApiError('forbidden');
@@ -78,7 +87,7 @@ export async function reviewImport(
   const table = chooseTable(kind, sheets, reading, today);
   const sheetIsKnown = reading.isSound;
   const missing = missingFields(kind, table.fields, table.dayColumns.length > 0);
-  const { rows, skippedRows } = readRows(table, reading, kind === 'people' || kind === 'shifts');
+  const { rows, skippedRows } = readRows(kind, table, reading);
   if (rows.length > MAX_IMPORT_ROWS || table.headings.length > MAX_IMPORT_COLUMNS)
     throw tooLargeToImport();
   if (rows.length === 0 && reading.questions.length === 0) throw new ApiError('import_empty');

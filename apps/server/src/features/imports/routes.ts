@@ -14,7 +14,7 @@ export const imports: Feature = {
       assertMayImport(ctx, kind);
       const sheets =
         'pasted' in source
-          ? readText(kind, source.pasted)
+          ? await readText(kind, source.pasted)
           : await readFile(kind, Buffer.from(source.base64, 'base64'));
       return reviewImport(ctx, sheets, request);
     }),

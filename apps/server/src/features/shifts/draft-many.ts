@@ -10,7 +10,6 @@ import {
   type ShiftEdit,
 } from '@timesheet/core/api/plan';
 import { groupBy } from '@timesheet/core/lists';
-import { isPlannedWithin } from '@timesheet/core/shifts/edits';
 import { moveShift, repeatDates } from '@timesheet/core/shifts/placing';
 import { checkShiftTimes } from '@timesheet/core/shifts/rules';
 import { covers, daysBetween, weekOf, type DateRange } from '@timesheet/core/time/dates';
@@ -21,7 +20,7 @@ import type { Context } from '../../http/context';
 import { readAbsencesOn } from '../absences/absence-days';
 import { getSite } from '../sites/read-sites';
 import { toError } from './check-edit';
-import { placedOn, readOwnPlan } from './read-plan';
+import { readOwnPlan, readPlannedShifts } from './read-plan';
 import { readReferences } from './references';
 import { saveMany } from './save-many';
 import { lockPlan } from './save-shifts';
@@ -41,7 +40,7 @@ async function addDrafts(
   edits: ShiftEdit[],
   { range, preview, existing, keyOf }: Drafting,
 ): Promise<Outcome> {
-  const twins = groupBy(existing, keyOf);
+  const duplicates = groupBy(existing, keyOf);
   const absences = groupBy(await readAbsencesOn(ctx.db, range), ({ userId }) => userId);
   const isAway = ({ userId, workDate }: PlanShift): boolean | undefined =>
     absences
@@ -52,7 +51,7 @@ async function addDrafts(
     skipRefused: true,
     preview,
     veto(shift) {
-      if (twins.get(keyOf(shift))?.pop()) return 'shift_already_planned';
+      if (duplicates.get(keyOf(shift))?.pop()) return 'shift_already_planned';
       return isAway(shift) ? 'shift_on_leave' : null;
     },
   });
@@ -96,14 +95,10 @@ export async function copyWeek(
 ): Promise<Outcome> {
   if (siteId) await getSite(ctx, siteId);
   if (!preview) await lockPlan(ctx.db);
-  const readWeek = async (week: DateRange): Promise<PlanShift[]> =>
-    (await readOwnPlan(ctx, placedOn(week))).filter(
-      (shift) => isPlannedWithin(week, shift) && (!siteId || shift.siteId === siteId),
-    );
   const sourceWeek = weekOf(from, ctx.company.weekStartsOn);
   const targetWeek = weekOf(to, ctx.company.weekStartsOn);
   const days = daysBetween(sourceWeek.from, targetWeek.from);
-  const source = await readWeek(sourceWeek);
+  const source = await readPlannedShifts(ctx, sourceWeek, siteId);
   const { zoneOf } = await readReferences(ctx, source);
   const edits = await mapInBatches(source, (shift) => ({
     id: randomUUID(),
@@ -112,7 +107,7 @@ export async function copyWeek(
   return addDrafts(ctx, edits, {
     range: targetWeek,
     preview,
-    existing: await readWeek(targetWeek),
+    existing: await readPlannedShifts(ctx, targetWeek, siteId),
     keyOf: (shift) => [shift.userId, shift.siteId, shift.missionId, shift.start, shift.end].join(),
   });
 }

@@ -3,6 +3,7 @@ import type { Outcome, SeriesEdit } from '@timesheet/core/api/plan';
 import { editOf, isInPlan, sameValues } from '@timesheet/core/shifts/edits';
 import { followChange } from '@timesheet/core/shifts/placing';
 import { equalsIfGiven } from '../../db/expressions';
+import { mapInBatches } from '../../event-loop';
 import type { Context } from '../../http/context';
 import { checkEdit, toError } from './check-edit';
 import { readOwnPlan } from './read-plan';
@@ -30,12 +31,13 @@ export async function editFollowing(
   if (fault) throw toError(fault);
   if (!isInPlan(first)) throw new ApiError('wrong_status');
 
-  const edits = following.flatMap((shift) => {
+  const edits = await mapInBatches(following, (shift) => {
     if (!values) return editOf(shift, null);
     // A new person takes over from this shift's person, not from the whole team.
     const userId = shift.userId === first.userId ? values.userId : first.userId;
     const changed = followChange(shift, first, { ...values, userId }, references.zoneOf);
-    return sameValues(shift, changed) ? [] : editOf(shift, changed);
+    return sameValues(shift, changed) ? null : editOf(shift, changed);
   });
-  return saveMany(ctx, edits, { publish: false, skipRefused: true, preview });
+  const changes = edits.filter((edit) => edit !== null);
+  return saveMany(ctx, changes, { publish: false, skipRefused: true, preview });
 }

@@ -1,6 +1,6 @@
 /** Reads shifts as planners see them: with their unpublished changes applied. */
 import type { PlanShift } from '@timesheet/core/api/plan';
-import { createPlanShift } from '@timesheet/core/shifts/edits';
+import { createPlanShift, isPlannedWithin } from '@timesheet/core/shifts/edits';
 import type { DateRange } from '@timesheet/core/time/dates';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { inBatches, isAnyOf } from '../../db/expressions';
@@ -58,4 +58,16 @@ export async function readOwnPlan(
 ): Promise<PlanShift[]> {
   const shifts = await readPlan(db, siteScope(actor, 'siteId'), ...conditions);
   return shifts.filter(({ siteId }) => hasSite(actor, siteId));
+}
+
+/** The actor's shifts in `range`, and at `siteId` if given, as they will be once published. */
+export async function readPlannedShifts(
+  ctx: Context,
+  range: DateRange,
+  siteId?: string,
+): Promise<PlanShift[]> {
+  const shifts = await readOwnPlan(ctx, placedOn(range));
+  return shifts.filter(
+    (shift) => isPlannedWithin(range, shift) && (!siteId || shift.siteId === siteId),
+  );
 }
