@@ -1,6 +1,6 @@
 import type { DatedValues } from '../api/plan';
 import type { Effect, Tally } from '../api/plan-notices';
-import type { DateRange } from '../time/dates';
+import { spanning, type DateRange } from '../time/dates';
 import { asPublished, sameValues, type Transition } from './edits';
 
 export interface ShiftEffect {
@@ -24,11 +24,9 @@ export function getEffects({ id, before, after }: Transition): ShiftEffect[] {
 
 /** From the first work date to the last, for a list that is not empty. */
 export function rangeOf(shifts: { workDate: string }[]): DateRange {
-  const dates = shifts.map(({ workDate }) => workDate);
-  return {
-    from: dates.reduce((a, b) => (a < b ? a : b)),
-    to: dates.reduce((a, b) => (a > b ? a : b)),
-  };
+  const range = spanning(shifts.map(({ workDate }) => workDate));
+  if (!range) throw new Error('shifts must not be empty');
+  return range;
 }
 
 export function countEffects(effects: ShiftEffect[]): Tally {

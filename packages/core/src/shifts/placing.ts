@@ -47,17 +47,17 @@ export function followChange(
   after: ShiftValues,
   zoneOf: ZoneOf,
 ): ShiftValues {
-  const onTheWall = (shift: ShiftValues): ShiftValues & WallTimes => ({
+  const addWallTimes = (shift: ShiftValues): ShiftValues & WallTimes => ({
     ...shift,
     ...wallTimes(shift, zoneOf(shift.siteId)),
   });
-  const [own, old, wanted] = [onTheWall(later), onTheWall(before), onTheWall(after)];
+  const [own, old, next] = [addWallTimes(later), addWallTimes(before), addWallTimes(after)];
   const follow = <Field extends keyof typeof own>(field: Field): (typeof own)[Field] =>
-    old[field] === wanted[field] ? own[field] : wanted[field];
+    old[field] === next[field] ? own[field] : next[field];
 
-  const keepsPlace = old.siteId === wanted.siteId && old.missionId === wanted.missionId;
-  const { siteId, missionId } = keepsPlace ? own : wanted;
-  const date = addDays(own.date, daysBetween(old.date, wanted.date));
+  const keepsPlace = old.siteId === next.siteId && old.missionId === next.missionId;
+  const { siteId, missionId } = keepsPlace ? own : next;
+  const date = addDays(own.date, daysBetween(old.date, next.date));
   return {
     ...spanAt(date, follow('startTime'), follow('endTime'), zoneOf(siteId)),
     siteId,

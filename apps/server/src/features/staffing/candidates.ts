@@ -25,7 +25,9 @@ import { readReferences } from '../shifts/references';
 import { readJobs, readMembers, withWork, type Member } from './roster';
 
 const MAX_CANDIDATES = 30;
-const MEMBERS_PER_BATCH = 50;
+/** The first batch is usually enough. When it is not, nearly everyone has a warning. */
+const FIRST_BATCH_SIZE = 50;
+const LATER_BATCH_SIZE = 500;
 const FAMILIAR_DAYS = 90;
 
 async function countRecentShifts(
@@ -136,11 +138,16 @@ async function findBestCandidates(
     const inherent = getOrAdd(concernsByTerms, terms, () => getInherentConcerns(job, terms));
     return assessMember(member, [...fitConcerns(member, job), ...inherent], loads.get(id)?.minutes);
   });
+  const ranked = rankCandidates(estimates, job.workedMin);
+  const batches = [
+    ranked.slice(0, FIRST_BATCH_SIZE),
+    ...inBatches(ranked.slice(FIRST_BATCH_SIZE), LATER_BATCH_SIZE),
+  ];
 
   let best: Assessment[] = [];
   const mergeWithBest = (others: Assessment[]): Assessment[] =>
     rankCandidates([...best, ...others], job.workedMin).slice(0, MAX_CANDIDATES);
-  for (const batch of inBatches(rankCandidates(estimates, job.workedMin), MEMBERS_PER_BATCH)) {
+  for (const batch of batches) {
     const canImprove = mergeWithBest(batch).some((candidate) => batch.includes(candidate));
     if (!canImprove) break;
     const people = batch.map(({ member }) => member);

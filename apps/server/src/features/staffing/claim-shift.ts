@@ -5,20 +5,22 @@ import type { Context } from '../../http/context';
 import { notifyPlanners } from '../shifts/notify-planners';
 import { saveOne, takeShift } from '../shifts/save-one';
 import { toLine } from './offers';
-import { filterClaimable, readVacant, twinKey } from './vacancies';
+import { filterClaimable, readVacant, getEquivalenceKey } from './vacancies';
 
-/** The plan's lock makes claims take turns, so exactly one person gets each shift. */
+/** The plan's lock serialises claims, so exactly one person gets each shift. */
 export async function claimShift(ctx: Context, id: string): Promise<void> {
   const { db, actor } = ctx;
-  const wanted = await takeShift(ctx, id);
-  if (wanted.state === 'draft') notFound();
+  const target = await takeShift(ctx, id);
+  if (target.state === 'draft') notFound();
   const vacant = await readVacant(
     ctx,
-    sql`shifts.work_date = ${wanted.workDate} AND shifts.site_id = ${wanted.siteId}`,
+    sql`shifts.work_date = ${target.workDate} AND shifts.site_id = ${target.siteId}`,
   );
   const vacancy =
     vacant.find((shift) => shift.id === id) ??
-    vacant.find((shift) => !shift.offered && twinKey(shift) === twinKey(wanted));
+    vacant.find(
+      (shift) => !shift.offered && getEquivalenceKey(shift) === getEquivalenceKey(target),
+    );
   if (!vacancy) throw new ApiError('shift_taken');
   if (vacancy.requested) return;
   if ((await filterClaimable(ctx, [vacancy])).length === 0)

@@ -57,8 +57,8 @@ export async function filterClaimable(ctx: Context, shifts: Vacancy[]): Promise<
   return shifts.filter(({ id }) => claimableIds.has(id));
 }
 
-/** Open shifts of one place and time are as good as each other, so they are listed and claimed as one. */
-export function twinKey({
+/** Open shifts with the same key are interchangeable, so they are listed and claimed as one. */
+export function getEquivalenceKey({
   siteId,
   missionId,
   start,
@@ -76,9 +76,9 @@ export async function listVacancies(ctx: Context): Promise<Vacancy[]> {
   );
   const untaken = groupBy(
     vacant.filter(({ requested }) => !requested),
-    (shift) => (shift.offered ? shift.id : twinKey(shift)),
+    (shift) => (shift.offered ? shift.id : getEquivalenceKey(shift)),
   );
-  const distinct = [...untaken.values()].flatMap((twins) => twins.slice(0, 1));
+  const distinct = [...untaken.values()].flatMap((group) => group.slice(0, 1));
   return [
     ...vacant.filter(({ requested }) => requested),
     ...(await filterClaimable(ctx, distinct)),
