@@ -140,3 +140,20 @@ test('the entry panel’s shortcuts are inactive while another screen covers it'
   await expect(validateButton).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('flagged entries are validated together, except one whose minutes are in doubt', async ({
+  firm,
+  open,
+}) => {
+  const [amira, hana, farid] = await staff(firm, 'Amira Haddad', 'Hana Sato', 'Farid Benali');
+  await firm.punch(amira, WORKDAY);
+  await firm.punch(hana, WORKDAY);
+  await firm.punch(farid, { ...WORKDAY, clockOut: '2027-01-14T05:00:00Z' });
+  const page = await open(firm.admin, '/app/attendance');
+
+  await press(page, 'Validate 2 flagged');
+  await expect(page.getByRole('dialog')).toContainText('Unplanned (2)');
+  await submitDialog(page, 'Validate 2 flagged', 'Validate');
+
+  await expect(row(page, /Amira|Hana|Farid/)).toHaveText([/Farid.*Over 16 h/]);
+});

@@ -25,6 +25,7 @@ import { useAttendanceFilter, type AttendanceFilter, type View } from './use-att
 import { useEntryList } from './use-entry-list';
 import { useOpenEntry } from './use-open-entry';
 import { ValidateCleanButton } from './ValidateCleanButton';
+import { ValidateFlaggedButton } from './ValidateFlaggedButton';
 
 const TABS = ['submitted', 'validated', 'rejected', 'open'] as const;
 
@@ -94,7 +95,7 @@ export function AttendanceScreen(): ReactNode {
     ? t('tally', { count: shown.count, flagged: shown.count - cleanCount })
     : t('waiting', { hours });
   const subtitle = view === 'submitted' ? waiting : t('group', { count: shown.count, hours });
-  const offersBulk = view === 'submitted' && cleanCount > 0 && hasRole(user, VALIDATORS);
+  const offersBulk = view === 'submitted' && !!unsettled && hasRole(user, VALIDATORS);
 
   return (
     <DecisionsProvider onDecided={opened.moveOn}>
@@ -113,9 +114,12 @@ export function AttendanceScreen(): ReactNode {
           </>
         }
         primary={
-          offersBulk && (
+          offersBulk &&
+          (cleanCount > 0 ? (
             <ValidateCleanButton filter={asked} count={cleanCount} shown={list.data ?? []} />
-          )
+          ) : (
+            <ValidateFlaggedButton shown={list.data ?? []} />
+          ))
         }
         toolbar={
           <>

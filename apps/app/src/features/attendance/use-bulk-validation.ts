@@ -36,11 +36,16 @@ async function inBatches(
   return outcome;
 }
 
-/** Validates every waiting entry without a flag, and offers to undo it. */
-export function useValidateClean(): {
-  validate: (clean: CleanEntries) => void;
+interface BulkValidation {
+  /** Validates every submitted entry that matches `clean.filter` and has no flag. */
+  validateClean: (clean: CleanEntries) => void;
+  /** Validates exactly `entries`, at their displayed versions, flagged or not. */
+  validateEntries: (entries: Entry[]) => void;
   isPending: boolean;
-} {
+}
+
+/** Validates entries in batches, then shows a toast with the outcome and Undo. */
+export function useBulkValidation(): BulkValidation {
   const t = useDecisionText();
   const errorText = useErrorText();
   const call = useApiClient();
@@ -77,16 +82,27 @@ export function useValidateClean(): {
     );
   }
 
+  function sendValidation(
+    seen: SeenEntry[],
+    options: { onlyUnflagged: boolean },
+  ): Promise<BulkOutcome> {
+    return inBatches(seen, (entries) =>
+      call(decisionRoutes.validateMany, { body: { entries, ...options } }),
+    );
+  }
+
   const { mutate, isPending } = useMutation({
     ...behaviour,
-    mutationFn: async (clean: CleanEntries) =>
-      inBatches(await gather(clean), (entries) =>
-        call(decisionRoutes.validateMany, { body: { entries, onlyUnflagged: true } }),
-      ),
+    mutationFn: (send: () => Promise<BulkOutcome>) => send(),
     onSuccess(outcome) {
       const offer = { label: t('undo'), onPress: () => undo.mutate(outcome.done) };
       toast(report('validated', outcome), outcome.done.length > 0 ? offer : undefined);
     },
   });
-  return { validate: mutate, isPending };
+  return {
+    validateClean: (clean) =>
+      mutate(async () => sendValidation(await gather(clean), { onlyUnflagged: true })),
+    validateEntries: (entries) => mutate(() => sendValidation(entries, { onlyUnflagged: false })),
+    isPending,
+  };
 }
