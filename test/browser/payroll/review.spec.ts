@@ -55,3 +55,12 @@ test('the person sheet leads to that person’s entries on a phone', async ({ se
   await expect(page.getByRole('heading', { name: 'Attendance' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Tue 5 Jan/ })).toHaveText([/Ann Lee/]);
 });
+
+test('the first period is proposed around the earliest entry', async ({ server, open }) => {
+  const firm = await createPayrollFirm(server);
+  await firm.validated(await firm.hire('Ann Lee'), '2026-12-08 09:00 17:00');
+  const page = await open(firm.clerk, '/app/payroll');
+  await page.getByRole('button', { name: 'New period' }).click();
+
+  await expect(page.getByLabel('First day')).toHaveValue('2026-12-01');
+});

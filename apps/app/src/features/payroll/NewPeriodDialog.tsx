@@ -5,6 +5,7 @@ import {
   proposePeriod,
   type Frequency,
 } from '@timesheet/core/payroll/periods';
+import type { LocalDate } from '@timesheet/core/time/dates';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { useSession } from '../../session/session';
@@ -19,14 +20,25 @@ import { usePayrollText } from './text';
 interface NewPeriodDialogProps {
   /** Newest first. */
   latest: PayPeriod[];
+  /** The work date of the company's earliest entry, which its first period should cover. */
+  firstWorkDate: LocalDate | undefined;
   onCreated: (id: string) => void;
   onClose: () => void;
 }
 
 /** Proposes the period that follows the last one, at the same rhythm. */
-export function NewPeriodDialog({ latest, onCreated, onClose }: NewPeriodDialogProps): ReactNode {
+export function NewPeriodDialog({
+  latest,
+  firstWorkDate,
+  onCreated,
+  onClose,
+}: NewPeriodDialogProps): ReactNode {
   const t = usePayrollText();
-  const calendar = { today: useToday(), weekStartsOn: useSession().company.weekStartsOn };
+  const today = useToday();
+  const calendar = {
+    today: firstWorkDate ?? today,
+    weekStartsOn: useSession().company.weekStartsOn,
+  };
   const [frequency, setFrequency] = useState(frequencyOf(latest));
   const form = useSchemaForm(
     payPeriodRoutes.create.body,

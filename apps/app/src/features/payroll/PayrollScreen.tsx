@@ -1,9 +1,10 @@
+import { entryRoutes } from '@timesheet/core/api/entries';
 import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useApiPages } from '../../api/queries';
+import { useApiPages, useApiQuery } from '../../api/queries';
 import { useParams, useSetParams } from '../../navigation/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -24,6 +25,11 @@ export function PayrollScreen(): ReactNode {
   const setParams = useSetParams<'id' | 'person'>();
   const [isCreating, setCreating] = useState(false);
   const periods = useApiPages(payPeriodRoutes.list, { query: {} });
+  const firstEntry = useApiQuery(
+    entryRoutes.list,
+    { query: { limit: 1 } },
+    { enabled: periods.data?.length === 0, persist: false },
+  );
   const open = (periodId?: string): void => setParams({ id: periodId, person: undefined });
 
   const nextToLock = (periods.data?.findLast(({ locked }) => !locked) ?? periods.data?.[0])?.id;
@@ -61,9 +67,10 @@ export function PayrollScreen(): ReactNode {
         </Screen>
       </View>
       {pane}
-      {isCreating && periods.data && (
+      {isCreating && periods.data && !firstEntry.isLoading && (
         <NewPeriodDialog
           latest={periods.data}
+          firstWorkDate={firstEntry.data?.items[0]?.workDate}
           onCreated={open}
           onClose={() => setCreating(false)}
         />
