@@ -16,7 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
 import { Tabs } from '../../ui/Tabs';
 import { useMissionOptions } from '../missions/use-mission-options';
-import { usePersonOptions } from '../people/use-person-options';
+import { PersonFilter } from '../people/PersonFilter';
 import { SiteFilter } from '../sites/SiteFilter';
 import { EventTable } from './EventTable';
 import { useActivityText } from './text';
@@ -69,14 +69,7 @@ function ActivityFilters({
           onChange={(id) => set({ missionId: id ?? undefined })}
         />
       )}
-      <Select
-        {...usePersonOptions({ staff: true })}
-        label={t('person')}
-        noneLabel={t('everyone')}
-        known={knownOption(latest?.userId, latest?.userName)}
-        value={params.userId}
-        onChange={(id) => set({ userId: id ?? undefined })}
-      />
+      <PersonFilter value={params.userId} onChange={(userId) => set({ userId })} />
     </Filters>
   );
 }

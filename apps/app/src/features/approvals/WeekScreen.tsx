@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useApiPages, useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { useGo, useParams, useSetParams } from '../../navigation/hooks';
+import { useHasClients } from '../../navigation/use-has-clients';
 import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
 import { Button } from '../../ui/Button';
@@ -35,10 +36,10 @@ type Param = 'date' | 'siteId' | 'clientId' | 'search' | 'entry';
 const PEOPLE_PER_PAGE = 50;
 
 function WeekFilters(): ReactNode {
-  const { user, company } = useSession();
+  const { user } = useSession();
   const { siteId, clientId, search = '' } = useParams<Param>();
   const set = useSetParams<Param>();
-  const hasClients = hasRole(user, OFFICE) && (company.mode === 'agency' || !!clientId);
+  const hasClients = useHasClients() && hasRole(user, OFFICE);
   return (
     <>
       {hasClients && <ClientFilter value={clientId} onChange={(id) => set({ clientId: id })} />}
