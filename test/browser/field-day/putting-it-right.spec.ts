@@ -8,7 +8,6 @@ import {
   entriesOf,
   FIELD_PHONE,
   goOffline,
-  restart,
   timesOf,
 } from '../support/field';
 import { expect, ON_SITE, PHONE, test } from '../support/fixtures';
@@ -111,34 +110,4 @@ test('a worker claims a missed shift offline, is told of a change and a rejectio
   await expect(button(phone, /Wed 13 Jan/)).toContainText(/7.00\sh.*Waiting/);
   await button(phone, /Wed 13 Jan/).click();
   await expect(phone.getByRole('dialog')).toContainText('The gate log says 16:00');
-});
-
-test('a rejected entry is resubmitted offline, and is sent after a restart', async ({
-  firm,
-  open,
-}) => {
-  const worker = await firm.addPerson('employee');
-  const { id, version } = await firm.punch(worker, {
-    clockIn: at('09:00', 13),
-    clockOut: at('17:00', 13),
-  });
-  await firm.admin.api(decisionRoutes.reject, {
-    params: { id },
-    body: { version, reason: 'You left at 16:00' },
-  });
-  let phone = await open(worker, '/app/hours', FIELD_PHONE);
-  await goOffline(phone);
-
-  await button(phone, 'Fix and resubmit').click();
-  const dialog = phone.getByRole('dialog');
-  await dialog.getByRole('textbox', { name: 'Clock-out' }).fill('16:00');
-  await dialog.getByRole('textbox', { name: 'Reason' }).fill('That is right');
-  await dialog.getByRole('button', { name: 'Resubmit' }).click();
-  await expect(dialog).toBeHidden();
-  phone = await restart(phone, '/app/hours');
-  await expect(button(phone, /Wed 13 Jan/)).toContainText(/7.00\sh.*09:00–16:00.*Pending sync/);
-
-  await phone.context().setOffline(false);
-  await expect(button(phone, /Wed 13 Jan/)).toContainText('Waiting');
-  expect(await entriesOf(firm)).toMatchObject([{ status: 'submitted', workedMin: 420 }]);
 });

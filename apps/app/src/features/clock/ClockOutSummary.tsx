@@ -26,7 +26,12 @@ export function ClockOutSummary({ clock }: { clock: Clock }): ReactNode {
   )
     return null;
 
-  const dayEntries = clock.entries.filter(({ workDate }) => workDate === entry.workDate);
+  const dayEntries = clock.entries.filter(
+    ({ workDate, status }) => workDate === entry.workDate && status !== 'rejected',
+  );
+  // Only one of two overlapping entries is paid, so their sum would mislead.
+  const showsDayTotal =
+    dayEntries.length > 1 && !dayEntries.some(({ flags }) => flags.includes('overlap'));
   const dayTotalMin = dayEntries.reduce((sum, { workedMin }) => sum + workedMin, 0);
   return (
     <Card
@@ -38,7 +43,7 @@ export function ClockOutSummary({ clock }: { clock: Clock }): ReactNode {
         <EntryFlags entry={entry} />
       </Row>
       <EntryArithmetic entry={entry} />
-      {dayEntries.length > 1 && <Fact label={t('dayTotal')}>{format.hours(dayTotalMin)}</Fact>}
+      {showsDayTotal && <Fact label={t('dayTotal')}>{format.hours(dayTotalMin)}</Fact>}
       <TextOrView tone="secondary">{entry.note || undefined}</TextOrView>
       <AdjustButton entry={entry} save={clock.save} />
     </Card>

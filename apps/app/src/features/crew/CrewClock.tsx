@@ -46,6 +46,7 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
   const [search, setSearch] = useState('');
   const found = (people: Standing[]): Standing[] =>
     people.filter(({ person }) => fold(person.name).includes(fold(search.trim())));
+  const forgottenCount = ticked.filter(({ status }) => status === 'forgotten').length;
   const tickedToday = today.filter((one) => ticked.includes(one)).length;
 
   async function punch(type: PunchType, people: Standing[]): Promise<void> {
@@ -80,7 +81,7 @@ export function CrewClock({ roster, readAtMs, toolbar }: CrewClockProps): ReactN
       {forgottenGroup.length > 0 && (
         <Banner
           tone="warning"
-          message={t('forgotten', { count: forgottenGroup.length })}
+          message={t('forgotten', { count: forgottenCount })}
           action={<Button label={clockText('setEnd')} onPress={() => setClosing(forgottenGroup)} />}
         />
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { Row } from '../../ui/Layout';
 import { capitalised, Text } from '../../ui/Text';
@@ -37,9 +38,14 @@ export function EntryRow({ entry, selected, onPress }: EntryRowProps): ReactNode
         )}
       </Row>
       <Row justify="between">
-        <Text variant="caption" tone="secondary" grow numberOfLines={2}>
-          {`${format.timeRange(clockIn, clockOut, timeZone)} · ${place}`}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" tone="secondary">
+            {format.timeRange(clockIn, clockOut, timeZone)}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {place}
+          </Text>
+        </View>
         <EntryStateChip entry={entry} />
       </Row>
       {(status === 'open' || status === 'submitted') && <EntryFlags entry={entry} />}
@@ -49,5 +55,6 @@ export function EntryRow({ entry, selected, onPress }: EntryRowProps): ReactNode
 
 const useStyles = makeStyles(({ color, space }) => ({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
+  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   selected: { backgroundColor: color.surface.selected },
 }));

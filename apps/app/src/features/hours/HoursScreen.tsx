@@ -130,7 +130,9 @@ export function HoursScreen(): ReactNode {
           </>
         )}
       </QueryState>
-      {plan && <Button icon={Plus} label={t('claim')} onPress={() => setClaiming(true)} />}
+      {plan && plan.sites.length > 0 && (
+        <Button icon={Plus} label={t('claim')} onPress={() => setClaiming(true)} />
+      )}
       <Button icon={FileText} label={t('timesheets')} onPress={() => go('timesheets')} />
       {plan && isClaiming && (
         <ClaimDialog

@@ -11,7 +11,10 @@ import { toastError } from '../../ui/toast';
 import { punchKind } from '../clock/punch-kind';
 import { useSyncText } from './text';
 
-function wayOutOf({ kind, refusal }: OutboxRecord): `wayOut${'' | 'Open' | 'Locked' | 'Punch'}` {
+type AdviceKey = `wayOut${'' | 'Open' | 'Locked' | 'Punch' | 'Superseded'}`;
+
+function getAdviceKey({ kind, refusal }: OutboxRecord): AdviceKey {
+  if (refusal?.problem === 'stale_version') return 'wayOutSuperseded';
   if (kind !== punchKind.name) return 'wayOut';
   if (refusal?.problem === 'entry_already_open') return 'wayOutOpen';
   return refusal?.problem === 'period_locked' ? 'wayOutLocked' : 'wayOutPunch';
@@ -28,8 +31,12 @@ export function Refusal({ record, shared }: RefusalProps): ReactNode {
   const t = useSyncText();
   const errorText = useErrorText();
   const outbox = useOutbox();
-  const wayOut = wayOutOf(record);
   if (!record.refusal) return null;
+
+  const { problem, details } = record.refusal;
+  const adviceKey = getAdviceKey(record);
+  // The record names a version that has been replaced, so a retry can never succeed.
+  const isSuperseded = adviceKey === 'wayOutSuperseded';
 
   async function discard(): Promise<void> {
     const question = {
@@ -42,14 +49,19 @@ export function Refusal({ record, shared }: RefusalProps): ReactNode {
   return (
     <Banner
       tone="warning"
-      title={errorText(new ApiError(record.refusal.problem, record.refusal.details))}
-      message={t(wayOut)}
+      title={isSuperseded ? t('superseded') : errorText(new ApiError(problem, details))}
+      message={t(adviceKey)}
       action={
         <Row wrap>
-          <Button label={t('retry')} onPress={() => void outbox.retry(record).catch(toastError)} />
-          {!shared && wayOut !== 'wayOutOpen' && (
+          {!isSuperseded && (
             <Button
-              variant="ghost"
+              label={t('retry')}
+              onPress={() => void outbox.retry(record).catch(toastError)}
+            />
+          )}
+          {!shared && adviceKey !== 'wayOutOpen' && (
+            <Button
+              variant={isSuperseded ? 'secondary' : 'ghost'}
               label={t('discard')}
               onPress={() => void discard().catch(toastError)}
             />

@@ -26,6 +26,8 @@ export const useSyncText = defineText('sync', {
     wayOutLocked: 'The time is kept in the entry’s history, and is flagged for a manager.',
     wayOutPunch:
       'It stays on this device. Try again, or show it to a manager, who can enter the hours.',
+    superseded: 'This entry was changed before your correction arrived.',
+    wayOutSuperseded: 'Check it in My hours, and tell your manager if it is still wrong.',
     wayOut: 'It stays on this device until you try again or remove it.',
     signOutTitle_one: '{{count}} record is not sent yet',
     signOutTitle_other: '{{count}} records are not sent yet',
@@ -67,6 +69,8 @@ export const useSyncText = defineText('sync', {
       'L’heure est conservée dans l’historique du pointage et signalée à un responsable.',
     wayOutPunch:
       'Il reste sur cet appareil. Réessayez, ou montrez-le à un responsable, qui pourra saisir les heures.',
+    superseded: 'Ce pointage a été modifié avant l’arrivée de votre correction.',
+    wayOutSuperseded: 'Vérifiez-le dans Mes heures, et prévenez votre responsable s’il reste faux.',
     wayOut: 'Il reste sur cet appareil jusqu’à ce que vous réessayiez ou le retiriez.',
     signOutTitle_one: '{{count}} élément n’est pas encore envoyé',
     signOutTitle_other: '{{count}} éléments ne sont pas encore envoyés',
