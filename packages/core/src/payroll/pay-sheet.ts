@@ -105,7 +105,7 @@ export function summarise(
       cost: sum(({ cost, minutes }) => (paidAbsenceMinutes(minutes) ? null : cost)),
       leaveCost: sum(({ cost, minutes }) => (paidAbsenceMinutes(minutes) ? cost : null)),
       premiumCost: sum(({ premiumCost }) => premiumCost),
-      missingRate: lines.some(({ cost }) => cost === null),
+      missingRate: lines.some(({ cost, premiumCost }) => cost === null || premiumCost === null),
     },
     hourlyCosts: unique(lines.flatMap(({ hourlyCost }) => hourlyCost ?? [])),
     adjustments: lines.filter(isAdjustment).length,

@@ -1,11 +1,15 @@
 import type { LocalDate } from '@timesheet/core/time/dates';
 import { recordEvents } from '../../db/events';
-import { equalsIfGiven, inBatches } from '../../db/expressions';
+import { equalsIfGiven, inBatches, isAnyOf } from '../../db/expressions';
 import type { Context } from '../../http/context';
 import { announceEntries, entryEvent, entryIsLocked } from '../entries/entry-rows';
 import { entryFilter } from '../entries/scope';
+import { repriceEntries } from '../rates/reprice-entries';
 
-/** Frees entries that a lock left unpaid, so that they can be validated and a later period can pay them. */
+/**
+ * Frees entries that a lock left unpaid, so that they can be validated and a later period can pay
+ * them. The caller holds `lockPrices` or `lockDates`, either of which keeps the rates from changing.
+ */
 export async function carryEntries(
   ctx: Context,
   { entryId, ...dates }: { from?: LocalDate; to: LocalDate; entryId?: string },
@@ -25,6 +29,14 @@ export async function carryEntries(
       batch.map((entry) => entryEvent(entry, { type: 'entry.carried' })),
     );
   }
+  // A rate that was set while they were locked has skipped them.
+  await repriceEntries(
+    ctx,
+    isAnyOf(
+      'timeEntries.id',
+      carried.map(({ id }) => id),
+    ),
+  );
   announceEntries(ctx, carried);
   return carried.length;
 }

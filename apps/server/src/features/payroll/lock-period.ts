@@ -10,6 +10,7 @@ import { isAnyOf } from '../../db/expressions';
 import { lockDates } from '../../db/locks';
 import type { Context } from '../../http/context';
 import { entryFilter } from '../entries/scope';
+import { repriceEntries } from '../rates/reprice-entries';
 import { carryEntries } from './carry-entries';
 import {
   prepareSheetBatches,
@@ -121,11 +122,24 @@ export async function unlockPeriod(ctx: Context, id: string): Promise<PayPeriod>
     .execute();
   await db.deleteFrom('paySheets').where('periodId', '=', id).execute();
   const carried = db.updateTable('timeEntries').where(sql<boolean>`carried`);
-  await carried.set({ paidPeriodId: null }).where('paidPeriodId', '=', id).execute();
+  const unpaid = await carried
+    .set({ paidPeriodId: null })
+    .where('paidPeriodId', '=', id)
+    .returning('id')
+    .execute();
   await carried
     .set({ carried: false })
     .where(entryFilter(datesOf(period)))
     .where('paidPeriodId', 'is', null)
     .execute();
+  // A rate that was set while these entries were locked has skipped them.
+  await repriceEntries(ctx, entryFilter(datesOf(period)));
+  await repriceEntries(
+    ctx,
+    isAnyOf(
+      'timeEntries.id',
+      unpaid.map((entry) => entry.id),
+    ),
+  );
   return announceLock(ctx, period, 'period.unlocked');
 }

@@ -1,4 +1,5 @@
 import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
+import { lockPrices } from '../../db/locks';
 import { onePage } from '../../db/paginate';
 import { done, implement, type Feature } from '../../http/feature';
 import { getEntry } from '../entries/read-entries';
@@ -32,6 +33,7 @@ export const payroll: Feature = {
     implement(payPeriodRoutes.carry, async (ctx, { params, body }) => {
       const { start, end, locked } = await takePeriod(ctx.db, params.id);
       const entry = body.entryId ? await getEntry(ctx, body.entryId) : undefined;
+      await lockPrices(ctx.db);
       return {
         carried: await carryEntries(ctx, {
           from: locked ? start : undefined,
