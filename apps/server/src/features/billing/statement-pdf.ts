@@ -53,21 +53,28 @@ function facts(statement: FullStatement, words: Words, format: Format): Content 
   };
 }
 
+// Both tables have fixed widths: a flexible column grows to its longest word, even off the page.
 function linesTable(statement: FullStatement, language: Language, format: Format): Content {
   const words = WORDS[language];
   return pdfTable<StatementLine>(
     [
-      { title: words.person, width: '*', cell: (line) => line.personName, total: words.total },
+      { title: words.person, width: 100, cell: (line) => line.personName, total: words.total },
       {
         title: words.place,
-        width: '*',
+        width: 117,
         cell: (line) => [line.siteName, line.missionTitle].filter(Boolean).join(' · '),
       },
-      { title: words.item, width: 96, cell: (line) => lineLabel(line, language) },
-      { title: words.time, align: 'right', cell: (line) => format.duration(line.minutes) },
-      { title: words.rate, align: 'right', cell: (line) => format.rate(line.rate) },
+      { title: words.item, width: 84, cell: (line) => lineLabel(line, language) },
+      {
+        title: words.time,
+        width: 54,
+        align: 'right',
+        cell: (line) => format.duration(line.minutes),
+      },
+      { title: words.rate, width: 56, align: 'right', cell: (line) => format.rate(line.rate) },
       {
         title: words.amount,
+        width: 64,
         align: 'right',
         cell: (line) => format.money(line.amount),
         total: format.money(statement.total),
@@ -80,22 +87,24 @@ function linesTable(statement: FullStatement, language: Language, format: Format
 function daysTable(days: Day[], billedMin: number, words: Words, format: Format): Content {
   return pdfTable<Day>(
     [
-      { title: words.person, width: '*', cell: (day) => day.personName },
-      { title: words.date, cell: (day) => format.date(day.workDate) },
-      { title: words.site, width: '*', cell: (day) => day.siteName },
-      { title: words.clocked, width: 54, cell: (day) => day.times ?? words.withdrawn },
+      { title: words.person, width: 100, cell: (day) => day.personName },
+      { title: words.date, width: 56, cell: (day) => format.date(day.workDate) },
+      { title: words.site, width: 100, cell: (day) => day.siteName },
+      { title: words.clocked, width: 52, cell: (day) => day.times ?? words.withdrawn },
       {
         title: words.break,
+        width: 36,
         align: 'right',
         cell: (day) => (day.breakMin === null ? '' : format.minutes(day.breakMin)),
       },
       {
         title: words.billed,
+        width: 43,
         align: 'right',
         cell: (day) => format.duration(day.minutes),
         total: format.duration(billedMin),
       },
-      { title: words.validatedBy, width: '*', cell: (day) => day.validatorName ?? '' },
+      { title: words.validatedBy, width: 80, cell: (day) => day.validatorName ?? '' },
     ],
     days,
   );
