@@ -1,20 +1,11 @@
-import {
-  paidAbsenceMinutes,
-  paidMinutes,
-  type PayCategory,
-} from '@timesheet/core/labour/categories';
+import { paidAbsenceMinutes, type PayCategory } from '@timesheet/core/labour/categories';
 import { categoryLabel, RULE_SET_LABELS } from '@timesheet/core/labour/words';
 import type { Language } from '@timesheet/core/languages';
-import { decimalHours, type Money } from '@timesheet/core/money/amounts';
-import {
-  totalCost,
-  type PayFigures,
-  type PayLine,
-  type PaySheet,
-  type PaySummary,
-} from '@timesheet/core/payroll/pay-sheet';
+import { decimalHours, toMoney } from '@timesheet/core/money/amounts';
+import type { PayLine, PaySheet, PaySummary } from '@timesheet/core/payroll/pay-sheet';
 import { LINE_KIND_LABELS } from '@timesheet/core/payroll/words';
 import type { CsvColumn } from '../../files/csv';
+import { figureColumns } from './figure-columns';
 import { WORDS } from './words';
 
 export interface LineRow {
@@ -46,8 +37,13 @@ export const ENTRY_COLUMNS: CsvColumn<LineRow>[] = [
 ];
 
 /** In whole minutes, which add up exactly where rounded hours would not. */
-export function detailColumns(categories: PayCategory[], language: Language): CsvColumn<LineRow>[] {
+export function detailColumns(
+  categories: PayCategory[],
+  language: Language,
+  currency: string,
+): CsvColumn<LineRow>[] {
   const words = WORDS[language];
+  const zero = toMoney(0, currency);
   return [
     { title: words.employee, text: ({ sheet }) => sheet.name },
     { title: words.payrollNumber, text: ({ sheet }) => sheet.payrollNumber },
@@ -67,43 +63,18 @@ export function detailColumns(categories: PayCategory[], language: Language): Cs
     { title: words.segment, text: ({ line }) => line.entry?.segment ?? words.unassigned },
     { title: words.client, text: ({ line }) => line.entry?.client },
     { title: words.hourlyCost, figure: ({ line }) => line.hourlyCost },
-    { title: words.cost, figure: ({ line }) => (paidAbsenceMinutes(line.minutes) ? 0 : line.cost) },
+    {
+      title: words.cost,
+      figure: ({ line }) => (paidAbsenceMinutes(line.minutes) ? zero : line.cost),
+    },
     {
       title: words.leaveCost,
-      figure: ({ line }) => (paidAbsenceMinutes(line.minutes) ? line.cost : 0),
+      figure: ({ line }) => (paidAbsenceMinutes(line.minutes) ? line.cost : zero),
     },
     { title: words.premiumCost, figure: ({ line }) => line.premiumCost },
     { title: words.rebilled, figure: ({ line }) => line.entry?.rebillAmount },
     { title: words.validator, text: validator },
     { title: words.reason, text: ({ line }) => line.correction?.reason },
-  ];
-}
-
-export type FigureColumn =
-  | { title: string; minutes: (figures: PayFigures) => number }
-  | { title: string; amount: (figures: PayFigures) => Money };
-
-/** The figures of a summary, in the CSV and in the workbook. */
-export function figureColumns(
-  categories: PayCategory[],
-  language: Language,
-  currency: string,
-): FigureColumn[] {
-  const words = WORDS[language];
-  return [
-    { title: `${words.worked} (h)`, minutes: ({ workedMin }) => workedMin },
-    ...categories.map((category) => ({
-      title: `${categoryLabel(category, language)} (h)`,
-      minutes: ({ minutes }: PayFigures) => minutes[category] ?? 0,
-    })),
-    { title: `${words.paid} (h)`, minutes: ({ minutes }) => paidMinutes(minutes) },
-    { title: `${words.cost} (${currency})`, amount: ({ cost }) => cost },
-    { title: `${words.leaveCost} (${currency})`, amount: ({ leaveCost }) => leaveCost },
-    { title: `${words.premiumCost} (${currency})`, amount: ({ premiumCost }) => premiumCost },
-    {
-      title: `${words.totalCost} (${currency})`,
-      amount: (figures) => totalCost(figures, currency),
-    },
   ];
 }
 

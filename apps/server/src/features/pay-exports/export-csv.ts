@@ -45,7 +45,7 @@ async function* writeCsv(
   ]);
   yield* layout === 'detail'
     ? csvFile(
-        detailColumns(categories, language),
+        detailColumns(categories, language, currency),
         filterLines(readAllSheets(books, period), () => true),
         language,
       )

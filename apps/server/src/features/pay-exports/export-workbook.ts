@@ -11,7 +11,7 @@ import type { Context } from '../../http/context';
 import type { Download } from '../../http/download';
 import { rulebookOf } from '../payroll/periods';
 import { readAllSummaries } from '../payroll/read-sheets';
-import { figureColumns, type FigureColumn } from './csv-layouts';
+import { figureColumns, type FigureColumn } from './figure-columns';
 import { fileName, startExport } from './start-export';
 import { WORDS } from './words';
 

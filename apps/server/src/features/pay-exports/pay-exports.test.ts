@@ -1,3 +1,4 @@
+import { ApiError } from '@timesheet/core/api/error';
 import { payExportRoutes, type PresetName } from '@timesheet/core/api/pay-exports';
 import { payPeriodRoutes } from '@timesheet/core/api/pay-periods';
 import { timesheetRoutes } from '@timesheet/core/api/timesheets';
@@ -116,6 +117,56 @@ test('the workbook holds figures as numbers, and names and payroll numbers as te
     ['=1+1', '00017', 'France', 49, 35, 8, 6, 49, 980, 0, 100, 1080],
     ['Total', null, null, 49, 35, 8, 6, 49, 980, 0, 100, 1080],
   ]);
+});
+
+test('the workbook lists a locked period’s adjustments on a second sheet', async () => {
+  const { firm, ann } = await lockedWeek('france');
+  await firm.validated(ann, '2026-06-08 09:00 12:00');
+  const nextWeek = await firm.period('2026-06-08', '2026-06-14');
+  await firm.clerk.api(payPeriodRoutes.addCorrection, {
+    ...on(nextWeek),
+    body: {
+      userId: ann.id,
+      date: '2026-06-01',
+      category: 'regular',
+      minutes: 30,
+      reason: 'Briefing',
+    },
+  });
+  const { bytes } = await firm.clerk.api(payExportRoutes.workbook, on(await firm.lock(nextWeek)));
+  expect((await readSheet(Buffer.from(bytes), 'Adjustments')).slice(2, -1)).toEqual([
+    [
+      'Ann Marie Lee',
+      '00017',
+      '2026-06-01',
+      'Adjustment: correction',
+      'Briefing',
+      0.5,
+      0.5,
+      0.5,
+      10,
+      0,
+      0,
+      10,
+    ],
+  ]);
+});
+
+test('the detail gives a zero amount its currency’s decimals', async () => {
+  const { firm, week } = await lockedWeek('france');
+  const [row] = await firm.rows(week, { layout: 'detail' });
+  expect(row['Leave cost']).toBe('0.00');
+});
+
+test('a file that cannot be queued is refused with a problem, not sent empty', async () => {
+  const busyServer = await startTestServer({
+    scripts: { run: () => Promise.reject(new ApiError('rate_limited')) },
+  });
+  const firm = await createPayrollFirm(busyServer);
+  const period = await firm.period('2026-06-01', '2026-06-07');
+  expect(await problemOf(firm.clerk.api(payExportRoutes.workbook, on(period)))).toBe(
+    'rate_limited',
+  );
 });
 
 test('the summary, the detail and the PDF agree', async () => {
