@@ -88,7 +88,3 @@ export function createPdfBody({
     sink.end(await scripts.run('render-pdf', json));
   };
 }
-
-export function renderPdf(document: PdfDocument): Promise<Download['body']> {
-  return Promise.resolve(createPdfBody(document));
-}

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createLimiter } from './limiter';
 
 test('no more than maxConcurrency tasks run at once', async () => {
-  const runLimited = createLimiter(2);
+  const runLimited = createLimiter(2, 2);
   const runningCounts = [];
   let runningCount = 0;
   const task = async () => {
@@ -16,10 +16,17 @@ test('no more than maxConcurrency tasks run at once', async () => {
 });
 
 test('a task that fails lets the next one start', async () => {
-  const runLimited = createLimiter(1);
+  const runLimited = createLimiter(1, 1);
   const results = await Promise.allSettled([
     runLimited(() => Promise.reject(new Error('Task failed'))),
     runLimited(() => Promise.resolve()),
   ]);
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+});
+
+test('a task is refused while the queue is full', async () => {
+  const runLimited = createLimiter(1, 1);
+  const accepted = [runLimited(() => setImmediate()), runLimited(() => setImmediate())];
+  await expect(runLimited(() => setImmediate())).rejects.toMatchObject({ problem: 'rate_limited' });
+  await Promise.all(accepted);
 });

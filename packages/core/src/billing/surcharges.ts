@@ -38,6 +38,11 @@ export function hasOvertime({ weeklyOvertime, dailyOvertime }: Surcharges): bool
   return weeklyOvertime.length + dailyOvertime.length > 0;
 }
 
+export function hasSurcharges(surcharges: Surcharges): boolean {
+  const { nightPercent, sundayPercent, holidayPercent } = surcharges;
+  return hasOvertime(surcharges) || nightPercent + sundayPercent + holidayPercent > 0;
+}
+
 // The rules engine keeps a calendar for each rule set, which everyone at a client can share.
 const ruleSets = new WeakMap<Surcharges, RuleSet>();
 
@@ -47,9 +52,9 @@ export function surchargesOn(
   surcharges: Surcharges,
   calendar: Calendar,
 ): Map<string, Share[]> {
-  const { nightPercent: night, sundayPercent: sunday, holidayPercent: holiday } = surcharges;
-  if (!hasOvertime(surcharges) && night + sunday + holiday === 0) return new Map();
+  if (!hasSurcharges(surcharges)) return new Map();
 
+  const { nightPercent: night, sundayPercent: sunday, holidayPercent: holiday } = surcharges;
   const percents = { night, sunday, holiday };
   const rules = getOrAdd(ruleSets, surcharges, () => ({ ...STATUTORY_RULES.none, ...surcharges }));
   const counted = countPay(work, { ...calendar, rules });

@@ -27,7 +27,7 @@ export function toMoney(amount: Big.BigSource, currency: string): Money {
 const constructorsByCurrency = new Map<string, Big.BigConstructor>();
 
 /** Rounds the exact quotient half up to the currency's minor unit, and computes no further digits. */
-export function divideToMoney(dividend: Big, divisor: number, currency: string): Money {
+function divideToMoney(dividend: Big, divisor: number, currency: string): Money {
   const digits = minorDigits(currency);
   const CurrencyBig = getOrAdd(constructorsByCurrency, currency, () =>
     Object.assign(Big(), { DP: digits, RM: Big.roundHalfUp }),

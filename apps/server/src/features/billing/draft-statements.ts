@@ -2,15 +2,17 @@ import { notFound } from '@timesheet/core/api/error';
 import type { Draft, StatementLine } from '@timesheet/core/api/statements';
 import { outstandingCharges } from '@timesheet/core/billing/charges';
 import { linesOf, totalsOf, type Line } from '@timesheet/core/billing/lines';
-import { CHARGE_KINDS, NO_SURCHARGES, type Surcharges } from '@timesheet/core/billing/surcharges';
+import { hasSurcharges, NO_SURCHARGES, type Surcharges } from '@timesheet/core/billing/surcharges';
 import { unique } from '@timesheet/core/lists';
 import type { DateRange } from '@timesheet/core/time/dates';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { Db } from '../../db/transaction';
 import type { Context } from '../../http/context';
+import { loadHolidays } from '../labour/holidays';
 import { loadTerms } from '../labour/rulebook';
 import { readLedger, type Ledger } from './ledger';
+import { nameLines } from './name-lines';
 import { findUnbilled } from './unbilled-entries';
 
 export interface FullDraft extends Draft {
@@ -49,6 +51,9 @@ export async function* draftStatements(
   for (const client of clients) {
     const surcharges = client.surcharges ?? NO_SURCHARGES;
     const ledger = await readLedger(ctx, { id: client.id, surcharges }, getUnbilled(client.id));
+    if ([surcharges, ...ledger.billed.map((charge) => charge.surcharges)].some(hasSurcharges)) {
+      await loadHolidays(ctx.services.scripts, [calendar], ledger.validated);
+    }
     const entryIds = new Set(ledger.dueEntries.map(({ entryId }) => entryId));
     const { charges, unpricedMin } = outstandingCharges({
       ...ledger,
@@ -79,41 +84,6 @@ export async function listDrafts(ctx: Context, range: DateRange): Promise<Draft[
     if (lines.length + draft.unpricedMin + draft.waitingCount > 0) drafts.push(draft);
   }
   return drafts;
-}
-
-/** Gives lines today's names, and the order in which they are printed: by person, adjustments last. */
-export async function nameLines(db: Db, lines: Line[]): Promise<(Line & StatementLine)[]> {
-  const isNamed = isAnyOf(
-    'id',
-    unique(lines.flatMap(({ userId, siteId, missionId }) => [userId, siteId, missionId ?? siteId])),
-  );
-  const { rows } = await sql<{ id: string; name: string }>`
-    SELECT id, name, sort_name FROM users WHERE ${isNamed}
-    UNION ALL SELECT id, name, sort_name FROM sites WHERE ${isNamed}
-    UNION ALL SELECT id, title, sort_name FROM missions WHERE ${isNamed}
-    ORDER BY sort_name, id`.execute(db);
-  const known = new Map<string | null, { name: string; rank: number }>(
-    rows.map(({ id, name }, rank) => [id, { name, rank }]),
-  );
-  const rankOf = (id: string | null): number => known.get(id)?.rank ?? -1;
-
-  return lines
-    .map((line) => ({
-      ...line,
-      personName: known.get(line.userId)?.name ?? '',
-      siteName: known.get(line.siteId)?.name ?? '',
-      missionTitle: known.get(line.missionId)?.name ?? null,
-    }))
-    .sort(
-      (a, b) =>
-        Number(a.adjustment) - Number(b.adjustment) ||
-        rankOf(a.userId) - rankOf(b.userId) ||
-        rankOf(a.siteId) - rankOf(b.siteId) ||
-        rankOf(a.missionId) - rankOf(b.missionId) ||
-        CHARGE_KINDS.indexOf(a.kind) - CHARGE_KINDS.indexOf(b.kind) ||
-        Number(a.rate) - Number(b.rate) ||
-        b.minutes - a.minutes,
-    );
 }
 
 export async function previewStatement(

@@ -186,6 +186,27 @@ describe('after issue', () => {
   });
 });
 
+test('the drafts list the clients with hours to bill, to price or to validate', async () => {
+  const { firm, client, worker, api } = await agency('30');
+  await client.work(worker, '2027-01-04 09:00 10:00');
+  await (await addClient(firm, 'Unpriced')).work(worker, '2027-01-05 09:00 10:00');
+  await (await addClient(firm, 'Waiting', '30')).punch(worker, '2027-01-06 09:00 10:00');
+  await addClient(firm, 'Idle', '30');
+
+  expect((await api(statementRoutes.drafts, { query: LAST_WEEK })).items).toMatchObject([
+    { clientName: 'Kestrel', billedMin: 60, total: '30.00' },
+    { clientName: 'Unpriced', unpricedMin: 60 },
+    { clientName: 'Waiting', waitingCount: 1 },
+  ]);
+});
+
+test('a client’s terms are read back as saved', async () => {
+  const { client, api } = await agency('30');
+  const terms = { orderReference: 'PO 7', ...OVER_35_HOURS };
+  await client.setTerms(terms);
+  expect(await api(billingRoutes.terms, { params: client })).toMatchObject(terms);
+});
+
 test('all clients are issued together or not at all, and a refusal leaves no gap in the numbers', async () => {
   const { firm, client, worker, api } = await agency('30');
   const [idle, unpriced] = [await addClient(firm, 'Idle', '30'), await addClient(firm, 'Unpriced')];

@@ -4,8 +4,9 @@ import { wallClock } from '@timesheet/core/time/zones';
 import { sql } from 'kysely';
 import { inBatches, jsonb } from '../../db/expressions';
 import type { CompanyContext } from '../../http/context';
-import { nameLines, type FullDraft } from './draft-statements';
+import type { FullDraft } from './draft-statements';
 import type { ValidatedEntry } from './ledger';
+import { nameLines } from './name-lines';
 
 function formatTimes({ start, end, timeZone }: ValidatedEntry): string {
   return `${wallClock(start, timeZone).time}–${wallClock(end, timeZone).time}`;

@@ -7,6 +7,7 @@ import { covers } from '@timesheet/core/time/dates';
 import { sql } from 'kysely';
 import { equalsIfGiven, isAnyOf, matches } from '../../db/expressions';
 import type { Actor, Context } from '../../http/context';
+import { loadHolidays } from '../labour/holidays';
 import { isUnpublishedRow, placedOn, readPlan } from '../shifts/read-plan';
 import { shiftScope } from '../shifts/scope';
 import { hasUnseenChanges } from '../shifts/seen';
@@ -95,6 +96,11 @@ export async function readBoard(ctx: Context, query: BoardQuery): Promise<Board>
   const shifts = everywhere
     .flatMap((shift) => asSeenBy(actor, shift))
     .filter(({ workDate, was }) => covers(query, workDate) || (was && covers(query, was.workDate)));
+  await loadHolidays(
+    ctx.services.scripts,
+    members.map(({ terms }) => terms),
+    members.flatMap(({ jobs }) => jobs),
+  );
 
   return {
     ...(await readPlaces(ctx, shifts)),

@@ -9,7 +9,8 @@ import { getOrAdd, groupBy, unique } from '@timesheet/core/lists';
 import type { TermsOn } from '@timesheet/core/payroll/pay-lines';
 import { weekOf, widen, type DateRange, type LocalDate } from '@timesheet/core/time/dates';
 import { isAnyOf } from '../../db/expressions';
-import { termsIn, type Books, type TermsFor } from './rulebook';
+import type { Db } from '../../db/transaction';
+import { termsIn, type TermsFor } from './rulebook';
 
 type Person = OwnRules & { id: string };
 type ReadTerms = (
@@ -17,9 +18,8 @@ type ReadTerms = (
   range: DateRange,
 ) => Promise<(person: Person) => TermsOn>;
 
-export function termsReader(ctx: Books, today: Rulebook): ReadTerms {
-  const { db } = ctx;
-  const termsToday = termsIn(ctx, today);
+export function termsReader(db: Db, today: Rulebook): ReadTerms {
+  const termsToday = termsIn(today);
   const termsByPeriod = new Map<string, TermsFor>();
   const weeks = new Map<LocalDate, DateRange>();
 
@@ -34,7 +34,7 @@ export function termsReader(ctx: Books, today: Rulebook): ReadTerms {
     for (const { id, rulebook } of periods) {
       termsByPeriod.set(
         id,
-        !rulebook || isDeepStrictEqual(rulebook, today) ? termsToday : termsIn(ctx, rulebook),
+        !rulebook || isDeepStrictEqual(rulebook, today) ? termsToday : termsIn(rulebook),
       );
     }
   }
@@ -58,13 +58,19 @@ export function termsReader(ctx: Books, today: Rulebook): ReadTerms {
     await readRulebooks(sheets.map(({ periodId }) => periodId));
     const sheetsByPerson = groupBy(sheets, ({ userId }) => userId);
 
-    return (person) =>
-      (date): Terms => {
+    return (person) => {
+      const currentTerms = termsToday(person);
+      const frozenSheets = (sheetsByPerson.get(person.id) ?? []).map((sheet) => ({
+        terms: termsByPeriod.get(sheet.periodId)?.(sheet),
+        ...sheet,
+      }));
+      return (date): Terms => {
         const week = getOrAdd(weeks, date, () => weekOf(date, today.weekStartsOn));
-        const sheet = sheetsByPerson
-          .get(person.id)
-          ?.find(({ firstDate, lastDate }) => firstDate <= week.to && lastDate >= week.from);
-        return (sheet && termsByPeriod.get(sheet.periodId)?.(sheet)) ?? termsToday(person);
+        const sheet = frozenSheets.find(
+          ({ firstDate, lastDate }) => firstDate <= week.to && lastDate >= week.from,
+        );
+        return sheet?.terms ?? currentTerms;
       };
+    };
   };
 }

@@ -8,21 +8,21 @@ const PERSON_DAYS_PER_BATCH = 2200;
 const MARGIN_DAYS = 14;
 
 /** Yields the result of `read` for each batch. The database reads one batch ahead of the caller. */
-export async function* readPeopleInBatches<Person, Result>(
+export async function* readPeopleInBatches<Person, Result extends object>(
   people: readonly Person[],
   { from, to }: DateRange,
   read: (batch: Person[]) => Promise<Result>,
 ): AsyncGenerator<Result> {
   const batchSize = Math.ceil(PERSON_DAYS_PER_BATCH / (daysBetween(from, to) + MARGIN_DAYS));
-  let previousResults: Result[] = [];
+  let previousResult: Result | undefined;
   for (const batch of inBatches(people, batchSize)) {
     const pendingResult = read(batch);
     // A rejection is thrown by the await below, unless the caller has stopped iterating.
     pendingResult.catch(() => undefined);
     // Lets the queries reach the socket before the caller starts computing.
     await setImmediate();
-    yield* previousResults;
-    previousResults = [await pendingResult];
+    if (previousResult) yield previousResult;
+    previousResult = await pendingResult;
   }
-  yield* previousResults;
+  if (previousResult) yield previousResult;
 }

@@ -105,7 +105,7 @@ export async function withWarnings(ctx: Context, entries: Entry[]): Promise<Entr
       ),
     )
     .execute();
-  const works = await (await workReader(ctx)).read(people, range);
+  const works = await (await workReader(ctx)).readForWarnings(people, range);
   const warnings = groupBy(await readWarnings(ctx, works, range), ({ workId }) => workId);
   return entries.map((entry) => ({ ...entry, warnings: warnings.get(entry.id) ?? [] }));
 }

@@ -2,7 +2,7 @@ import type { AbsenceKind } from '@timesheet/core/api/absences';
 import type { AbsenceCategory } from '@timesheet/core/labour/categories';
 import type { OwnRules, Rulebook } from '@timesheet/core/labour/rulebook';
 import type { AbsenceDay, Work } from '@timesheet/core/labour/work';
-import { groupBy } from '@timesheet/core/lists';
+import { groupBy, unique } from '@timesheet/core/lists';
 import type { Money } from '@timesheet/core/money/amounts';
 import type { TermsOn } from '@timesheet/core/payroll/pay-lines';
 import { weekOf, widen, type DateRange } from '@timesheet/core/time/dates';
@@ -12,6 +12,7 @@ import type { Db } from '../../db/transaction';
 import { readAbsenceDays } from '../absences/absence-days';
 import type { EntryRow } from '../entries/entry-rows';
 import { termsReader } from './governing-terms';
+import { loadHolidays } from './holidays';
 import { loadRulebook, type Books } from './rulebook';
 
 export const WORKER_COLUMNS = [
@@ -54,6 +55,8 @@ export interface WorkReader {
   rulebook: Rulebook;
   /** Reads as far beyond `range` as it takes to count the entries within it. */
   read: (people: readonly Worker[], range: DateRange) => Promise<PersonWork[]>;
+  /** As `read`, without the public holidays that only pay depends on. */
+  readForWarnings: WorkReader['read'];
 }
 
 const ABSENCE_CATEGORIES: Record<AbsenceKind, AbsenceCategory> = {
@@ -104,24 +107,37 @@ function readEntries(db: Db, userIds: string[], { from, to }: DateRange): Promis
 
 export async function workReader(ctx: Books): Promise<WorkReader> {
   const rulebook = await loadRulebook(ctx);
-  const readTerms = termsReader(ctx, rulebook);
+  const readTerms = termsReader(ctx.db, rulebook);
+  const readForWarnings: WorkReader['read'] = async (people, range) => {
+    const ids = people.map(({ id }) => id);
+    const dates = sharingWeeks(range, rulebook.weekStartsOn);
+    const [termsOf, absences, allEntries] = await Promise.all([
+      readTerms(people, dates),
+      readAbsenceHours(ctx.db, dates, ids),
+      readEntries(ctx.db, ids, dates),
+    ]);
+    const entries = groupBy(allEntries, ({ userId }) => userId);
+    return people.map((person) => ({
+      person,
+      entries: entries.get(person.id) ?? [],
+      absences: absences.get(person.id) ?? [],
+      termsOn: termsOf(person),
+    }));
+  };
   return {
     rulebook,
+    readForWarnings,
     async read(people, range) {
-      const ids = people.map(({ id }) => id);
-      const dates = sharingWeeks(range, rulebook.weekStartsOn);
-      const [termsOf, absences, allEntries] = await Promise.all([
-        readTerms(people, dates),
-        readAbsenceHours(ctx.db, dates, ids),
-        readEntries(ctx.db, ids, dates),
-      ]);
-      const entries = groupBy(allEntries, ({ userId }) => userId);
-      return people.map((person) => ({
-        person,
-        entries: entries.get(person.id) ?? [],
-        absences: absences.get(person.id) ?? [],
-        termsOn: termsOf(person),
-      }));
+      const works = await readForWarnings(people, range);
+      const terms = works.flatMap(({ entries, termsOn }) =>
+        unique(entries.map(({ workDate }) => termsOn(workDate))),
+      );
+      await loadHolidays(
+        ctx.services.scripts,
+        terms,
+        works.flatMap(({ entries }) => entries.filter(isCounted)),
+      );
+      return works;
     },
   };
 }

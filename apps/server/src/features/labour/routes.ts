@@ -2,7 +2,7 @@ import { ruleSetRoutes } from '@timesheet/core/api/rule-sets';
 import { onePage } from '../../db/paginate';
 import { implement, type Feature } from '../../http/feature';
 import { getPersonRules, getRuleSet, saveRuleSet, setPersonRules } from './edit-rules';
-import { listHolidayRegions, listPublicHolidays } from './holidays';
+import { listHolidayRegions, listHolidays } from './holidays';
 
 export const labour: Feature = {
   handlers: [
@@ -17,7 +17,13 @@ export const labour: Feature = {
       onePage(await listHolidayRegions(services.scripts, actor.language)),
     ),
     implement(ruleSetRoutes.holidays, async ({ actor, services }, { query }) =>
-      onePage(await listPublicHolidays(services.scripts, query.region, query.year, actor.language)),
+      onePage(
+        await listHolidays(services.scripts, {
+          region: query.region,
+          years: [query.year],
+          language: actor.language,
+        }),
+      ),
     ),
   ],
 };

@@ -22,10 +22,7 @@ export async function loadRulebook({ db, company }: Books): Promise<Rulebook> {
 }
 
 /** People with the same rules get the same object, so that their weeks are counted once. */
-export function termsIn(
-  { services }: Books,
-  { companyRules, sets, weekStartsOn, currency }: Rulebook,
-): TermsFor {
+export function termsIn({ companyRules, sets, weekStartsOn, currency }: Rulebook): TermsFor {
   const known = new Map<string, Terms>();
   return ({ rules: ownSet, labourTerms }) =>
     getOrAdd(known, `${ownSet ?? companyRules} ${JSON.stringify(labourTerms)}`, () => {
@@ -35,12 +32,12 @@ export function termsIn(
         rules,
         weekStartsOn,
         currency,
-        isHoliday: createHolidayPredicate(services.scripts, rules),
+        isHoliday: createHolidayPredicate(rules),
       };
     });
 }
 
 /** Gives the rules that govern a person now. */
 export async function loadTerms(ctx: Books): Promise<TermsFor> {
-  return termsIn(ctx, await loadRulebook(ctx));
+  return termsIn(await loadRulebook(ctx));
 }

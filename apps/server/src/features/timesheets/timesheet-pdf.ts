@@ -19,7 +19,7 @@ import {
 import { LINE_KIND_LABELS } from '@timesheet/core/payroll/words';
 import type { DateRange } from '@timesheet/core/time/dates';
 import type { Content } from 'pdfmake/interfaces';
-import { PDF_TYPE, pdfTable, renderPdf, type PdfColumn } from '../../files/pdf';
+import { createPdfBody, PDF_TYPE, pdfTable, type PdfColumn } from '../../files/pdf';
 import type { Context } from '../../http/context';
 import type { Download } from '../../http/download';
 import { readChanges, type PrintedChange } from './read-changes';
@@ -174,7 +174,7 @@ export async function timesheetPdf(
     totalsTable(sheet, categories, voice),
     overlaps ? { text: words.overlapNote, style: 'muted', fontSize: 7.5, marginTop: 6 } : [],
   ];
-  const body = await renderPdf({
+  const body = createPdfBody({
     companyName: company.name,
     title: sheet.name,
     subtitle: facts.filter(Boolean).join(' · '),

@@ -139,7 +139,8 @@ test('once a period is locked, the worker downloads a PDF with site times, valid
   const dubai = await firm.addSite({ timeZone: 'Asia/Dubai' });
   const entry = await firm.submitted(ann, '2026-06-01 05:00 14:00', { siteId: dubai.id });
   const body = { version: entry.version, clockOut: '2026-06-01T13:00:00Z', reason: 'Left at five' };
-  await firm.validate(await firm.admin.api(entryRoutes.correct, { ...on(entry), body }));
+  const validator = await firm.addPerson('admin', { name: 'Zoe Marsh' });
+  await firm.validate(await firm.admin.api(entryRoutes.correct, { ...on(entry), body }), validator);
   const june = await firm.period(JUNE.from, JUNE.to);
   const download = (viewer: Member) =>
     viewer.api(timesheetRoutes.periodPdf, { params: { id: june.id, userId: ann.id } });
@@ -152,7 +153,7 @@ test('once a period is locked, the worker downloads a PDF with site times, valid
   const text = await pdfText(await download(ann));
   for (const expected of [
     'Łucja Nguyễn',
-    `09:00–17:00 8:00 8:00 ${firm.admin.name}`,
+    '09:00–17:00 8:00 8:00 Zoe Marsh',
     'Corrected from 09:00–18:00',
     'Left at five',
   ]) {
