@@ -1,3 +1,4 @@
+import { createFirm } from '../../support/firm';
 import { addAbsence, createCrew, planShift, shiftsSeenBy } from '../../support/planning';
 import { choose } from '../support/accounts';
 import { expect, PHONE, test } from '../support/fixtures';
@@ -95,4 +96,20 @@ test('on a phone a manager copies shifts to another day, publishes, and cancels 
   await expect
     .poll(() => shiftsSeenBy(ana, { from: '2027-01-20' }))
     .toMatchObject([{ userName: 'Ana' }]);
+});
+
+test('the planner is told when the mail cap holds back a publication’s e-mails', async ({
+  server,
+  open,
+}) => {
+  const firm = await createFirm(server, { emailConfirmed: false });
+  for (let index = 0; index < 21; index += 1) {
+    const person = await firm.addPerson('employee');
+    await planShift(firm, person, '2027-01-18 09:00 17:00', { status: 'planned' });
+  }
+  const page = await open(firm.admin, NEXT_WEEK);
+
+  await button(page, 'Publish 21 changes').click();
+
+  await expect(page.getByText('21 people were told in the app but not by e-mail')).toBeVisible();
 });

@@ -22,6 +22,10 @@ export const useBoardText = defineText('board', {
     loadMore: 'Load more',
     publishedCount_one: '{{count}} change published',
     publishedCount_other: '{{count}} changes published',
+    notMailed_one:
+      '{{message}}. {{count}} person was told in the app but not by e-mail: an admin must confirm their own address first.',
+    notMailed_other:
+      '{{message}}. {{count}} people were told in the app but not by e-mail: an admin must confirm their own address first.',
     drafted_one: '{{count}} change saved, not yet published',
     drafted_other: '{{count}} changes saved, not yet published',
     discarded: 'Changes discarded',
@@ -140,6 +144,10 @@ export const useBoardText = defineText('board', {
     loadMore: 'Charger la suite',
     publishedCount_one: '{{count}} modification publiée',
     publishedCount_other: '{{count}} modifications publiées',
+    notMailed_one:
+      '{{message}}. {{count}} personne est prévenue dans l’application, mais pas par e-mail : un administrateur doit d’abord confirmer son adresse.',
+    notMailed_other:
+      '{{message}}. {{count}} personnes sont prévenues dans l’application, mais pas par e-mail : un administrateur doit d’abord confirmer son adresse.',
     drafted_one: '{{count}} modification enregistrée, à publier',
     drafted_other: '{{count}} modifications enregistrées, à publier',
     discarded: 'Modifications abandonnées',

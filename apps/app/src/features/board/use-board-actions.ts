@@ -52,6 +52,8 @@ export interface BoardActions {
   undo: () => void;
   /** Says what a drafting action did, and offers to undo it. */
   report: (outcome: Outcome) => void;
+  /** Shows `message`, and how many people the daily mail cap left without an e-mail. */
+  reportPublished: (message: string, outcome: Pick<Outcome, 'unsentMailCount'>) => void;
   isPublishing: boolean;
 }
 
@@ -69,6 +71,9 @@ export function useBoardActions(
   const report = ({ count }: Outcome, message = t('drafted', { count })): void => {
     if (count > 0) toast(message, { label: t('undo'), onPress: undo });
   };
+  const reportPublished: BoardActions['reportPublished'] = (message, { unsentMailCount }) => {
+    toast(unsentMailCount > 0 ? t('notMailed', { message, count: unsentMailCount }) : message);
+  };
   const showSkipped = (skipped: Skipped[]): void => {
     if (skipped.length > 0) open({ kind: 'skipped', skipped });
   };
@@ -84,6 +89,7 @@ export function useBoardActions(
     open,
     undo,
     report,
+    reportPublished,
     isPublishing,
     place: (placements, as) =>
       draft(
@@ -103,8 +109,9 @@ export function useBoardActions(
       const body = { shifts: shifts?.map(({ id, version }) => ({ id, version })) };
       void writer
         .publish((call) => call(planRoutes.publish, { body }))
-        .then(({ count, skipped }) => {
-          if (count > 0) toast(t('publishedCount', { count }));
+        .then((outcome) => {
+          const { count, skipped } = outcome;
+          if (count > 0) reportPublished(t('publishedCount', { count }), outcome);
           showSkipped(skipped);
         }, toastError)
         .finally(() => setPublishing(false));

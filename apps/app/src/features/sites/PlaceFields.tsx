@@ -19,8 +19,14 @@ import { SiteMap } from './SiteMap';
 import { useSitesText } from './text';
 import { usePinPlacement } from './use-pin-placement';
 
+interface PlaceFieldsProps {
+  form: SiteForm;
+  /** The pins that the map frames while the site has none. */
+  defaultFocus: Pin[];
+}
+
 /** Where a site is: its address, its pin on the map, and the circle that counts as on site. */
-export function PlaceFields({ form }: { form: SiteForm }): ReactNode {
+export function PlaceFields({ form, defaultFocus }: PlaceFieldsProps): ReactNode {
   const t = useSitesText();
   const errorText = useErrorText();
   const { geocodingEnabled } = useSession().service;
@@ -33,7 +39,8 @@ export function PlaceFields({ form }: { form: SiteForm }): ReactNode {
   const pins = position ? [{ ...position, id: 'pin', name: name || t('newSite'), radiusM }] : [];
   // The view follows the pin, except when the pin was moved on the map itself.
   const [held, setHeld] = useState<{ at: string; focus: Pin[] }>();
-  const focus = held?.at === typed ? held.focus : pins;
+  const framedPins = position ? pins : defaultFocus;
+  const focus = held?.at === typed ? held.focus : framedPins;
   const placeByHand = (dropped: Position): void => {
     setHeld({ at: printPosition(dropped), focus });
     placement.placeByHand(dropped);

@@ -12,6 +12,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { knownOption } from '../../ui/OptionList';
 import { useClientOptions } from '../clients/use-client-options';
 import { useSegmentOptions } from '../segments/use-segment-options';
+import type { Pin } from './map/pins';
 import { PlaceFields } from './PlaceFields';
 import { draftOf, SiteDraft, type SiteValues } from './site-form';
 import { useSitesText } from './text';
@@ -20,11 +21,13 @@ import { useTimeZoneOptions } from './use-time-zone-options';
 interface SiteEditorProps {
   /** With an id it is changed. Without one, a new site starts from these values. */
   site?: Partial<Site>;
+  /** The other sites, which are most likely near a new one. */
+  otherPins: Pin[];
   onSaved?: (site: Site) => void;
   onClose: () => void;
 }
 
-export function SiteEditor({ site = {}, onSaved, onClose }: SiteEditorProps): ReactNode {
+export function SiteEditor({ site = {}, otherPins, onSaved, onClose }: SiteEditorProps): ReactNode {
   const t = useSitesText();
   const { company } = useSession();
   const form = useSchemaForm(SiteDraft, draftOf({ timeZone: company.timeZone, ...site }));
@@ -69,7 +72,7 @@ export function SiteEditor({ site = {}, onSaved, onClose }: SiteEditorProps): Re
         autoFocus={!site.id}
         autoComplete="off"
       />
-      <PlaceFields form={form} />
+      <PlaceFields form={form} defaultFocus={otherPins} />
       <FieldRow>
         {(clients.hasAny || Boolean(site.clientId)) && (
           <SelectField

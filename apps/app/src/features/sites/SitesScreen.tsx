@@ -96,6 +96,7 @@ export function SitesScreen(): ReactNode {
       {isAdmin && (edited ?? add) ? (
         <SiteEditor
           site={edited}
+          otherPins={pins}
           onSaved={(site) => !isPhone && show(site.id)}
           onClose={closeEditor}
         />

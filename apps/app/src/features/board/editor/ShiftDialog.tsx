@@ -5,7 +5,6 @@ import { usePlatform } from '../../../platform/platform';
 import { Button } from '../../../ui/Button';
 import { FormDialog } from '../../../ui/form/FormDialog';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
-import { toast } from '../../../ui/toast';
 import type { BoardDialogProps } from '../props';
 import { useBoardText } from '../text';
 import {
@@ -40,8 +39,8 @@ export function ShiftDialog(props: BoardDialogProps & ShiftSource): ReactNode {
 
   async function publishOne(entry: ShiftEntry): Promise<void> {
     const body = { edits: [toEdit(entry)], publish: true };
-    await writer.publish((call) => call(planRoutes.edit, { body }));
-    toast(t('savedAndPublished'));
+    const outcome = await writer.publish((call) => call(planRoutes.edit, { body }));
+    actions.reportPublished(t('savedAndPublished'), outcome);
   }
 
   async function draftOne(entry: ShiftEntry): Promise<void> {

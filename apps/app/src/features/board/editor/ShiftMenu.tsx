@@ -10,7 +10,7 @@ import { useWatch } from 'react-hook-form';
 import { confirm } from '../../../ui/confirm';
 import { Menu } from '../../../ui/Menu';
 import { useTheme } from '../../../ui/theme';
-import { toast, toastError } from '../../../ui/toast';
+import { toastError } from '../../../ui/toast';
 import type { BoardDialogProps } from '../props';
 import { toSeriesEdit, useShiftEntry, type ShiftForm, type ShiftSource } from './shift-form';
 import { TemplateDialog } from './TemplateDialog';
@@ -46,12 +46,17 @@ export function ShiftMenu({
         danger: true,
       };
       if (!(await confirm(question))) return;
-      await writer.publish((call) =>
+      const outcome = await writer.publish((call) =>
         call(planRoutes.edit, { body: { edits: [editOf(shift, null)], publish: true } }),
       );
-      toast(t('cancelled'));
+      actions.reportPublished(t('cancelled'), outcome);
     }
     onClose();
+  }
+
+  function getRemoveLabel({ state }: PlanShift): string {
+    if (reach !== 'one') return t('deleteFollowing');
+    return t(state === 'draft' ? 'delete' : 'cancelShift');
   }
 
   const ofShift = tile
@@ -75,13 +80,7 @@ export function ShiftMenu({
           },
         },
         {
-          label: t(
-            reach === 'one'
-              ? tile.shift.state === 'draft'
-                ? 'delete'
-                : 'cancelShift'
-              : 'deleteFollowing',
-          ),
+          label: getRemoveLabel(tile.shift),
           icon: Trash2,
           danger: true,
           onPress: () => void remove(tile.shift).catch(toastError),

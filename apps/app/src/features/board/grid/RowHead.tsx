@@ -17,6 +17,9 @@ import { totalsOf, type Totals } from '../totals';
 import type { BoardActions } from '../use-board-actions';
 import type { GridLine } from './layout';
 
+/** In lanes. A large site's row is taller than the window, so its name is repeated. */
+const NAME_REPEAT_INTERVAL = 8;
+
 function Gauge({ value, limit }: { value: number; limit: number }): ReactNode {
   return (
     <span className="board-gauge" aria-hidden>
@@ -152,9 +155,11 @@ export function RowHead({
   const { person, site } = row;
   const range = model.view.loaded;
 
-  function content(): ReactNode {
-    if (lane > 0)
-      return <span className="board-spoken">{(person ?? site)?.name ?? t('openShifts')}</span>;
+  function renderContent(): ReactNode {
+    if (lane > 0) {
+      const className = lane % NAME_REPEAT_INTERVAL === 0 ? 'board-clip' : 'board-spoken';
+      return <span className={className}>{(person ?? site)?.name ?? t('openShifts')}</span>;
+    }
     if (person) return <PersonHead person={person} minutes={loadOf(row, range)} range={range} />;
     if (site)
       return (
@@ -167,5 +172,5 @@ export function RowHead({
       );
     return <OpenHead totals={totalsOf(row.tiles, currency)} />;
   }
-  return <div role="rowheader">{content()}</div>;
+  return <div role="rowheader">{renderContent()}</div>;
 }
