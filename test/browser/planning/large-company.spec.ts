@@ -48,7 +48,7 @@ test('the read-only schedule loads 5,000 shifts at a time', async ({ firm, open 
 
   await button(page, 'Load more').click();
 
-  await expect(page.getByText(/5,?005 shifts/)).toBeVisible();
+  await expect(page.getByText('5,005 shifts')).toBeVisible();
 });
 
 test('the site filter names a site beyond its first page of options', async ({ firm, open }) => {

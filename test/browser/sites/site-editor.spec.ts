@@ -81,3 +81,24 @@ test('the map is drawn with the style that the operator names', async ({
   expect((await style).ok()).toBe(true);
   await expect(page.getByRole('img', { name: 'Pin of Depot' })).toBeVisible();
 });
+
+test('a street map for a new site starts at the existing sites', async ({
+  firm,
+  open,
+  startServer,
+}) => {
+  const mapStyleUrl = 'https://maps.example/style.json';
+  const { url } = await startServer({ settings: { mapStyleUrl } });
+  const page = await open(firm.admin, '/app', { baseURL: url });
+  await page.route(mapStyleUrl, (route) =>
+    route.fulfill({ json: { version: 8, sources: {}, layers: [] } }),
+  );
+  await page.getByRole('link', { name: 'Sites' }).click();
+  await expect(page.getByRole('img', { name: 'Pin of Depot' })).toBeVisible();
+  const editor = page.getByRole('dialog', { name: 'New site' });
+
+  await page.getByRole('button', { name: 'Add site' }).click();
+  await editor.getByRole('region', { name: 'Map' }).click();
+
+  await expect(editor.getByLabel('Coordinates')).toHaveValue(/^45\.7\d*, 4\.8\d*$/);
+});

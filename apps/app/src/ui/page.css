@@ -38,5 +38,5 @@ body {
 
 /* MapLibre's controls have no dark theme. */
 [data-scheme='dark'] .maplibregl-ctrl {
-  filter: invert(0.88);
+  filter: invert(0.88) grayscale(1);
 }

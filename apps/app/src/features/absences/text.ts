@@ -87,7 +87,7 @@ export const useAbsenceText = defineText('absences', {
     record: 'Saisir une absence',
     recorded: 'Absence enregistrée',
     coming: 'À venir',
-    all: 'Toutes',
+    all: 'Tout',
     nothingWaits: 'Rien à traiter',
     nothingWaitsHint: 'Les salariés demandent congés et remplacements depuis leur planning.',
     noAbsences: 'Aucune absence',

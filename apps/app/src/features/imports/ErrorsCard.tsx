@@ -24,7 +24,7 @@ export function ErrorsCard({ flow, review: { errors, errorCount } }: ReviewProps
     <>
       <Banner
         tone="danger"
-        title={t(flow.editPasted ? 'pastedErrors' : 'errors', { count: errorCount, shown: total })}
+        title={t(flow.editPasted ? 'pastedErrors' : 'errors', { count: errorCount })}
         message={t(flow.editPasted ? 'pastedErrorsHint' : 'errorsHint')}
         action={
           <Button

@@ -5,7 +5,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useErrorText } from '../../i18n/error-text';
-import { useFormat } from '../../i18n/format';
 import { useParams, useSetParams } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { Banner } from '../../ui/Banner';
@@ -37,7 +36,6 @@ function stepOf(review: Review | undefined): Step {
 
 function Progress({ flow: { busy, name = '', review } }: { flow: ImportFlow }): ReactNode {
   const t = useImportText();
-  const format = useFormat();
   const { isPhone } = useTheme();
   const count = review ? review.created + review.updated : 0;
   return (
@@ -47,7 +45,7 @@ function Progress({ flow: { busy, name = '', review } }: { flow: ImportFlow }): 
         {busy && <ActivityIndicator size="small" aria-hidden />}
         {busy && (
           <Text tone="secondary" numberOfLines={1}>
-            {review ? t(busy, { count, shown: format.number(count) }) : t('reading', { name })}
+            {review ? t(busy, { count }) : t('reading', { name })}
           </Text>
         )}
       </Row>
@@ -57,13 +55,12 @@ function Progress({ flow: { busy, name = '', review } }: { flow: ImportFlow }): 
 
 function ConfirmButton({ kind, flow, review }: ReviewProps): ReactNode {
   const t = useImportText();
-  const format = useFormat();
   const obstacle = obstacleIn(review);
   const count = review.created + review.updated;
   return (
     <Button
       variant="primary"
-      label={obstacle ? t('confirm') : t(`confirm.${kind}`, { count, shown: format.number(count) })}
+      label={obstacle ? t('confirm') : t(`confirm.${kind}`, { count })}
       disabledReason={obstacle && t(`blocked.${obstacle}`)}
       // After a failed check, the preview on screen is not that of the latest answers.
       disabled={flow.error !== null}

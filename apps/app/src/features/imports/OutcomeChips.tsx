@@ -1,6 +1,5 @@
 import type { Counts } from '@timesheet/core/api/imports';
 import type { ReactNode } from 'react';
-import { useFormat } from '../../i18n/format';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Layout';
 import type { Choice } from '../../ui/Tabs';
@@ -11,12 +10,11 @@ const TONES = { updated: 'brand', created: 'success', unchanged: 'neutral' } as 
 /** Changes come first, since they are what overwrites something. */
 export function useOutcomes(counts: Counts): Choice<keyof Counts>[] {
   const t = useImportText();
-  const format = useFormat();
   return (['updated', 'created', 'unchanged'] as const)
     .filter((value) => counts[value] > 0)
     .map((value) => ({
       value,
-      label: t(value, { count: counts[value], shown: format.number(counts[value]) }),
+      label: t(value, { count: counts[value] }),
     }));
 }
 

@@ -21,7 +21,7 @@ import { usePinPlacement } from './use-pin-placement';
 
 interface PlaceFieldsProps {
   form: SiteForm;
-  /** The pins that the map frames while the site has none. */
+  /** The pins that a street map frames while the site has none. */
   defaultFocus: Pin[];
 }
 
@@ -29,7 +29,7 @@ interface PlaceFieldsProps {
 export function PlaceFields({ form, defaultFocus }: PlaceFieldsProps): ReactNode {
   const t = useSitesText();
   const errorText = useErrorText();
-  const { geocodingEnabled } = useSession().service;
+  const { geocodingEnabled, mapStyleUrl } = useSession().service;
   const placement = usePinPlacement(form);
   const { control } = form;
   const [name, typed, radius] = useWatch({ control, name: ['name', 'position', 'radiusM'] });
@@ -39,7 +39,8 @@ export function PlaceFields({ form, defaultFocus }: PlaceFieldsProps): ReactNode
   const pins = position ? [{ ...position, id: 'pin', name: name || t('newSite'), radiusM }] : [];
   // The view follows the pin, except when the pin was moved on the map itself.
   const [held, setHeld] = useState<{ at: string; focus: Pin[] }>();
-  const framedPins = position ? pins : defaultFocus;
+  // The bundled map has no streets, so it would be blank at the zoom of `defaultFocus`.
+  const framedPins = !position && mapStyleUrl ? defaultFocus : pins;
   const focus = held?.at === typed ? held.focus : framedPins;
   const placeByHand = (dropped: Position): void => {
     setHeld({ at: printPosition(dropped), focus });

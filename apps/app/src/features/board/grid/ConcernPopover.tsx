@@ -45,7 +45,7 @@ export function ConcernPopover({ tile, anchor, actions, onClose }: ConcernPopove
     <Popover
       title={t('warnings', { count: words.length })}
       anchor={anchor}
-      minWidth={280}
+      minWidth={330}
       onClose={onClose}
     >
       <ThemeContext value={inverse}>
