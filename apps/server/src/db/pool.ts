@@ -29,6 +29,8 @@ const SESSION_SETTINGS = [
   "SET TimeZone = 'UTC'",
   "SET DateStyle = 'ISO'",
   'SET jit = off',
+  // The default of 4 assumes spinning disks, and would scan a year of entries to read one month.
+  'SET random_page_cost = 1.1',
   // Cursors are always read to the end, so they are planned for total time.
   'SET cursor_tuple_fraction = 1',
 ];
