@@ -78,3 +78,17 @@ test('the week on a phone leads to the flagged entries once no clean entry waits
 
   await expect(page.getByRole('button', { name: 'Validate', exact: true })).toBeVisible();
 });
+
+test('a long statement is searched by person', async ({ firm, open }) => {
+  const client = await addClient(firm, 'Kestrel', '30');
+  for (let index = 10; index < 60; index++) {
+    await client.work(
+      await firm.addPerson('employee', { name: `Temp ${index}` }),
+      '2027-01-05 09:00 17:00',
+    );
+  }
+  const page = await open(firm.admin, `/app/billing/clients/${client.id}`);
+  await page.getByRole('searchbox').fill('Temp 59');
+
+  await expect(page.getByRole('row', { name: /Temp/ })).toHaveText([/Temp 59/]);
+});

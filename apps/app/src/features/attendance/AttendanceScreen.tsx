@@ -5,15 +5,15 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { useSession } from '../../session/session';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Filters } from '../../ui/Filters';
-import { Spacer, Stack } from '../../ui/Layout';
+import { Spacer } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Tabs, type Choice } from '../../ui/Tabs';
 import { useTheme } from '../../ui/theme';
+import { ListNotice } from '../entries/ListNotice';
 import { DecisionsProvider } from './DecisionsProvider';
 import { EntryPanel } from './EntryPanel';
 import { EntryTable } from './EntryTable';
@@ -39,13 +39,10 @@ function ConflictNotice({ filter }: { filter: AttendanceFilter }): ReactNode {
     filter.change({ status: 'all', flag: 'conflict' });
   };
   return (
-    <Stack padding="md">
-      <Banner
-        tone="warning"
-        message={t('conflicts', { count })}
-        action={<Button size="small" label={t('review')} onPress={review} />}
-      />
-    </Stack>
+    <ListNotice
+      message={t('conflicts', { count })}
+      action={<Button size="small" label={t('review')} onPress={review} />}
+    />
   );
 }
 

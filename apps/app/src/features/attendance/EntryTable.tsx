@@ -19,7 +19,7 @@ import { useDecisions } from './use-decisions';
 
 /** Below this table width, in px, the row buttons show only their icons. */
 const MIN_WIDTH_FOR_BUTTON_LABELS = 1040;
-/** Below this table width, in px, the Break and Distance columns are hidden. */
+/** Below this table width, in px, the Break, Difference and Distance columns are hidden. */
 const MIN_WIDTH_FOR_ALL_COLUMNS = 900;
 
 function Who({ entry }: { entry: Entry }): ReactNode {
@@ -110,7 +110,7 @@ function useColumns(tableWidth: number): (Column<Entry> | false)[] {
       align: 'right',
       render: ({ clockOut, workedMin }) => firm(clockOut ? format.hours(workedMin) : '–'),
     },
-    {
+    hasAllColumns && {
       title: t('difference'),
       width: 80,
       align: 'right',

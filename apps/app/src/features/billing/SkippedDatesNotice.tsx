@@ -3,9 +3,8 @@ import { addDays, type DateRange } from '@timesheet/core/time/dates';
 import type { ReactNode } from 'react';
 import { useApiPages } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/Layout';
+import { ListNotice } from '../entries/ListNotice';
 import type { DraftFilter } from './drafts';
 import { useBillingText } from './text';
 
@@ -32,12 +31,9 @@ export function SkippedDatesNotice({
   const gap = { from: addDays(lastBilledDate, 1), to: addDays(dates.from, -1) };
   if (gap.from > gap.to) return null;
   return (
-    <Stack padding="md">
-      <Banner
-        tone="warning"
-        message={t('skippedDates', { dates: format.range(gap, 'year') })}
-        action={<Button label={t('showSkipped')} onPress={() => onSelect(gap)} />}
-      />
-    </Stack>
+    <ListNotice
+      message={t('skippedDates', { dates: format.range(gap, 'year') })}
+      action={<Button label={t('showSkipped')} onPress={() => onSelect(gap)} />}
+    />
   );
 }

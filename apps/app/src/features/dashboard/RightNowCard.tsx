@@ -57,12 +57,22 @@ function PersonLine({
         shape={isIn ? 'round' : 'ring'}
         color={isIn ? color.success.solid : color.warning.text}
       />
-      <Row grow wrap={!isIn} justify="between" style={styles.words}>
-        <Text tone="secondary" grow={isIn}>
-          {person.userName} {!isIn && when}
-        </Text>
-        {isIn ? when : <Chip tone="warning" label={t('noPunch')} />}
-      </Row>
+      {isIn ? (
+        <>
+          <Text grow tone="secondary">
+            {person.userName}
+          </Text>
+          {when}
+        </>
+      ) : (
+        <Stack grow gap="xxs" style={styles.unpunched}>
+          <Text tone="secondary">{person.userName}</Text>
+          <Row wrap>
+            <Chip tone="warning" label={t('noPunch')} />
+            {when}
+          </Row>
+        </Stack>
+      )}
       {'aria-expanded' in touchable && <Icon icon={ChevronDown} size={14} tone="muted" />}
     </Touchable>
   );
@@ -212,5 +222,5 @@ const useStyles = makeStyles(({ color, space, size, isPhone }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: isPhone ? space.xs : 1,
   },
-  words: { rowGap: space.xxs },
+  unpunched: { paddingVertical: space.xs },
 }));

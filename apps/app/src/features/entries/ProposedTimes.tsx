@@ -30,7 +30,8 @@ export function ProposedTimes({ entry, saveCorrection }: ProposedTimesProps): Re
       saveCorrection
         ? saveCorrection(body)
         : correct.mutateAsync({ params: { id: entry.id }, body }),
-    onSuccess: () => toast(t('accepted')),
+    // The toast says "sent", which `saveCorrection` does not guarantee.
+    onSuccess: saveCorrection ? undefined : () => toast(t('accepted')),
     onError: toastError,
   });
   const { version, proposal } = entry;
