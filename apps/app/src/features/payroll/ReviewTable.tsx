@@ -52,8 +52,6 @@ interface ReviewTableProps {
   onEndReached: () => void;
 }
 
-const FEW_CATEGORIES = 4;
-
 /** Room for the longest word of these, since a total of 10,000 people is far wider than one of 12. */
 function widthFor(...texts: (string | undefined)[]): number {
   const words = texts.flatMap((text) => text?.split(' ') ?? []);
@@ -88,7 +86,7 @@ export function ReviewTable({
   ): Column<PaySummary> => ({
     title,
     align: 'right',
-    width: widthFor(title, ...everyone.map(print)) + (categories.length <= FEW_CATEGORIES ? 14 : 0),
+    width: widthFor(title, ...everyone.map(print)),
     footer: totals && print(totals),
     render: ({ figures }) => (
       <Text tabular weight={weight} tone={print(figures) === '–' ? 'muted' : 'primary'}>
@@ -109,7 +107,7 @@ export function ReviewTable({
       columns={[
         {
           title: t('person'),
-          flex: 2,
+          flex: 2.6,
           footer: totals && t('total'),
           render: ({ name }) => (
             <Row>
