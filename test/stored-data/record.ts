@@ -17,6 +17,7 @@ import { placeOfShift } from '@timesheet/core/clock/local-entry';
 import { nextTick } from '@timesheet/core/missions/ticks';
 import { createServer } from '@timesheet/server/server';
 import { punchKind } from '../../apps/app/src/features/clock/punch-kind';
+import { resubmissionKind } from '../../apps/app/src/features/hours/resubmission-kind';
 import { messageKind } from '../../apps/app/src/features/messages/message-kind';
 import { tickKind } from '../../apps/app/src/features/tasks/tick-kind';
 import { createSqlStore } from '../../apps/app/src/platform/native/sql-store';
@@ -66,6 +67,16 @@ const entry = await localApi(server, chloe.token)(entryRoutes.punch, {
   body: { siteId, clockIn: '2026-12-31T21:00:00Z', clockOut: '2027-01-01T05:00:00Z' },
 });
 await admin(decisionRoutes.validate, { params: entry, body: { version: entry.version } });
+// One for each device, since a resubmission applies only once.
+const rejectedEntries = [];
+for (const date of ['2027-01-11', '2027-01-12']) {
+  const { id, version: entryVersion } = await localApi(server, chloe.token)(entryRoutes.punch, {
+    params: { id: randomUUID() },
+    body: { siteId, clockIn: `${date}T08:00:00Z`, clockOut: `${date}T16:00:00Z` },
+  });
+  const body = { version: entryVersion, reason: 'No break' };
+  rejectedEntries.push(await admin(decisionRoutes.reject, { params: { id }, body }));
+}
 const period = await admin(payPeriodRoutes.create, {
   body: { start: '2026-12-01', end: '2026-12-31' },
 });
@@ -103,6 +114,12 @@ for (const store of [createSqlStore(phone), openStore()]) {
   await outbox.save(messageKind, {
     id: randomUUID(),
     payload: { threadId: claire.user.id, body: 'Terminé' },
+  });
+  const rejectedEntry = rejectedEntries.pop();
+  const correction = { version: rejectedEntry.version, breakMin: 30, reason: 'Break added' };
+  await outbox.save(resubmissionKind, {
+    id: rejectedEntry.id,
+    payload: { entryId: rejectedEntry.id, correction, label: rejectedEntry.workDate },
   });
 }
 phone.close();

@@ -78,5 +78,6 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', async (version) =
       tick: { label: 'Restock', done: true },
       message: { body: 'Terminé' },
     });
+    expect(outbox.records().find(({ kind }) => kind === 'resubmission').state).toBe('sent');
   });
 });

@@ -26,5 +26,3 @@ CREATE TABLE task_ticks (
 );
 CREATE INDEX ON task_ticks (task_id);
 CALL isolate_by_company('task_ticks');
-
-CREATE INDEX ON shifts (mission_id, start_at) WHERE mission_id IS NOT NULL;

@@ -38,6 +38,7 @@ CREATE INDEX ON shifts (company_id, user_id, work_date);
 CREATE INDEX ON shifts (company_id, site_id, work_date);
 CREATE INDEX ON shifts (company_id, series_id, work_date) WHERE series_id IS NOT NULL;
 CREATE INDEX ON shifts (company_id, pending) WHERE status = 'planned' OR pending IS NOT NULL;
+CREATE INDEX ON shifts (mission_id, start_at) WHERE mission_id IS NOT NULL;
 CALL isolate_by_company('shifts');
 
 -- A shift that its person offers to colleagues. It stays theirs until a manager approves the taker.

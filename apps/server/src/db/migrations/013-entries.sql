@@ -64,6 +64,7 @@ CREATE INDEX ON time_entries (user_id, clock_out);
 CREATE INDEX ON time_entries (shift_id) WHERE shift_id IS NOT NULL;
 CREATE INDEX ON time_entries (company_id, status, work_date) WHERE status <> 'validated';
 CREATE INDEX ON time_entries (company_id, work_date) WHERE 'conflict' = ANY (flags);
+CREATE INDEX ON time_entries (company_id, user_id) WHERE carried;
 CALL isolate_by_company('time_entries');
 
 -- On a locked date, only a carried and unpaid entry can change its hours, status or cost.

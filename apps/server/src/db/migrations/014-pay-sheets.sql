@@ -50,5 +50,3 @@ CREATE TABLE payroll_software (
   PRIMARY KEY (company_id, preset)
 );
 CALL isolate_by_company('payroll_software');
-
-CREATE INDEX ON time_entries (company_id, user_id) WHERE carried;
