@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { openDatabase } from '@timesheet/server/db/database';
+import { Kysely, PostgresDialect as KyselyPostgresDialect } from 'kysely';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import {
   databaseName,
@@ -93,17 +94,17 @@ await dropDatabase(url);
 await ensureDatabase(url);
 const database = await openDatabase(url);
 const columns = await columnOverrides(url);
-await database.acrossCompanies((db) =>
-  generate({
-    db,
-    dialect: new PostgresDialect(),
-    outFile: fileURLToPath(new URL('../apps/server/src/db/schema.generated.ts', import.meta.url)),
-    includePattern: 'public.*',
-    camelCase: true,
-    typeMapping: { date: 'string', timestamptz: 'string', numeric: 'string', int8: 'number' },
-    customImports: IMPORTS,
-    overrides: { columns },
-  }),
-);
+// Not the server's `Db`: the introspection queries expect snake_case rows.
+const db = new Kysely({ dialect: new KyselyPostgresDialect({ pool: database.systemPool }) });
+await generate({
+  db,
+  dialect: new PostgresDialect(),
+  outFile: fileURLToPath(new URL('../apps/server/src/db/schema.generated.ts', import.meta.url)),
+  includePattern: 'public.*',
+  camelCase: true,
+  typeMapping: { date: 'string', timestamptz: 'string', numeric: 'string', int8: 'number' },
+  customImports: IMPORTS,
+  overrides: { columns },
+});
 await database.close();
 await dropDatabase(url);
