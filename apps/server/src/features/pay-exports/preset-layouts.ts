@@ -2,6 +2,7 @@ import type { PresetName, PresetSettings } from '@timesheet/core/api/pay-exports
 import type { PayPeriod } from '@timesheet/core/api/pay-periods';
 import type { PayCategory, PayMinutes } from '@timesheet/core/labour/categories';
 import { decimalHours } from '@timesheet/core/money/amounts';
+import { splitName } from '@timesheet/core/payroll/split-name';
 import { monthOf, type LocalDate } from '@timesheet/core/time/dates';
 import { CSV_TYPE, csvHeader, csvLines, csvRows, type CsvColumn } from '../../files/csv';
 import type { Download } from '../../http/download';
@@ -103,8 +104,8 @@ const gusto: Layout = (people, period) => {
     figure: (person) => hoursIn(person, category),
   });
   const columns: CsvColumn<CodedPerson>[] = [
-    { title: 'last_name', text: ({ name }) => name.slice(name.lastIndexOf(' ') + 1) },
-    { title: 'first_name', text: ({ name }) => name.slice(0, name.lastIndexOf(' ')) },
+    { title: 'last_name', text: ({ name }) => splitName(name).lastName },
+    { title: 'first_name', text: ({ name }) => splitName(name).firstName },
     { title: 'title', text: () => '' },
     { title: 'gusto_employee_id', text: ({ payrollNumber }) => payrollNumber },
     hours('regular_hours', 'regular'),
