@@ -2,12 +2,16 @@ import { CommonActions, useLinkProps, type NavigationAction } from '@react-navig
 import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { RING_INSIDE } from '../ui/Touchable';
+import { useUnsavedRouteKeys } from '../ui/use-unsaved-changes';
 import { useHref } from './hooks';
 import type { ScreenName } from './screens';
 
-/** A browser's Back retraces every step. On a phone, Back from a tab leads Home and then out. */
-function opening(name: ScreenName): NavigationAction {
-  if (Platform.OS === 'web') return CommonActions.navigate(name);
+/**
+ * A browser's Back retraces every step. On a phone, Back from a tab leads Home and then out.
+ * With `hasUnsavedChanges` a browser resets the stack too, since only a removal triggers the guard.
+ */
+function getMenuAction(name: ScreenName, hasUnsavedChanges: boolean): NavigationAction {
+  if (Platform.OS === 'web' && !hasUnsavedChanges) return CommonActions.navigate(name);
   const steps = name === 'home' ? [name] : ['home', name];
   return CommonActions.reset({ routes: steps.map((step) => ({ name: step, key: step })) });
 }
@@ -31,7 +35,8 @@ export function MenuLink({
   children,
 }: MenuLinkProps): ReactNode {
   const [hovered, setHovered] = useState(false);
-  const link = useLinkProps({ href: useHref()(to), action: opening(to) });
+  const action = getMenuAction(to, useUnsavedRouteKeys().length > 0);
+  const link = useLinkProps({ href: useHref()(to), action });
   const state = link.href ? { 'aria-current': current && 'page' } : { 'aria-selected': current };
   return (
     <Pressable

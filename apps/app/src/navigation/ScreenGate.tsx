@@ -3,6 +3,7 @@ import { use, useEffect, type ReactNode } from 'react';
 import { SessionContext, useSession } from '../session/session';
 import { BackContext } from '../ui/Screen';
 import { useTheme } from '../ui/theme';
+import { useUnsavedRouteKeys } from '../ui/use-unsaved-changes';
 import { ErrorBoundary } from './ErrorBoundary';
 import { useGoBack, useReplace } from './hooks';
 import { isInMenu, mayOpen, sectionOf, useMenu } from './menu';
@@ -53,8 +54,11 @@ function isNeeded({ routes }: NavigationState, key: string): boolean {
 }
 
 export function ScreenGate({ route }: { route: { key: string; name: ScreenName } }): ReactNode {
+  const isInUse = useNavigationState((state) => isNeeded(state, route.key));
+  // A link or a notification can cover an editor without removing it: Back must find its input.
+  const hasUnsavedChanges = useUnsavedRouteKeys().includes(route.key);
   return (
-    useNavigationState((state) => isNeeded(state, route.key)) && (
+    (isInUse || hasUnsavedChanges) && (
       <ErrorBoundary>
         <AllowedScreen name={route.name} />
       </ErrorBoundary>

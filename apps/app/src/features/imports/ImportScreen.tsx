@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useConfirmDiscard, useUnsavedChangesGuard } from '../../ui/use-unsaved-changes';
 import { CheckImport } from './CheckImport';
 import { ChooseSource } from './ChooseSource';
 import { ImportDone } from './ImportDone';
@@ -79,6 +80,14 @@ function KindImport({ kind, kinds }: { kind: ImportKind; kinds: ImportKind[] }):
   const flow = useImport(kind);
   const { review, error } = flow;
   const isChecking = review && !review.saved;
+  const hasInput = flow.pasted.trim() !== '' || Object.keys(flow.answers).length > 0;
+  useUnsavedChangesGuard(hasInput && !review?.saved && flow.busy !== 'saving');
+  const confirmDiscard = useConfirmDiscard(hasInput);
+
+  /** Changing `kind` remounts this component, which discards the pasted cells. */
+  async function changeKind(nextKind: ImportKind): Promise<void> {
+    if (nextKind !== kind && (await confirmDiscard())) setParams({ kind: nextKind });
+  }
 
   return (
     <Screen
@@ -114,7 +123,7 @@ function KindImport({ kind, kinds }: { kind: ImportKind; kinds: ImportKind[] }):
           label={t('kinds')}
           options={kinds.map((value) => ({ value, label: t(value) }))}
           value={kind}
-          onChange={(value) => setParams({ kind: value })}
+          onChange={(value) => void changeKind(value)}
         />
       )}
       {!review && <ChooseSource kind={kind} flow={flow} />}

@@ -22,6 +22,7 @@ import { Screen } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
 import { toast, toastError } from '../../ui/toast';
+import { useConfirmDiscard, useUnsavedChangesGuard } from '../../ui/use-unsaved-changes';
 import { useKitText } from '../../ui/words';
 import { HolidaysCard } from './HolidaysCard';
 import { LimitsCard, OvertimeCard, UnsocialHoursCard } from './RuleCards';
@@ -36,20 +37,14 @@ function SetCard({
   isDirty: boolean;
 }): ReactNode {
   const t = useRulesText();
-  const kit = useKitText();
+  const confirmDiscard = useConfirmDiscard(isDirty);
   const language = useLanguage();
   const setParams = useSetParams<'set'>();
   const { rules } = useSession().company;
   const adopt = useApiMutation(companyRoutes.update, { onError: toastError });
 
-  async function show(set: RuleSetName | null): Promise<void> {
-    const question = {
-      title: kit('discardTitle'),
-      confirmLabel: kit('discard'),
-      cancelLabel: kit('keepEditing'),
-      danger: true,
-    };
-    if (set && set !== name && (!isDirty || (await confirm(question)))) setParams({ set });
+  async function showRuleSet(set: RuleSetName | null): Promise<void> {
+    if (set && set !== name && (await confirmDiscard())) setParams({ set });
   }
 
   return (
@@ -67,7 +62,7 @@ function SetCard({
         label={t('ruleSet')}
         options={useRuleSetOptions()}
         value={name}
-        onChange={(set) => void show(set)}
+        onChange={(set) => void showRuleSet(set)}
       />
       {name !== rules && (
         <Banner
@@ -97,6 +92,7 @@ function RulesEditor({ record }: { record: RuleSetRecord }): ReactNode {
   const { isDirty } = useFormState({ control });
   const { submitWith, isBusy, error } = useSubmit(form);
   const params = { name: record.name };
+  useUnsavedChangesGuard(isDirty);
 
   // What was cached may be older than what arrives a moment later.
   useEffect(() => {

@@ -12,7 +12,8 @@ import type { RuleSetName } from '@timesheet/core/labour/rule-set-names';
 import { categoryLabel } from '@timesheet/core/labour/words';
 import { PRESETS } from '@timesheet/core/payroll/presets';
 import { IDENTIFIER_LABELS } from '@timesheet/core/payroll/words';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useApiMutation } from '../../api/mutations';
 import { useApiQuery } from '../../api/queries';
 import { useLanguage } from '../../i18n/language';
@@ -28,6 +29,7 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { QueryState } from '../../ui/QueryState';
 import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
+import { useConfirmDiscard, useUnsavedChangesGuard } from '../../ui/use-unsaved-changes';
 import { fieldOf, GapList, type Gaps } from './GapList';
 import { useExportText } from './text';
 
@@ -42,18 +44,19 @@ interface DialogProps {
   onClose: () => void;
 }
 
+interface PresetFormProps extends DialogProps {
+  preset: PresetName;
+  saved: PresetSettings;
+  onDirtyChange: (isDirty: boolean) => void;
+}
+
 function gapsIn(error: unknown): Gaps | null {
   return error instanceof ApiError && error.problem === 'export_incomplete'
     ? (error.details as unknown as Gaps)
     : null;
 }
 
-function PresetForm({
-  period,
-  preset,
-  saved,
-  onClose,
-}: DialogProps & { preset: PresetName; saved: PresetSettings }): ReactNode {
+function PresetForm({ period, preset, saved, onClose, onDirtyChange }: PresetFormProps): ReactNode {
   const t = useExportText();
   const language = useLanguage();
   const { files } = usePlatform();
@@ -69,9 +72,15 @@ function PresetForm({
     (category) => !columns.includes(category),
   );
   const form = useSchemaForm(payExportRoutes.saveSettings.body, saved);
+  const isDirty = Object.keys(useFormState({ control: form.control }).dirtyFields).length > 0;
+  useEffect(() => {
+    onDirtyChange(isDirty);
+    return () => onDirtyChange(false);
+  }, [isDirty, onDirtyChange]);
 
   async function download(body: PresetSettings): Promise<void> {
     await save.mutateAsync({ params: { preset }, body });
+    form.reset(form.getValues());
     try {
       await files.save(await write.mutateAsync({ params: { id: period.id, preset } }));
       onClose();
@@ -128,15 +137,27 @@ export function PayrollFileDialog({ period, onClose }: DialogProps): ReactNode {
     { params: { preset } },
     { persist: false },
   );
+  const [isDirty, setDirty] = useState(false);
+  const confirmDiscard = useConfirmDiscard(isDirty);
+  useUnsavedChangesGuard(isDirty);
+
+  async function requestClose(): Promise<void> {
+    if (await confirmDiscard()) onClose();
+  }
+
+  async function changePreset(nextPreset: PresetName | null): Promise<void> {
+    if (nextPreset && nextPreset !== preset && (await confirmDiscard())) setPreset(nextPreset);
+  }
+
   return (
-    <Dialog size="large" title={t('softwareTitle')} onClose={onClose}>
+    <Dialog size="large" title={t('softwareTitle')} onClose={() => void requestClose()}>
       <Field label={t('program')}>
         <Select
           look="field"
           label={t('program')}
           options={PRESET_NAMES.map((value) => ({ value, label: PRESETS[value].label }))}
           value={preset}
-          onChange={(chosen) => setPreset(chosen ?? preset)}
+          onChange={(value) => void changePreset(value)}
         />
       </Field>
       <QueryState query={settings}>
@@ -146,6 +167,7 @@ export function PayrollFileDialog({ period, onClose }: DialogProps): ReactNode {
             period={period}
             preset={preset}
             saved={saved}
+            onDirtyChange={setDirty}
             onClose={onClose}
           />
         )}

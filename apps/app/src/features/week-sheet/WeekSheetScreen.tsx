@@ -8,7 +8,6 @@ import { useParams, useSetParams } from '../../navigation/hooks';
 import { useSession } from '../../session/session';
 import { useToday } from '../../session/use-today';
 import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { Filters } from '../../ui/Filters';
 import { Row } from '../../ui/Layout';
@@ -18,7 +17,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { useTheme } from '../../ui/theme';
 import { toast, toastError } from '../../ui/toast';
-import { useKitText } from '../../ui/words';
+import { useConfirmDiscard, useUnsavedChangesGuard } from '../../ui/use-unsaved-changes';
 import { SiteFilter } from '../sites/SiteFilter';
 import { LineDialog } from './LineDialog';
 import { SheetTable } from './SheetTable';
@@ -30,12 +29,13 @@ type Param = 'date' | 'siteId' | 'search';
 
 function WeekSheet({ week }: { week: DateRange }): ReactNode {
   const t = useWeekSheetText();
-  const kitText = useKitText();
   const { isPhone } = useTheme();
   const { siteId, search = '' } = useParams<Param>();
   const setParams = useSetParams<Param>();
   const [editing, setEditing] = useState<{ name: string; line: SheetLine } | null>(null);
   const { linesOf, hasChanges, change, forget } = useSheetLines();
+  const confirmDiscard = useConfirmDiscard(hasChanges);
+  useUnsavedChangesGuard(hasChanges);
   const sheet = useApiPages(
     weekSheetRoutes.read,
     { query: { from: week.from, siteId, search } },
@@ -59,14 +59,7 @@ function WeekSheet({ week }: { week: DateRange }): ReactNode {
 
   /** Changing `date` remounts this component, which discards the edited lines. */
   async function changeWeek({ from }: DateRange): Promise<void> {
-    const question = {
-      title: kitText('discardTitle'),
-      message: kitText('discardMessage'),
-      confirmLabel: kitText('discard'),
-      cancelLabel: kitText('keepEditing'),
-      danger: true,
-    };
-    if (!hasChanges || (await confirm(question))) setParams({ date: from });
+    if (await confirmDiscard()) setParams({ date: from });
   }
 
   /** A row holds only the filtered site's shifts, so a selection is valid for one `siteId`. */

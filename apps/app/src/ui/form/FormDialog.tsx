@@ -3,10 +3,10 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { confirm } from '../confirm';
 import { Dialog } from '../Dialog';
 import type { SheetProps } from '../Sheet';
 import { useTheme } from '../theme';
+import { useConfirmDiscard, useUnsavedChangesGuard } from '../use-unsaved-changes';
 import { useKitText } from '../words';
 import type { FormProps } from './Form';
 import { SubmitContext, useSubmit } from './use-submit';
@@ -30,16 +30,13 @@ export function FormDialog<Input extends FieldValues, Output>({
   const { dirtyFields } = useFormState({ control: form.control });
   const { submitWith, isBusy, error } = useSubmit(form, onClose);
   const submit = (): void => submitWith(onSubmit);
+  const hasChanges = Object.keys(dirtyFields).length > 0;
+  const confirmDiscard = useConfirmDiscard(hasChanges);
+  // `onSubmit` may navigate once it has saved, while the fields are still dirty.
+  useUnsavedChangesGuard(hasChanges && !isBusy);
 
-  async function leave(): Promise<void> {
-    const question = {
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      cancelLabel: t('keepEditing'),
-      danger: true,
-    };
-    if (Object.keys(dirtyFields).length === 0 || (await confirm(question))) onClose();
+  async function requestClose(): Promise<void> {
+    if (await confirmDiscard()) onClose();
   }
 
   const footer = (
@@ -49,7 +46,9 @@ export function FormDialog<Input extends FieldValues, Output>({
           <Banner tone="danger" message={error} />
         </View>
       )}
-      {!isPhone && <Button label={t('cancel')} variant="ghost" onPress={() => void leave()} />}
+      {!isPhone && (
+        <Button label={t('cancel')} variant="ghost" onPress={() => void requestClose()} />
+      )}
       {renderActions?.(submitWith)}
       <Button
         label={submitLabel ?? t('save')}
@@ -60,7 +59,7 @@ export function FormDialog<Input extends FieldValues, Output>({
     </>
   );
   return (
-    <Dialog {...dialog} onClose={() => void leave()} footer={footer}>
+    <Dialog {...dialog} onClose={() => void requestClose()} footer={footer}>
       <SubmitContext value={submit}>{children}</SubmitContext>
     </Dialog>
   );
