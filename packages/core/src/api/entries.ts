@@ -10,6 +10,7 @@ import {
   DateField,
   datesInOrder,
   Id,
+  IdOrNone,
   InstantField,
   Latitude,
   Longitude,
@@ -135,8 +136,10 @@ export const EntryFilter = v.object({
   to: v.optional(DateField),
   status: v.optional(StatusFilter),
   userId: v.optional(Id),
-  missionId: v.optional(Id),
+  missionId: v.optional(IdOrNone),
   ...placeFilter,
+  /** Whether the entry's site belongs to a client. */
+  hasClient: v.optional(QueryFlag),
   flagged: v.optional(QueryFlag),
   flag: v.optional(v.picklist(ENTRY_FLAGS)),
   /** Part of a person's name. */

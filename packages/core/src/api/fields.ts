@@ -93,7 +93,7 @@ export const QueryFlag = v.pipe(
   v.transform((input) => String(input) === 'true'),
 );
 
-const IdOrNone = v.union([v.literal('none'), Id]);
+export const IdOrNone = v.union([v.literal('none'), Id]);
 
 /** Spread into a query that can be narrowed by where the work is done. */
 export const placeFilter = {

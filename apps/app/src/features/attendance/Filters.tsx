@@ -61,14 +61,17 @@ export function ActiveFilters({
   const flagText = useFlagText();
   const format = useFormat();
   const { isPhone } = useTheme();
-  const { from, to, flag, flagged } = asked;
+  const { from, to, missionId, hasClient, flag, flagged } = asked;
+  const missionLabel =
+    missionId === 'none' ? t('noMission') : (sample?.missionTitle ?? t('missionId'));
   const dates = [from, to].map((date) => (date ? format.date(date, 'short') : '…')).join(' – ');
   const labels: [FilterName[], string | false | undefined][] = [
     [['from', 'to'], (from ?? to) && dates],
     [['siteId'], isPhone && asked.siteId && (sample?.siteName ?? t('siteId'))],
     [['search'], isPhone && asked.search],
     [['userId'], asked.userId && (sample?.userName ?? t('userId'))],
-    [['missionId'], asked.missionId && (sample?.missionTitle ?? t('missionId'))],
+    [['missionId'], missionId && missionLabel],
+    [['hasClient'], hasClient !== undefined && t(hasClient ? 'hasClient' : 'noClient')],
     [['clientId'], asked.clientId && t(asked.clientId === 'none' ? 'noClient' : 'clientId')],
     [['segmentId'], asked.segmentId && t(asked.segmentId === 'none' ? 'noSegment' : 'segmentId')],
     [['flag'], flag && flagText(flag)],

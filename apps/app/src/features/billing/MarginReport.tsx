@@ -72,7 +72,9 @@ export function MarginReport({
       ...dates,
       status: 'validated',
       clientId,
-      [ENTRY_FILTERS[by]]: id ?? undefined,
+      // The report excludes the company's own sites, which a client ID already implies.
+      hasClient: clientId || by === 'client' ? undefined : 'true',
+      [ENTRY_FILTERS[by]]: id ?? 'none',
     });
 
   if (report.data?.rows.length === 0)

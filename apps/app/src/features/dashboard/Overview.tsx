@@ -41,7 +41,7 @@ export function Overview({
       <Columns shares={[2.2, 1]}>
         <CostCard filter={filter} totals={totals} />
         {/* However many are in, the list is as tall as the chart and scrolls. */}
-        <RightNowCard query={now} style={!isPhone && StyleSheet.absoluteFill} />
+        <RightNowCard query={now} filter={place} style={!isPhone && StyleSheet.absoluteFill} />
       </Columns>
       <Columns shares={[1.08, 1.08, 1]}>
         {hasSegments ? (

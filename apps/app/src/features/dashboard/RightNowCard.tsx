@@ -154,9 +154,12 @@ function SiteGroup({
 
 export function RightNowCard({
   query,
+  filter,
   style,
 }: {
   query: UseQueryResult<RightNow>;
+  /** The filter of `query`, which the link to the remaining entries keeps. */
+  filter?: PlaceFilter;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const t = useDashboardText();
@@ -187,7 +190,7 @@ export function RightNowCard({
           <Button
             variant="link"
             label={t('unlisted', { count: unlisted })}
-            onPress={() => go('attendance', { status: 'open' })}
+            onPress={() => go('attendance', { ...filter, status: 'open' })}
           />
         )}
       </ScrollView>

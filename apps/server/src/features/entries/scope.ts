@@ -30,11 +30,15 @@ function hasStatus(status: EntryFilter['status']): RawBuilder<boolean> {
 }
 
 export function entryFilter(filter: EntryFilter): RawBuilder<boolean> {
-  const { from, to, status, flagged, flag, search } = filter;
+  const { from, to, status, missionId, hasClient, flagged, flag, search } = filter;
   const conditions = [
     equalsIfGiven('timeEntries.userId', filter.userId),
     atPlace('timeEntries', filter),
-    equalsIfGiven('timeEntries.missionId', filter.missionId),
+    missionId === 'none'
+      ? sql`time_entries.mission_id IS NULL`
+      : equalsIfGiven('timeEntries.missionId', missionId),
+    hasClient !== undefined &&
+      sql`time_entries.site_id IN (SELECT id FROM sites WHERE (client_id IS NOT NULL) = ${hasClient})`,
     hasStatus(status),
     from && sql`time_entries.work_date >= ${from}`,
     to && sql`time_entries.work_date <= ${to}`,
