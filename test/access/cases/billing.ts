@@ -38,6 +38,10 @@ const cases: Cases = async ({ firm, api, addEntry, client, site, mission, employ
     'POST /clients/:id/remind': { roles: OFFICE, input: ofClient },
 
     'GET /statement-drafts': { roles: PAYROLL, input: { query: FORTNIGHT } },
+    'GET /statement-drafts/skipped-dates': {
+      roles: PAYROLL,
+      input: { query: { ...FORTNIGHT, clientId } },
+    },
     'GET /clients/:id/statement-draft': {
       roles: PAYROLL,
       input: { ...ofClient, query: FORTNIGHT },

@@ -116,6 +116,13 @@ export const statementRoutes = {
     summary: 'Sum up what each client would be billed for some dates',
     response: pageOf(Draft),
   }),
+  skippedDates: defineRoute({
+    ...drafting,
+    path: '/statement-drafts/skipped-dates',
+    summary: 'List the other date ranges whose validated hours no statement covers',
+    query: overRange(v.object({ ...dates, clientId: v.optional(Id) })),
+    response: pageOf(v.object({ from: v.string(), to: v.string() })),
+  }),
   preview: defineRoute({
     ...drafting,
     path: '/clients/:id/statement-draft',

@@ -1,9 +1,10 @@
 import { statementRoutes } from '@timesheet/core/api/statements';
-import { addDays, type DateRange } from '@timesheet/core/time/dates';
+import type { DateRange } from '@timesheet/core/time/dates';
 import type { ReactNode } from 'react';
-import { useApiPages } from '../../api/queries';
+import { useApiList } from '../../api/queries';
 import { useFormat } from '../../i18n/format';
 import { Button } from '../../ui/Button';
+import { Menu } from '../../ui/Menu';
 import { ListNotice } from '../entries/ListNotice';
 import type { DraftFilter } from './drafts';
 import { useBillingText } from './text';
@@ -13,27 +14,34 @@ interface SkippedDatesNoticeProps {
   onSelect: (dates: DateRange) => void;
 }
 
-/** Warns of a gap between the latest statement and `filter.dates`, which issuing would leave unbilled. */
+/** Warns of validated hours that issuing `filter.dates` would leave on no statement. */
 export function SkippedDatesNotice({
   filter: { dates, clientId },
   onSelect,
 }: SkippedDatesNoticeProps): ReactNode {
   const t = useBillingText();
   const format = useFormat();
-  const statements = useApiPages(statementRoutes.list, { query: { clientId } }).data ?? [];
-  const lastBilledDate = statements
-    .filter(({ voidedAt }) => !voidedAt)
-    .map(({ to }) => to)
-    .sort()
-    .at(-1);
-  if (!lastBilledDate) return null;
+  const ranges =
+    useApiList(statementRoutes.skippedDates, { query: { ...dates, clientId } }).data ?? [];
+  const [latestRange] = ranges;
+  if (!latestRange) return null;
 
-  const gap = { from: addDays(lastBilledDate, 1), to: addDays(dates.from, -1) };
-  if (gap.from > gap.to) return null;
+  if (ranges.length === 1) {
+    return (
+      <ListNotice
+        message={t('skippedDates', { dates: format.range(latestRange, 'year') })}
+        action={<Button label={t('showSkipped')} onPress={() => onSelect(latestRange)} />}
+      />
+    );
+  }
+  const items = ranges.map((range) => ({
+    label: format.range(range, 'year'),
+    onPress: (): void => onSelect(range),
+  }));
   return (
     <ListNotice
-      message={t('skippedDates', { dates: format.range(gap, 'year') })}
-      action={<Button label={t('showSkipped')} onPress={() => onSelect(gap)} />}
+      message={t('skippedRanges', { rangeCount: ranges.length })}
+      action={<Menu label={t('showSkipped')} items={items} />}
     />
   );
 }

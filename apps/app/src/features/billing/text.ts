@@ -15,7 +15,8 @@ export const useBillingText = defineText('billing', {
     notes: 'Notes',
     nothingToBill: 'Nothing to bill for these dates',
     nothingToBillHint: 'Hours at a client’s site appear here once they are validated.',
-    skippedDates: 'No statement covers {{dates}}.',
+    skippedDates: 'No statement covers the validated hours of {{dates}}.',
+    skippedRanges: 'No statement covers the validated hours of {{rangeCount}} other periods.',
     showSkipped: 'Show those dates',
     unpriced: '{{hours}} with no rate',
     unpricedHint: '{{hours}} have no bill rate. An admin must set one before this is issued.',
@@ -91,7 +92,9 @@ export const useBillingText = defineText('billing', {
     notes: 'Remarques',
     nothingToBill: 'Rien à facturer pour ces dates',
     nothingToBillHint: 'Les heures faites chez un client apparaissent ici une fois validées.',
-    skippedDates: 'Aucun relevé ne couvre la période {{dates}}.',
+    skippedDates: 'Des heures validées ne figurent sur aucun relevé : {{dates}}.',
+    skippedRanges:
+      'Des heures validées de {{rangeCount}} autres périodes ne figurent sur aucun relevé.',
     showSkipped: 'Voir ces dates',
     unpriced: '{{hours}} sans taux',
     unpricedHint:

@@ -103,6 +103,10 @@ CREATE TABLE billed_entries (
 );
 CALL isolate_by_company('billed_entries');
 
+-- Finds a site's billable dates between two statements. Being partial, it costs a punch nothing.
+CREATE INDEX ON time_entries (company_id, site_id, work_date)
+  WHERE status = 'validated' AND kind = 'work';
+
 CREATE TRIGGER only_voided BEFORE DELETE OR TRUNCATE OR UPDATE OF
   number, client_id, from_date, to_date, order_reference, company_name, client_name, currency,
   surcharges, site_ids, billed_min, total, issued_at, issued_on

@@ -8,6 +8,7 @@ import { listDrafts, previewStatement } from './draft-statements';
 import { issueStatements } from './issue-statements';
 import { readMargin } from './read-margin';
 import { getStatement, listStatements } from './read-statements';
+import { listSkippedDates } from './skipped-dates';
 import { listSpecialRates, removeSpecialRate, setSpecialRate } from './special-rates';
 import { statementCsv } from './statement-csv';
 import { statementPdf } from './statement-pdf';
@@ -18,6 +19,9 @@ export const billing: Feature = {
   handlers: [
     implement(statementRoutes.drafts, async (ctx, { query }) =>
       onePage(await listDrafts(ctx, query)),
+    ),
+    implement(statementRoutes.skippedDates, async ({ db }, { query }) =>
+      onePage(await listSkippedDates(db, query)),
     ),
     implement(statementRoutes.preview, (ctx, { params, query }) =>
       previewStatement(ctx, params.id, query),
