@@ -11,4 +11,4 @@ COPY --from=build /source/dist .
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "--heap-growing-percent=30", "server.js"]
+CMD ["node", "--heap-growing-percent=30", "--max-semi-space-size=8", "server.js"]
