@@ -11,4 +11,10 @@ export const messageProblems = {
     en: 'An attachment can be at most {megabytes} MB.',
     fr: 'Une pièce jointe ne peut pas dépasser {megabytes} Mo.',
   },
+  // Not 429, which the outbox would retry with the whole file every minute.
+  attachment_quota_exceeded: {
+    status: 409,
+    en: 'You can send {megabytes} MB of attachments a day. Try again tomorrow.',
+    fr: 'Vous pouvez envoyer {megabytes} Mo de pièces jointes par jour. Réessayez demain.',
+  },
 } as const satisfies Wordings;

@@ -113,6 +113,18 @@ test('an attachment reaches members only, as a download that cannot open as a pa
   });
 });
 
+test('attachments past 200 MB from one person in a day are refused', async () => {
+  const [sender, recipient] = await people('manager', 'employee');
+  const sendAttachment = (byteCount) =>
+    sender.api(messageRoutes.sendAttachment, {
+      params: { id: recipient.id, messageId: randomUUID() },
+      query: { name: 'plan.pdf', type: 'application/pdf' },
+      body: new Uint8Array(byteCount),
+    });
+  for (let fileCount = 0; fileCount < 20; fileCount++) await sendAttachment(MAX_ATTACHMENT_BYTES);
+  await expect(sendAttachment(1)).rejects.toMatchObject({ problem: 'attachment_quota_exceeded' });
+});
+
 test('a client user talks with the planners of their sites only, and gets no phone number', async () => {
   const agency = await createFirm(server);
   const { id: clientId } = await agency.admin.api(clientRoutes.create, { body: { name: 'Norda' } });

@@ -1,6 +1,7 @@
-import { notFound } from '@timesheet/core/api/error';
+import { ApiError, notFound } from '@timesheet/core/api/error';
 import type { AttachmentType, Message } from '@timesheet/core/api/messages';
 import { sql } from 'kysely';
+import { spend } from '../../db/throttle';
 import type { Context } from '../../http/context';
 import { getContact } from './contacts';
 import { announceToMembers, findMembership } from './membership';
@@ -13,6 +14,21 @@ interface NewMessage {
 }
 
 const COLUMNS = ['id', 'number', 'senderId', 'sentAt', 'body', 'attachmentType'] as const;
+
+const DAILY_ATTACHMENT_QUOTA_MB = 200;
+
+async function spendAttachmentQuota(ctx: Context, byteCount: number): Promise<void> {
+  const limit = {
+    key: `attachment bytes ${ctx.actor.id}`,
+    max: DAILY_ATTACHMENT_QUOTA_MB * 1024 * 1024,
+    windowMin: 24 * 60,
+  };
+  if (!(await spend(ctx, limit, byteCount))) {
+    throw new ApiError('attachment_quota_exceeded', {
+      values: { megabytes: DAILY_ATTACHMENT_QUOTA_MB },
+    });
+  }
+}
 
 /** Two people who write to each other at the same moment get one thread. */
 async function openDirectThread(ctx: Context, otherId: string): Promise<string> {
@@ -56,6 +72,7 @@ export async function sendMessage(
   if (known) return known.senderId === actor.id ? { ...known, senderName: actor.name } : notFound();
   // Checked after the repeat, which must succeed even if the recipient has since been deactivated.
   if (membership && !membership.title) await getContact(ctx, knownAs);
+  if (message.attachment) await spendAttachmentQuota(ctx, message.attachment.length);
 
   const { number } = await db
     .updateTable('threads')
