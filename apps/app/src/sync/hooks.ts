@@ -1,4 +1,4 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useMemo, useSyncExternalStore } from 'react';
 import type { Outbox } from './outbox';
 import { recordsOfKind, type OutboxRecord, type RecordKind } from './record';
 
@@ -20,6 +20,18 @@ export function useOutboxRecords<Payload, Answer>(
   kind: RecordKind<Payload, Answer>,
 ): OutboxRecord<Payload, Answer>[] {
   const records = useAllRecords();
+  return useMemo(() => recordsOfKind(kind, records), [kind, records]);
+}
+
+/**
+ * Like `useOutboxRecords`, but never rendered in a transition. Use it for a FlashList's data: the
+ * list mutates its layout during render, and reads past the end of `data` if that render is discarded.
+ */
+export function useImmediateOutboxRecords<Payload, Answer>(
+  kind: RecordKind<Payload, Answer>,
+): OutboxRecord<Payload, Answer>[] {
+  const outbox = useOutbox();
+  const records = useSyncExternalStore(outbox.subscribe, outbox.records);
   return useMemo(() => recordsOfKind(kind, records), [kind, records]);
 }
 

@@ -5,7 +5,7 @@ import { useApiMutation } from '../../api/mutations';
 import { useApiPages } from '../../api/queries';
 import { useOnline } from '../../api/use-api';
 import { useSession } from '../../session/session';
-import { useOutboxRecords } from '../../sync/hooks';
+import { useImmediateOutboxRecords } from '../../sync/hooks';
 import type { OutboxRecord } from '../../sync/record';
 import { messageKind, type OutgoingMessage } from './message-kind';
 
@@ -40,7 +40,7 @@ export function useConversation(threadId: string): Conversation {
     params: { id: threadId },
     query: { limit: PAGE_SIZE },
   });
-  const records = useOutboxRecords(messageKind);
+  const records = useImmediateOutboxRecords(messageKind);
   const received = history.data;
   useMarkRead(threadId, received?.find(({ senderId }) => senderId !== user.id)?.number);
 
