@@ -65,18 +65,24 @@ test('a site with validated hours is copied for its new client, not moved', asyn
   await expect.poll(owners).toEqual(['copy Kestrel', 'original Norda']);
 });
 
+const MAP_STYLE_URL = 'https://maps.example/style.json';
+
+async function openWithMapStyle({ firm, open, startServer }) {
+  const { url } = await startServer({ settings: { mapStyleUrl: MAP_STYLE_URL } });
+  const page = await open(firm.admin, '/app', { baseURL: url });
+  await page.route(MAP_STYLE_URL, (route) =>
+    route.fulfill({ json: { version: 8, sources: {}, layers: [] } }),
+  );
+  return page;
+}
+
 test('the map is drawn with the style that the operator names', async ({
   firm,
   open,
   startServer,
 }) => {
-  const mapStyleUrl = 'https://maps.example/style.json';
-  const { url } = await startServer({ settings: { mapStyleUrl } });
-  const page = await open(firm.admin, '/app', { baseURL: url });
-  await page.route(mapStyleUrl, (route) =>
-    route.fulfill({ json: { version: 8, sources: {}, layers: [] } }),
-  );
-  const style = page.waitForResponse(mapStyleUrl);
+  const page = await openWithMapStyle({ firm, open, startServer });
+  const style = page.waitForResponse(MAP_STYLE_URL);
   await page.getByRole('link', { name: 'Sites' }).click();
   expect((await style).ok()).toBe(true);
   await expect(page.getByRole('img', { name: 'Pin of Depot' })).toBeVisible();
@@ -87,12 +93,7 @@ test('a street map for a new site starts at the existing sites', async ({
   open,
   startServer,
 }) => {
-  const mapStyleUrl = 'https://maps.example/style.json';
-  const { url } = await startServer({ settings: { mapStyleUrl } });
-  const page = await open(firm.admin, '/app', { baseURL: url });
-  await page.route(mapStyleUrl, (route) =>
-    route.fulfill({ json: { version: 8, sources: {}, layers: [] } }),
-  );
+  const page = await openWithMapStyle({ firm, open, startServer });
   await page.getByRole('link', { name: 'Sites' }).click();
   await expect(page.getByRole('img', { name: 'Pin of Depot' })).toBeVisible();
   const editor = page.getByRole('dialog', { name: 'New site' });
